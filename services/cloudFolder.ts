@@ -1,0 +1,4 @@
+/** The app's folder in the user's private iCloud. */
+export interface CloudFolder {
+	isAvailable(): Promise<boolean>;
+}
