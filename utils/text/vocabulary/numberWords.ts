@@ -1,0 +1,47 @@
+import { wordSet } from './lists';
+
+const counting = (words: string, first: number, step: number): [string, number][] =>
+	words.split(' ').map((word, index) => [word, first + index * step]);
+
+/** Every number that is one word, from zero to ninety. */
+export const SMALL_NUMBERS: ReadonlyMap<string, number> = new Map([
+	...counting('zero one two three four five six seven eight nine', 0, 1),
+	...counting('ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 10, 1),
+	...counting('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10),
+	['fourty', 40],
+]);
+
+/** Zero inside a number: "one oh five". */
+export const ZERO_WORDS = wordSet('oh o zero');
+
+export const SCALES: ReadonlyMap<string, number> = new Map(
+	Object.entries({ thousand: 1e3, grand: 1e3, k: 1e3, million: 1e6, billion: 1e9 }),
+);
+
+/** How many of each make a whole. */
+export const PARTS: ReadonlyMap<string, number> = new Map(
+	Object.entries({ half: 2, third: 3, quarter: 4, fourth: 4, fifth: 5, eighth: 8, tenth: 10, sixteenth: 16 }).flatMap(
+		([word, parts]) => [
+			[word, parts],
+			[word === 'half' ? 'halves' : `${word}s`, parts],
+		],
+	),
+);
+
+export const CURRENCY_SIGNS = wordSet('$ £ € usd cad eur gbp');
+export const CURRENCY_WORDS = wordSet('dollar dollars buck bucks euro euros quid usd cad eur gbp $ €');
+export const CENT_WORDS = wordSet('cent cents pence penny pennies ¢');
+
+/** Before "one", these make it a pronoun: "haul away the old one". */
+export const POINTING_WORDS = wordSet('the that this which no any each every other another old new same');
+
+/** After two numbers in a row, these keep them apart: "two twenty amp breakers" are not 220. */
+export const SIZE_WORDS = wordSet(`
+	amp gallon gal inch foot ton watt pound ounce horsepower horse gauge quart pack mil millimeter minute year dollar
+`);
+
+/** Nobody works 142 hours, so before these a number gives its last word back: "faucet one forty two hours labor". */
+export const WORK_TIME_WORDS = wordSet('hour hours hr hrs day days guys men');
+
+/** A number before one of these counts nothing, so it may be the end of a price: "two dollars fifty a foot". */
+export const WORDS_AFTER_PRICE = wordSet('a an per each apiece for and plus');
