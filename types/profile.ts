@@ -14,6 +14,8 @@ export const businessProfileSchema = z.object({
 	validDays: z.number().int().nonnegative().nullable(),
 	numberPrefixEst: z.string(),
 	numberPrefixInv: z.string(),
+	nextEst: z.number().int().positive(),
+	nextInv: z.number().int().positive(),
 	taxableKinds: z.object({ labor: z.boolean(), material: z.boolean(), fee: z.boolean() }),
 	paymentInstructions: z.string(),
 	paymentLink: z.string(),

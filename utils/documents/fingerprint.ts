@@ -1,0 +1,19 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import type { DocumentFacts, LineFields } from '@/types/document';
+
+/**
+ * Stands for all that a customer agrees to by signing. Signatures store it, so a change to what goes in here
+ * would take every stored signature off its estimate.
+ */
+export const fingerprintOf = (estimate: DocumentFacts, lines: readonly LineFields[]): string => {
+	const customer = estimate.customerSnapshot;
+	const agreed = [
+		[estimate.number, estimate.issueDate, estimate.validUntil, estimate.currency],
+		customer && [customer.name, customer.phone, customer.email, customer.address],
+		lines.map((line) => [line.kind, line.description, line.qty, line.unit, line.unitPriceCents, line.taxable]),
+		[estimate.discountType, estimate.discountValue, estimate.taxRatePct, estimate.depositType, estimate.depositValue],
+		[estimate.terms, estimate.notes, estimate.jobAddress],
+	];
+	return bytesToHex(sha256(JSON.stringify(agreed)));
+};

@@ -1,0 +1,27 @@
+import type { DocumentType, JobDocument, PaymentMethod } from '@/types/document';
+import type { LineKind } from '@/types/lineKind';
+import { moneyText, numberText } from '@/utils/money';
+
+export const TYPE_LABELS: Record<DocumentType, string> = { estimate: 'Estimate', invoice: 'Invoice' };
+
+export const KIND_LABELS: Record<LineKind, string> = { labor: 'Labor', material: 'Material', fee: 'Fee' };
+
+export const KIND_HEADINGS: Record<LineKind, string> = { labor: 'Labor', material: 'Materials', fee: 'Fees' };
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+	cash: 'Cash',
+	check: 'Check',
+	card: 'Card',
+	transfer: 'Transfer',
+	other: 'Other',
+};
+
+/** "Tax 8.25%", with the amount that it is on when some lines are not taxed. */
+export const taxLabel = (document: JobDocument, locale: string): string => {
+	const { taxRatePct, taxableCents, subtotalCents, discountCents, currency } = document;
+	const onPart = taxRatePct > 0 && taxableCents !== subtotalCents - discountCents;
+	return `Tax ${numberText(taxRatePct, locale)}%${onPart ? ` on ${moneyText(taxableCents, currency, locale)}` : ''}`;
+};
+
+export const discountLabel = ({ discountType, discountValue }: JobDocument, locale: string): string =>
+	discountType === 'pct' ? `Discount ${numberText(discountValue, locale)}%` : 'Discount';
