@@ -1,8 +1,13 @@
 export type DecimalSeparator = '.' | ',';
 
-/** A currency sign with its country letters, a currency code, or a percent sign. */
-const MARK = String.raw`(?:[A-Za-z]{0,3}\p{Sc}|[A-Z]{3}|%)?`;
-const SIGNED_NUMBER = new RegExp(String.raw`^(-?)${MARK}\s*(-?)([\d.,](?:[\d.,'\s]*[\d.,])?)\s*${MARK}$`, 'u');
+/** Named one by one, since any three letters would make a number of `2 HRS` and `PVC 40`. */
+const CURRENCY_WORDS = 'USD|CAD|AUD|NZD|EUR|GBP|CHF|SEK|NOK|DKK|PLN|CZK|MXN|BRL|ZAR|INR|SGD|HKD|PHP|AED|kr|zł|Kč';
+
+/** Not the cent sign: `50¢` is not 50.00. */
+const CURRENCY_SIGN = String.raw`(?:US|CA?|AU?|NZ|MX|HK|S|R)?(?![¢￠])\p{Sc}(?:\s?(?:US|CA)\b)?`;
+
+const MARK = `(?:${CURRENCY_SIGN}|${CURRENCY_WORDS}|%)?`;
+const SIGNED_NUMBER = new RegExp(String.raw`^(-?)${MARK}\s*(-?)([\d.,](?:[\d.,'\s]*[\d.,])?)\s*${MARK}$`, 'iu');
 
 /** Plain digits, or groups of three (of two in India, before the last) with one kind of separator. */
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([.,'\s])(?:\d{2,3}\1)*\d{3})$/;
@@ -22,7 +27,7 @@ const decimalPointOf = (digits: string, local: DecimalSeparator): number => {
  * `local` settles only what reads two ways. Null when the text is not one number.
  */
 export const readDecimal = (text: string, local: DecimalSeparator): number | null => {
-	const plain = text.trim().replace('−', '-').replaceAll('’', "'");
+	const plain = text.trim().replace(/[−–]/, '-').replaceAll('’', "'");
 	const [, signBefore, signAfter, digits = ''] = SIGNED_NUMBER.exec(plain) ?? [];
 	const point = decimalPointOf(digits, local);
 	const whole = digits.slice(0, point);
@@ -30,5 +35,6 @@ export const readDecimal = (text: string, local: DecimalSeparator): number | nul
 	if (!/\d/.test(digits) || !WHOLE_PART.test(whole) || /\D/.test(fraction)) return null;
 
 	const value = Number(`0${whole.replace(/\D/g, '')}.${fraction}0`);
+	if (!Number.isFinite(value) || (signBefore && signAfter)) return null;
 	return signBefore || signAfter ? 0 - value : value;
 };
