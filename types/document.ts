@@ -152,6 +152,9 @@ export interface FullDocument extends JobDocument {
 
 export type InvoiceFilter = 'all' | 'unpaid' | 'overdue' | 'paid';
 
+/** Which documents a list holds. The filter applies to invoices only. */
+export type DocumentListing = { type: DocumentType; filter: InvoiceFilter; search: string } | { customerId: string };
+
 /** What a list shows of a document. */
 export type DocumentSummary = Pick<
 	JobDocument,

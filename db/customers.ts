@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm/sql';
+import { contactSchema, type Contact, type Customer, type CustomerChoice } from '@/types/customer';
+import type { DocumentFacts } from '@/types/document';
+import { insertRows } from './bulk';
+import { customers } from './schema';
+import type { Tx } from './transaction';
+
+export const readCustomers = (tx: Tx): Promise<Customer[]> => tx.sql.select().from(customers);
+
+export const readCustomer = async (tx: Tx, id: string): Promise<Customer | null> => {
+	const [customer] = await tx.sql.select().from(customers).where(eq(customers.id, id));
+	return customer ?? null;
+};
+
+/** Gives the new customers' IDs. */
+export const addCustomers = async (tx: Tx, contacts: readonly Contact[]): Promise<string[]> => {
+	const rows = contacts.map((contact) => ({ ...contact, id: tx.newId(), createdAt: tx.now }));
+	await insertRows(tx, customers, rows);
+	return rows.map(({ id }) => id);
+};
+
+/** Documents keep the details that they were made with. */
+export const changeCustomer = async (tx: Tx, id: string, contact: Contact): Promise<void> => {
+	await tx.sql.update(customers).set(contactSchema.parse(contact)).where(eq(customers.id, id));
+};
+
+export const removeCustomer = async (tx: Tx, id: string): Promise<void> => {
+	await tx.sql.delete(customers).where(eq(customers.id, id));
+};
+
+/** Saves the customer if they are new, and gives what a document keeps of them. */
+export const customerFacts = async (
+	tx: Tx,
+	choice: CustomerChoice | null,
+): Promise<Pick<DocumentFacts, 'customerId' | 'customerSnapshot'>> => {
+	if (!choice) return { customerId: null, customerSnapshot: null };
+	const customerSnapshot = contactSchema.parse(choice);
+	const [customerId = null] = choice.id ? [choice.id] : await addCustomers(tx, [customerSnapshot]);
+	return { customerId, customerSnapshot };
+};

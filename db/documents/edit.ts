@@ -1,0 +1,76 @@
+import { eq } from 'drizzle-orm/sql';
+import { contactSchema, type Contact, type CustomerChoice } from '@/types/customer';
+import type { DocumentFacts, FullDocument } from '@/types/document';
+import { changeCustomer, customerFacts, readCustomer } from '../customers';
+import { readProfile } from '../profile';
+import { signatures } from '../schema';
+import { requireYes, type Tx } from '../transaction';
+import { takeNumber } from './numbers';
+import { documentFor, requireDocument } from './read';
+import { storeFacts } from './settle';
+
+export type DocumentDetails = Pick<
+	DocumentFacts,
+	| 'issueDate'
+	| 'dueDate'
+	| 'validUntil'
+	| 'discountType'
+	| 'discountValue'
+	| 'depositType'
+	| 'depositValue'
+	| 'taxRatePct'
+	| 'terms'
+	| 'notes'
+	| 'jobAddress'
+	| 'hideRates'
+>;
+
+/** Writes a document's parts, and gives the facts to store with them. */
+type Edit = (before: FullDocument) => Promise<Partial<DocumentFacts> | void>;
+
+const amountsOf = (document: FullDocument): string =>
+	[document.subtotalCents, document.discountCents, document.taxCents, document.flaggedCount].join();
+
+export const dropSignatures = async (tx: Tx, id: string): Promise<void> => {
+	await tx.sql.delete(signatures).where(eq(signatures.documentId, id));
+};
+
+/** Makes the edit, then looks at what it did: to the amounts of a paid invoice, or to what a customer signed. */
+const applyEdit = async (tx: Tx, before: FullDocument, edit: Edit): Promise<void> => {
+	await storeFacts(tx, before.id, (await edit(before)) ?? {});
+	if (before.status !== 'paid' && !before.signature) return;
+
+	const after = await requireDocument(tx, before.id);
+	if (before.status === 'paid' && amountsOf(after) !== amountsOf(before)) requireYes(tx, 'confirm_paid');
+	if (before.signature && !after.signature) {
+		requireYes(tx, 'confirm_signed');
+		await dropSignatures(tx, before.id);
+		if (!before.invoice) await storeFacts(tx, before.id, { estimateStatus: 'sent' });
+	}
+};
+
+export const editDocument = async (tx: Tx, id: string, edit: Edit): Promise<void> =>
+	applyEdit(tx, await documentFor(tx, id, 'edit'), edit);
+
+export const changeDetails = (tx: Tx, id: string, details: Partial<DocumentDetails>): Promise<void> =>
+	editDocument(tx, id, async () => details);
+
+export const chooseCustomer = (tx: Tx, id: string, choice: CustomerChoice | null): Promise<void> =>
+	editDocument(tx, id, () => customerFacts(tx, choice));
+
+/** Corrects the customer on this document. The saved customer takes only the details that were corrected. */
+export const correctCustomer = (tx: Tx, id: string, contact: Contact): Promise<void> =>
+	editDocument(tx, id, async ({ customerId, customerSnapshot }) => {
+		const saved = customerId && (await readCustomer(tx, customerId));
+		const corrected = Object.entries(contact).filter(
+			([key, value]) => value !== customerSnapshot?.[key as keyof Contact],
+		);
+		if (saved) await changeCustomer(tx, saved.id, { ...saved, ...Object.fromEntries(corrected) });
+		return { customerSnapshot: contactSchema.parse(contact) };
+	});
+
+/** Gives a document the next free number, whatever its status: the way out when two devices issued the same one. */
+export const renumberDocument = async (tx: Tx, id: string): Promise<void> =>
+	applyEdit(tx, await requireDocument(tx, id), async ({ type }) => ({
+		number: await takeNumber(tx, type, await readProfile(tx)),
+	}));

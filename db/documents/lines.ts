@@ -1,0 +1,107 @@
+import { eq } from 'drizzle-orm/sql';
+import type { FullDocument, LineFields, LineItem } from '@/types/document';
+import { LIMITS } from '@/types/limits';
+import type { NewLine } from '@/utils/documents/lines';
+import { lineCents } from '@/utils/money';
+import { insertRows } from '../bulk';
+import { addPriceItems, changePriceItem, readPriceItem } from '../priceItems';
+import { readProfile } from '../profile';
+import { lines } from '../schema';
+import { Refusal, type Tx } from '../transaction';
+import { editDocument } from './edit';
+
+/** Lines that came from the user's words, with those words. */
+export interface DraftedJob {
+	jobText: string;
+	lines: NewLine[];
+	aiDrafted: boolean;
+}
+
+const checkSize = (line: NewLine): void => {
+	if (Math.abs(lineCents(line)) > LIMITS.lineCents) throw new Refusal('amount_too_large');
+};
+
+export const insertLines = async (
+	tx: Tx,
+	document: Pick<FullDocument, 'id' | 'lines'>,
+	added: readonly NewLine[],
+): Promise<void> => {
+	if (document.lines.length + added.length > LIMITS.linesPerDocument) throw new Refusal('too_many_lines');
+	added.forEach(checkSize);
+
+	const { taxableKinds } = await readProfile(tx);
+	const firstSort = Math.max(-1, ...document.lines.map(({ sort }) => sort)) + 1;
+	const rows = added.map((line, index) => ({
+		...line,
+		id: tx.newId(),
+		documentId: document.id,
+		taxable: line.taxable ?? taxableKinds[line.kind],
+		sort: firstSort + index,
+	}));
+	await insertRows(tx, lines, rows);
+};
+
+export const appendJob = (tx: Tx, id: string, job: DraftedJob): Promise<void> =>
+	editDocument(tx, id, async (document) => {
+		await insertLines(tx, document, job.lines);
+		return {
+			jobText: [document.jobText, job.jobText].filter(Boolean).join('\n'),
+			aiDrafted: document.aiDrafted || job.aiDrafted,
+			needsReview: document.needsReview || job.lines.length > 0,
+		};
+	});
+
+const lineIn = (document: FullDocument, lineId: string): LineItem => {
+	const line = document.lines.find(({ id }) => id === lineId);
+	if (!line) throw new Refusal('missing');
+	return line;
+};
+
+export interface LineSave {
+	/** Null for a new line. */
+	lineId: string | null;
+	line: LineFields;
+	/** Also give this price to the line's book item, or make a book item of the line. */
+	book?: 'remember' | 'add';
+}
+
+const withBookUpdated = async (tx: Tx, { line, book }: LineSave): Promise<LineFields> => {
+	const { description: name, kind, unit, unitPriceCents, priceItemId } = line;
+	if (!book || unitPriceCents === null || unitPriceCents < 0) return line;
+	const item = book === 'remember' && priceItemId && (await readPriceItem(tx, priceItemId));
+	if (item) {
+		await changePriceItem(tx, item.id, { unitPriceCents });
+		return { ...line, priceSource: 'book', sourceText: item.name };
+	}
+	const [addedId = null] = await addPriceItems(tx, [{ name, kind, unit, unitPriceCents, aliases: [] }]);
+	return { ...line, priceSource: 'book', priceItemId: addedId, sourceText: name };
+};
+
+export const saveLine = (tx: Tx, id: string, save: LineSave): Promise<void> =>
+	editDocument(tx, id, async (document) => {
+		const line = await withBookUpdated(tx, save);
+		if (save.lineId === null) return insertLines(tx, document, [line]);
+		checkSize(line);
+		const { id: lineId, sort } = lineIn(document, save.lineId);
+		await tx.sql
+			.update(lines)
+			.set({ ...line, id: lineId, documentId: id, sort })
+			.where(eq(lines.id, lineId));
+	});
+
+export const removeLine = (tx: Tx, id: string, lineId: string): Promise<void> =>
+	editDocument(tx, id, async (document) => {
+		await tx.sql.delete(lines).where(eq(lines.id, lineIn(document, lineId).id));
+	});
+
+/** Moves a line one place up (-1) or down (1) among those of its kind. */
+export const moveLine = (tx: Tx, id: string, lineId: string, by: -1 | 1): Promise<void> =>
+	editDocument(tx, id, async (document) => {
+		const moved = lineIn(document, lineId);
+		const group = document.lines.filter(({ kind }) => kind === moved.kind);
+		const order = group.filter((line) => line !== moved);
+		order.splice(Math.max(0, group.indexOf(moved) + by), 0, moved);
+		for (const [sort, line] of order.entries()) {
+			if (line.sort !== sort) await tx.sql.update(lines).set({ sort }).where(eq(lines.id, line.id));
+		}
+	});

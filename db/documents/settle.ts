@@ -1,0 +1,56 @@
+import { eq } from 'drizzle-orm/sql';
+import type { DocumentFacts } from '@/types/document';
+import { standingOf } from '@/utils/documents/standing';
+import { chunksOf } from '@/utils/lists';
+import { folded } from '@/utils/search';
+import { among } from '../bulk';
+import { documents } from '../schema';
+import type { Tx } from '../transaction';
+import { readWithParts } from './parts';
+
+const DOCUMENTS_AT_ONCE = 500;
+
+/** A deposit ties an estimate to its invoices, so a change to one of them can move the others' balance. */
+const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> => {
+	const sources = await tx.sql
+		.select({ id: documents.sourceEstimateId })
+		.from(documents)
+		.where(among(documents.id, ids));
+	const estimateIds = [...ids, ...sources.flatMap(({ id }) => id ?? [])];
+	const invoices = await tx.sql
+		.select({ id: documents.id })
+		.from(documents)
+		.where(among(documents.sourceEstimateId, estimateIds));
+	return [...new Set([...ids, ...invoices.map(({ id }) => id)])];
+};
+
+/**
+ * Works out and stores the totals, status and search text of these documents and of their estimates' invoices.
+ * Every write ends with it. After deleting an invoice, pass its estimate's ID.
+ */
+export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {
+	for (const chunk of chunksOf(await withRelatives(tx, ids), DOCUMENTS_AT_ONCE)) {
+		for (const document of await readWithParts(tx, chunk)) {
+			const words = [
+				document.number,
+				document.customerSnapshot?.name,
+				...document.lines.map((line) => line.description),
+			];
+			const settled = {
+				...standingOf(document, document.lines, document.payments),
+				searchText: folded([...new Set(words)].join('\n')),
+			};
+			const stale = Object.entries(settled).some(([key, value]) => document[key as keyof typeof settled] !== value);
+			if (stale) await tx.sql.update(documents).set(settled).where(eq(documents.id, document.id));
+		}
+	}
+};
+
+/** Ends a change to one document. */
+export const storeFacts = async (tx: Tx, id: string, facts: Partial<DocumentFacts> = {}): Promise<void> => {
+	await tx.sql
+		.update(documents)
+		.set({ ...facts, updatedAt: tx.now })
+		.where(eq(documents.id, id));
+	await settleDocuments(tx, [id]);
+};

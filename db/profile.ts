@@ -1,0 +1,60 @@
+import { eq, ne } from 'drizzle-orm/sql';
+import type { DocumentType } from '@/types/document';
+import type { BusinessProfile } from '@/types/profile';
+import { blankProfile } from '@/utils/documents/defaults';
+import { NUMBERING } from '@/utils/documents/numbering';
+import { counters, profile } from './schema';
+import { Refusal, type Tx } from './transaction';
+
+/** The logo is large, so it is read apart from the rest. */
+const LOGO = 'logo';
+
+const TYPES = ['estimate', 'invoice'] as const;
+
+export const counterId = (type: DocumentType, prefix: string): string => `${type}:${prefix}`;
+
+export const readLastNumber = async (tx: Tx, type: DocumentType, prefix: string): Promise<number> => {
+	const [counter] = await tx.sql
+		.select()
+		.from(counters)
+		.where(eq(counters.id, counterId(type, prefix)));
+	return counter?.last ?? 0;
+};
+
+export const readProfile = async (tx: Tx): Promise<BusinessProfile> => {
+	const rows = await tx.sql.select().from(profile).where(ne(profile.id, LOGO));
+	const set = Object.fromEntries(rows.map(({ id, json }) => [id, JSON.parse(json)]));
+	const details: BusinessProfile = { ...blankProfile(tx.localCurrency), ...set };
+	for (const type of TYPES) {
+		const { prefix, next } = NUMBERING[type];
+		details[next] = Math.max(details[next], (await readLastNumber(tx, type, details[prefix])) + 1);
+	}
+	return details;
+};
+
+const setDetail = async (tx: Tx, id: string, value: unknown): Promise<void> => {
+	const json = JSON.stringify(value);
+	await tx.sql.insert(profile).values({ id, json }).onConflictDoUpdate({ target: profile.id, set: { json } });
+};
+
+/** Stores only the details that differ. */
+export const saveProfile = async (tx: Tx, changes: Partial<BusinessProfile>): Promise<void> => {
+	const before = await readProfile(tx);
+	for (const type of TYPES) {
+		const { prefix, next } = NUMBERING[type];
+		const last = await readLastNumber(tx, type, changes[prefix] ?? before[prefix]);
+		if ((changes[next] ?? Infinity) <= last) throw new Refusal('number_used');
+		// Under a new prefix the old counter no longer holds the next number up, so it has to be stored.
+		if (changes[prefix] !== undefined && changes[prefix] !== before[prefix]) before[next] = 0;
+	}
+	for (const [id, value] of Object.entries(changes)) {
+		if (JSON.stringify(value) !== JSON.stringify(before[id as keyof BusinessProfile])) await setDetail(tx, id, value);
+	}
+};
+
+export const readLogo = async (tx: Tx): Promise<string | null> => {
+	const [row] = await tx.sql.select().from(profile).where(eq(profile.id, LOGO));
+	return row ? JSON.parse(row.json) : null;
+};
+
+export const saveLogo = (tx: Tx, logo: string | null): Promise<void> => setDetail(tx, LOGO, logo);
