@@ -30,16 +30,14 @@ const issue = async (
 	const profile = await readProfile(tx);
 	const id = tx.newId();
 	const number = await takeNumber(tx, facts.type, profile);
-	await tx.sql
-		.insert(documents)
-		.values({
-			...blankDocument(facts.type, profile, tx.today),
-			...facts,
-			id,
-			number,
-			createdAt: tx.now,
-			updatedAt: tx.now,
-		});
+	await tx.sql.insert(documents).values({
+		...blankDocument(facts.type, profile, tx.today),
+		...facts,
+		id,
+		number,
+		createdAt: tx.now,
+		updatedAt: tx.now,
+	});
 	await insertLines(tx, { id, lines: [] }, lines);
 	await settleDocuments(tx, [id]);
 	return id;

@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 import type { DocumentFacts } from '@/types/document';
-import { standingOf } from '@/utils/documents/standing';
+import { searchTextOf, standingOf } from '@/utils/documents/standing';
 import { chunksOf } from '@/utils/lists';
-import { folded } from '@/utils/search';
 import { among } from '../bulk';
 import { documents } from '../schema';
 import type { Tx } from '../transaction';
@@ -31,14 +30,9 @@ const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> 
 export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {
 	for (const chunk of chunksOf(await withRelatives(tx, ids), DOCUMENTS_AT_ONCE)) {
 		for (const document of await readWithParts(tx, chunk)) {
-			const words = [
-				document.number,
-				document.customerSnapshot?.name,
-				...document.lines.map((line) => line.description),
-			];
 			const settled = {
 				...standingOf(document, document.lines, document.payments),
-				searchText: folded([...new Set(words)].join('\n')),
+				searchText: searchTextOf(document, document.lines),
 			};
 			const stale = Object.entries(settled).some(([key, value]) => document[key as keyof typeof settled] !== value);
 			if (stale) await tx.sql.update(documents).set(settled).where(eq(documents.id, document.id));

@@ -1,5 +1,6 @@
 import type { DocumentFacts, DocumentStanding, JobDocument, LineFields, ReceivedPayment } from '@/types/document';
 import { portionCents, priceDocument, sumCents } from '@/utils/money';
+import { folded } from '@/utils/search';
 
 export const needsAttention = (line: LineFields): boolean => line.flagged || line.unitPriceCents === null;
 
@@ -32,3 +33,9 @@ export const standingOf = (
 		flaggedCount,
 	};
 };
+
+/** What a search finds a document by: its number, its customer and its lines. */
+export const searchTextOf = (facts: DocumentFacts, lines: readonly LineFields[]): string =>
+	folded(
+		[...new Set([facts.number, facts.customerSnapshot?.name, ...lines.map((line) => line.description)])].join('\n'),
+	);

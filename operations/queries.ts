@@ -1,0 +1,76 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm/table';
+import { readCustomers } from '@/db/customers';
+import type { Database, Work } from '@/db/database';
+import { readDocument } from '@/db/documents/read';
+import { readPriceItems } from '@/db/priceItems';
+import { readLogo, readProfile } from '@/db/profile';
+import {
+	counters,
+	customers,
+	documents,
+	lines,
+	payments,
+	priceItems,
+	profile,
+	reminders,
+	signatures,
+} from '@/db/schema';
+import type { Customer } from '@/types/customer';
+import type { FullDocument } from '@/types/document';
+import type { PriceItem } from '@/types/priceItem';
+import type { BusinessProfile } from '@/types/profile';
+import { directoryOf, type Directory } from '@/utils/search';
+
+export const ENTITLEMENT_KEY = 'entitlement';
+
+/** A cached read of the database, which goes stale when one of its tables is written. */
+export interface LiveQuery<Value> {
+	queryKey: unknown[];
+	queryFn(): Promise<Value>;
+	meta: { tables: string[] };
+}
+
+export const readsFrom = (tables: Table[]): LiveQuery<unknown>['meta'] => ({ tables: tables.map(getTableName) });
+
+export const liveQuery = <Value>(
+	db: Database,
+	queryKey: unknown[],
+	tables: Table[],
+	read: Work<Value>,
+): LiveQuery<Value> => ({
+	queryKey,
+	queryFn: () => db.read(read),
+	meta: readsFrom(tables),
+});
+
+export const refreshOnChange = (db: Database, queries: QueryClient): void => {
+	db.onChange((written) => {
+		void queries.invalidateQueries({
+			predicate: ({ meta }) => Array.isArray(meta?.tables) && meta.tables.some((table) => written.has(table)),
+		});
+	});
+};
+
+export const profileQuery = (db: Database): LiveQuery<BusinessProfile> =>
+	liveQuery(db, ['profile'], [profile, counters], readProfile);
+
+export const logoQuery = (db: Database): LiveQuery<string | null> => liveQuery(db, ['logo'], [profile], readLogo);
+
+export const documentQuery = (db: Database, id: string): LiveQuery<FullDocument | null> =>
+	liveQuery(db, ['document', id], [documents, lines, payments, reminders, signatures], (tx) => readDocument(tx, id));
+
+export const priceBookQuery = (db: Database): LiveQuery<Directory<PriceItem>> =>
+	liveQuery(db, ['priceBook'], [priceItems], async (tx) =>
+		directoryOf(await readPriceItems(tx), (item) => item.aliases),
+	);
+
+export const customersQuery = (db: Database): LiveQuery<Directory<Customer>> =>
+	liveQuery(db, ['customers'], [customers], async (tx) =>
+		directoryOf(await readCustomers(tx), ({ phone, email, address }) => [
+			phone,
+			phone.replace(/\D/g, ''),
+			email,
+			address,
+		]),
+	);

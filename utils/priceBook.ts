@@ -1,0 +1,15 @@
+import type { BookItem } from '@/types/api';
+import type { PriceItem, PriceItemFields } from '@/types/priceItem';
+import { toUnits } from './money';
+
+/** The drafter and the backend count in whole currency units. */
+export const withWirePrice = (item: PriceItem): PriceItem & BookItem => ({
+	...item,
+	price: toUnits(item.unitPriceCents),
+});
+
+/** The two prices that nearly every job needs. The amounts are always the user's own. */
+export const STARTER_ITEMS = {
+	serviceCall: { name: 'Service call', kind: 'fee', unit: '', aliases: ['trip charge', 'call out'] },
+	hourlyRate: { name: 'Labor', kind: 'labor', unit: 'hr', aliases: ['hourly rate'] },
+} satisfies Record<string, Omit<PriceItemFields, 'unitPriceCents'>>;
