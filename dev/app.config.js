@@ -1,0 +1,13 @@
+const { name, slug, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { version } = require('../package.json');
+
+module.exports = {
+	name,
+	slug,
+	scheme,
+	version,
+	orientation,
+	userInterfaceStyle,
+	web: { favicon: '../assets/favicon.png' },
+	extra: { policyLinks: { privacy: 'https://example.com/privacy', terms: 'https://example.com/terms' } },
+};

@@ -1,0 +1,32 @@
+import { onceSuccessful } from '@/platform/promises';
+import { openSqlite } from '@/platform/sqlite';
+import type { Services } from '@/services';
+
+/** Longer than a page that is being reloaded keeps its lock. */
+const NOTICE_DELAY_MS = 500;
+
+const holdLock = onceSuccessful(async () => {
+	const notice = document.createElement('div');
+	notice.role = 'alert';
+	notice.textContent = 'Sayso is open in another tab. Close that tab to carry on here.';
+	notice.style.cssText =
+		'position:fixed;inset:0;z-index:1;display:grid;place-items:center;padding:24px;text-align:center;' +
+		'font:18px system-ui;color-scheme:light dark;background:Canvas;color:CanvasText';
+	const timer = setTimeout(() => document.body.append(notice), NOTICE_DELAY_MS);
+
+	await new Promise<void>((granted) => {
+		// The inner promise never settles, so the lock is held until the tab closes.
+		navigator.locks.request('sayso.database', () => new Promise(() => granted()));
+	});
+	clearTimeout(timer);
+	notice.remove();
+});
+
+/** Only one tab can have the database's files open, so a second one waits its turn. */
+export const openSqliteInOneTab: Services['openSqlite'] = async () => {
+	await holdLock();
+	const connection = await openSqlite();
+	// With no shared memory, a browser gets the phone's write-ahead log only under an exclusive lock.
+	await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+	return connection;
+};
