@@ -1,0 +1,132 @@
+import { isServiceWord, isUnitWord, statedKind } from './kinds';
+import { isAmount } from './priceCell';
+import { accept, quoted, refuse, type Read } from './reading';
+import { cellAt } from './rows';
+import { columnsNamed, type ListShape, type Table } from './table';
+
+const HEADERS = {
+	name: [
+		/^(item|product|service|productservice|part|task|job|material)?(full)?name$/,
+		/^((line)?items?|products?((or|and)?services?)?|services?|itemservice|serviceitem|parts?|tasks?|jobs?|work)$/,
+		/^((item|product|service|sales|job|work)?desc(ription)?|title|materials?)$/,
+	],
+	// What the user pays for a thing counts only where the list has nothing that they charge for it.
+	price: [
+		/^(sales?|sell|selling|customer|client)(unit)?(price|rate|pricerate)$/,
+		/^(unit)?prices?(per(unit|item)|each|unit|rate)?$/,
+		/^(unit|hourly|flat|standard|billing)?rates?(perunit|perhour)?$/,
+		/^(?!.*(purchas|cost|buy|wholesale|supplier|vendor|total|list$|book|type|source|includes)).*price|^(retail|sell)$/,
+		/^(charge|fee)s?$/,
+		/^((unit|item)cost|costper(unit|item)|costeach)$/,
+		/^amount$/,
+		/^costs?$/,
+	],
+	kind: [/^kind$/, /^(item|product)?type$/, /^(category|group)$/],
+	unit: [/^(units?|unitofmeasure(ment)?|unittype|uom|um|per)$/],
+	aliases: [/^(alias(es)?|othernames|alsocalled|alsoknownas|aka|synonyms|keywords)$/],
+};
+
+const isWords = (cell: string): boolean => /\p{L}/u.test(cell) && !isAmount(cell);
+
+export const PRICE_LIST: ListShape = {
+	headers: HEADERS,
+	isEntry: (cells) => cells.some(isAmount) && cells.some(isWords),
+	title: /\b(price ?(list|book|sheet)|prices|pricing|rates|rate (card|sheet))\b/i,
+};
+
+export interface PriceColumns {
+	name: number;
+	price: number;
+	kind?: number;
+	unit?: number;
+	aliases?: number;
+}
+
+export const PRICE_BOOK_HEADER = ['Name', 'Kind', 'Unit', 'Price', 'Aliases'];
+const EXPORTED: PriceColumns = { name: 0, kind: 1, unit: 2, price: 3, aliases: 4 };
+
+const SAMPLE = { rows: 200, columns: 100 };
+
+/** The filled cells of each column, from the first rows that hold an amount. */
+const sampleColumns = ({ rows, header }: Table): string[][] => {
+	const columns: string[][] = [];
+	let sampled = 0;
+	for (const { number, cells } of rows) {
+		if (number < (header?.number ?? 0) || !cells.some(isAmount)) continue;
+		cells.slice(0, SAMPLE.columns).forEach((cell, column) => (columns[column] ??= []).push(cell));
+		if (++sampled === SAMPLE.rows) break;
+	}
+	return columns.map((cells) => cells.filter(Boolean));
+};
+
+type CellTest = (cell: string) => boolean;
+
+const mostly = (cells: readonly string[] = [], test: CellTest): boolean => cells.filter(test).length * 2 > cells.length;
+
+const namedPriceColumns = ({ labels }: Table): number[] =>
+	HEADERS.price.map((pattern) => columnsNamed(labels, [pattern])).find((columns) => columns.length > 0) ?? [];
+
+/** The columns that are amounts in most rows or, among several, those written with a currency sign. */
+const amountColumns = (samples: string[][], among: number[]): number[] => {
+	const counts = among.map((column) => samples[column]?.filter(isAmount).length ?? 0);
+	const amounts = among.filter((_, index) => (counts[index] ?? 0) * 2 > Math.max(...counts));
+	const signed = amounts.filter((column) => mostly(samples[column], (cell) => /\p{Sc}/u.test(cell)));
+	return signed.length > 0 ? signed : amounts;
+};
+
+/** A header over numbers that are not what the user charges. */
+export const OTHER_NUMBERS =
+	/cost|purchas|wholesale|total|balance|qty|quantity|stock|hours|minutes|tax|markup|margin|sku|code|number|zip|phone|id$/;
+
+const findPriceColumn = (table: Table, samples: string[][]): Read<number> => {
+	const { header, labels } = table;
+	const named = namedPriceColumns(table);
+	const unexplained = [...samples.keys()].filter((column) => !OTHER_NUMBERS.test(labels[column] ?? ''));
+	const [column, rival] = named.length > 0 ? named : amountColumns(samples, unexplained);
+
+	if (column === undefined) {
+		return refuse(
+			'No column of prices was found. Put names in one column and prices in another, headed Name and Price.',
+		);
+	}
+	if (rival === undefined) return accept(column);
+	return refuse(
+		header
+			? `Both ${quoted(cellAt(header, column))} and ${quoted(cellAt(header, rival))} could be the price. Head only the one you charge “Price”.`
+			: 'More than one column could be the price. Add a first row that names the columns, such as Name, Cost, Price.',
+	);
+};
+
+/** `1`, `PL-100`, `A17`: an "Item" column is often a stock code, with the name under "Description". */
+const isCode = (cell: string): boolean => /^[A-Z]{0,4}[-_#]?\d[\w.-]*$/.test(cell) || isAmount(cell);
+
+const isKindWord = (cell: string): boolean => statedKind(cell) !== undefined || isServiceWord(cell);
+
+/** Goes by the header, and by what the cells hold where there is none or it has names of its own. */
+export const findPriceColumns = (table: Table): Read<PriceColumns> => {
+	if (table.header?.cells.join() === PRICE_BOOK_HEADER.join()) return accept(EXPORTED);
+
+	const samples = sampleColumns(table);
+	const price = findPriceColumn(table, samples);
+	if (!price.ok) return price;
+
+	const others = [...samples.keys()].filter((column) => column !== price.value);
+	const holding = (test: CellTest, among = others) => among.filter((column) => mostly(samples[column], test));
+	const named = (role: keyof typeof HEADERS) => columnsNamed(table.labels, HEADERS[role]);
+	const isName = (cell: string) => isWords(cell) && !isCode(cell);
+	// A category repeats down the list, and a name hardly does.
+	const variety = (column: number) => new Set(samples[column]).size;
+	const texts = holding((cell) => isName(cell) && !isKindWord(cell) && !isUnitWord(cell));
+	const varied = texts.find((column) => variety(column) > 0.75 * Math.max(...texts.map(variety)));
+
+	const name = holding(isName, named('name'))[0] ?? named('name')[0] ?? varied ?? holding(isWords)[0];
+	if (name === undefined) return refuse('No column of names was found. Add one headed Name.');
+
+	const rest = others.filter((column) => column !== name);
+	const kind = named('kind')[0] ?? holding(isKindWord, rest)[0];
+	const inExportOrder = name === EXPORTED.name && kind === EXPORTED.kind && price.value === EXPORTED.price;
+	if (!table.header && inExportOrder) return accept(EXPORTED);
+
+	const unit = named('unit').find((column) => !mostly(samples[column], isAmount)) ?? holding(isUnitWord, rest)[0];
+	return accept({ name, price: price.value, kind, unit, aliases: named('aliases')[0] });
+};
