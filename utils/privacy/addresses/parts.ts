@@ -1,0 +1,98 @@
+import { ZERO_WORDS } from '@/utils/text/vocabulary/numberWords';
+import {
+	ADDRESS_SPELLINGS,
+	DIRECTIONS,
+	LOOSE_STREET_TYPES,
+	RARE_STREET_TYPES,
+	STATES,
+	STREET_TYPES,
+	UNIT_WORDS,
+} from '../vocabulary/places';
+import { isDigits, runsOn, wordAt, type Word } from '../words';
+
+const MOST_NUMBER_WORDS = 5;
+const MOST_TOWN_WORDS = 3;
+
+/** `St` is `street`, and `N` is `north`. */
+export const inFull = ({ key }: Word): string => ADDRESS_SPELLINGS.get(key)?.[0] ?? key;
+
+export const isStreetType = (word: Word): boolean =>
+	[STREET_TYPES, LOOSE_STREET_TYPES, RARE_STREET_TYPES].some((types) => types.has(inFull(word)));
+
+/** The `th` of `5th`. */
+export const isOrdinalEnding = (word: Word): boolean => word.gap === '' && /^(?:st|nd|rd|th)$/.test(word.key);
+
+/** Whether the word goes on from the one before, which may be shortened with a point: `N. Main`. */
+export const followsOn = (words: readonly Word[], index: number): boolean => {
+	const word = wordAt(words, index);
+	const before = wordAt(words, index - 1);
+	return runsOn(word) || word.gap === '' || (/^\. ?$/.test(word.gap) && inFull(before) !== before.key);
+};
+
+/** Where the house number before the street name at `name` starts, or `name` if there is none. */
+export const startOfHouseNumber = (words: readonly Word[], name: number): number => {
+	if (!runsOn(wordAt(words, name))) return name;
+	const last = wordAt(words, name - 1);
+	const hasSuffix = last.key === '1/2' || (/^[a-z]$/.test(last.key) && /^-?$/.test(last.gap));
+	const written = hasSuffix ? name - 2 : name - 1;
+	const number = wordAt(words, written);
+	if (isDigits(number)) {
+		if (/[$£€]$/.test(number.gap)) return name;
+		return number.gap === '-' && isDigits(wordAt(words, written - 1)) ? written - 1 : written;
+	}
+	let first = name;
+	while (first > name - MOST_NUMBER_WORDS && runsOn(wordAt(words, first))) {
+		const { key, sense } = wordAt(words, first - 1);
+		if (/^\d/.test(key) || (sense !== 'number' && !ZERO_WORDS.has(key))) break;
+		first--;
+	}
+	return first;
+};
+
+const goesOn = (word: Word): boolean => /^\.?,? ?#?$/.test(word.gap);
+
+/** Steps over `Apt 4B`, `unit twelve` or `#3`. */
+export const pastUnit = (words: readonly Word[], at: number): number => {
+	if (!goesOn(wordAt(words, at))) return at;
+	const first = UNIT_WORDS.has(inFull(wordAt(words, at))) ? at + 1 : at;
+	const label = wordAt(words, first);
+	if ((first === at && !label.gap.endsWith('#')) || (label.sense !== 'number' && label.key.length !== 1)) return at;
+	const after = wordAt(words, first + 1);
+	return /^-?$/.test(after.gap) || (runsOn(after) && /^[b-h]$/.test(after.key)) ? first + 2 : first + 1;
+};
+
+const pastZip = (words: readonly Word[], at: number): number => {
+	const [zip, after] = [wordAt(words, at), wordAt(words, at + 1)];
+	if (!goesOn(zip) || !/^\d{5}$/.test(zip.key) || (after.sense === 'measure' && runsOn(after))) return at;
+	return after.gap === '-' && isDigits(after) ? at + 2 : at + 1;
+};
+
+const pastStateAndZip = (words: readonly Word[], at: number): number => {
+	const state = wordAt(words, at);
+	if (!goesOn(state) || !STATES.has(state.key)) return pastZip(words, at);
+	const next = pastZip(words, at + 1);
+	return next > at + 1 || state.sense === 'unknown' ? next : at;
+};
+
+/** Steps over `, Dayton, OH 45402` or `in Everett`. Plain words are a town only before a state or a ZIP code. */
+const pastTown = (words: readonly Word[], at: number): number => {
+	const first = wordAt(words, at).key === 'in' ? at + 1 : at;
+	let named = at;
+	for (let next = first; next <= first + MOST_TOWN_WORDS; next++) {
+		const end = pastStateAndZip(words, next);
+		if (end > next) return end;
+		const word = wordAt(words, next);
+		const isParted = next === first ? !/^(?:\.?,)? $/.test(word.gap) : !followsOn(words, next);
+		if (isParted || word.sense === 'grammar' || word.sense === 'number') break;
+		const isName = word.sense === 'unknown' ? word.capital || first > at : word.capital && first > at;
+		if (isName && word.sense !== 'calendar' && (next === first || named === next)) named = next + 1;
+	}
+	return named;
+};
+
+/** Steps from the end of a street's name over the rest of the address. */
+export const pastAddress = (words: readonly Word[], at: number): number => {
+	const word = wordAt(words, at);
+	const isQuarter = followsOn(words, at) && word.key.length <= 2 && DIRECTIONS.has(inFull(word));
+	return pastTown(words, pastUnit(words, isQuarter ? at + 1 : at));
+};

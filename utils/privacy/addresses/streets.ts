@@ -1,0 +1,109 @@
+import {
+	ADDRESS_LEADS,
+	DIRECTIONS,
+	LEADING_STREET_TYPES,
+	LOOSE_STREET_TYPES,
+	NUMBERED_PLACES,
+	ORDINALS,
+	PLACE_LEADS,
+	STREET_NAME_WORDS,
+	STREET_TYPES,
+} from '../vocabulary/places';
+import { cover, endsPhrase, isDigits, isInTradePhrase, runsOn, wordAt, type Finding, type Word } from '../words';
+import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, pastUnit, startOfHouseNumber } from './parts';
+
+const MOST_NAME_WORDS = 4;
+
+/** The words of a street, with its house number, run from the first up to the second. */
+type Street = [first: number, next: number];
+type StreetReader = (words: readonly Word[], index: number) => Street | null;
+
+const isProper = (word: Word): boolean =>
+	word.capital ||
+	word.sense === 'unknown' ||
+	word.sense === 'number' ||
+	[STREET_NAME_WORDS, ORDINALS, DIRECTIONS].some((list) => list.has(inFull(word)));
+
+/** Walks back from a street type over the words that `fits` takes for its name. */
+const startOfName = (words: readonly Word[], type: number, fits: (word: Word) => boolean): number => {
+	let first = type;
+	while (first > Math.max(0, type - MOST_NAME_WORDS) && followsOn(words, first)) {
+		const word = wordAt(words, first - 1);
+		const isPlain = ['grammar', 'measure'].includes(word.sense) && !(word.capital && runsOn(word));
+		if (first > 1 && isOrdinalEnding(word)) first -= 2;
+		else if (isPlain || word.sense === 'number' || (word.gap === '' && first > 1) || !fits(word)) break;
+		else first--;
+	}
+	return first;
+};
+
+/** "418 Juniper Street", "on Elm Ave". The plainer the street type, the more the rest must look like an address. */
+const endingInType: StreetReader = (words, index) => {
+	const type = wordAt(words, index);
+	if (!isStreetType(type) || isOrdinalEnding(type) || wordAt(words, index - 1).possessive) return null;
+	const isSure = STREET_TYPES.has(inFull(type));
+	const isLoose = LOOSE_STREET_TYPES.has(inFull(type));
+	if (!type.capital && isInTradePhrase(words, index)) return null;
+
+	const name = startOfName(words, index, () => true);
+	const first = startOfHouseNumber(words, name);
+	if (first < name && name < index) {
+		const nameWords = words.slice(name, index);
+		const signs = [
+			nameWords.every(isProper),
+			nameWords.every((word) => word.sense !== 'job' || isProper(word)),
+			endsPhrase(words, first - 1, PLACE_LEADS),
+			type.capital || type.key !== inFull(type),
+		];
+		if (signs.filter(Boolean).length >= (isSure ? 1 : isLoose ? 2 : 3)) return [first, index + 1];
+	}
+
+	const bare = startOfName(words, index, (word) =>
+		type.capital ? word.capital || word.key.length <= 2 : isProper(word),
+	);
+	const isLed = ['on', 'off'].includes(wordAt(words, bare - 1).key);
+	const isNamed = words.slice(bare, index).some(({ sense }) => sense !== 'job');
+	const signs = [isSure, isSure || isLoose, type.capital && isNamed, isLed];
+	return bare < index && signs.filter(Boolean).length >= 2 ? [bare, index + 1] : null;
+};
+
+/** "1520 Calle Serena", and after words that lead to an address, "418 Juniper". */
+const withoutEnding: StreetReader = (words, index) => {
+	const word = wordAt(words, index);
+	if (wordAt(words, index - 1).sense !== 'number' || ['number', 'measure', 'brand'].includes(word.sense)) return null;
+	const first = startOfHouseNumber(words, index);
+	if (first === index) return null;
+	const startsWithType = LEADING_STREET_TYPES.has(word.key) && wordAt(words, index + 1).sense === 'unknown';
+	const hasDirection = DIRECTIONS.has(inFull(word)) && wordAt(words, index + 1).capital && followsOn(words, index + 1);
+	const leads = word.capital && word.sense === 'unknown' ? PLACE_LEADS : ADDRESS_LEADS;
+	if (!startsWithType && !hasDirection && !(isProper(word) && endsPhrase(words, first - 1, leads))) return null;
+	const after = wordAt(words, index + 1);
+	const hasTwoWords = startsWithType || DIRECTIONS.has(inFull(word)) || (after.capital && runsOn(after));
+	return [first, hasTwoWords ? index + 2 : index + 1];
+};
+
+/** "PO Box 12", "4410 County Road 9". */
+const numbered: StreetReader = (words, index) => {
+	const number = wordAt(words, index + 1);
+	if (number.sense !== 'number' || !followsOn(words, index + 1)) return null;
+	const place = inFull(wordAt(words, index));
+	const hasTwoWords = NUMBERED_PLACES.has(`${wordAt(words, index - 1).key}_${place}`);
+	if (!hasTwoWords && !NUMBERED_PLACES.has(place)) return null;
+	const after = wordAt(words, index + 2);
+	const goesOn = !isDigits(number) && after.sense === 'number' && runsOn(after);
+	const name = hasTwoWords || /^(?:state|us|old)$/.test(wordAt(words, index - 1).key) ? index - 1 : index;
+	return [startOfHouseNumber(words, name), goesOn ? index + 3 : index + 2];
+};
+
+/** "Apt 4B" with no street before it. */
+const apartment: StreetReader = (words, index) => {
+	const next = wordAt(words, index).key === 'apt' ? pastUnit(words, index) : index;
+	return next > index ? [index, next] : null;
+};
+
+/** Street addresses that are known by their shape alone. */
+export const findStreets = (words: readonly Word[]): Finding[] =>
+	words.flatMap((_, at) => {
+		const street = numbered(words, at) ?? endingInType(words, at) ?? withoutEnding(words, at) ?? apartment(words, at);
+		return street ? cover('address', words, street[0], pastAddress(words, street[1])) : [];
+	});

@@ -1,0 +1,84 @@
+import type { PLACEHOLDERS } from '@/utils/text/placeholders';
+import { tokenize, type Span } from '@/utils/text/tokens';
+import { senseOf, type Sense } from './lexicon';
+import { TRADE_PHRASES } from './vocabulary/trade';
+
+/** A token of letters or of digits, with what redaction asks about it. */
+export interface Word extends Span {
+	/** Its spelling for comparisons: `O'Neil's` is `oneil`. */
+	key: string;
+	sense: Sense;
+	/** The spaces and signs between it and the word before. */
+	gap: string;
+	possessive: boolean;
+	/** It starts with a capital letter and is not all capitals. */
+	capital: boolean;
+}
+
+/** A stretch of the text that must not be sent. */
+export interface Finding extends Span {
+	kind: keyof typeof PLACEHOLDERS;
+}
+
+/** Letters that have no accent to drop, as an English keyboard spells them. */
+const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' };
+
+const withoutPossessive = (folded: string): string => (folded.endsWith("'s") ? folded.slice(0, -2) : folded);
+
+const keyOf = (folded: string): string =>
+	withoutPossessive(folded).replace(/['ʻłøđıßæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
+
+export const readWords = (text: string): Word[] => {
+	const words: Word[] = [];
+	for (const { kind, text: folded, start, end } of tokenize(text)) {
+		if (kind !== 'word' && kind !== 'digits') continue;
+		words.push({
+			key: keyOf(folded),
+			sense: kind === 'digits' ? 'number' : senseOf(withoutPossessive(folded)),
+			gap: text.slice(words.at(-1)?.end ?? 0, start),
+			possessive: folded.endsWith("'s"),
+			capital: /^\p{Lu}.*\p{Ll}/u.test(text.slice(start, end)),
+			start,
+			end,
+		});
+	}
+	return words;
+};
+
+/** The keys of `readWords` alone. It runs for every saved customer, so plain words skip the tokenizer. */
+export const readKeys = (text: string): string[] =>
+	/^[a-z ]+$/i.test(text)
+		? (text.toLowerCase().match(/[a-z]+/g) ?? [])
+		: tokenize(text).flatMap((token) => (token.kind === 'mark' ? [] : keyOf(token.text)));
+
+/** Stands past either end of the text, so that looking around a word needs no check. */
+const EDGE: Word = { key: '', sense: 'grammar', gap: '\n', possessive: false, capital: false, start: 0, end: 0 };
+
+export const wordAt = (words: readonly Word[], index: number): Word => (index < 0 ? EDGE : (words[index] ?? EDGE));
+
+export const isDigits = (word: Word): boolean => /^\d+$/.test(word.key);
+
+/** Nothing but spaces or a hyphen parts it from the word before. */
+export const runsOn = (word: Word): boolean => /^(?:[^\S\n]+|\p{Pd})$/u.test(word.gap);
+
+/** Whether the word at `index`, alone or with the word before it, is in a list where `_` joins two words. */
+export const endsPhrase = (words: readonly Word[], index: number, phrases: ReadonlySet<string>): boolean => {
+	const { key } = wordAt(words, index);
+	return phrases.has(key) || phrases.has(`${wordAt(words, index - 1).key}_${key}`);
+};
+
+export const isInTradePhrase = (words: readonly Word[], index: number): boolean =>
+	endsPhrase(words, index, TRADE_PHRASES) || endsPhrase(words, index + 1, TRADE_PHRASES);
+
+/** The "call" of "service call" introduces no person and no phone number. */
+export const isServiceCall = (words: readonly Word[], index: number): boolean => {
+	const word = wordAt(words, index);
+	return word.key === 'call' && runsOn(word) && ['job', 'measure'].includes(wordAt(words, index - 1).sense);
+};
+
+/** Covers the words from `first` up to, but not including, `next`. */
+export const cover = (kind: Finding['kind'], words: readonly Word[], first: number, next: number): Finding => ({
+	kind,
+	start: wordAt(words, first).start,
+	end: wordAt(words, next - 1).end,
+});
