@@ -4,6 +4,6 @@ export default defineConfig({
 	dialect: 'sqlite',
 	driver: 'expo',
 	casing: 'snake_case',
-	schema: './db/schema.ts',
+	schema: ['./db/schema.ts', './db/mirror/schema.ts'],
 	out: './drizzle',
 });

@@ -15,5 +15,5 @@ export const insertRows = async <Table extends SQLiteTable>(
 };
 
 /** `column IN (...)` as one parameter, however long the list. */
-export const among = (column: SQLiteColumn, values: readonly string[]): SQL =>
+export const among = (column: SQLiteColumn, values: readonly (string | number)[]): SQL =>
 	sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;

@@ -7,6 +7,7 @@ import type { Confirmation, RefusalReason } from '@/types/refusal';
 import { calendarDateOf } from '@/utils/dates';
 import { currencyOf } from '@/utils/region';
 import { atomically, migrate, type OpenFailure } from './migrate';
+import { stampChangesAt, startCapture } from './mirror/capture';
 import { Refusal, type Tx } from './transaction';
 
 export type Work<Value> = (tx: Tx) => Promise<Value>;
@@ -37,6 +38,7 @@ export const openDatabase = async (
 	if (failure) return { ok: false, reason: failure };
 	// Only now: with foreign keys on, a migration that rebuilds the documents table would delete every line.
 	await connection.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -20000');
+	await startCapture(connection);
 
 	const listeners = new Set<(tables: ReadonlySet<string>) => void>();
 	let written = new Set<string>();
@@ -49,6 +51,8 @@ export const openDatabase = async (
 			const rows = await connection.query(statement, params);
 			return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
 		},
+		// Drizzle reads the casing only from its third argument.
+		undefined,
 		{ casing: 'snake_case' },
 	);
 
@@ -69,7 +73,7 @@ export const openDatabase = async (
 			try {
 				const value = await takeTurn((tx) => {
 					written = tables;
-					return atomically(connection, () => change(tx));
+					return atomically(connection, () => stampChangesAt(connection, tx.now).then(() => change(tx)));
 				}, confirmed);
 				if (tables.size > 0) listeners.forEach((listener) => listener(tables));
 				return { ok: true, value };

@@ -126,4 +126,26 @@ CREATE TABLE `signatures` (
 	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `signatures_by_document` ON `signatures` (`document_id`);
+CREATE INDEX `signatures_by_document` ON `signatures` (`document_id`);--> statement-breakpoint
+CREATE TABLE `mirror_files` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`name` text NOT NULL,
+	`writer` text,
+	`retired_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `mirror_rows` (
+	`id` text NOT NULL,
+	`table_key` text NOT NULL,
+	`owner` text NOT NULL,
+	`life` integer NOT NULL,
+	`since` integer NOT NULL,
+	`stamps` text NOT NULL,
+	`held` text,
+	`file` integer,
+	PRIMARY KEY(`id`, `table_key`)
+);
+--> statement-breakpoint
+CREATE INDEX `mirror_rows_by_owner` ON `mirror_rows` (`owner`);--> statement-breakpoint
+CREATE INDEX `mirror_rows_by_file` ON `mirror_rows` (`file`);--> statement-breakpoint
+CREATE INDEX `mirror_rows_held` ON `mirror_rows` (`table_key`) WHERE held is not null;

@@ -14,7 +14,7 @@ interface PricedDocument extends JobDocument {
 }
 
 /** Each estimate's invoice. Where two offline devices each made one, the earlier counts. */
-const invoicesOf = async (tx: Tx, estimateIds: string[]): Promise<Map<string | null, DocumentLink>> => {
+export const invoicesOf = async (tx: Tx, estimateIds: string[]): Promise<Map<string | null, DocumentLink>> => {
 	const rows = await tx.sql
 		.select({ id: documents.id, number: documents.number, estimateId: documents.sourceEstimateId })
 		.from(documents)

@@ -1,17 +1,18 @@
 import { eq } from 'drizzle-orm/sql';
-import { insertRows } from '../bulk';
 import { documents, payments } from '../schema';
 import type { Tx } from '../transaction';
 import { readDocument, requireDocument } from './read';
 import { settleDocuments } from './settle';
 
+/** A payment keeps its ID as it moves, so that no merge or restore can make two of it. */
+export const movePayments = async (tx: Tx, fromId: string, toId: string): Promise<void> => {
+	await tx.sql.update(payments).set({ documentId: toId }).where(eq(payments.documentId, fromId));
+};
+
 export const removeDocument = async (tx: Tx, id: string): Promise<void> => {
-	const { invoice, payments: deposits, sourceEstimateId } = await requireDocument(tx, id);
-	if (invoice) {
-		// The deposit still counts on the invoice. Its new ID follows from the old, so two devices make the same copy.
-		const kept = deposits.map((deposit) => ({ ...deposit, id: `${deposit.id}+`, documentId: invoice.id }));
-		await insertRows(tx, payments, kept);
-	}
+	const { invoice, sourceEstimateId } = await requireDocument(tx, id);
+	// The deposit still counts on the invoice.
+	if (invoice) await movePayments(tx, id, invoice.id);
 	await tx.sql.delete(documents).where(eq(documents.id, id));
 	await settleDocuments(tx, [sourceEstimateId ?? id]);
 };
