@@ -6,7 +6,6 @@ import { folder, outboxFile } from './folders';
 export const files: Files = {
 	saveText: async (name, mimeType, text) => {
 		const file = outboxFile(name);
-		file.create({ overwrite: true });
 		file.write(text);
 		return { uri: file.uri, name: file.name, mimeType };
 	},
