@@ -45,3 +45,21 @@ export const WORK_TIME_WORDS = wordSet('hour hours hr hrs day days guys men');
 
 /** A number before one of these counts nothing, so it may be the end of a price: "two dollars fifty a foot". */
 export const WORDS_AFTER_PRICE = wordSet('a an per each apiece for and plus');
+
+/** A number after one of these names something: "R 22", "schedule 40", "unit 12". */
+export const LABEL_WORDS = wordSet(`
+	r cat schedule sch merv type size number # model level grade series apt apartment suite code serial phase
+`);
+
+/** A number after one of these is a date, a time or a reading. */
+export const CALENDAR_WORDS = wordSet(`
+	january february march april may june july august september october november december jan feb aug sept oct nov dec
+	monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thurs fri sat sun tomorrow tonight
+	morning afternoon after before until till since by reading reads read showing start starting come back there home
+`);
+
+/** A number after one of these is how many. */
+export const COUNT_WORDS = wordSet('x qty quantity times count counted counting');
+
+/** Before one of these, two numbers in a row are a gauge or a rating: "twelve two romex". */
+export const GAUGED_WORDS = wordSet('romex wire cable mc nm uf bx capacitor capacitors cap dual run mfd microfarad');

@@ -1,0 +1,61 @@
+import type { BookItem } from '@/types/api';
+import { isFigure, type Term } from '@/utils/text/terms';
+import { HOUR, readUnit } from '@/utils/text/units';
+import { BROAD, compoundsOf, readName, type Part } from './names';
+
+export interface Entry {
+	item: BookItem;
+	/** In the form that figures carry. */
+	unit: string;
+}
+
+/** The name of an item, or one of its aliases. */
+export interface Name {
+	entry: Entry;
+	parts: Part[];
+}
+
+/** A price book, read and indexed. */
+export interface Book {
+	names: Name[];
+	hourly: Name[];
+	byKey: ReadonlyMap<string, Name[]>;
+}
+
+const sizeKey = (value: number, unit: string | null): string => `${value} ${unit ?? ''}`;
+
+/** What leads to a name. "Install" leads to too many, unless it is the whole name. */
+const keysOf = (parts: readonly Part[]): string[] => {
+	const telling = parts.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
+	const codes = parts.filter(({ size }) => Number.isNaN(size?.high));
+	return (telling.length > 0 ? [...telling, ...codes] : parts).flatMap(({ key, compounds, size }) =>
+		size && !Number.isNaN(size.high) ? [sizeKey(size.high, size.unit), sizeKey(size.high, null)] : [key, ...compounds],
+	);
+};
+
+export const readBook = (items: readonly BookItem[]): Book => {
+	const units = new Map<string, string>();
+	const byKey = new Map<string, Name[]>();
+	const names = items.flatMap((item) => {
+		const entry = { item, unit: units.get(item.unit) ?? readUnit(item.unit) };
+		units.set(item.unit, entry.unit);
+		return [item.name, ...item.aliases].map((written) => ({ entry, parts: readName(written, item.kind) }));
+	});
+	for (const name of names)
+		for (const key of keysOf(name.parts)) {
+			const sharing = byKey.get(key);
+			if (sharing) sharing.push(name);
+			else byKey.set(key, [name]);
+		}
+	return { names, byKey, hourly: names.filter(({ entry }) => entry.unit === HOUR) };
+};
+
+/** The names that share a telling word with the terms. */
+export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
+	const near = new Set<Name>();
+	terms.forEach((term, at) => {
+		const others = isFigure(term) ? [sizeKey(term.value, term.unit)] : compoundsOf(term, undefined, terms[at + 1]);
+		for (const key of [term.key, ...others]) book.byKey.get(key)?.forEach((name) => near.add(name));
+	});
+	return near;
+};

@@ -1,0 +1,71 @@
+import type { BookItem } from '@/types/api';
+import { CATEGORIES } from '@/utils/text/boundaries';
+import { keyOf, keySet } from '@/utils/text/lexicon';
+import { scanTerms } from '@/utils/text/scan';
+import { isFigure, roleTest, type Figure, type Term } from '@/utils/text/terms';
+import { wordSet } from '@/utils/text/vocabulary/lists';
+import { BROAD_ACTIONS, IMPLIED_OBJECTS } from '@/utils/text/vocabulary/work';
+
+/** One word or size of a price book name. */
+export interface Part {
+	/** A `note` stands in brackets and only tells twins apart. A `minor` word need not be said. */
+	role: 'noun' | 'quality' | 'action' | 'size' | 'note' | 'minor';
+	text: string;
+	key: string;
+	/** The keys that it makes when run together with the word before or after: "top soil" is "topsoil". */
+	compounds: string[];
+	size?: { low: number; high: number; unit: string | null };
+}
+
+export const BROAD = keySet(BROAD_ACTIONS);
+const IMPLYING_ACTIONS = new Map(
+	Object.entries(IMPLIED_OBJECTS).map(([noun, actions]) => [keyOf(noun), keySet(wordSet(actions))]),
+);
+const isGlue = roleTest('stop', 'pause', 'and', 'joiner', 'a', 'the', 'preposition', 'particle', 'link', 'each', 'lump');
+
+/** `up to 55"` and `over 2,000 sq ft` hold a range. */
+const sizeOf = (figure: Figure, [before, after]: (Term | undefined)[]): Part['size'] => {
+	const { value, from } = figure;
+	const unit = figure.unit ?? (after?.role === 'place' ? after.key : null);
+	if (/^(to|under|below|<)$/.test(before?.text ?? '')) return { low: 0, high: value, unit };
+	if (/^(over|above|>)$/.test(before?.text ?? '')) return { low: value + 0.001, high: Infinity, unit };
+	return { low: from ?? value, high: after?.text === '+' ? Infinity : value, unit };
+};
+
+export const compoundsOf = (term: Term, before: Term | undefined, after: Term | undefined): string[] => [
+	...(before ? [before.text + term.key] : []),
+	...(after ? [term.text + after.key] : []),
+];
+
+/** Reads one name or alias of an item. */
+export const readName = (written: string, kind: BookItem['kind']): Part[] => {
+	const terms = scanTerms(written);
+	const indexOf = (text: string): number => {
+		const index = terms.findIndex((term) => term.text === text);
+		return index > 0 ? index : Infinity;
+	};
+	const [notesFrom, unitFrom] = [indexOf('('), indexOf('per')];
+
+	const roleOf = (term: Term, at: number): Part['role'] => {
+		const isImplied = terms.some(({ key }) => IMPLYING_ACTIONS.get(term.key)?.has(key));
+		if (at > unitFrom || isImplied || CATEGORIES.has(term.key) || term.text === 'new') return 'minor';
+		if (at > notesFrom) return 'note';
+		if (isFigure(term)) return 'size';
+		if (term.text.length === 1 || term.text.startsWith('[')) return 'minor';
+		if (term.role === 'quality' || term.role === 'neutral') return 'quality';
+		return term.role === 'action' && kind !== 'material' ? 'action' : 'noun';
+	};
+
+	const parts = terms.flatMap((term, at): Part[] => {
+		if (isGlue(term)) return [];
+		const [before, after] = [terms[at - 1], terms[at + 1]];
+		const size = isFigure(term) ? sizeOf(term, [before, after]) : undefined;
+		const role = term.role === 'place' && isFigure(before) && !before.unit ? 'minor' : roleOf(term, at);
+		return [{ role, text: term.text, key: term.key, compounds: compoundsOf(term, before, after), size }];
+	});
+
+	// In "Replace switch" and "Pipe 3/4" the minor word is all that there is.
+	const stands = parts.some(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
+	const main = stands ? undefined : parts.find(({ role, text }) => role === 'minor' && !/^(.|new|fee|charge|rate|service)$/.test(text));
+	return parts.map((part) => (part === main ? { ...part, role: 'noun' } : part));
+};

@@ -1,0 +1,56 @@
+import { isFigure, isNaming, roleTest, type SaidName, type Term } from '@/utils/text/terms';
+import { namesNear, type Book, type Name } from '.';
+import { saysPart } from './covering';
+
+const LONGEST_NAME = 9;
+const mayFollowVerb = roleTest('a', 'the', 'bare', 'particle', 'filler');
+
+/** How many terms from an index on say all of a name, in any order. */
+const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name): number => {
+	const unsaid = new Set(parts);
+	let length = 0;
+	for (let at = from; at < from + LONGEST_NAME; at++) {
+		const term = terms[at];
+		const part = parts.find((candidate) => unsaid.has(candidate) && saysPart(terms, at, candidate));
+		if (part) {
+			unsaid.delete(part);
+			length = at + 1 - from;
+			continue;
+		}
+		// "Trim the eleven shrubs", "pull and reset".
+		const followsVerb = length === 1 && /^(action|quality)$/.test(terms[from]?.role ?? '') && mayFollowVerb(term);
+		const isWritten = term?.role === 'and' && length > 0 && /&|\+|\/| and /i.test([entry.item.name, ...entry.item.aliases].join());
+		if (!followsVerb && !isWritten && !(term?.text === '/' && length > 0)) break;
+	}
+	const hasWord = parts.some((part) => !unsaid.has(part) && part.role !== 'minor');
+	return hasWord && [...unsaid].every(({ role }) => role === 'minor' || role === 'note' || role === 'size') ? length : 0;
+};
+
+const asPartOf = (term: Term, name: SaidName, isSaidPart: boolean): Term => {
+	if (isFigure(term)) return { ...term, name, role: isSaidPart && term.role !== 'bare' ? 'size' : term.role };
+	if (term.role === 'and') return { ...term, name, role: 'particle' };
+	return { ...term, name, role: isSaidPart && !isNaming(term) ? 'thing' : term.role };
+};
+
+/** Marks the price book names that are said in full, so that none is split or taken for small talk. */
+export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
+	const terms = [...scanned];
+	for (let at = 0; at < terms.length; ) {
+		let [best, longest]: [Name | undefined, number] = [undefined, 0];
+		for (const name of namesNear(terms.slice(at, at + 3), book)) {
+			const length = name.parts.some((part) => saysPart(terms, at, part)) ? lengthSaid(terms, at, name) : 0;
+			if (length > longest) [best, longest] = [name, length];
+		}
+		if (best && (longest > 1 || isNaming(terms[at]) || mayFollowVerb(terms[at - 1]))) {
+			const { entry, parts } = best;
+			const isTask = entry.item.kind === 'labor' && (entry.unit === 'hr' || parts.length > 1 || parts[0]?.role === 'action');
+			const name = { unit: entry.unit, complete: isTask || entry.item.kind === 'fee' };
+			const marked = terms.slice(at, at + longest).map((term, offset) =>
+				asPartOf(term, name, parts.some((part) => saysPart(terms, at + offset, part))),
+			);
+			marked.forEach((term, offset) => (terms[at + offset] = term));
+		}
+		at += Math.max(longest, 1);
+	}
+	return terms;
+};

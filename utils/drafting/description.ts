@@ -1,0 +1,46 @@
+import { hasRole, isAmount, isNaming, roleTest, type Term } from '@/utils/text/terms';
+import { entryOf } from './book/match';
+import { subjectOf } from './book/subject';
+import { isPlainLabor, isTimed, type Mention } from './job/mention';
+import type { Pricing } from './pricing';
+import { capitalized, shortened, withoutPlaceholders } from './wording';
+
+const LONGEST_DESCRIPTION = 120;
+
+const joinsWords = roleTest('preposition', 'particle', 'and', 'existing', 'fault');
+const endsDescription = roleTest('link', 'talk', 'speaker', 'person', 'unpriced', 'cost', 'stop', 'joiner');
+
+/** The speaker's own words for a thing, without the talk and the figures around them. */
+const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string => {
+	const isShown = (term: Term): boolean => isNaming(term) || (isAmount(term) && term !== amount && term.role !== 'duration' && terms.slice(terms.indexOf(term)).some(isNaming));
+	const first = terms.findIndex(isShown);
+	const firstWork = terms.findIndex(({ role }) => role === 'thing' || role === 'action');
+	const end = terms.findIndex((term, at) => at > Math.max(first, firstWork) && endsDescription(term) && !(term.role === 'talk' && isNaming(terms[at + 1])));
+	const phrase = terms.slice(Math.max(first, 0), end < 0 ? undefined : end);
+	const last = phrase.findLastIndex((term, at) => isShown(term) || (term.role === 'particle' && isNaming(phrase[at - 1])));
+	const shown = phrase.slice(0, last + 1).filter((term, at) => isShown(term) || term.role === 'talk' || (joinsWords(term) && !hasRole(phrase.slice(at + 1, at + 2), 'price', 'bare', 'duration', 'pronoun')));
+	return shown
+		.map((term, at) => {
+			const gap = text.slice(shown[at - 1]?.end ?? term.start, term.start);
+			const isAttached = at === 0 || term.text === ',' || (gap === '' && shown[at - 1]?.end === term.start);
+			return (isAttached ? '' : gap === '-' ? gap : ' ') + text.slice(term.start, term.end);
+		})
+		.join('');
+};
+
+const wordingOf = (text: string, mention: Mention, pricing: Pricing): string => {
+	const { match, terms } = mention;
+	const name = entryOf(match)?.item.name;
+	if (isPlainLabor(mention)) return name ?? 'Labor';
+	if (isTimed(mention) && match.byDefault) {
+		const job = ownWords(text, { ...mention, terms: terms.filter(({ role }) => role !== 'labor') }, pricing);
+		return hasRole(terms, 'labor') ? `Labor: ${job}` : job;
+	}
+	const saysOnlyName = match.full && subjectOf(terms).core.every((term) => term.name ?? term.role !== 'thing');
+	const isItem = pricing.spoken.length > 0 ? saysOnlyName && !hasRole(terms, 'neutral') : pricing.entry !== null;
+	return (isItem && name) || ownWords(text, mention, pricing) || (pricing.amount?.text.split(/[\s\d]+/).at(-1) ?? '') || 'Work as discussed';
+};
+
+/** What the customer reads: the price book's name for it, or else the speaker's words. */
+export const descriptionOf = (text: string, mention: Mention, pricing: Pricing): string =>
+	capitalized(shortened(withoutPlaceholders(wordingOf(text, mention, pricing)), LONGEST_DESCRIPTION));

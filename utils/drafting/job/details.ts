@@ -1,0 +1,146 @@
+import { hasRole, isAmount, isFigure, isNaming, type Term } from '@/utils/text/terms';
+import { isInstalling } from '../book/fit';
+import { entryOf, matchBook } from '../book/match';
+import { subjectOf } from '../book/subject';
+import { restated } from './corrections';
+import { amountsOf, isInBook, isOpen, isPlainLabor, isPriced, isTask, isTimed, pricesOf, recent, revise, type Job, type Mention } from './mention';
+
+/** Takes a clause that goes on about an earlier mention, and says whether it did. */
+type Rule = (job: Job, clause: Mention) => boolean;
+
+const namesNothing = ({ terms }: Mention): boolean => !hasRole(subjectOf(terms).core, 'thing', 'action', 'labor');
+
+const append = (job: Job, target: Mention, clause: Mention, terms: readonly Term[] = clause.terms): true => {
+	revise(job, target, clause, [...target.terms, ...clause.opener.slice(0, 1), ...terms]);
+	target.wanted = true;
+	return true;
+};
+
+/** What "that" means: the last thing named, or past an aside, the work asked for in the same breath. */
+const topicOf = (job: Job): Mention | undefined => {
+	const [last, ...earlier] = recent(job);
+	if (!last || last.wanted) return last;
+	const asked = earlier.find(({ wanted }) => wanted);
+	if (asked && isOpen(asked) && asked.sentence >= last.sentence - 1) return asked;
+	const named = [last, ...earlier.slice(0, 3)].find(({ wanted, terms }) => wanted || hasRole(terms, 'thing', 'labor'));
+	return named && (named.sentence === last.sentence || !isPriced(named)) ? named : last;
+};
+
+/** Carries the last mention's nouns over: "three small patches and [one large]". */
+const withNounsOf = (job: Job, earlier: Mention, clause: Mention): Term[] => [
+	...subjectOf(earlier.terms).core.filter(({ role }) => role === 'action'),
+	...clause.terms.filter((term) => isNaming(term) || isAmount(term)),
+	...subjectOf(earlier.terms).core.filter(({ role }) => role === 'thing'),
+	...clause.terms.filter((term) => !isNaming(term) && !isAmount(term)),
+];
+
+/** "Hook up the dishwasher, [2 hours]", "two guys, [three hours]". */
+const hours: Rule = (job, clause) => {
+	const last = topicOf(job);
+	if (!last || !isPlainLabor(clause) || !hasRole(clause.terms, 'duration', 'crew')) return false;
+	if (!isTimed(clause)) return isTimed(last) && !hasRole(last.terms, 'crew') && last.sentence === clause.sentence && append(job, last, clause);
+	if (isTimed(last)) {
+		if (amountsOf(last).every(({ from }) => from === null) && !clause.terms.some(({ text }) => text === 'call it')) return false;
+		revise(job, last, clause, restated(last.terms, clause.terms));
+		return true;
+	}
+	const isRate = pricesOf(last).every(({ unit }) => unit === amountsOf(clause)[0]?.unit);
+	if (!isRate || last.unpriced) return false;
+	if (isPlainLabor(last) || entryOf(last.match)?.unit === amountsOf(clause)[0]?.unit) return append(job, last, clause);
+
+	const saysLabor = hasRole(clause.terms, 'labor');
+	const isAdded = clause.opener.some(({ role, text }) => role === 'and' || text === 'plus' || text === 'also');
+	if (saysLabor || isAdded) return isOpen(last) && isTask(last) && !(saysLabor && isAdded) && append(job, last, clause);
+	const isJob = isTask(last) ? entryOf(last.match)?.item.kind !== 'fee' : !isInBook(last) && last.sentence === clause.sentence && amountsOf(last).length === 0;
+	return isJob && append(job, last, clause);
+};
+
+/** "A basket strainer, [that's $26]". */
+const price: Rule = (job, clause) => {
+	const target = topicOf(job);
+	if (!target || !namesNothing(clause) || !isPriced(clause) || (isTimed(clause) && !isPlainLabor(target))) return false;
+	const figure = clause.terms.findIndex(isFigure);
+	const namesPlace = hasRole(clause.terms.slice(0, figure), 'place') || (hasRole(clause.terms, 'place') && (isPriced(target) || hasRole(clause.terms, 'count')));
+	if (namesPlace && (!isOpen(target) || isInBook(clause))) return false;
+	if (isInBook(clause) && !isTimed(clause) && isInBook(target)) return false;
+	if (!isPriced(target)) return !(amountsOf(clause).length > 0 && hasRole(clause.terms, 'size', 'quality') && amountsOf(target).length > 0) && append(job, target, clause);
+	if (hasRole(clause.terms, 'usually')) return true;
+	if (amountsOf(clause).length > 0 && amountsOf(target).length > 0 && clause.terms.some(isNaming)) return false;
+
+	// "Forty each, so 320" adds up what was said. It is no new price.
+	const isSum = pricesOf(target).some(({ unit }) => unit) && pricesOf(clause).every(({ unit }) => !unit);
+	if (isSum && amountsOf(target).length === 0) return append(job, target, clause);
+	const isChange = hasRole(target.terms, 'usually') || hasRole(clause.terms, 'want', 'link') || clause.opener.some(({ text }) => text === 'but');
+	if (isSum && !hasRole(clause.terms, 'want')) return true;
+	if (hasRole(clause.terms, 'lump', 'together') && !hasRole(clause.terms, 'want')) return true;
+	if (!isChange) return append(job, target, clause);
+	revise(job, target, clause, restated(target.terms, clause.terms));
+	return true;
+};
+
+/** "Windows, [I counted 16]", "two in the kitchen and [one in the bath]", "carpet shampoo, [three rooms]". */
+const amount: Rule = (job, clause) => {
+	const [added] = amountsOf(clause);
+	const target = topicOf(job);
+	if (!target || !added || added.role === 'duration') return false;
+	const countsItsUnit = added.unit !== null && target.match.entries.some(({ unit }) => unit === added.unit) && subjectOf(clause.terms).core.length <= 1;
+	const countsPlaces = hasRole(subjectOf(clause.terms).core, 'place') && added.role === 'count' && added.unit !== null;
+	if (isInBook(clause) || !(countsItsUnit || (namesNothing(clause) && (!countsPlaces || isOpen(target) || target.match.entries.some(({ unit }) => unit === 'room'))))) return false;
+
+	const own = amountsOf(target).find(({ role }) => role === added.role);
+	if (!own) return append(job, target, clause);
+	if (hasRole(clause.terms, 'size', 'quality')) {
+		revise(job, clause, clause, withNounsOf(job, target, clause));
+		return false;
+	}
+	const isFurther = /more|another|extra/.test(clause.terms.map(({ text }) => text).join()) || (hasRole(clause.terms, 'place') && hasRole(target.terms, 'place'));
+	if (!isFurther && hasRole(clause.terms, 'place', 'preposition', 'talk', 'fault')) return true;
+	const value = added.value + (isFurther ? own.value : 0);
+	revise(job, target, clause, target.terms.map((term) => (term === own ? { ...own, value, from: added.from } : term)));
+	return true;
+};
+
+/** "Standard clean, [four bedroom]", "windows, [interior only]". */
+const variety: Rule = (job, clause) => {
+	const target = topicOf(job);
+	if (!target || !clause.terms.some((term) => isNaming(term) || isAmount(term)) || clause.match.full || isPriced(clause) || isTimed(clause)) return false;
+	const words = clause.terms.filter((term) => isNaming(term) || isAmount(term));
+	const together = matchBook([...target.terms, ...clause.opener.slice(0, 1), ...words], job.book);
+	const entry = entryOf(together);
+	const settles = entry !== null && together.full && entry !== entryOf(target.match) && !(hasRole(clause.terms, 'count') && hasRole(target.terms, 'count'));
+	const isNear = target.wanted ? namesNothing(clause) || !target.match.full : clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
+	return settles && isNear && append(job, target, clause, words);
+};
+
+/** "The flapper's shot, [so replace it]", "she wants a heater [plus the install]", "[needs a new one]". */
+const verb: Rule = (job, clause) => {
+	const target = topicOf(job);
+	const { core, actions } = subjectOf(clause.terms);
+	const asksForOne = hasRole(clause.terms, 'pronoun') && (core.some(({ text }) => text === 'new') || (clause.mood === 'order' && !hasRole(clause.terms, 'talk', 'preposition')));
+	const isItsNeed = clause.opener.length === 0 && clause.mood === 'order' && clause.terms.some(({ text }) => /^(go|done|doing)$/.test(text));
+	if (!target || hasRole(core, 'thing', 'labor', 'place') || (actions.length === 0 && !asksForOne && !isItsNeed)) return false;
+	if (clause.mood === 'remark' && !isPriced(clause) && !isTimed(clause)) return false;
+
+	const nouns = subjectOf(target.terms).core.filter(({ role }) => role !== 'action');
+	const terms = [...actions, ...nouns, ...clause.terms.filter((term) => !actions.includes(term))];
+	const together = matchBook(terms, job.book);
+	if (clause.match.full && (target.wanted || !together.full)) return false;
+	if (!target.wanted || (isOpen(target) && !isTask(target) && !hasRole(clause.opener, 'and')) || (clause.opener.length === 0 && !isPriced(target) && !isTask(target) && clause.mood === 'order')) {
+		if (nouns.length === 0 || (actions.length === 0 && !hasRole(nouns, 'thing'))) return false;
+		revise(job, target, clause, [...amountsOf(target), ...terms]);
+		target.wanted = true;
+		return true;
+	}
+	const isOwnLine = isPriced(clause) || isTimed(clause);
+	if (actions.some(isInstalling) && !isTask(target) && (isOwnLine || entryOf(together) !== entryOf(target.match))) {
+		revise(job, clause, clause, terms);
+		if (entryOf(together) === entryOf(target.match)) clause.match = { ...together, entries: [] };
+		return false;
+	}
+	return !isOwnLine && !isInBook(clause) && (actions.length === 0 || (actions.every(isInstalling) && hasRole(clause.terms, 'pronoun')));
+};
+
+const RULES = [hours, price, variety, amount, verb];
+
+/** Joins a clause that names nothing of its own to the mention that it goes on about. False when it stands alone. */
+export const applyDetail = (job: Job, clause: Mention): boolean => RULES.some((rule) => rule(job, clause));

@@ -1,0 +1,68 @@
+import type { Clause } from '@/utils/text/clauses';
+import { hasRole, isAmount, isFigure, isNaming, type Figure, type Term } from '@/utils/text/terms';
+import type { Span } from '@/utils/text/tokens';
+import { HOUR } from '@/utils/text/units';
+import type { Book } from '../book';
+import { matchBook, type Match } from '../book/match';
+import { subjectOf } from '../book/subject';
+import type { Mood } from './mood';
+
+/** One thing that the text speaks of, with all that it says about it. */
+export interface Mention extends Span {
+	/** The clause that named it, then whatever later clauses added. */
+	terms: Term[];
+	match: Match;
+	mood: Mood;
+	/** It is work to charge for, and not only something that was talked about. */
+	wanted: boolean;
+	/** The speaker said that its price is still to be found. */
+	unpriced: boolean;
+	opener: Clause['opener'];
+	/** The last sentence that spoke of it. */
+	sentence: number;
+}
+
+/** The mentions so far, oldest first, as the clauses are read. */
+export interface Job {
+	book: Book;
+	mentions: Mention[];
+}
+
+const figures = (terms: readonly Term[]): Figure[] => terms.filter(isFigure);
+
+export const amountsOf = ({ terms }: Mention): Figure[] => figures(terms).filter(isAmount);
+export const pricesOf = ({ terms }: Mention): Figure[] => figures(terms).filter(({ role, name }) => role === 'price' || (role === 'bare' && !name));
+export const isPriced = (mention: Mention): boolean => pricesOf(mention).length > 0;
+export const isTimed = (mention: Mention): boolean => hasRole(mention.terms, 'duration');
+export const isInBook = ({ match }: Mention): boolean => match.entries.length > 0;
+export const isTask = ({ terms }: Mention): boolean => subjectOf(terms).actions.length > 0;
+
+/** Work that was asked for and has neither a price nor hours yet. */
+export const isOpen = (mention: Mention): boolean =>
+	mention.wanted && !mention.unpriced && !isPriced(mention) && !isTimed(mention) && !isInBook(mention);
+
+/** "Two hours", "labor", "call it two hours labor": time that names no job. */
+export const isPlainLabor = ({ terms, match }: Mention): boolean =>
+	!hasRole(terms, 'thing', 'action') && (match.byDefault || match.entries.every(({ unit }) => unit === HOUR)) && hasRole(terms, 'duration', 'labor', 'crew');
+
+export const namingKeys = (terms: readonly Term[]): string[] =>
+	terms.filter((term) => isNaming(term) && term.role !== 'neutral' && term.role !== 'size').map(({ key }) => key);
+
+/** How far back a clause may refer, which keeps the work in step with the length of the text. */
+const MEMORY = 40;
+
+/** The latest mentions, newest first. */
+export const recent = ({ mentions }: Job): Mention[] => mentions.slice(-MEMORY).reverse();
+
+export const forget = (job: Job, mention: Mention): void => {
+	job.mentions.splice(job.mentions.lastIndexOf(mention), 1);
+};
+
+/** Gives a mention new terms after a later clause has spoken of it. */
+export const revise = (job: Job, mention: Mention, later: Mention, terms: Term[]): void => {
+	mention.terms = terms;
+	mention.match = matchBook(terms, job.book);
+	mention.start = Math.min(mention.start, later.start);
+	mention.end = Math.max(mention.end, later.end);
+	mention.sentence = later.sentence;
+};

@@ -1,0 +1,68 @@
+import type { Clause } from '@/utils/text/clauses';
+import { hasRole, isAmount, isFigure, isNaming, isNoun, type Term } from '@/utils/text/terms';
+
+/** What a clause does. */
+export type Mood =
+	/** "She needs a flapper", "snake the drain". */
+	| 'order'
+	/** "Two angle stops". */
+	| 'list'
+	/** "There's six blinds", "it's a bunk bed". */
+	| 'report'
+	/** "The tank is leaking", "in the kitchen". */
+	| 'remark'
+	/** "No trip charge", "skip that". */
+	| 'refusal'
+	/** "She already bought the door". */
+	| 'supplied'
+	/** "The other outfit quoted 1,900". */
+	| 'hearsay'
+	/** "I'll have to get a price on that". */
+	| 'unpriced';
+
+const hasPrice = (terms: readonly Term[]): boolean => hasRole(terms, 'price', 'bare');
+
+const isUnpriced = (terms: readonly Term[]): boolean =>
+	!hasPrice(terms) && (hasRole(terms, 'unpriced') || (hasRole(terms, 'cost') && hasRole(terms, 'not', 'unsure', 'want', 'talk', 'action')));
+
+/** "Not" takes work back, unless it only says what is wrong: "it's not draining". */
+const isRefusal = (terms: readonly Term[]): boolean => {
+	if (hasRole(terms, 'drop')) return true;
+	const not = terms.findIndex(({ role }) => role === 'not');
+	if (not < 0) return false;
+	const denied = terms.slice(not + 1);
+	const isDeclined = denied[0]?.role === 'want' && !hasRole(denied, 'talk') && !denied.some(({ text }) => /^(any|some)thing$/.test(text));
+	return isDeclined || denied.some(isNoun);
+};
+
+const isHearsay = (terms: readonly Term[]): boolean => {
+	const cue = terms.findIndex(({ role }) => role === 'hearsay');
+	if (cue >= 0) return terms[cue]?.text !== 'wanted' || hasPrice(terms.slice(cue + 1, cue + 2));
+	// "The dealer wants 900", "Home Depot sells it for 200".
+	return hasPrice(terms) && !hasRole(terms, 'speaker') && terms.some(({ text }, at) => /^(sells?|charges|spent)$/.test(text) || (/^(wants|said|told|was)$/.test(text) && hasPrice(terms.slice(at + 1, at + 2)) && hasRole(terms, 'person')));
+};
+
+export const moodOf = ({ terms }: Clause, next: Clause | undefined): Mood => {
+	if (isHearsay(terms)) return 'hearsay';
+	if (isUnpriced(terms)) return 'unpriced';
+	if (isRefusal(terms)) return 'refusal';
+
+	const start = terms.findIndex((term) => isNaming(term) || isAmount(term));
+	const lead = start < 0 ? terms : terms.slice(0, start);
+	const rest = start < 0 ? [] : terms.slice(start);
+	if (hasRole(lead, 'supplied') && !hasRole(lead, 'speaker')) return lead.some(({ text }) => /^(s?he has|they have)$/.test(text)) && rest.some(isAmount) ? 'report' : 'supplied';
+	if (hasRole(lead, 'not')) return 'remark';
+
+	const verb = lead.findLast(({ role }) => role === 'want' || role === 'talk' || role === 'replacement');
+	const isThirdParty = hasRole(lead, 'person') && !verb;
+	if (verb?.role === 'want' || verb?.role === 'replacement' || hasRole(lead, 'hearsay')) return 'order';
+	if (rest[0]?.role === 'action' && !verb && !isThirdParty && !hasRole(rest, 'link')) return 'order';
+
+	const isSubjectOfNext = next?.opener.length === 0 && /^(needs|gets|wants|requires|doesn't|won't|isn't|has to)$/.test(next.terms[0]?.text ?? '');
+	const statement = rest.findIndex(({ role }) => role === 'link' || role === 'talk' || role === 'fault');
+	const adjunct = rest.findIndex(({ role }) => role === 'preposition');
+	const isDescribed = statement >= 0 && (adjunct < 0 || statement < adjunct || rest[statement]?.role === 'link');
+	if (verb || isDescribed || isSubjectOfNext || hasRole(lead, 'existing', 'fault')) return 'remark';
+	if (hasRole(lead, 'link')) return hasRole(terms, 'other') || lead.at(-2)?.role === 'preposition' ? 'remark' : 'report';
+	return isThirdParty || (hasRole(lead, 'preposition') && !rest.some(isFigure)) ? 'remark' : 'list';
+};

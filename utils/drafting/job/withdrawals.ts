@@ -1,0 +1,36 @@
+import { hasRole, isNaming } from '@/utils/text/terms';
+import { entryOf } from '../book/match';
+import { forget, isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
+import { antecedentOf } from './references';
+
+const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place');
+
+/** What a clause is about: the work that it names, or with "that" and the like, whatever came last. */
+const targetOf = (job: Job, clause: Mention): Mention | undefined =>
+	namesSomething(clause) ? antecedentOf(job, clause) : job.mentions.at(-1);
+
+/** "No trip charge", "scratch the dimmer", "leave that off". */
+export const applyRefusal = (job: Job, clause: Mention): void => {
+	const target = targetOf(job, clause);
+	// "A flapper so the toilet doesn't run" takes nothing back.
+	const isOutright = hasRole(clause.terms, 'drop', 'want') || /^(no|without|minus|instead of|no need for|no need to)$/.test(clause.terms.find(({ role }) => role === 'not')?.text ?? '');
+	if (target && isOutright) forget(job, target);
+};
+
+/** "She already bought the door" takes back the door, and not the work of hanging it. */
+export const applySupplied = (job: Job, clause: Mention): void => {
+	const target = targetOf(job, clause);
+	if (!target || isTask(target) || isTimed(target) || (entryOf(target.match)?.item.kind ?? 'material') !== 'material') return;
+	const isOnlyHaving = clause.terms.some(({ text }) => /^(s?he has|they have)$/.test(text)) && !clause.terms.some(isNaming) && !hasRole(clause.terms, 'pronoun');
+	if (!isOnlyHaving && (namesSomething(clause) || target.sentence === clause.sentence)) target.wanted = false;
+};
+
+/** "I'll have to get a price on that". */
+export const applyUnpriced = (job: Job, clause: Mention): boolean => {
+	const names = hasRole(clause.terms, 'thing');
+	const [last, ...earlier] = recent(job).filter((mention) => mention.wanted || hasRole(mention.terms, 'thing'));
+	const latest = last?.wanted ? last : (earlier.find(({ wanted, sentence }) => wanted && sentence === last?.sentence) ?? last);
+	const target = names ? antecedentOf(job, clause) : latest;
+	if (target && !isPriced(target)) Object.assign(target, { wanted: true, unpriced: true });
+	return target !== undefined || !names;
+};

@@ -1,0 +1,110 @@
+import { hasRole, isPlural, type Figure } from '@/utils/text/terms';
+import { EACH, unitNamed } from '@/utils/text/units';
+import { METERED_UNITS } from '@/utils/text/vocabulary/units';
+import type { Entry } from './book';
+import { WHOLE_THINGS } from './book/fit';
+import { entryOf } from './book/match';
+import { subjectOf } from './book/subject';
+import { amountsOf, isTask, pricesOf, type Mention } from './job/mention';
+
+/** What the words and the price book say that a mention costs. The drafter writes it down, and the guard checks against it. */
+export interface Pricing {
+	qty: number;
+	/** The figure that gave the quantity. */
+	amount: Figure | null;
+	/** The words leave the quantity open: "a few hours", "some pipe". */
+	unsureQty: boolean;
+	/** The prices that were said: none, one, or several where the words can be read more than one way. */
+	spoken: number[];
+	/** The item whose price applies when none was said. */
+	entry: Entry | null;
+}
+
+/** From this many on, "four fifty each" is as likely 4.50 as 450. */
+const MANY = 5;
+
+const ratio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
+
+/** "Blinds 6" is a count and "wax ring 15" a price, by how the number compares with the book's price. */
+const isBareAmount = (figure: Figure, mention: Mention): boolean => {
+	if (figure.role !== 'bare' || /\.\d\d$/.test(figure.text)) return false;
+	if (pricesOf(mention).some((other) => other !== figure && other.unit !== null)) return amountsOf(mention).length === 0;
+	const [entry] = mention.match.entries;
+	if (!entry || amountsOf(mention).length > 0) return false;
+	if (entry.unit !== EACH) return ratio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
+	return figure.value < Math.min(entry.item.price / 3, 30) && subjectOf(mention.terms).core.some(isPlural);
+};
+
+const fitsUnit = (amount: Figure, unit: string): boolean =>
+	amount.unit === unit || amount.role === 'bare' || (amount.role === 'count' && !METERED_UNITS.includes(unit));
+
+/** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
+const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
+	const { core, head } = subjectOf(mention.terms);
+	const countsIt = (amount: Figure): boolean => !amount.unit || amount.unit === unit || unit === 'room' || core.some(({ key }) => key === amount.unit);
+	const isItsSize = (amount: Figure): boolean =>
+		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
+	return (
+		amounts.find((amount) => amount.unit === unit && unit !== null) ??
+		amounts.find(({ role }) => role === 'duration' && unit !== EACH) ??
+		amounts.find((amount) => (amount.role === 'count' || amount.role === 'bare') && countsIt(amount)) ??
+		amounts.find((amount) => amount.role !== 'count' && !isItsSize(amount))
+	);
+};
+
+/** "One forty" is 140 unless the book or the unit makes it 1.40. "Twelve fifty" with neither could be both. */
+const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined): number[] => {
+	const { value, asCents, from } = price;
+	if (from !== null) return [from, value];
+	if (asCents === null) return [value];
+	const [entry] = mention.match.entries;
+	const typical = (amount || entry?.unit === EACH ? entry?.item.price : undefined) ?? unitNamed(price.unit === EACH || !price.unit ? (amount?.unit ?? null) : price.unit)?.typical;
+	if (typical) return [ratio(value, typical) <= ratio(asCents, typical) ? value : asCents];
+	const isLarge = isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(subjectOf(mention.terms).head?.key ?? '');
+	if ((amount?.value ?? 1) >= MANY) return isLarge && value < 1000 && (amount?.value ?? 1) < MANY * 2 ? [value] : [asCents, value];
+	return value < 1000 || (isLarge && !amount) ? [value] : [asCents, value];
+};
+
+/** Whether a price is for one of several, for all of them, or does not say. */
+const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lump' | null => {
+	const { terms, match } = mention;
+	const lead = terms[terms.indexOf(price) - 1];
+	if (price.unit !== null || hasRole(terms, 'each') || amount.value === 1) return 'each';
+	if (hasRole(terms, 'lump', 'together')) return 'lump';
+	if (/^(at|@)$/.test(lead?.text ?? '') || (lead === amount && amount.role === 'count')) return 'each';
+	if (lead?.text === 'for' || terms.indexOf(price) < terms.indexOf(amount)) return 'lump';
+	const usual = match.entries[0]?.item.price;
+	if (usual) return ratio(price.value, usual) < ratio(price.value, usual * amount.value) ? 'each' : 'lump';
+	if (price.value < amount.value / 2) return 'each';
+	return lead?.role === 'link' || isTask(mention) || amount.role !== 'count' && METERED_UNITS.includes(amount.unit ?? '') && price.value > 3 * (unitNamed(amount.unit)?.typical ?? 0) ? 'lump' : null;
+};
+
+const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
+	const crew = amount?.role === 'duration' ? mention.terms.find((term): term is Figure => term.role === 'crew') : undefined;
+	return (amount?.value ?? 1) * (crew?.value ?? 1);
+};
+
+export const pricingOf = (mention: Mention): Pricing => {
+	const bareAmounts = pricesOf(mention).filter((figure) => isBareAmount(figure, mention));
+	const amounts = [...amountsOf(mention), ...bareAmounts];
+	const prices = pricesOf(mention).filter((figure) => !bareAmounts.includes(figure));
+	const price = prices.at(-1);
+	const entry = entryOf(mention.match);
+	const said = amountFor(mention, amounts, price?.unit ?? entry?.unit ?? null);
+
+	if (price) {
+		const basis = said ? basisOf(price, mention, said) : 'lump';
+		const amount = basis === 'lump' ? undefined : said;
+		const lacksAmount = price.unit !== null && (amount ? !!unitNamed(price.unit) && !fitsUnit(amount, price.unit) : !hasRole(mention.terms, 'a') || METERED_UNITS.includes(price.unit));
+		const spoken = [...new Set(prices.flatMap((figure) => readingsOf(figure, mention, amount)))];
+		return { qty: qtyOf(mention, amount), amount: amount ?? null, unsureQty: basis === null || lacksAmount || !!amount?.from, spoken, entry };
+	}
+
+	// A flat price covers the whole job, whatever its size: "deep clean, 1,800 square feet".
+	const isFlat = entry?.unit === EACH && entry.item.kind !== 'material' && unitNamed(said?.unit ?? null)?.sort === 'measure';
+	const amount = isFlat ? undefined : said;
+	const isPacked = entry?.unit === EACH && unitNamed(amount?.unit ?? null)?.sort === 'container';
+	const applies = entry !== null && !mention.unpriced && (!amount || isPacked || fitsUnit(amount, entry.unit));
+	const unsureQty = amount ? amount.from !== null : METERED_UNITS.includes(entry?.unit ?? '');
+	return { qty: qtyOf(mention, amount), amount: amount ?? null, unsureQty, spoken: [], entry: applies ? entry : null };
+};

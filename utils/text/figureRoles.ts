@@ -1,0 +1,86 @@
+import { isArticle, isBreak, isModifier, isNoun, isPlural, roleTest, type Figure, type Term } from './terms';
+import { EACH } from './units';
+import { wordSet } from './vocabulary/lists';
+import { CALENDAR_WORDS, COUNT_WORDS } from './vocabulary/numberWords';
+
+/** The terms on either side of a figure, nearest first, fillers aside. */
+interface Around {
+	before: readonly Term[];
+	after: readonly Term[];
+}
+
+const STREET_WORDS = wordSet('street st avenue ave road rd lane ln drive dr court ct boulevard blvd circle terrace');
+const HAVING_WORDS = wordSet("there's has have got need needs wants all");
+const leadsPrice = roleTest('link', 'cost', 'hearsay', 'usually', 'lump', 'together');
+const endsPrice = roleTest('lump', 'together');
+
+/** The nouns that a number stands before, with what describes them: "[two] new 3/4 ball valves". */
+const phraseAfter = (after: readonly Term[]): Term[] => {
+	const phrase: Term[] = [];
+	for (const term of after) {
+		const hasNoun = phrase.some(isNoun);
+		const describes = !hasNoun && (isModifier(term) || term.role === 'measure' || (term.role === 'bare' && term.value % 1 > 0));
+		const isNominal = term.role === 'action' && (phrase.length > 0 || isPlural(term) || term.name !== undefined);
+		if (!describes && !isNoun(term) && !isNominal && !(hasNoun && term.text === '/')) break;
+		phrase.push(term);
+		if (!describes && isPlural(term)) break;
+	}
+	return phrase;
+};
+
+const isDateOrTime = (figure: Figure, { before: [last, earlier] }: Around): boolean => {
+	const isYear = /^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && /^(in|from|since|a|built)$/.test(last?.text ?? '');
+	const fitsClock = figure.value <= 12 || (figure.asCents !== null && figure.value <= 1259);
+	const lead = last?.text === 'at' || last?.text === 'around' ? fitsClock && earlier : last;
+	return isYear || (!!lead && CALENDAR_WORDS.has(lead.text));
+};
+
+const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
+	const [last] = around.before;
+	const [next, afterNext] = around.after;
+	const phrase = phraseAfter(around.after);
+	const noun = phrase.findLast((term) => !isModifier(term));
+	const countsPlural = noun !== undefined && isPlural(noun);
+
+	if (next?.role === 'each') return { role: 'price', unit: EACH };
+	if (COUNT_WORDS.has(last?.text ?? '') || next?.text === 'x' || next?.text === 'times') return { role: 'count' };
+	if (last?.end === figure.start && isNoun(last)) return { role: 'size' };
+	if (next?.start === figure.end && isNoun(next)) return { role: 'size' };
+	if (around.after.slice(1, 3).some(({ text }) => STREET_WORDS.has(text)) && isNoun(next)) return { role: 'other' };
+	if (!countsPlural && isDateOrTime(figure, around)) return { role: 'other' };
+	if (next?.text === 'of' || next?.role === 'more') return { role: 'count', unit: noun?.key };
+	if (/\/|half|quarter|eighth/.test(figure.text) && (phrase.length > 0 || figure.value < 2)) return { role: 'size' };
+	if (isArticle(last) && last?.text !== 'another' && !countsPlural) return { role: 'size', unit: next?.role === 'place' ? next.key : null };
+	if (next?.role === 'place' && !countsPlural && figure.value > 1 && figure.value < 8) return { role: 'size', unit: next.key };
+
+	// With no pause to go by, "tailpiece nine supply line" is a price, and "tailpiece nine supply lines" a count.
+	const mayEndThing = isNoun(last) || last?.role === 'action' || leadsPrice(last) || /^(at|@|for)$/.test(last?.text ?? '');
+	const agrees = figure.value === 1 || (countsPlural && figure.asCents === null);
+	if (phrase.length > 0 && Number.isInteger(figure.value) && (agrees || !mayEndThing))
+		return { role: 'count', unit: noun?.key };
+
+	if (HAVING_WORDS.has(last?.text ?? '') || figure.value === 1) return { role: 'count' };
+	const isPlaced = next?.role === 'preposition' && !/^(for|to|with)$/.test(next.text) && figure.value <= 20;
+	if (isPlaced && (!last || isBreak(last) || afterNext?.role === 'price' || /^(at|@)$/.test(next.text))) return { role: 'count' };
+	if (next?.text === '@') return { role: 'count' };
+	return endsPrice(next) || /^(at|@|for)$/.test(last?.text ?? '') ? { role: 'price' } : {};
+};
+
+/** "A 50 gallon heater" and "two 8 foot posts" give sizes, where "50 gallons" and "8 ft of pipe" give amounts. */
+const isSize = (figure: Figure, { before: [last], after: [next] }: Around): boolean =>
+	!isPlural(figure) && next?.text !== 'of' && ((isArticle(last) && last?.text !== 'another') || last?.role === 'count');
+
+/** A figure with the role that it has where it stands. */
+export const figureIn = (figure: Figure, around: Around): Figure => {
+	const [next] = around.after;
+	if (figure.role === 'bare') {
+		const { role = 'bare', unit = null } = bareFigureIn(figure, around);
+		return { ...figure, role, unit };
+	}
+	if (figure.role === 'price' && next?.role === 'each') return { ...figure, unit: figure.unit ?? EACH };
+	if (figure.role === 'price' && /^(off|down)$/.test(next?.text ?? '')) return { ...figure, role: 'other' };
+	if (figure.role === 'price') return figure;
+	if (/^(ago|old|away|late|early|tall|high|wide|deep|thick)$/.test(next?.text ?? '') && !next?.name && figure.role !== 'count')
+		return { ...figure, role: figure.role === 'duration' ? 'other' : figure.role === 'measure' ? 'size' : figure.role };
+	return figure.role === 'measure' && isSize(figure, around) ? { ...figure, role: 'size' } : figure;
+};

@@ -1,0 +1,126 @@
+import { keyOf, senseAt } from './lexicon';
+import type { SaidNumber } from './numbers';
+import type { Figure, FigureRole } from './terms';
+import { textAt, type Token } from './tokens';
+import { EACH, HOUR, unitAt } from './units';
+import { wordSet } from './vocabulary/lists';
+import { GAUGED_WORDS, LABEL_WORDS } from './vocabulary/numberWords';
+
+/** A figure that runs up to, but not including, the token `next`. */
+type Found = Pick<Figure, 'role' | 'value'> & Partial<Figure> & { next: number };
+
+export interface NumberedTokens {
+	tokens: readonly Token[];
+	/** By the index of their first token. */
+	numbers: ReadonlyMap<number, SaidNumber>;
+}
+
+const ARTICLES = wordSet('a an');
+const BEFORE_UNIT = wordSet('a an of more extra additional solid good');
+const RANGE_WORDS = wordSet('to or -');
+const GAUGE_JOINERS = wordSet('- + / slash over by');
+/** How far back "five dollars a window" looks for the windows. */
+const RECENT_TOKENS = 25;
+
+/** `2x4x8`, "twelve by sixteen". Not `3 x $12`, nor `2 x 20A`. */
+const readDimensions = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Found | null => {
+	const sides = [first.value];
+	let next = first.next;
+	while (textAt(tokens, next) === 'x' || textAt(tokens, next) === 'by') {
+		const side = numbers.get(next + 1);
+		const isSpaced = textAt(tokens, next) === 'x' && !tokens[next + 1]?.joined;
+		if (!side || side.money) break;
+		if (isSpaced && (!Number.isInteger(side.value) || unitAt(tokens, side.next)?.meaning.sort === 'size')) break;
+		sides.push(side.value);
+		next = side.next;
+	}
+	if (sides.length === 1) return null;
+	return { role: 'size', value: NaN, key: sides.join('x'), next: textAt(tokens, next) === 's' ? next + 1 : next };
+};
+
+/** "Twelve two" and `12-2` as ways to say `12/2`. */
+const readGauge = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Found | null => {
+	const second = numbers.get(GAUGE_JOINERS.has(textAt(tokens, first.next)) ? first.next + 1 : first.next);
+	if (!second || first.money || second.value < 2 || second.value > 10 || second.value >= first.value) return null;
+	const before = textAt(tokens, first.first - 1);
+	const isIntroduced = before === 'of' || ARTICLES.has(before) || GAUGED_WORDS.has(before);
+	const isGauge = GAUGED_WORDS.has(textAt(tokens, second.next)) || (isIntroduced && !unitAt(tokens, second.next));
+	return isGauge ? { role: 'size', value: NaN, key: `${first.value}/${second.value}`, next: second.next } : null;
+};
+
+/** What a price is for: "a foot", `/hr`, "per window". */
+const readRate = (tokens: readonly Token[], at: number): { unit: string; next: number } | null => {
+	const word = textAt(tokens, at);
+	const noun = tokens[at + 1];
+	const isArticle = ARTICLES.has(word) && !tokens[at]?.joined;
+	if (!isArticle && word !== 'per' && word !== '/') return null;
+	if (noun?.kind !== 'word') return word === 'per' ? { unit: EACH, next: at + 1 } : null;
+
+	const unit = unitAt(tokens, at + 1);
+	if (unit) {
+		const startsNextThing = isArticle && (textAt(tokens, unit.next) === 'of' || textAt(tokens, unit.next + 2) === 'half');
+		return startsNextThing ? null : { unit: unit.meaning.name === 'piece' ? EACH : unit.meaning.name, next: unit.next };
+	}
+	const { role, key, next } = senseAt(tokens, noun, at + 1);
+	if (role === 'each') return { unit: EACH, next };
+	const wasCounted = tokens.slice(Math.max(0, at - RECENT_TOKENS), at).some(({ text }) => text === `${noun.text}s`);
+	const endsPhrase = tokens[next]?.kind === 'mark' && role !== 'filler';
+	return !isArticle || wasCounted || endsPhrase ? { unit: key, next } : null;
+};
+
+const withUnit = (tokens: readonly Token[], figure: Found): Found => {
+	let at = figure.next;
+	while (BEFORE_UNIT.has(textAt(tokens, at)) && !unitAt(tokens, at) && at < figure.next + 2) at++;
+	const skipsArticle = at > figure.next && ARTICLES.has(textAt(tokens, at - 1));
+	const unit = skipsArticle && figure.value >= 1 ? null : unitAt(tokens, at);
+	// "Six hundred flat" is a price, where "six flats" are plants.
+	if (!unit || (textAt(tokens, at) === 'flat' && figure.value !== 1)) return figure;
+
+	const { name, sort } = unit.meaning;
+	const role: FigureRole = sort === 'container' ? 'measure' : sort;
+	const found = { ...figure, role, unit: name, key: keyOf(name), next: unit.next };
+	return name === 'min' ? { ...found, value: figure.value / 60, unit: HOUR } : found;
+};
+
+const readSaidNumber = (source: NumberedTokens, first: SaidNumber): Found => {
+	const { tokens, numbers } = source;
+	const upper = RANGE_WORDS.has(textAt(tokens, first.next)) ? numbers.get(first.next + 1) : undefined;
+	const isRange = upper && upper.value > first.value && upper.value <= first.value * 3 && (first.money || !upper.money || tokens[upper.first]?.kind !== 'mark');
+	const { value, asCents, next, money } = isRange ? upper : first;
+	const figure = { value, asCents, next, from: isRange ? first.value : null };
+
+	const rate = value < 1 && !money && tokens[first.first]?.kind === 'word' ? null : readRate(tokens, next);
+	if (rate || money || first.money) return { ...figure, role: 'price', ...rate };
+	if (LABEL_WORDS.has(textAt(tokens, first.first - 1))) return withUnit(tokens, { ...figure, role: 'size' });
+
+	// "Hour and a half" holds its unit.
+	const inner = next - first.first > 3 && textAt(tokens, next - 3) === 'and' ? unitAt(tokens, next - 4) : null;
+	if (inner) return { ...withUnit(tokens, { ...figure, role: 'bare', next: next - 4 }), next };
+	return withUnit(tokens, { ...figure, role: 'bare' });
+};
+
+/** Amounts with no number in them: "an hour", "box of", "a couple of", "both". */
+const readUnnumbered = ({ tokens, numbers }: NumberedTokens, at: number): Found | null => {
+	const start = ARTICLES.has(textAt(tokens, at)) || textAt(tokens, at) === 'another' ? at + 1 : at;
+	const word = textAt(tokens, start);
+	if (numbers.has(start)) return null;
+	if (word === 'couple' || (word === 'both' && textAt(tokens, start + 1) !== 'sides'))
+		return withUnit(tokens, { role: 'count', value: 2, next: start + 1 });
+	if (word === 'few' || word === 'several') return withUnit(tokens, { role: 'count', value: 3, from: 2, next: start + 1 });
+
+	const unit = unitAt(tokens, word === 'extra' ? start + 1 : start);
+	if (!unit || /s$|feet/.test(textAt(tokens, unit.next - 1))) return null;
+	const { sort } = unit.meaning;
+	const isPortion = textAt(tokens, unit.next) === 'of' && ['measure', 'container', 'duration'].includes(sort);
+	const isOne = isPortion || (sort === 'duration' && start > at && textAt(tokens, unit.next) !== 'rate');
+	return isOne ? withUnit(tokens, { role: 'count', value: 1, next: start }) : null;
+};
+
+/** The figure that starts at a token, with the role that its own unit or currency gives it. */
+export const figureAt = (source: NumberedTokens, at: number): Found | null => {
+	const number = source.numbers.get(at);
+	if (number) return readGauge(source, number) ?? readDimensions(source, number) ?? readSaidNumber(source, number);
+	const token = source.tokens[at];
+	if (token?.kind === 'digits') return { role: 'size', value: NaN, key: token.text, next: at + 1 };
+	return readUnnumbered(source, at);
+};

@@ -1,0 +1,87 @@
+import { stemmer } from 'stemmer';
+import { phraseAt, phraseTable } from './phrases';
+import type { WordRole } from './terms';
+import { textAt, type Token } from './tokens';
+import { CUES } from './vocabulary/cues';
+import { CATEGORY_NOUNS, FIXTURES, NEUTRAL_WORDS, PARTS, QUALITIES, UPGRADES } from './vocabulary/goods';
+import { GRAMMAR } from './vocabulary/grammar';
+import { phraseList, wordSet } from './vocabulary/lists';
+import { PLACES } from './vocabulary/places';
+import { EXISTING, FAULTS, SMALL_TALK } from './vocabulary/smallTalk';
+import { SYNONYMS } from './vocabulary/synonyms';
+import { ACTION_FAMILIES, LABOR_WORDS, OTHER_ACTIONS } from './vocabulary/work';
+
+interface Sense {
+	role: WordRole;
+	key: string;
+}
+type Entry = readonly [phrase: string, sense: Sense];
+
+/** Spaces do not count, so "tune up" and "tuneup" share a key. */
+export const keyOf = (phrase: string): string => stemmer(phrase.replaceAll(' ', ''));
+
+export const keySet = (phrases: Iterable<string>): ReadonlySet<string> => new Set([...phrases].map(keyOf));
+
+const entries = (role: WordRole, phrases: Iterable<string>): Entry[] =>
+	[...phrases].map((phrase) => [phrase, { role, key: keyOf(phrase) }]);
+
+const entriesByRole = (lists: Partial<Record<WordRole, string>>): Entry[] =>
+	Object.entries(lists).flatMap(([role, phrases]) => entries(role as WordRole, phraseList(phrases)));
+
+/** The words of the trades, which are known in any inflection. */
+const tradeWords = [
+	...entries('thing', [...phraseList(PARTS), ...wordSet(FIXTURES)]),
+	...entries('action', [...Object.values(ACTION_FAMILIES), OTHER_ACTIONS].flatMap(phraseList)),
+	...entries('thing', wordSet(CATEGORY_NOUNS)),
+	...entries('place', phraseList(PLACES)),
+];
+
+const listed = [
+	...entriesByRole(CUES),
+	...entriesByRole(GRAMMAR),
+	...tradeWords,
+	...entriesByRole({ labor: LABOR_WORDS, quality: QUALITIES, neutral: NEUTRAL_WORDS }),
+	...entries('quality', wordSet(UPGRADES)),
+	...entries('fault', wordSet(FAULTS)),
+	...entries('existing', wordSet(EXISTING)),
+	...entries('talk', wordSet(SMALL_TALK)),
+	...entries('stop', ['\n']),
+	...entries('pause', [',']),
+];
+
+const synonyms = Object.entries(SYNONYMS).flatMap(([word, others]) => {
+	const sense = listed.find(([phrase]) => phrase === word)?.[1] ?? { role: 'thing', key: keyOf(word) };
+	return phraseList(others).map((other): Entry => [other, sense]);
+});
+
+const withoutApostrophes = listed
+	.filter(([phrase]) => /\w'\w/.test(phrase))
+	.map(([phrase, sense]): Entry => [phrase.replaceAll("'", ''), sense]);
+
+const PHRASES = phraseTable([...synonyms, ...listed, ...withoutApostrophes]);
+
+const BY_STEM = new Map(
+	[...synonyms, ...tradeWords]
+		.filter(([, { role }]) => role !== 'quality')
+		.map(([phrase, sense]) => [keyOf(phrase), sense]),
+);
+
+/** Whether any list has the word, so that it is no slip of the finger. */
+export const isKnownWord = (word: string): boolean => PHRASES.has(word) || BY_STEM.has(stemmer(word));
+
+const senseOfUnlisted = (token: Token): Sense => {
+	if (token.kind === 'placeholder') return { role: 'person', key: token.text };
+	if (token.kind === 'mark') return { role: 'filler', key: token.text };
+	const key = stemmer(token.text);
+	return BY_STEM.get(key) ?? { role: /...ly$/.test(token.text) ? 'filler' : 'thing', key };
+};
+
+/** What the word or set phrase at a token means, out of context. */
+export const senseAt = (tokens: readonly Token[], token: Token, at: number): Sense & { text: string; next: number } => {
+	const phrase = phraseAt(PHRASES, tokens, at);
+	const { role, key } = phrase?.meaning ?? senseOfUnlisted(token);
+	const next = phrase?.next ?? at + 1;
+	let text = token.text;
+	for (let index = at + 1; index < next; index++) text += ` ${textAt(tokens, index)}`;
+	return { role, key, text, next };
+};

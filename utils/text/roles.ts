@@ -1,0 +1,29 @@
+import { figureIn } from './figureRoles';
+import { isFigure, type Term } from './terms';
+import { wordRoleIn } from './wordRoles';
+
+/** How many terms to either side can bear on a figure. */
+const REACH = 7;
+
+const withoutFillers = (terms: readonly Term[]): Term[] => terms.filter(({ role }) => role !== 'filler');
+
+/** Settles each term in turn, so that it sees the settled roles of those before it. */
+const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly Term[]) => Term): Term[] => {
+	terms.forEach((term, at) => (terms[at] = settled(term, at, terms)));
+	return terms;
+};
+
+/** Gives words, and then figures, the roles that they have in context, and drops the fillers. */
+export const settleRoles = (scanned: readonly Term[]): Term[] => {
+	const worded = settle(withoutFillers(scanned), (term, at, all) =>
+		isFigure(term)
+			? term
+			: { ...term, role: wordRoleIn(term, { before: all[at - 1], after: all[at + 1], afterNext: all[at + 2] }) },
+	);
+	const figured = settle(withoutFillers(worded), (term, at, all) =>
+		isFigure(term)
+			? figureIn(term, { before: all.slice(Math.max(0, at - 2), at).reverse(), after: all.slice(at + 1, at + REACH) })
+			: term,
+	);
+	return figured.filter(({ text }) => !/^(x|qty|quantity|times|count|counted|counting)$/.test(text));
+};

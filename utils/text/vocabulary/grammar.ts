@@ -1,0 +1,46 @@
+/** The small words that hold a sentence together, by the role that each plays. See `WordRole` for the roles. */
+export const GRAMMAR = {
+	stop: '., !, ;, ?, •, |',
+	pause: '-, :, (, ), [, ], *, >',
+	and: 'and, &, +, n',
+	joiner: `
+		plus, then, also, so, but, because, cause, since, if, when, while, unless, until, though, although, where, or,
+		as well as, along with, on top of that, on top of all that, after that, other than that, besides that, anyway,
+		okay, ok, alright, all right, finally, lastly, next up, last thing, one more thing, what else, for us, otherwise`,
+	a: 'a, an, some, another, any',
+	the: 'the, my, our, his, her, their, your',
+	pronoun: `
+		it, that, this, those, these, them, em, ' em, one, ones, which, itself, themselves, everything, something,
+		anything, thing, things, what, whatever, mine`,
+	preposition: `
+		in, on, at, @, for, of, to, with, w /, from, by, under, over, behind, around, along, near, into, onto, through, thru,
+		across, above, below, between, beside, next to, past, against, underneath, off of, out of, after, before, during,
+		as, than, per, toward, towards, in front of, on top of`,
+	particle: 'up, out, down, off, away, together, /',
+	speaker: "i, we, me, us, myself, i'm, we're, i am, we are, i'd, we'd, i've, we've",
+	person: `
+		he, she, they, you, him, who, he's, she's, you're, she'd, he'd, they'd, they've, she'll, he'll, they'll, somebody,
+		someone, anybody, nobody, everybody, herself, himself, customer, customers, cust, client, clients, owner, owners,
+		homeowner, homeowners, tenant, tenants, landlord, realtor, manager, property manager, wife, husband, mom, dad,
+		mother, father, son, daughter, kid, kids, baby, brother, sister, neighbor, neighbors, inspector, lady, guy, guys,
+		folks, people, family, buyer, buyers, seller, sellers, builder, in laws, in law, mr, mrs, ms, miss, dr, mr ., mrs .,
+		ms ., dr ., hoa, company, outfit, contractor, gc, nephew, cousin, uncle, buddy, friend, boss, gentleman, renter,
+		renters, insurance, adjuster, grandkids, guests, grandma, girlfriend, boyfriend`,
+	link: `
+		is, 's, are, be, been, being, =, it's, that's, they're, there's, here's, that'll be, it'll be, will be, would be,
+		that'd be, going to be, gonna be, should be, comes to, come to, came to, comes out to, came out to, works out to,
+		comes in at, will run, going to run, gonna run, that'll run, it'll run, run you, run her, run him, run about,
+		takes, took, should take, will take, it'll take, that'll take, going to take, gonna take, take me, take about,
+		measures, measured, call it, call that, let's say, say, i'd say, i said, i told her, i told him, i told them,
+		told her, told him, told them, i quoted, we quoted, i'm at, we're at, i'm thinking, has, have, got, having`,
+	filler: `
+		uh, um, er, ah, oh, hmm, well, yeah, yep, yes, hey, like, just, only, about, roughly, approximately, approx, maybe,
+		probably, prob, really, pretty, very, too, all, even, still, now, here, there, again, first, first off, next, please,
+		thanks, sure, right, kind of, sort of, you know, i think, i guess, let's see, let me see, let me think, of course,
+		as well, for sure, this time, today, yet, ish, or so, give or take, at least, a good, ~, ", ', #, ahead, go ahead and,
+		on top, on there, on it, in there, on this one, on this job, for this one, for this job, for now, whew, boy, gosh,
+		usual, as usual, book price, regular price, usual price, normal price, standard price, book rate, from the book,
+		out of the book, will, would, should, might, may, could, can, worth, done, stuff, etc, whole, entire, way,
+		no problem, no big deal, no rush, not bad, while i'm in there, while i'm there, while i'm here, while i'm at it,
+		while we're at it, while we're there, might as well, that's it, that's all, that's everything, can't forget that`,
+} as const;

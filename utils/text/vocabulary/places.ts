@@ -1,0 +1,10 @@
+/** Where work is done. A place names a line only when nothing else does: "hallway 200". */
+export const PLACES = `
+	kitchen, bathroom, bedroom, room, living room, dining room, family room, great room, laundry room, powder room,
+	utility room, dining, living, den, office, nursery, hall, hallway, foyer, entry, entryway, mudroom, pantry, closet,
+	stairwell, landing, loft, attic, basement, cellar, crawl space, crawlspace, garage, carport, shed, barn, shop, porch,
+	patio, balcony, sunroom, driveway, walkway, sidewalk, yard, backyard, garden, curb, alley, lot, property, house, home,
+	condo, apartment, townhouse, duplex, ranch, cabin, building, site, upstairs, downstairs, front, back, rear, side, sides, top,
+	bottom, corner, end, middle, area, spot, master, primary, guest, spare, north, south, east, west, island, suite, studio,
+	restaurant, store, church, supply house, supplier, truck, van, first floor, second floor, main floor
+`;

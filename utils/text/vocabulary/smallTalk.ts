@@ -1,0 +1,40 @@
+/** What is wrong with a thing. Saying so describes the job and does not yet order anything. */
+export const FAULTS = `
+	bad broken broke busted cracked dead died shot toast fried blown blew burnt burned failed failing leak leaks leaking
+	leaky leaked drip drips dripping weeping clogged plugged blocked backed backing stopped slow stuck seized frozen froze
+	burst rotted rotten rotting rusted rusty corroded worn loose wobbly wobbles rocks sagging sags peeling chipped faded
+	torn ripped bent missing damaged dirty filthy dusty greasy grimy moldy crusty nasty gross overgrown noisy humming
+	buzzing flickering tripping tripped swollen swelled bulging bulged pitted sticking sticks dragging gone split warped
+	crumbling falling fell ruined destroyed trashed scorched melted weak
+`;
+
+/** Words for what is there already. */
+export const EXISTING = 'old older existing original current ancient previous';
+
+/** Everyday words that name no work and no goods. */
+export const SMALL_TALK = `
+	was were had does go goes going went come comes coming came see sees saw seen seeing look looks looked looking seem
+	seems know knows knew think thinks thought thinking says said saying tell tells told telling talk talked talking ask
+	asks asked asking call calls called calling text texted email emailed send sent sending hear heard feel feels hope
+	hoping wish guess mean means meant remember remind mention mentioned notice noticed notices found finds show shows
+	showed showing try tries tried trying let lets keep keeps kept stay staying left leaving live lives lived sit sits
+	sitting sat stand standing walk walked walking drove driving meet met bring bringing brought give gave giving take
+	taking taken make makes making made use uses happen happens happened start starts started starting stop stops finished
+	close closed closing opened sell selling listing buy moved works worked working ran turn turns turned turning kick
+	kicking hold holds holding held touch touched touching love loves loved hate hates likes liked decide decided picked
+	agree agreed okays sign signed pay schedule scheduled book booked confirm park parked bear swing hosting belongs
+	believe worry worried care mind expect plan plans planning wondering complaining barking smell smells sounds reading
+	reads read checked tested arrived headed heading wrapped learn bet swear afford happy glad nice sweet great good fine
+	decent perfect beautiful lovely friendly picky cheap expensive fancy easy simple quick tough tricky tight rough
+	terrible awful horrible ugly crazy nuts weird funny sick tired busy ready empty able worse worst better best enough
+	much many most lots bunch bit super quite real honestly almost already always ever sometimes often once twice soon
+	early late ago far how why whether else other others same different such own rest mess shape condition problem
+	problems issue issues trouble deal idea reason story news note notes list punch walkthrough estimate invoice
+	appointment job project place situation morning afternoon evening night tonight tomorrow yesterday noon day days
+	week weeks month months year years monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur
+	thurs fri sun january february march april june july august september october november december jan feb aug sept oct
+	nov dec christmas thanksgiving easter holidays party wedding birthday vacation lunch coffee weather raining rained
+	windy sunny freezing dog dogs puppy cats raccoon raccoons squirrel squirrels traffic town city county street road
+	avenue lane address phone cell lockbox keys code repeat referral referred asap cash venmo zelle net due cool high low
+	tall wide away alone anymore anyhow either every last least less plenty twelfth fifteenth twentieth
+`;

@@ -1,0 +1,61 @@
+import { isKnownWord, keySet } from './lexicon';
+import { isArticle, isBreak, isFigure, isModifier, isNoun, roleTest, type Term, type Word, type WordRole } from './terms';
+import { ACTIONS_OR_THINGS } from './vocabulary/work';
+
+/** The terms on either side of a word, fillers aside. */
+interface Around {
+	before: Term | undefined;
+	after: Term | undefined;
+	afterNext: Term | undefined;
+}
+
+const TWO_WAY = keySet(ACTIONS_OR_THINGS);
+const leadsVerb = roleTest('speaker', 'person', 'link', 'pronoun', 'not');
+const startsObject = roleTest('a', 'the', 'pronoun', 'particle');
+const isChange = roleTest('correction', 'replacement');
+
+/** "Paint the fence" and "to paint", but not "two gallons of paint" or "trim plate". */
+const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean => {
+	if (/(ing|ed)$/.test(word.text) && !/eed$/.test(word.text)) return true;
+	if (word.text.endsWith('s')) return false;
+	if (before && /(^| )to$|'ll$|^(gonna|gotta|i|we)$/.test(before.text)) return true;
+	if (isArticle(before) || isModifier(before) || before?.text === 'of' || before?.role === 'measure') return false;
+	if (startsObject(after) || (after?.role === 'bare' && (isNoun(afterNext) || isModifier(afterNext)))) return true;
+	const opensClause = !before || isBreak(before) || before.role === 'price';
+	return opensClause && (isNoun(after) || isModifier(after) || (after?.role === 'and' && afterNext?.role === 'action'));
+};
+
+/** A word that no list knows is a thing, unless it stands where only a verb or an adjective can. */
+const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
+	if (/[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
+	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
+	const followsSubject = before !== undefined && /^(i|we|he|she|they|you)('\w+)?$/.test(before.text);
+	const isPredicate = before !== undefined && /^(is|are|'s|was|were|it's)$/.test(before.text) && !isNoun(after);
+	return (followsSubject && !before.text.endsWith("'ll")) || isPredicate ? 'talk' : 'thing';
+};
+
+/** The role of a word where it stands. */
+export const wordRoleIn = (word: Word, around: Around): WordRole => {
+	const { before, after } = around;
+	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
+	if (word.name) return word.role;
+	if (word.role === 'thing' && !isKnownWord(word.text) && !word.text.includes(' ')) return roleOfUnknown(word, around);
+
+	switch (word.text) {
+		case "'s":
+			return isNoun(after) && isKnownWord(after?.text ?? '') ? 'filler' : 'link';
+		case 'no':
+			return after?.role === 'pause' || isChange(after) || isChange(before) || isFigure(after) ? 'correction' : 'not';
+		case 'that':
+		case 'this':
+		case 'those':
+		case 'these':
+			return isNoun(after) || isModifier(after) ? 'the' : 'pronoun';
+		case 'her':
+			return isNoun(after) || isModifier(after) ? 'the' : 'person';
+		case 'charge':
+			return isNoun(before) || before?.role === 'action' ? 'thing' : 'want';
+		default:
+			return word.role;
+	}
+};
