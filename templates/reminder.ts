@@ -53,6 +53,8 @@ export const finishReminder = (body: string, invoice: FullDocument, profile: Bus
 	const name = invoice.customerSnapshot?.name.trim();
 	const pieces = body.trim().replace(OWN_CLOSING, '').split(REMINDER_NAME_PLACEHOLDER);
 	const sender = [profile.name, profile.phone || profile.email].filter(Boolean);
+	const thanks = sender.length > 0 ? 'Thank you,' : 'Thank you.';
+	const endsInThanks = /\bthank[^.!?]*[.!]?$/i.test(pieces.join('').trim());
 
 	return [
 		[name ? pieces.join(name) : withoutName(pieces)],
@@ -60,7 +62,7 @@ export const finishReminder = (body: string, invoice: FullDocument, profile: Bus
 			profile.paymentInstructions && `How to pay: ${profile.paymentInstructions}`,
 			profile.paymentLink && `Pay online: ${profile.paymentLink}`,
 		],
-		sender.length > 0 ? ['Thank you,', ...sender] : ['Thank you.'],
+		endsInThanks ? sender : [thanks, ...sender],
 	]
 		.map((lines) => lines.join('\n').trim())
 		.filter(Boolean)

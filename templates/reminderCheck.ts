@@ -9,8 +9,8 @@ const anyWord = (words: string): RegExp => new RegExp(`\\b(${words})\\b`, 'i');
 
 /** None of these may be left once the true facts are taken out. A false alarm costs only the template's wording. */
 const INVENTIONS = [
-	// Amounts, numbers, phones, e-mail addresses and placeholders
-	/[\p{N}\p{Sc}%@[\]{}<>_]/u,
+	// Amounts, numbers, phones, e-mail addresses, placeholders and Markdown
+	/[\p{N}\p{Sc}%@[\]{}<>_*]/u,
 	anyWord('dollars?|bucks|cents?|euros?|pounds?|usd|cad|aud|eur|gbp|percent|hundred|thousand|million|half|x{3,}'),
 	// Links and ways to pay
 	/:\/\/|\p{L}\.\p{L}{2}/u,

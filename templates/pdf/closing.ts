@@ -27,10 +27,14 @@ export const howToPay = (document: FullDocument, profile: BusinessProfile): Mark
 
 	const linkText = /^https?:\/\//i.test(link) ? markup`<a href="${link}">${link}</a>` : link;
 	return markup`<section class="${fitsInOnePiece(profile.paymentInstructions) && 'whole'}"><div class="pay">
-		<div><h2>How to pay</h2>${instructions}${link && markup`<p>Pay online: ${linkText}</p>`}</div>
+		<div><h2>How to pay</h2>${instructions}${link && markup`<p>Pay online:</p><p>${linkText}</p>`}</div>
 		${link && link.length <= QR_LINK_CHARS.most && qrCode(link)}
 	</div></section>`;
 };
+
+/** A QR code is tall. In the free space beside the totals it does not push a short invoice onto a second page. */
+export const fitsBesideTotals = ({ paymentLink, paymentInstructions }: BusinessProfile): boolean =>
+	paymentLink !== '' && paymentLink.length <= QR_LINK_CHARS.small && paymentInstructions.length <= 160;
 
 export const textSection = (title: string, text: string): Markup | null => {
 	const body = paragraph(text);

@@ -12,9 +12,8 @@ export const titleOf = ({ type, status }: Pick<JobDocument, 'type' | 'status'>):
 const licenseText = (license: string): string =>
 	/\blic(en[cs]ed?)?\b/i.test(license) ? license : license.trim() && `License ${license}`;
 
-const businessLines = ({ name, license, address, phone, email }: BusinessProfile, logo: string | null): Markup[] =>
+const businessLines = ({ name, license, address, phone, email }: BusinessProfile): Markup[] =>
 	[
-		logo ? markup`<img class="logo" alt="Logo" src="${logo}">` : null,
 		paragraph(name, 'business'),
 		paragraph(licenseText(license), 'soft'),
 		paragraph(address, 'soft'),
@@ -37,11 +36,13 @@ const referenceLines = (document: FullDocument): (Markup | null)[] => {
 
 /** With no business details the title takes their place, so that the corner is not left bare. */
 export const letterhead = (document: FullDocument, profile: BusinessProfile, logo: string | null): Markup => {
-	const business = businessLines(profile, logo);
+	const details = businessLines(profile);
+	const picture = logo && markup`<div><img class="logo" alt="Logo" src="${logo}"></div>`;
+	const sender = (picture || details.length > 0) && markup`${picture}<div>${details}</div>`;
 	const title = markup`<h1>${titleOf(document)}</h1>`;
 	return markup`<header class="sides">
-		<div>${business.length > 0 ? business : title}</div>
-		<div class="end">${business.length > 0 && title}${referenceLines(document)}</div>
+		<div class="sender">${sender || title}</div>
+		<div class="end">${sender && title}${referenceLines(document)}</div>
 	</header>`;
 };
 

@@ -1,7 +1,7 @@
 import type { FullDocument } from '@/types/document';
 import { PAPERS, type Paper } from '@/types/paper';
 import type { BusinessProfile } from '@/types/profile';
-import { howToPay, signatureSection, textSection } from './closing';
+import { fitsBesideTotals, howToPay, signatureSection, textSection } from './closing';
 import { letterhead, parties, titleOf } from './heading';
 import { lineTable } from './lines';
 import { markup } from './markup';
@@ -21,8 +21,12 @@ interface PageContent {
 }
 
 /** An estimate, invoice or receipt as one self-contained page, for both the printer and the preview. */
-export const documentHtml = ({ document, profile, logo, branded, paper, locale }: PageContent): string =>
-	markup`<!DOCTYPE html>
+export const documentHtml = ({ document, profile, logo, branded, paper, locale }: PageContent): string => {
+	const payment = howToPay(document, profile);
+	const beside = fitsBesideTotals(profile);
+	const totals = markup`<div class="settlement whole">${totalsBlock(document, locale)}${beside && payment}</div>`;
+
+	return markup`<!DOCTYPE html>
 <html lang="en">
 <head>
 	<meta charset="utf-8">
@@ -36,8 +40,8 @@ export const documentHtml = ({ document, profile, logo, branded, paper, locale }
 	${letterhead(document, profile, logo)}
 	<main>
 		${parties(document, locale)}
-		${lineTable(document, locale, totalsBlock(document, locale))}
-		${howToPay(document, profile)}
+		${lineTable(document, locale, totals)}
+		${!beside && payment}
 		${textSection('Notes', document.notes)}
 		${textSection('Terms', document.terms)}
 		${document.signature && signatureSection(document.signature)}
@@ -45,3 +49,4 @@ export const documentHtml = ({ document, profile, logo, branded, paper, locale }
 	${branded && markup`<footer>Made with Sayso</footer>`}
 </body>
 </html>`.html;
+};

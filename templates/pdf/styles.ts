@@ -11,7 +11,7 @@ export const pageStyles = (paper: Paper): Markup => ({
 html { background: #fff; -webkit-text-size-adjust: 100%; text-size-adjust: 100%; }
 body {
 	color: var(--ink); overflow-wrap: anywhere;
-	font: 14px/1.5 Inter, -apple-system, Roboto, 'Segoe UI', 'Helvetica Neue', 'Noto Sans', Arial, sans-serif;
+	font: 13.5px/20px Inter, -apple-system, Roboto, 'Segoe UI', 'Helvetica Neue', 'Noto Sans', Arial, sans-serif;
 	font-variant-ligatures: none;
 }
 @media screen {
@@ -23,7 +23,7 @@ body {
 h1 { color: var(--navy); font-size: 28px; line-height: 34px; }
 h2, .columns { color: var(--soft); font-size: 11px; font-weight: 700; letter-spacing: 0.05em; text-transform: uppercase; }
 h2, h3 { break-after: avoid; }
-h3 { padding: 12px 10px 0; color: var(--navy); font-size: 14px; }
+h3 { padding: 10px 10px 0; color: var(--navy); font-size: inherit; }
 p { white-space: pre-wrap; }
 a { color: #0b57a9; text-decoration: none; }
 svg { display: block; width: 100%; height: 100%; }
@@ -35,9 +35,10 @@ svg { display: block; width: 100%; height: 100%; }
 .sides > * { flex: 1; min-width: 0; }
 .sides > .end { flex: none; max-width: 50%; margin-left: auto; text-align: right; }
 header { padding-bottom: 18px; border-bottom: 2px solid var(--navy); }
-.logo { display: block; max-width: 280px; max-height: 72px; margin-bottom: 8px; }
+.sender { display: flex; flex-wrap: wrap; align-content: flex-start; gap: 6px 18px; }
+.logo { display: block; max-width: 260px; max-height: 92px; }
 .business { padding: 3px 0; color: var(--navy); font-size: 22px; font-weight: 700; line-height: 28px; }
-.parties { padding: 22px 0; }
+.parties { padding: 20px 0; }
 .figure { font-size: 24px; font-weight: 700; line-height: 34px; }
 .stamp {
 	display: inline-block; margin: 4px 0; padding: 2px 12px; border: 2px solid; border-radius: 6px;
@@ -46,7 +47,7 @@ header { padding-bottom: 18px; border-bottom: 2px solid var(--navy); }
 .paid { color: #02723e; }
 .void { color: #c8020c; font-size: 24px; }
 
-.row { display: flex; padding: 8px 10px; border-bottom: 1px solid var(--rule); }
+.row { display: flex; padding: 7px 10px; border-bottom: 1px solid var(--rule); }
 .row > * { flex: none; text-align: right; }
 .row > .position { width: var(--position); text-align: left; }
 .row > .description { flex: 1; min-width: 0; text-align: left; }
@@ -55,7 +56,9 @@ header { padding-bottom: 18px; border-bottom: 2px solid var(--navy); }
 .amount { width: var(--amount); }
 .columns { background: var(--paper); }
 
-.totals { width: fit-content; min-width: 320px; max-width: 100%; margin-left: auto; padding-top: 14px; }
+.settlement { display: flex; flex-flow: row-reverse wrap; align-items: flex-end; gap: 0 20px; }
+.settlement > section { flex: 1 1 280px; }
+.totals { min-width: 320px; padding-top: 14px; }
 .sum { display: flex; justify-content: space-between; gap: 24px; padding: 3px 10px; }
 .sum > :last-child { white-space: nowrap; }
 .final { margin-top: 6px; padding: 8px 10px; background: var(--paper); font-size: 16px; font-weight: 700; }
@@ -63,14 +66,14 @@ header { padding-bottom: 18px; border-bottom: 2px solid var(--navy); }
 
 section { margin-top: 20px; }
 .pay {
-	display: flex; align-items: center; gap: 20px; padding: 14px;
+	display: flex; align-items: center; gap: 10px; padding: 12px 14px;
 	border: 1px solid var(--rule); border-radius: 6px; background: #fbfaf6;
 }
 .pay > :first-child { flex: 1; min-width: 0; }
 .code { flex: none; width: 104px; height: 104px; }
 .code.dense { width: 168px; height: 168px; }
-.signature { width: 280px; height: 110px; margin-bottom: 6px; border-bottom: 1px solid var(--ink); }
+.signature { width: 280px; height: 90px; margin-bottom: 6px; border-bottom: 1px solid var(--ink); }
 .signature path { fill: none; stroke: var(--navy); stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
-footer { padding-top: 24px; color: var(--soft); font-size: 12px; text-align: center; break-before: avoid; }
+footer { padding-top: 20px; color: var(--soft); font-size: 12px; text-align: center; break-before: avoid; }
 `,
 });

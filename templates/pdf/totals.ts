@@ -53,5 +53,5 @@ export const totalsBlock = (document: FullDocument, locale: string): Markup => {
 			([label, cents, look]) =>
 				markup`<div class="sum ${look}"><span>${label}</span> <span>${moneyText(cents, currency, locale)}</span></div>`,
 		);
-	return markup`<div class="totals whole">${rows}</div>`;
+	return markup`<div class="totals">${rows}</div>`;
 };

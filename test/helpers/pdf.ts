@@ -1,7 +1,7 @@
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import jsQR from 'jsqr';
 // Held at 1.3: later releases cannot draw a page on Node 20.
-import { extractImages, extractText, renderPageAsImage } from 'unpdf';
+import { extractImages, extractText, getDocumentProxy, renderPageAsImage } from 'unpdf';
 
 /** PDF.js takes over the bytes that it is given, and refuses a Buffer. */
 const copyOf = (bytes: Uint8Array) => new Uint8Array(bytes);
@@ -30,3 +30,18 @@ export const pdfQrCodes = (bytes: Uint8Array): Promise<string[]> =>
 /** Counts bitmaps, such as a logo. The QR code and the signature are drawn as paths. */
 export const pdfImageCount = async (bytes: Uint8Array): Promise<number> =>
 	(await fromEachPage(bytes, (page) => extractImages(copyOf(bytes), page))).length;
+
+/** The pieces of text that are printed over another piece. */
+export const pdfOverlaps = (bytes: Uint8Array): Promise<string[]> =>
+	fromEachPage(bytes, async (number) => {
+		const page = await (await getDocumentProxy(copyOf(bytes))).getPage(number);
+		const pieces = (await page.getTextContent()).items.flatMap((item) =>
+			'str' in item && item.str.trim() ? [{ ...item, x: item.transform[4], y: item.transform[5] }] : [],
+		);
+		type Piece = (typeof pieces)[number];
+		const startsBeforeEndOf = (one: Piece, other: Piece) =>
+			one.x + 1 < other.x + other.width && one.y + 1 < other.y + other.height;
+		const overlaps = (one: Piece) =>
+			pieces.some((other) => other !== one && startsBeforeEndOf(one, other) && startsBeforeEndOf(other, one));
+		return pieces.filter(overlaps).map(({ str }) => str);
+	});

@@ -24,10 +24,14 @@ const CUSTOMERS: ListShape = {
 	title: /\b(customers|clients|contacts|(customer|client|contact) list)\b/i,
 };
 
+/** A report ends with a total, or the time that it was made. */
+const FOOTER = /^total$|\d{4}.{0,4} \d\d?:\d\d/i;
+
 const checked = ({ name, phone, email, address }: Contact): Read<Contact> => {
 	const detail = phone || email || address;
 	const fault =
 		(!name && `${detail ? quoted(detail) : 'This row'} has no name.`) ||
+		(!detail && FOOTER.test(name) && `${quoted(name)} looks like the end of a report, not a customer.`) ||
 		(/^\d([.,]\d+)?E\+\d+$/i.test(phone) &&
 			`The spreadsheet cut the phone number of ${quoted(name)} down to ${phone}. Format that column as text and save again.`) ||
 		tooLong('name', name, LIMITS.nameChars) ||
@@ -42,8 +46,9 @@ const rowReader = (table: Table): ((row: Row) => Read<Contact>) | null => {
 	const read = readerByHeader(table.labels);
 	if (!read) return null;
 	return (row) => {
-		const fault = misfit(row, table);
-		return fault ? refuse(fault) : accept(read(row));
+		const contact = read(row);
+		const fault = misfit(row, table, /^\D+$/.test(contact.phone) || /^[^@]+$/.test(contact.email));
+		return fault ? refuse(fault) : accept(contact);
 	};
 };
 

@@ -1,16 +1,16 @@
 import { LINE_KINDS, type LineKind } from '@/types/lineKind';
 
 const KIND_WORDS: Record<LineKind, RegExp> = {
-	labor: /^labou?r:?$/i,
-	material: /^(materials?|parts?|products?|supplies|(non.?)?inventory( part)?):?$/i,
-	fee: /^(fees?|(other )?charges?):?$/i,
+	labor: /^labou?r[.:]?$/i,
+	material: /^(materials?|parts?|products?|supplies|(non.?)?inventory( part)?)[.:]?$/i,
+	fee: /^(fees?|(other )?charges?)[.:]?$/i,
 };
 
 export const statedKind = (cell: string): LineKind | undefined =>
 	LINE_KINDS.find((kind) => KIND_WORDS[kind].test(cell));
 
 /** Other apps call both labor and fees a service, so the word only rules out a material. */
-export const isServiceWord = (cell: string): boolean => /^services?:?$/i.test(cell);
+export const isServiceWord = (cell: string): boolean => /^services?[.:]?$/i.test(cell);
 
 const TIME_UNIT = /^(per )?(h|hrs?|hours?|days?)\.?$/i;
 const OTHER_UNIT =

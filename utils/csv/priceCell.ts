@@ -17,6 +17,15 @@ export const priceParts = (cell: string): { amount: string; unit: string } => {
 export const isAmount = (cell: string): boolean =>
 	/\d/.test(cell) && readDecimal(priceParts(cell).amount, '.') !== null;
 
+export const currencySigns = (column: readonly string[]): string[] => {
+	const signs = new Set<string>();
+	for (const cell of column) {
+		const sign = /\p{Sc}/u.exec(cell)?.[0];
+		if (sign && !signs.has(sign) && isAmount(cell)) signs.add(sign);
+	}
+	return [...signs];
+};
+
 /** The decimal separator that a column proves, by a price such as `12,99` or `1,250.00`. */
 const provenSeparators = (cells: readonly string[]): DecimalSeparator[] => {
 	const proves = (pattern: RegExp) => cells.some((cell) => pattern.test(cell) && isAmount(cell));

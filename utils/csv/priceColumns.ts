@@ -16,7 +16,7 @@ const HEADERS = {
 		/^(unit)?prices?(per(unit|item)|each|unit|rate)?$/,
 		/^(unit|hourly|flat|standard|billing)?rates?(perunit|perhour)?$/,
 		/^(?!.*(purchas|cost|buy|wholesale|supplier|vendor|total|list$|book|type|source|includes)).*price|^(retail|sell)$/,
-		/^(charge|fee)s?$/,
+		/^(charge|fee|bid)s?$/,
 		/^((unit|item)cost|costper(unit|item)|costeach)$/,
 		/^amount$/,
 		/^costs?$/,
@@ -31,7 +31,7 @@ const isWords = (cell: string): boolean => /\p{L}/u.test(cell) && !isAmount(cell
 export const PRICE_LIST: ListShape = {
 	headers: HEADERS,
 	isEntry: (cells) => cells.some(isAmount) && cells.some(isWords),
-	title: /\b(price ?(list|book|sheet)|prices|pricing|rates|rate (card|sheet))\b/i,
+	title: /\b(price ?(list|book|sheet)|prices|pricing|rates|rate (card|sheet)|updated|effective)\b/i,
 };
 
 export interface PriceColumns {
@@ -74,15 +74,24 @@ const amountColumns = (samples: string[][], among: number[]): number[] => {
 	return signed.length > 0 ? signed : amounts;
 };
 
-/** A header over numbers that are not what the user charges. */
-export const OTHER_NUMBERS =
+/** A header over numbers or codes that are not what the user charges. */
+const OTHER_NUMBERS =
 	/cost|purchas|wholesale|total|balance|qty|quantity|stock|hours|minutes|tax|markup|margin|sku|code|number|zip|phone|id$/;
 
+const unexplained = ({ labels }: Table, samples: string[][]): number[] =>
+	[...samples.keys()].filter((column) => !OTHER_NUMBERS.test(labels[column] ?? ''));
+
+/** Whether the header leaves room for a number in this column. */
+export const mayHoldNumbers = ({ labels }: Table, column: number): boolean => {
+	const { name, kind, unit, aliases } = HEADERS;
+	const wordsOnly = [...name, ...kind, ...unit, ...aliases, /^$|note|comment|detail/];
+	return !wordsOnly.some((pattern) => pattern.test(labels[column] ?? ''));
+};
+
 const findPriceColumn = (table: Table, samples: string[][]): Read<number> => {
-	const { header, labels } = table;
+	const { header } = table;
 	const named = namedPriceColumns(table);
-	const unexplained = [...samples.keys()].filter((column) => !OTHER_NUMBERS.test(labels[column] ?? ''));
-	const [column, rival] = named.length > 0 ? named : amountColumns(samples, unexplained);
+	const [column, rival] = named.length > 0 ? named : amountColumns(samples, unexplained(table, samples));
 
 	if (column === undefined) {
 		return refuse(
@@ -116,7 +125,7 @@ export const findPriceColumns = (table: Table): Read<PriceColumns> => {
 	const isName = (cell: string) => isWords(cell) && !isCode(cell);
 	// A category repeats down the list, and a name hardly does.
 	const variety = (column: number) => new Set(samples[column]).size;
-	const texts = holding((cell) => isName(cell) && !isKindWord(cell) && !isUnitWord(cell));
+	const texts = holding((cell) => isName(cell) && !isKindWord(cell) && !isUnitWord(cell), unexplained(table, samples));
 	const varied = texts.find((column) => variety(column) > 0.75 * Math.max(...texts.map(variety)));
 
 	const name = holding(isName, named('name'))[0] ?? named('name')[0] ?? varied ?? holding(isWords)[0];

@@ -3,8 +3,8 @@ import type { PriceItemFields } from '@/types/priceItem';
 import type { DecimalSeparator } from '@/utils/money';
 import { splitList } from './cellText';
 import { guessKind, isServiceWord, statedKind } from './kinds';
-import { isAmount, priceParts, priceReader } from './priceCell';
-import { findPriceColumns, OTHER_NUMBERS, PRICE_LIST, type PriceColumns } from './priceColumns';
+import { currencySigns, isAmount, priceParts, priceReader } from './priceCell';
+import { findPriceColumns, mayHoldNumbers, PRICE_LIST, type PriceColumns } from './priceColumns';
 import {
 	accept,
 	oneLine,
@@ -25,13 +25,11 @@ export interface ListedPrice extends PriceItemFields {
 }
 
 /** With no quotes around it, `$1,250.00` falls into two cells, and would be read as 1.00. */
-const splitPrice = (row: Row, column: number, { delimiter, labels }: Table): string | false => {
+const splitPrice = (row: Row, column: number, table: Table): string | false => {
 	const next = cellAt(row, column + 1);
-	if (delimiter !== ',' || !/^\d{1,3}(?!\d)/.test(next)) return false;
+	if (table.delimiter !== ',' || !/^\d{1,3}(?!\d)/.test(next)) return false;
 
-	const nextLabel = labels[column + 1] ?? '';
-	const belongsThere =
-		row.cells.length <= labels.length && (OTHER_NUMBERS.test(nextLabel) || /price|rate|amount/.test(nextLabel));
+	const belongsThere = row.cells.length <= table.labels.length && mayHoldNumbers(table, column + 1);
 	const whole = `${cellAt(row, column)},${next}`;
 	return (
 		!belongsThere &&
@@ -71,6 +69,11 @@ export const readPriceList = (text: string, separator?: DecimalSeparator): Impor
 	const columns = found.value;
 
 	const priceCells = table.rows.map((row) => cellAt(row, columns.price));
+	const signs = currencySigns(priceCells);
+	if (signs.length > 1) {
+		return refuseFile(`The prices mix currencies (${signs.join(', ')}). Put them all in the one you bill in.`);
+	}
+
 	const readPrice = priceReader(priceCells, { delimiter: table.delimiter, phone: separator });
 	let section = '';
 

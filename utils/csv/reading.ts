@@ -29,7 +29,7 @@ export const quoted = (cell: string): string => `“${cell.length > 40 ? `${cell
 export const tooLong = (what: string, text: string, most: number): string | false =>
 	text.length > most && `The ${what} ${quoted(text)} is longer than ${most} characters.`;
 
-export const oneLine = (text: string): string => text.replace(/\n\s*/g, ' ');
+export const oneLine = (text: string): string => text.replace(/\n\s*|\u00a0/g, ' ');
 
 /** Each row becomes an item or a problem. Null is for a row that is neither, such as a section's heading. */
 export const readRows = <Row extends { number: number }, Item>(

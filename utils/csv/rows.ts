@@ -29,6 +29,11 @@ interface Split {
 	brokenRow: number | null;
 }
 
+/** A line drawn under a header, or the fence around a list copied from a chat. */
+const RULE = /^([-=_]{3,}|```\w*)$/;
+
+const cellText = (cell: string): string => unguardFormula(cell.trim().replace(RULE, ''));
+
 export const splitRows = (text: string, delimiter: string): Split => {
 	const options = { delimiter, newline: '\n' } as const;
 	const strict = parse<string[]>(text, options);
@@ -38,7 +43,7 @@ export const splitRows = (text: string, delimiter: string): Split => {
 
 	return {
 		rows: data
-			.map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => unguardFormula(cell.trim())) }))
+			.map((cells, index) => ({ number: index + 1, cells: cells.map(cellText) }))
 			.filter(({ cells }) => cells.some(Boolean)),
 		brokenRow: errors[0] ? (errors[0].row ?? 0) + 1 : null,
 	};

@@ -50,7 +50,8 @@ const findHeader = (rows: readonly Row[], shape: ListShape): Row | null => {
 			toBeat = 1;
 		} else if (oneColumn || filledCells(row).length > 1) {
 			const known = knownHeaders(row, shape);
-			if (known > toBeat) [header, toBeat] = [row, known];
+			const followsTitle = oneColumn && known > 0 && shape.title.test(header?.cells.join('') ?? '');
+			if (known > toBeat || followsTitle) [header, toBeat] = [row, known];
 		}
 	}
 	return header;
@@ -63,7 +64,7 @@ const findHeader = (rows: readonly Row[], shape: ListShape): Row | null => {
 const findDelimiter = (text: string, shape: ListShape): string => {
 	const sample = text.trimStart().slice(0, SAMPLE.characters);
 	// A typed list has a space after each comma that separates, and none in `1,250`.
-	const comma = /\D,(?! )|,(?![\d ])/.test(sample) ? ',' : ', ';
+	const comma = sample.includes(', ') && !/\D,(?! )|,(?![\d ])/.test(sample) ? ', ' : ',';
 	const tries = ['\t', ';', '|', comma].map((delimiter) => {
 		const rows = sample.includes(delimiter) ? splitRows(sample, delimiter).rows.slice(0, SAMPLE.rows) : [];
 		const split = rows.filter(({ cells }) => cells.length > 1);
@@ -122,14 +123,14 @@ export const readTable = (text: string, shape: ListShape): Read<Table> => {
 	});
 };
 
-/** Why a row's cells cannot be matched to the header's, if so. */
-export const misfit = (row: Row, { header, delimiter }: Table): string | false => {
+/** Why a row's cells cannot be matched to the header's, if so. Empty extra cells count only if it `looksShifted`. */
+export const misfit = (row: Row, { header, delimiter }: Table, looksShifted = false): string | false => {
 	if (!header) return false;
 	const subject = () => quoted(filledCells(row)[0] ?? '');
 	if (row.number < header.number) return `${subject()} is above the header row, so it was taken for a title.`;
 	return (
 		delimiter !== '\t' &&
-		row.cells.slice(header.cells.length).some(Boolean) &&
+		row.cells.slice(header.cells.length).some((cell) => cell || looksShifted) &&
 		`${subject()} has more cells than the header row. Put quotation marks around any cell that holds “${delimiter.trim()}”.`
 	);
 };
