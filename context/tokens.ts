@@ -48,3 +48,9 @@ const dark: Palette = {
 /** Every colour in the app. Each role is also a class: `bg-page`, `text-ink`, `border-outline`. */
 export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
+
+export const SHADOWS = {
+	card: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.14)' },
+	floating: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.24)' },
+	bar: { boxShadow: '0 -2px 6px rgba(0, 0, 0, 0.08)' },
+};

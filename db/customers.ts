@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm/sql';
+import { eq, sql } from 'drizzle-orm/sql';
 import { contactSchema, type Contact, type Customer, type CustomerChoice } from '@/types/customer';
 import type { DocumentFacts } from '@/types/document';
 import { insertRows } from './bulk';
@@ -28,13 +28,23 @@ export const removeCustomer = async (tx: Tx, id: string): Promise<void> => {
 	await tx.sql.delete(customers).where(eq(customers.id, id));
 };
 
+/** A bare name that is exactly one saved customer's means that customer. */
+const savedCustomerFor = async (tx: Tx, { id, name, ...details }: CustomerChoice): Promise<Customer | null> => {
+	if (id) return readCustomer(tx, id);
+	if (Object.values(details).some(Boolean)) return null;
+	const [only = null, another] = await tx.sql.select().from(customers).where(sql`${customers.name} = ${name} collate nocase`);
+	return another ? null : only;
+};
+
 /** Saves the customer if they are new, and gives what a document keeps of them. */
 export const customerFacts = async (
 	tx: Tx,
 	choice: CustomerChoice | null,
 ): Promise<Pick<DocumentFacts, 'customerId' | 'customerSnapshot'>> => {
-	if (!choice) return { customerId: null, customerSnapshot: null };
-	const customerSnapshot = contactSchema.parse(choice);
-	const [customerId = null] = choice.id ? [choice.id] : await addCustomers(tx, [customerSnapshot]);
+	const name = choice?.name.trim();
+	if (!choice || !name) return { customerId: null, customerSnapshot: null };
+	const customer = (await savedCustomerFor(tx, { ...choice, name })) ?? { ...choice, name };
+	const customerSnapshot = contactSchema.parse(customer);
+	const [customerId = null] = customer.id ? [customer.id] : await addCustomers(tx, [customerSnapshot]);
 	return { customerId, customerSnapshot };
 };

@@ -6,9 +6,10 @@ import { openDatabase, type Database } from '@/db/database';
 import type { OpenFailure } from '@/db/migrate';
 import { MIGRATIONS } from '@/db/migrations';
 import type { Services } from '@/services';
+import { setClock } from '@/store/clock';
 import { loadStores } from '@/store/kept';
 import type { Outcome } from '@/types/basics';
-import { ENTITLEMENT_KEY, refreshOnChange } from './queries';
+import { ENTITLEMENT_KEY, profileQuery, refreshOnChange } from './queries';
 
 /** What every operation works with. */
 export interface Runtime {
@@ -47,5 +48,7 @@ export const startRuntime = async (services: Services): Promise<Outcome<Runtime,
 	]);
 	if (!opened.ok) return opened;
 	refreshOnChange(opened.value, queries);
+	setClock(services.device.now());
+	await queries.fetchQuery({ ...profileQuery(opened.value), gcTime: Infinity });
 	return { ok: true, value: { db: opened.value, services, queries } };
 };

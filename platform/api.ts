@@ -23,7 +23,6 @@ export type Send = (url: string, request: OutgoingRequest & { signal: AbortSigna
 interface ApiOptions extends Credentials {
 	baseUrl: string;
 	send?: Send;
-	timeoutMs?: number;
 }
 
 const parseJson = (text: string): unknown => {
@@ -44,7 +43,6 @@ export const createApi = ({
 	installId,
 	receipt,
 	send = (url, request) => fetch(url, request),
-	timeoutMs = TIMEOUT_MS,
 }: ApiOptions): Api => {
 	const call = async <Value>(
 		path: string,
@@ -54,7 +52,7 @@ export const createApi = ({
 	): Promise<ApiOutcome<Value>> => {
 		const controller = new AbortController();
 		const abort = () => controller.abort();
-		const timer = setTimeout(abort, timeoutMs);
+		const timer = setTimeout(abort, TIMEOUT_MS);
 		cancel?.addEventListener('abort', abort);
 		if (cancel?.aborted) abort();
 		try {

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { HealthResponse } from '@/types/api';
+import type { PaywallReason } from '@/types/plan';
 
 export interface Question {
 	title: string;
@@ -13,7 +14,7 @@ export interface Question {
 interface Askable {
 	question: Question;
 	consent: HealthResponse;
-	paywall: null;
+	paywall: PaywallReason;
 }
 
 export interface Pending<About> {

@@ -23,7 +23,7 @@ export type DocumentDetails = Pick<
 	| 'notes'
 	| 'jobAddress'
 	| 'hideRates'
->;
+> & { customer: CustomerChoice | null };
 
 /** Writes a document's parts, and gives the facts to store with them. */
 type Edit = (before: FullDocument) => Promise<Partial<DocumentFacts> | void>;
@@ -52,22 +52,21 @@ const applyEdit = async (tx: Tx, before: FullDocument, edit: Edit): Promise<void
 export const editDocument = async (tx: Tx, id: string, edit: Edit): Promise<void> =>
 	applyEdit(tx, await documentFor(tx, id, 'edit'), edit);
 
-export const changeDetails = (tx: Tx, id: string, details: Partial<DocumentDetails>): Promise<void> =>
-	editDocument(tx, id, async () => details);
+/** A correction made on a document also reaches the saved customer, who takes only the details that were corrected. */
+const changedCustomer = async (tx: Tx, before: FullDocument, choice: CustomerChoice | null): Promise<Partial<DocumentFacts>> => {
+	if (!choice?.id || choice.id !== before.customerId) return customerFacts(tx, choice);
+	const customerSnapshot = contactSchema.parse(choice);
+	const corrected = Object.entries(customerSnapshot).filter(([key, value]) => value !== before.customerSnapshot?.[key as keyof Contact]);
+	const saved = corrected.length > 0 && (await readCustomer(tx, choice.id));
+	if (saved) await changeCustomer(tx, saved.id, { ...saved, ...Object.fromEntries(corrected) });
+	return { customerSnapshot };
+};
 
-export const chooseCustomer = (tx: Tx, id: string, choice: CustomerChoice | null): Promise<void> =>
-	editDocument(tx, id, () => customerFacts(tx, choice));
-
-/** Corrects the customer on this document. The saved customer takes only the details that were corrected. */
-export const correctCustomer = (tx: Tx, id: string, contact: Contact): Promise<void> =>
-	editDocument(tx, id, async ({ customerId, customerSnapshot }) => {
-		const saved = customerId && (await readCustomer(tx, customerId));
-		const corrected = Object.entries(contact).filter(
-			([key, value]) => value !== customerSnapshot?.[key as keyof Contact],
-		);
-		if (saved) await changeCustomer(tx, saved.id, { ...saved, ...Object.fromEntries(corrected) });
-		return { customerSnapshot: contactSchema.parse(contact) };
-	});
+export const changeDetails = (tx: Tx, id: string, { customer, ...details }: Partial<DocumentDetails>): Promise<void> =>
+	editDocument(tx, id, async (before) => ({
+		...details,
+		...(customer !== undefined && (await changedCustomer(tx, before, customer))),
+	}));
 
 /** Gives a document the next free number, whatever its status: the way out when two devices issued the same one. */
 export const renumberDocument = async (tx: Tx, id: string): Promise<void> =>

@@ -3,6 +3,7 @@ import type { DocumentFacts } from '@/types/document';
 import { searchTextOf, standingOf } from '@/utils/documents/standing';
 import { chunksOf } from '@/utils/lists';
 import { among } from '../bulk';
+import { updateRows } from '../jsonRows';
 import { documents } from '../schema';
 import type { Tx } from '../transaction';
 import { readWithParts } from './parts';
@@ -29,14 +30,15 @@ const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> 
  */
 export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {
 	for (const chunk of chunksOf(await withRelatives(tx, ids), DOCUMENTS_AT_ONCE)) {
-		for (const document of await readWithParts(tx, chunk)) {
+		const changed = (await readWithParts(tx, chunk)).flatMap((document) => {
 			const settled = {
 				...standingOf(document, document.lines, document.payments),
 				searchText: searchTextOf(document, document.lines),
 			};
 			const stale = Object.entries(settled).some(([key, value]) => document[key as keyof typeof settled] !== value);
-			if (stale) await tx.sql.update(documents).set(settled).where(eq(documents.id, document.id));
-		}
+			return stale ? { ...settled, id: document.id } : [];
+		});
+		await updateRows(tx, documents, changed);
 	}
 };
 

@@ -4,8 +4,9 @@ import type { SqlConnection } from '@/services/sqlite';
 import { TABLE_KEYS, type TableKey } from '@/types/mirror';
 import { FIELD_GROUPS, IS_PART, type FieldGroup } from '@/utils/mirror/fields';
 import { LIFE_STEP } from '@/utils/mirror/rows';
+import { columnNames } from '../jsonRows';
 import type { Tx } from '../transaction';
-import { columnName, TABLES } from './tables';
+import { TABLES } from './tables';
 
 // Triggers note every change in `mirror_rows`, inside the transaction that makes it. They are temporary, so they
 // always match the running app's schema, and no migration has to carry them.
@@ -34,7 +35,7 @@ const onInsert = (table: TableKey): string =>
 	);
 
 const onEdit = (table: TableKey, group: FieldGroup): string => {
-	const columns = group.map((field) => columnName(TABLES[table], field));
+	const columns = columnNames(TABLES[table], group);
 	const stamp = `max(${clockOf(table)}, coalesce(stamps ->> '$.${group[0]}', since) + 1)`;
 	const body = note(table, `stamps = json_set(stamps, '$.${group[0]}', ${stamp})`);
 	const differs = columns.map((column) => `old.${column} is not new.${column}`).join(' or ');

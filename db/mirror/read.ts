@@ -4,9 +4,10 @@ import { groupedBy } from '@/utils/lists';
 import { FIELDS } from '@/utils/mirror/fields';
 import { isLive, ownersOf } from '@/utils/mirror/rows';
 import { among } from '../bulk';
+import { columnOf } from '../jsonRows';
 import type { Tx } from '../transaction';
 import { mirrorRows } from './schema';
-import { columnOf, TABLES } from './tables';
+import { TABLES } from './tables';
 
 const readValues = async (tx: Tx, key: TableKey, ids: string[]): Promise<Map<unknown, RowValues>> => {
 	const table = TABLES[key];

@@ -1,36 +1,22 @@
-import { sql } from 'drizzle-orm/sql';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { TABLE_KEYS, type RowValues, type StoredRow } from '@/types/mirror';
 import { groupedBy } from '@/utils/lists';
 import { FIELDS, IS_PART } from '@/utils/mirror/fields';
 import { byKey, keyOf, shownAmong } from '@/utils/mirror/rows';
 import { among } from '../bulk';
 import { settleDocuments } from '../documents/settle';
+import { upsertRows } from '../jsonRows';
 import type { Tx } from '../transaction';
 import { withoutCapture } from './capture';
 import { mirrorRows } from './schema';
-import { columnName, TABLES } from './tables';
+import { TABLES } from './tables';
 
 const NOTED = ['id', 'table', 'owner', 'life', 'since', 'stamps', 'held', 'file'];
-
-/** One statement with one parameter, however many the rows. */
-const upsert = async (tx: Tx, table: SQLiteTable, fields: string[], rows: (RowValues | null)[]): Promise<void> => {
-	if (rows.length === 0) return;
-	const columns = fields.map((field) => columnName(table, field));
-	const json = JSON.stringify(rows.map((row) => fields.map((field) => row?.[field])));
-	const picks = fields.map((_, index) => `value ->> ${index}`);
-	const updates = columns.slice(1).map((column) => `${column} = excluded.${column}`);
-	await tx.sql.run(
-		sql`insert into ${table} (${sql.raw(columns.join())}) select ${sql.raw(picks.join())} from json_each(${json})
-		where true on conflict do update set ${sql.raw(updates.join())}`,
-	);
-};
 
 /** Removals come last, so that a payment moves before its old document takes it along. */
 const writeTables = async (tx: Tx, shown: StoredRow[], removed: StoredRow[]): Promise<void> => {
 	const shownIn = groupedBy(shown, (row) => row.table);
 	for (const key of TABLE_KEYS) {
-		await upsert(tx, TABLES[key], ['id', ...FIELDS[key]], shownIn.get(key)?.map((row) => row.values) ?? []);
+		await upsertRows(tx, TABLES[key], ['id', ...FIELDS[key]], shownIn.get(key)?.map((row) => row.values) ?? []);
 	}
 	for (const [key, rows] of groupedBy(removed, (row) => row.table)) {
 		const ids = rows.map((row) => row.id);
@@ -60,7 +46,7 @@ export const storeRows = async (tx: Tx, before: StoredRow[], after: StoredRow[])
 		if (inTable) (belongs ? replaced : removed).push(inTable);
 	}
 
-	await upsert(tx, mirrorRows, NOTED, notes);
+	await upsertRows(tx, mirrorRows, NOTED, notes);
 	if (shown.length + removed.length === 0) return;
 	await withoutCapture(tx, () => writeTables(tx, shown, removed));
 	await settleDocuments(tx, [...new Set([...shown, ...replaced, ...removed].flatMap(documentsOf))]);

@@ -3,46 +3,55 @@ import {
 	purchaseErrorListener,
 	purchaseUpdatedListener,
 	requestPurchase,
+	type RequestSubscriptionAndroidProps,
 	type RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap';
 import { Platform } from 'react-native';
 import { fetchOffers } from './plans';
-import { currentPurchase } from './purchases';
+import { currentPurchase, finishAppleTransactions } from './purchases';
 
-const orderFor = async (sku: string): Promise<RequestSubscriptionPropsByPlatforms> => {
-	if (Platform.OS === 'ios') return { apple: { sku } };
+const order = async (request: RequestSubscriptionPropsByPlatforms) =>
+	[await requestPurchase({ type: 'subs', request })].flat()[0] ?? null;
 
+// Only the call's own answer counts here: on iOS, error events also come from other calls while the sheet is open.
+const checkOutWithApple = async (sku: string) => {
+	// A period that ran out unfinished has nothing left to deliver, and StoreKit can hand it back in place of a new sale.
+	await finishAppleTransactions(({ expirationDateIOS }) => (expirationDateIOS ?? Infinity) < Date.now());
+	return order({ apple: { sku } });
+};
+
+const googleOrder = async (sku: string): Promise<RequestSubscriptionAndroidProps> => {
 	const [offers, held] = await Promise.all([fetchOffers(), currentPurchase()]);
 	const offerToken = offers.find(({ plan }) => plan.id === sku)?.offerToken;
 	if (!offerToken) throw new Error('The store does not sell this plan.');
-	const order = { skus: [sku], subscriptionOffers: [{ sku, offerToken }] };
-	if (!held || held.productId === sku) return { google: order };
+	const wanted = { skus: [sku], subscriptionOffers: [{ sku, offerToken }] };
+	if (!held || held.productId === sku) return wanted;
 
 	// Unless it is told to replace the other plan, Google bills both.
 	return {
-		google: {
-			...order,
-			purchaseToken: held.purchaseToken,
-			subscriptionProductReplacementParams: { oldProductId: held.productId, replacementMode: 'with-time-proration' },
-		},
+		...wanted,
+		purchaseToken: held.purchaseToken,
+		subscriptionProductReplacementParams: { oldProductId: held.productId, replacementMode: 'with-time-proration' },
 	};
 };
 
-/** Shows the store's payment sheet. The store answers through the call, through an event or both, and the first counts. */
-export const checkOut = async (sku: string): Promise<Purchase> => {
-	const request = await orderFor(sku);
+// The call can come back empty, with the outcome in an event.
+const checkOutWithGoogle = async (sku: string) => {
+	const google = await googleOrder(sku);
 	let subscriptions: { remove(): void }[] = [];
 	try {
 		return await new Promise<Purchase>((resolve, reject) => {
-			const take = (purchase: Purchase | null | undefined) => purchase?.productId === sku && resolve(purchase);
-			subscriptions = [purchaseUpdatedListener(take), purchaseErrorListener(reject)];
-			requestPurchase({ type: 'subs', request }).then((result) => {
-				// After a change that waits for the next renewal, Apple answers with the plan that is still running.
-				const [purchase] = [result].flat();
-				if (purchase) resolve(purchase);
-			}, reject);
+			subscriptions = [
+				purchaseUpdatedListener((purchase) => purchase.productId === sku && resolve(purchase)),
+				purchaseErrorListener(reject),
+			];
+			order({ google }).then((purchase) => purchase && resolve(purchase), reject);
 		});
 	} finally {
 		for (const subscription of subscriptions) subscription.remove();
 	}
 };
+
+/** Shows the store's payment sheet. Rejects with the store's error code when nothing was bought. */
+export const checkOut: (sku: string) => Promise<Purchase | null> =
+	Platform.OS === 'ios' ? checkOutWithApple : checkOutWithGoogle;

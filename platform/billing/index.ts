@@ -11,7 +11,7 @@ import { PRO_PRODUCT_IDS } from '@/types/api';
 import { onceSuccessful } from '../promises';
 import { checkOut } from './checkout';
 import { fetchOffers } from './plans';
-import { clearExpired, currentPurchase, finishVerified, isPaid, type PaidPurchase } from './purchases';
+import { currentPurchase, finishVerified, isPaid, type PaidPurchase } from './purchases';
 
 const FAILURES: Partial<Record<ErrorCode, PurchaseFailure>> = {
 	[ErrorCode.UserCancelled]: 'cancelled',
@@ -20,6 +20,12 @@ const FAILURES: Partial<Record<ErrorCode, PurchaseFailure>> = {
 };
 
 const codeOf = (error: unknown) => (error as { code?: ErrorCode }).code ?? ErrorCode.Unknown;
+
+const buy = (planId: string) =>
+	checkOut(planId).catch((error: unknown) => {
+		if (codeOf(error) === ErrorCode.AlreadyOwned) return currentPurchase();
+		throw error;
+	});
 
 export const createStoreBilling = (): Billing => {
 	const listeners = new Set<() => void>();
@@ -45,16 +51,6 @@ export const createStoreBilling = (): Billing => {
 		await connect();
 		const purchase = await currentPurchase();
 		return purchase && receiptOf(purchase);
-	};
-
-	const buy = async (planId: string) => {
-		await clearExpired();
-		try {
-			return await checkOut(planId);
-		} catch (error) {
-			if (codeOf(error) === ErrorCode.AlreadyOwned) return currentPurchase();
-			throw error;
-		}
 	};
 
 	return {

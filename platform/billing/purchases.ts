@@ -29,18 +29,14 @@ export const currentPurchase = async (): Promise<PaidPurchase | null> => {
 
 const finishOne = (purchase: Purchase) => finishTransaction({ purchase, isConsumable: false });
 
-const finishAppleTransactions = async (which: (purchase: PurchaseIOS) => boolean) => {
+export const finishAppleTransactions = async (which: (unfinished: PurchaseIOS) => boolean): Promise<void> => {
 	for (const purchase of (await getPendingTransactionsIOS()).filter(which)) await finishOne(purchase);
 };
 
 /** Left unfinished, a purchase is refunded by Google after three days, and sent again by Apple at each launch. */
 export const finishVerified = async (verified: Purchase): Promise<void> => {
+	if ('isAcknowledgedAndroid' in verified && verified.isAcknowledgedAndroid) return;
+	await finishOne(verified);
 	// Each of Apple's renewals is a transaction of its own, and the verified one stands for those before it.
-	if (Platform.OS === 'ios') await finishAppleTransactions((each) => each.transactionDate <= verified.transactionDate);
-	else if (!('isAcknowledgedAndroid' in verified && verified.isAcknowledgedAndroid)) await finishOne(verified);
-};
-
-/** A period that ran out unfinished has nothing left to deliver, and StoreKit can hand it back in place of a new sale. */
-export const clearExpired = async (): Promise<void> => {
-	if (Platform.OS === 'ios') await finishAppleTransactions((each) => (each.expirationDateIOS ?? Infinity) < Date.now());
+	if (Platform.OS === 'ios') await finishAppleTransactions((each) => each.transactionDate < verified.transactionDate);
 };

@@ -45,7 +45,7 @@ export interface PriceColumns {
 export const PRICE_BOOK_HEADER = ['Name', 'Kind', 'Unit', 'Price', 'Aliases'];
 const EXPORTED: PriceColumns = { name: 0, kind: 1, unit: 2, price: 3, aliases: 4 };
 
-const SAMPLE = { rows: 200, columns: 100 };
+const SAMPLE_ROWS = 200;
 
 /** The filled cells of each column, from the first rows that hold an amount. */
 const sampleColumns = ({ rows, header }: Table): string[][] => {
@@ -53,8 +53,8 @@ const sampleColumns = ({ rows, header }: Table): string[][] => {
 	let sampled = 0;
 	for (const { number, cells } of rows) {
 		if (number < (header?.number ?? 0) || !cells.some(isAmount)) continue;
-		cells.slice(0, SAMPLE.columns).forEach((cell, column) => (columns[column] ??= []).push(cell));
-		if (++sampled === SAMPLE.rows) break;
+		cells.forEach((cell, column) => (columns[column] ??= []).push(cell));
+		if (++sampled === SAMPLE_ROWS) break;
 	}
 	return columns.map((cells) => cells.filter(Boolean));
 };
@@ -66,10 +66,16 @@ const mostly = (cells: readonly string[] = [], test: CellTest): boolean => cells
 const namedPriceColumns = ({ labels }: Table): number[] =>
 	HEADERS.price.map((pattern) => columnsNamed(labels, [pattern])).find((columns) => columns.length > 0) ?? [];
 
-/** The columns that are amounts in most rows or, among several, those written with a currency sign. */
-const amountColumns = (samples: string[][], among: number[]): number[] => {
+/** The columns that hold amounts or, among several, those written with a currency sign. */
+const amountColumns = (table: Table, samples: string[][]): number[] => {
+	const among = unexplained(table, samples);
 	const counts = among.map((column) => samples[column]?.filter(isAmount).length ?? 0);
-	const amounts = among.filter((_, index) => (counts[index] ?? 0) * 2 > Math.max(...counts));
+	const full = among.filter((_, index) => (counts[index] ?? 0) * 2 > Math.max(...counts));
+	// A stray comma pushes a row's price one cell along. That row is reported by itself.
+	const isSpill = (column: number) => table.delimiter.startsWith(',') && full.includes(column - 1);
+	const amounts = among.filter(
+		(column) => full.includes(column) || (mostly(samples[column], isAmount) && !isSpill(column)),
+	);
 	const signed = amounts.filter((column) => mostly(samples[column], (cell) => /\p{Sc}/u.test(cell)));
 	return signed.length > 0 ? signed : amounts;
 };
@@ -91,7 +97,7 @@ export const mayHoldNumbers = ({ labels }: Table, column: number): boolean => {
 const findPriceColumn = (table: Table, samples: string[][]): Read<number> => {
 	const { header } = table;
 	const named = namedPriceColumns(table);
-	const [column, rival] = named.length > 0 ? named : amountColumns(samples, unexplained(table, samples));
+	const [column, rival] = named.length > 0 ? named : amountColumns(table, samples);
 
 	if (column === undefined) {
 		return refuse(

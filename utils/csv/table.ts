@@ -100,6 +100,8 @@ const withoutHeader = (rows: Row[], header: Row, { isEntry, title }: ListShape):
 /** Excel's way of naming the separator. It does not show the line as a row. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;,|]*\n/i;
 
+const MOST_COLUMNS = 500;
+
 export const readTable = (text: string, shape: ListShape): Read<Table> => {
 	const fault = textFault(text);
 	if (fault) return refuse(fault);
@@ -112,6 +114,10 @@ export const readTable = (text: string, shape: ListShape): Read<Table> => {
 		return refuse(
 			`A cell in row ${brokenRow} starts with a quotation mark (") but doesn’t end with one. Remove the mark and try again.`,
 		);
+	}
+
+	if (rows.some(({ cells }) => cells.slice(MOST_COLUMNS).some(Boolean))) {
+		return refuse(`This list has more than ${MOST_COLUMNS} columns. Keep only the ones to import.`);
 	}
 
 	const header = findHeader(rows, shape);

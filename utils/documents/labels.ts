@@ -1,5 +1,7 @@
-import type { DocumentType, JobDocument, PaymentMethod } from '@/types/document';
+import type { CalendarDate } from '@/types/basics';
+import type { DocumentSummary, DocumentType, JobDocument, PaymentMethod } from '@/types/document';
 import type { LineKind } from '@/types/lineKind';
+import { shortDate } from '@/utils/dates';
 import { moneyText, numberText } from '@/utils/money';
 
 export const TYPE_LABELS: Record<DocumentType, string> = { estimate: 'Estimate', invoice: 'Invoice' };
@@ -25,3 +27,11 @@ export const taxLabel = (document: JobDocument, locale: string): string => {
 
 export const discountLabel = ({ discountType, discountValue }: JobDocument, locale: string): string =>
 	discountType === 'pct' ? `Discount ${numberText(discountValue, locale)}%` : 'Discount';
+
+export const NO_CUSTOMER = 'No customer';
+
+/** "due Jan 21" or "paid Dec 22". Null on an estimate and on a void invoice. */
+export const dueOrPaidLabel = ({ status, dueDate, paidDate }: DocumentSummary, near: CalendarDate): string | null => {
+	if (paidDate) return `paid ${shortDate(paidDate, near)}`;
+	return status === 'unpaid' && dueDate ? `due ${shortDate(dueDate, near)}` : null;
+};

@@ -15,6 +15,9 @@ const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([.,'\s])(?:\d{2,3}\1)*\d{3})$/;
 /** A lone separator before three digits, as in `1,250`, is all that reads two ways. */
 const TWO_WAY = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Most cells of a long price list, which need none of the work below. */
+const BARE_NUMBER = /^\d{1,15}(\.\d\d?)?$/;
+
 const decimalPointOf = (digits: string, local: DecimalSeparator): number => {
 	const last = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
 	const separator = digits.charAt(last);
@@ -27,6 +30,8 @@ const decimalPointOf = (digits: string, local: DecimalSeparator): number => {
  * `local` settles only what reads two ways. Null when the text is not one number.
  */
 export const readDecimal = (text: string, local: DecimalSeparator): number | null => {
+	if (BARE_NUMBER.test(text)) return Number(text);
+
 	const plain = text.trim().replace(/[−–]/, '-').replaceAll('’', "'");
 	const [, signBefore, signAfter, digits = ''] = SIGNED_NUMBER.exec(plain) ?? [];
 	const point = decimalPointOf(digits, local);

@@ -8,7 +8,7 @@ export const blankOut = (text: string, findings: readonly Finding[]): string => 
 	let lastKind: Finding['kind'] | null = null;
 	for (const { kind, start, end } of [...findings].sort((a, b) => a.start - b.start || b.end - a.end)) {
 		const between = text.slice(copied, start);
-		if (start >= copied && !(kind === lastKind && /^[ -]?$/.test(between))) {
+		if (start >= copied && !(kind === lastKind && /^ ?[-&]? ?$/.test(between))) {
 			result += between + PLACEHOLDERS[kind];
 			lastKind = kind;
 		}

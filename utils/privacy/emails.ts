@@ -4,13 +4,13 @@ import { STORES } from './vocabulary/trade';
 import { cover, endsPhrase, wordAt, type Finding, type Word } from './words';
 
 /** It starts at the `@` and looks back for the mailbox, so that a long word with no `@` costs nothing. */
-const WRITTEN = /@(?<=([\p{L}\p{M}\d][\p{L}\p{M}\d._%+&'’=#-]{0,63})@)(?:[\p{L}\d-]{1,63}\.){1,8}\p{L}{2,}/gu;
+const WRITTEN = /@(?<=([\wÀ-ӿ][\wÀ-ӿ.%+&'’=#-]{0,63})@)(?:[\wÀ-ӿ-]{1,63}\.){1,8}[A-Za-zÀ-ӿ]{2,}/g;
 
 /** The most words that either half of a spoken address may take: it may be spelled letter by letter. */
 const REACH = 24;
 
 const isSign = (word: Word): boolean => EMAIL_SIGNS.has(word.key);
-const isLetter = (word: Word): boolean => /^\p{L}$/u.test(word.key);
+const isLetter = (word: Word): boolean => word.key.length === 1 && word.sense !== 'number';
 const isAttached = (word: Word): boolean => /^[._+-]?$/.test(word.gap);
 const isInPhrase = (word: Word): boolean => isAttached(word) || word.gap === ' ';
 

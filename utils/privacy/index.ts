@@ -1,20 +1,14 @@
 import type { BookItem } from '@/types/api';
-import type { Contact } from '@/types/customer';
 import { findAddresses } from './addresses';
-import { readAddresses } from './addresses/saved';
 import { blankOut } from './blankOut';
+import { readCustomers, type Details } from './customers';
 import { findEmails } from './emails';
 import { findNames } from './names';
 import type { TextStyle } from './names/evidence';
-import { readNames, singulars } from './names/saved';
 import { findPhones } from './phones';
-import { readPhones } from './phones/saved';
 import { readWords } from './words';
 
-/** Any detail may be missing, null or empty. */
-type Details = { [Detail in keyof Contact]?: string | null };
-
-/** Maps each text to its redacted form. The customers are read once, and only as far as the texts mention them. */
+/** Maps each text to its redacted form. The customers are read once for all of them. */
 const redactAll = (
 	texts: readonly string[],
 	style: TextStyle,
@@ -22,17 +16,12 @@ const redactAll = (
 	others: readonly Details[],
 ): Map<string, string> => {
 	const readings = [...new Set(texts)].map((text) => ({ text, words: readWords(text) }));
-	const said = new Set(readings.flatMap(({ words }) => words.flatMap(({ key }) => [key, ...singulars(key)])));
-	const ofOthers = (detail: keyof Details): string[] => others.map((other) => other[detail] ?? '');
-	const names = readNames(customer?.name ?? '', ofOthers('name'), said);
-	const addresses = readAddresses(customer?.address ?? '', ofOthers('address'), said);
-	const phones = readPhones([...ofOthers('phone'), customer?.phone ?? '']);
-
+	const { names, phones, email, addresses } = readCustomers(readings, customer, others);
 	return new Map(
 		readings.map(({ text, words }) => [
 			text,
 			blankOut(text, [
-				...findEmails(text, words, customer?.email ?? ''),
+				...findEmails(text, words, email),
 				...findPhones(text, words, phones),
 				...findAddresses(words, addresses),
 				...findNames(words, names, style),
@@ -47,7 +36,7 @@ export const redactJobText = (
 	customer: Details | null,
 	otherCustomers: readonly Details[] = [],
 ): { text: string } => {
-	const isProse = /^\p{Lu}/u.test(text) && /\p{Ll}/u.test(text) && /[.!?]$/.test(text.trimEnd());
+	const isProse = /^[A-ZÀ-Þ]/.test(text) && /[a-z]/.test(text) && /[.!?]$/.test(text.trimEnd());
 	return { text: redactAll([text], isProse ? 'prose' : 'loose', customer, otherCustomers).get(text) ?? '' };
 };
 

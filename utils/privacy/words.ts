@@ -26,30 +26,31 @@ const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: '
 const withoutPossessive = (folded: string): string => (folded.endsWith("'s") ? folded.slice(0, -2) : folded);
 
 const keyOf = (folded: string): string =>
-	withoutPossessive(folded).replace(/['ʻłøđıßæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
+	/^\w*$/.test(folded)
+		? folded
+		: withoutPossessive(folded).replace(/['ʻłøđıßæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 
-export const readWords = (text: string): Word[] => {
-	const words: Word[] = [];
-	for (const { kind, text: folded, start, end } of tokenize(text)) {
-		if (kind !== 'word' && kind !== 'digits') continue;
-		words.push({
+const isCapitalized = (raw: string): boolean =>
+	raw.charAt(0) !== raw.charAt(0).toLowerCase() && raw !== raw.toUpperCase();
+
+export const readWords = (text: string): Word[] =>
+	tokenize(text)
+		.filter(({ kind }) => kind === 'word' || kind === 'digits')
+		.map(({ kind, text: folded, start, end }, index, tokens) => ({
 			key: keyOf(folded),
 			sense: kind === 'digits' ? 'number' : senseOf(withoutPossessive(folded)),
-			gap: text.slice(words.at(-1)?.end ?? 0, start),
+			gap: text.slice(index > 0 ? tokens[index - 1]?.end : 0, start),
 			possessive: folded.endsWith("'s"),
-			capital: /^\p{Lu}.*\p{Ll}/u.test(text.slice(start, end)),
+			capital: isCapitalized(text.slice(start, end)),
 			start,
 			end,
-		});
-	}
-	return words;
-};
+		}));
 
-/** The keys of `readWords` alone. It runs for every saved customer, so plain words skip the tokenizer. */
+/** The keys of `readWords` alone. It runs for many saved customers, so plain words skip the tokenizer. */
 export const readKeys = (text: string): string[] =>
-	/^[a-z ]+$/i.test(text)
-		? (text.toLowerCase().match(/[a-z]+/g) ?? [])
-		: tokenize(text).flatMap((token) => (token.kind === 'mark' ? [] : keyOf(token.text)));
+	/[^\w &,.#-]|[,.]\d/.test(text)
+		? tokenize(text).flatMap((token) => (token.kind === 'mark' ? [] : keyOf(token.text)))
+		: (text.toLowerCase().match(/[a-z]+|\d+/g) ?? []);
 
 /** Stands past either end of the text, so that looking around a word needs no check. */
 const EDGE: Word = { key: '', sense: 'grammar', gap: '\n', possessive: false, capital: false, start: 0, end: 0 };
@@ -59,7 +60,7 @@ export const wordAt = (words: readonly Word[], index: number): Word => (index < 
 export const isDigits = (word: Word): boolean => /^\d+$/.test(word.key);
 
 /** Nothing but spaces or a hyphen parts it from the word before. */
-export const runsOn = (word: Word): boolean => /^(?:[^\S\n]+|\p{Pd})$/u.test(word.gap);
+export const runsOn = (word: Word): boolean => word.gap === ' ' || /^(?:[^\S\n]+|[-‐-–])$/.test(word.gap);
 
 /** Whether the word at `index`, alone or with the word before it, is in a list where `_` joins two words. */
 export const endsPhrase = (words: readonly Word[], index: number, phrases: ReadonlySet<string>): boolean => {

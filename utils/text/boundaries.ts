@@ -53,8 +53,8 @@ const newVerb: Rule = ({ said, last, term, after: [next], runOn }) => {
 	if (term.role !== 'action' || leadsOn(last) || last.role === 'speaker') return false;
 	if (!namesWork(said)) return runOn && hasRole([last], 'talk', 'fault', 'pronoun');
 	const takesBareNoun = runOn && (isNoun(next) || isModifier(next)) && !CATEGORIES.has(next?.key ?? '');
-	const hasObject = takesBareNoun || hasRole(next ? [next] : [], 'a', 'the', 'count', 'pronoun', 'particle');
-	return (hasObject && said.some(isNoun) && !/(ed|ion|al|ment|s)$/.test(term.text)) || (endsThought(last) && !term.text.endsWith('ed'));
+	const hasObject = takesBareNoun || hasRole(next ? [next] : [], 'a', 'the', 'count', 'measure', 'pronoun', 'particle');
+	return (hasObject && (said.some(isNoun) || isAmount(last)) && !/(ed|ion|al|ment|s)$/.test(term.text)) || (endsThought(last) && !term.text.endsWith('ed'));
 };
 
 /** An amount between two things goes with the one that is sold by its unit. */
@@ -75,8 +75,9 @@ const measuresWhatFollows = ({ said, term, after, runOn }: Gap): boolean => {
 const newAmount: Rule = (gap) => {
 	const { said, last, term } = gap;
 	if (term.role === 'crew') return namesWork(said) && !leadsOn(last);
-	if (!isAmount(term) || leadsOn(last) || (awaitsObject(gap) && !last.name)) return false;
-	return hasRole(said, term.role) || ((namesWork(said) || isFigure(last)) && last.role !== 'crew' && measuresWhatFollows(gap));
+	if (!isAmount(term) || leadsOn(last) || awaitsObject(gap)) return false;
+	if (last.role === 'action' && said.length === 1 && term.role === 'count' && !nextNoun(gap.after)?.name) return false;
+	return hasRole(said, term.role) || ((namesWork(said) || isFigure(last) || hasRole(said, 'supplied', 'drop', 'unpriced', 'cost')) && last.role !== 'crew' && measuresWhatFollows(gap));
 };
 
 /** "… the dryer vent | ninety bucks to put in the cat door" */
@@ -85,7 +86,7 @@ const newPrice: Rule = ({ said, last, term, after: [next, ...rest], runOn }) => 
 	if (hasRole(said, 'price')) return true;
 	const owner = nextNoun(rest);
 	const pointsAhead = /^(for|to|in)$/.test(next?.text ?? '') && hasRole(owner ? [owner] : [], 'thing', 'action', 'labor');
-	return said.some(isPrice) ? !leadsOn(last) : runOn && pointsAhead && namesWork(said) && !leadsOn(last);
+	return said.some(isPrice) ? !leadsOn(last) : runOn && pointsAhead && (namesWork(said) || said.some(isAmount)) && !leadsOn(last);
 };
 
 /** "… tailpiece nine | supply line", "… the drain is slow | flapper" */

@@ -28,11 +28,12 @@ const phraseAfter = (after: readonly Term[]): Term[] => {
 	return phrase;
 };
 
-const isDateOrTime = (figure: Figure, { before: [last, earlier] }: Around): boolean => {
+const isDateOrTime = (figure: Figure, { before: [last, earlier], after }: Around): boolean => {
 	const isYear = /^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && /^(in|from|since|a|built)$/.test(last?.text ?? '');
 	const fitsClock = figure.value <= 12 || (figure.asCents !== null && figure.value <= 1259);
 	const lead = last?.text === 'at' || last?.text === 'around' ? fitsClock && earlier : last;
-	return isYear || (!!lead && CALENDAR_WORDS.has(lead.text));
+	const isTimeOfDay = fitsClock && last?.text === 'at' && after.slice(0, 3).some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
+	return isYear || isTimeOfDay || (!!lead && CALENDAR_WORDS.has(lead.text));
 };
 
 const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
@@ -59,6 +60,7 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	if (phrase.length > 0 && Number.isInteger(figure.value) && (agrees || !mayEndThing))
 		return { role: 'count', unit: noun?.key };
 
+	if (last?.text === 'for all') return { role: 'other' };
 	if (HAVING_WORDS.has(last?.text ?? '') || figure.value === 1) return { role: 'count' };
 	const isPlaced = next?.role === 'preposition' && !/^(for|to|with)$/.test(next.text) && figure.value <= 20;
 	if (isPlaced && (!last || isBreak(last) || afterNext?.role === 'price' || /^(at|@)$/.test(next.text))) return { role: 'count' };

@@ -74,7 +74,8 @@ const withUnit = (tokens: readonly Token[], figure: Found): Found => {
 	const skipsArticle = at > figure.next && ARTICLES.has(textAt(tokens, at - 1));
 	const unit = skipsArticle && figure.value >= 1 ? null : unitAt(tokens, at);
 	// "Six hundred flat" is a price, where "six flats" are plants.
-	if (!unit || (textAt(tokens, at) === 'flat' && figure.value !== 1)) return figure;
+	const isSingularContainer = unit?.meaning.sort === 'container' && textAt(tokens, at) === unit.meaning.name;
+	if (!unit || (isSingularContainer && figure.value > 1 && (unit.meaning.name === 'flat' || /s$/.test(textAt(tokens, unit.next))))) return figure;
 
 	const { name, sort } = unit.meaning;
 	const role: FigureRole = sort === 'container' ? 'measure' : sort;

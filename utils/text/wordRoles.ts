@@ -22,13 +22,14 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 	if (isArticle(before) || isModifier(before) || before?.text === 'of' || before?.role === 'measure') return false;
 	if (startsObject(after) || (after?.role === 'bare' && (isNoun(afterNext) || isModifier(afterNext)))) return true;
 	const opensClause = !before || isBreak(before) || before.role === 'price';
-	return opensClause && (isNoun(after) || isModifier(after) || (after?.role === 'and' && afterNext?.role === 'action'));
+	return opensClause && (isNoun(after) || isModifier(after) || after?.role === 'action' || (after?.role === 'and' && afterNext?.role === 'action'));
 };
 
 /** A word that no list knows is a thing, unless it stands where only a verb or an adjective can. */
 const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
-	if (/[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
+	if (/..[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
 	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
+	if (after?.text === 'the' && (!before || isBreak(before))) return 'action';
 	const followsSubject = before !== undefined && /^(i|we|he|she|they|you)('\w+)?$/.test(before.text);
 	const isPredicate = before !== undefined && /^(is|are|'s|was|were|it's)$/.test(before.text) && !isNoun(after);
 	return (followsSubject && !before.text.endsWith("'ll")) || isPredicate ? 'talk' : 'thing';
@@ -39,7 +40,8 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 	const { before, after } = around;
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
 	if (word.name) return word.role;
-	if (word.role === 'thing' && !isKnownWord(word.text) && !word.text.includes(' ')) return roleOfUnknown(word, around);
+	if (word.role === 'action' && before && /^(it's|'s|is|was|not|isn't|keeps|won't)$/.test(before.text) && !isArticle(after) && !isFigure(after)) return 'talk';
+	if (word.role === 'thing' && !isKnownWord(word.text)) return roleOfUnknown(word, around);
 
 	switch (word.text) {
 		case "'s":

@@ -83,7 +83,7 @@ const saysTooLittle = ({ said, unsaid, name, sameUnit, subject }: Fit): boolean 
 	const telling = said.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
 	if (said.every(({ role }) => role === 'minor' || role === 'note')) return true;
 	if (!hasPart(unsaid, 'noun', 'action')) return false;
-	if (telling.length === 0) return !said.some(({ size }) => Number.isNaN(size?.high));
+	if (telling.length === 0) return !said.some(({ size, role }) => Number.isNaN(size?.high) || (role === 'quality' && sameUnit));
 	const head = name.parts.findLast(({ role }) => role === 'noun');
 	if (!head || said.includes(head) || sameUnit) return false;
 	return telling.every(({ key }) => WHOLE_THINGS.has(key) || subject.terms.some((term) => term.key === key && term.role !== 'thing' && term.role !== 'action' && !isFigure(term)));

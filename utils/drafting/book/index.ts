@@ -42,7 +42,7 @@ export const readBook = (items: readonly BookItem[]): Book => {
 		return [item.name, ...item.aliases].map((written) => ({ entry, parts: readName(written, item.kind) }));
 	});
 	for (const name of names)
-		for (const key of keysOf(name.parts)) {
+		for (const key of [...keysOf(name.parts), ...name.parts.filter(({ role }) => role === 'quality').map(({ key }) => `${key} ${name.entry.unit}`)]) {
 			const sharing = byKey.get(key);
 			if (sharing) sharing.push(name);
 			else byKey.set(key, [name]);
@@ -55,6 +55,7 @@ export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
 	const near = new Set<Name>();
 	terms.forEach((term, at) => {
 		const others = isFigure(term) ? [sizeKey(term.value, term.unit)] : compoundsOf(term, undefined, terms[at + 1]);
+		if (term.role === 'quality') others.push(`${term.key} ${terms.find(isFigure)?.unit}`);
 		for (const key of [term.key, ...others]) book.byKey.get(key)?.forEach((name) => near.add(name));
 	});
 	return near;

@@ -1,6 +1,6 @@
 import type { BookItem } from '@/types/api';
 import { CATEGORIES } from '@/utils/text/boundaries';
-import { keyOf, keySet } from '@/utils/text/lexicon';
+import { isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
 import { scanTerms } from '@/utils/text/scan';
 import { isFigure, roleTest, type Figure, type Term } from '@/utils/text/terms';
 import { wordSet } from '@/utils/text/vocabulary/lists';
@@ -53,7 +53,8 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 		if (isFigure(term)) return 'size';
 		if (term.text.length === 1 || term.text.startsWith('[')) return 'minor';
 		if (term.role === 'quality' || term.role === 'neutral') return 'quality';
-		return term.role === 'action' && kind !== 'material' ? 'action' : 'noun';
+		const isVerb = term.role === 'action' || (term.text.endsWith('ing') && (term.role === 'talk' || !isKnownWord(term.text)));
+		return isVerb && kind !== 'material' ? 'action' : 'noun';
 	};
 
 	const parts = terms.flatMap((term, at): Part[] => {

@@ -1,6 +1,7 @@
 import { isFigure, isNaming, roleTest, type SaidName, type Term } from '@/utils/text/terms';
 import { namesNear, type Book, type Name } from '.';
 import { saysPart } from './covering';
+import type { Part } from './names';
 
 const LONGEST_NAME = 9;
 const mayFollowVerb = roleTest('a', 'the', 'bare', 'particle', 'filler');
@@ -18,7 +19,7 @@ const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name
 			continue;
 		}
 		// "Trim the eleven shrubs", "pull and reset".
-		const followsVerb = length === 1 && /^(action|quality)$/.test(terms[from]?.role ?? '') && mayFollowVerb(term);
+		const followsVerb = length === 1 && parts.some((said) => said.role === 'action' && !unsaid.has(said) || terms[from]?.role === 'quality') && mayFollowVerb(term);
 		const isWritten = term?.role === 'and' && length > 0 && /&|\+|\/| and /i.test([entry.item.name, ...entry.item.aliases].join());
 		if (!followsVerb && !isWritten && !(term?.text === '/' && length > 0)) break;
 	}
@@ -26,10 +27,10 @@ const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name
 	return hasWord && [...unsaid].every(({ role }) => role === 'minor' || role === 'note' || role === 'size') ? length : 0;
 };
 
-const asPartOf = (term: Term, name: SaidName, isSaidPart: boolean): Term => {
-	if (isFigure(term)) return { ...term, name, role: isSaidPart && term.role !== 'bare' ? 'size' : term.role };
+const asPartOf = (term: Term, name: SaidName, part: Part | undefined): Term => {
+	if (isFigure(term)) return { ...term, name, role: part?.size && term.role !== 'bare' ? 'size' : term.role };
 	if (term.role === 'and') return { ...term, name, role: 'particle' };
-	return { ...term, name, role: isSaidPart && !isNaming(term) ? 'thing' : term.role };
+	return { ...term, name, role: part?.role === 'action' ? 'action' : part && !isNaming(term) ? 'thing' : term.role };
 };
 
 /** Marks the price book names that are said in full, so that none is split or taken for small talk. */
@@ -46,7 +47,7 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 			const isTask = entry.item.kind === 'labor' && (entry.unit === 'hr' || parts.length > 1 || parts[0]?.role === 'action');
 			const name = { unit: entry.unit, complete: isTask || entry.item.kind === 'fee' };
 			const marked = terms.slice(at, at + longest).map((term, offset) =>
-				asPartOf(term, name, parts.some((part) => saysPart(terms, at + offset, part))),
+				asPartOf(term, name, parts.find((part) => saysPart(terms, at + offset, part))),
 			);
 			marked.forEach((term, offset) => (terms[at + offset] = term));
 		}

@@ -3,16 +3,23 @@ import { isInstalling } from '../book/fit';
 import { entryOf, matchBook } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { restated } from './corrections';
-import { amountsOf, isInBook, isOpen, isPlainLabor, isPriced, isTask, isTimed, pricesOf, recent, revise, type Job, type Mention } from './mention';
+import { amountsOf, namesGoods, isInBook, isOpen, isPlainLabor, isPriced, isTask, isTimed, pricesOf, recent, revise, type Job, type Mention } from './mention';
 
 /** Takes a clause that goes on about an earlier mention, and says whether it did. */
 type Rule = (job: Job, clause: Mention) => boolean;
 
 const namesNothing = ({ terms }: Mention): boolean => !hasRole(subjectOf(terms).core, 'thing', 'action', 'labor');
 
+/** A pause keeps what is added out of the words that name the mention. */
+const continued = ({ terms, end }: Mention, added: readonly Term[]): Term[] => [
+	...terms,
+	{ role: 'pause', text: ',', key: ',', start: end, end },
+	...added,
+];
+
 const append = (job: Job, target: Mention, clause: Mention, terms: readonly Term[] = clause.terms): true => {
-	revise(job, target, clause, [...target.terms, ...clause.opener.slice(0, 1), ...terms]);
-	target.wanted = true;
+	revise(job, target, clause, continued(target, terms));
+	target.wanted ||= isPriced(target) || isTimed(target) || isInBook(target) || (namesGoods(target) && hasRole(terms, 'count'));
 	return true;
 };
 
@@ -22,7 +29,7 @@ const topicOf = (job: Job): Mention | undefined => {
 	if (!last || last.wanted) return last;
 	const asked = earlier.find(({ wanted }) => wanted);
 	if (asked && isOpen(asked) && asked.sentence >= last.sentence - 1) return asked;
-	const named = [last, ...earlier.slice(0, 3)].find(({ wanted, terms }) => wanted || hasRole(terms, 'thing', 'labor'));
+	const named = [last, ...earlier.slice(0, 3)].find((mention) => mention.wanted || namesGoods(mention) || hasRole(mention.terms, 'labor', 'crew'));
 	return named && (named.sentence === last.sentence || !isPriced(named)) ? named : last;
 };
 
@@ -85,7 +92,7 @@ const amount: Rule = (job, clause) => {
 	if (!target || !added || added.role === 'duration') return false;
 	const countsItsUnit = added.unit !== null && target.match.entries.some(({ unit }) => unit === added.unit) && subjectOf(clause.terms).core.length <= 1;
 	const countsPlaces = hasRole(subjectOf(clause.terms).core, 'place') && added.role === 'count' && added.unit !== null;
-	if (isInBook(clause) || !(countsItsUnit || (namesNothing(clause) && (!countsPlaces || isOpen(target) || target.match.entries.some(({ unit }) => unit === 'room'))))) return false;
+	if ((countsItsUnit ? clause.match.full : isInBook(clause)) || !(countsItsUnit || (namesNothing(clause) && (!countsPlaces || isOpen(target) || target.match.entries.some(({ unit }) => unit === 'room'))))) return false;
 
 	const own = amountsOf(target).find(({ role }) => role === added.role);
 	if (!own) return append(job, target, clause);
@@ -105,7 +112,7 @@ const variety: Rule = (job, clause) => {
 	const target = topicOf(job);
 	if (!target || !clause.terms.some((term) => isNaming(term) || isAmount(term)) || clause.match.full || isPriced(clause) || isTimed(clause)) return false;
 	const words = clause.terms.filter((term) => isNaming(term) || isAmount(term));
-	const together = matchBook([...target.terms, ...clause.opener.slice(0, 1), ...words], job.book);
+	const together = matchBook(continued(target, words), job.book);
 	const entry = entryOf(together);
 	const settles = entry !== null && together.full && entry !== entryOf(target.match) && !(hasRole(clause.terms, 'count') && hasRole(target.terms, 'count'));
 	const isNear = target.wanted ? namesNothing(clause) || !target.match.full : clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
@@ -140,7 +147,20 @@ const verb: Rule = (job, clause) => {
 	return !isOwnLine && !isInBook(clause) && (actions.length === 0 || (actions.every(isInstalling) && hasRole(clause.terms, 'pronoun')));
 };
 
-const RULES = [hours, price, variety, amount, verb];
+/** "Five bags, [maybe six]" says the amount again, and "four hours for me, [four for my helper]" borrows its unit. */
+const echo: Rule = (job, clause) => {
+	const target = topicOf(job);
+	const [bare] = pricesOf(clause);
+	const amount = target && amountsOf(target).at(-1);
+	if (!target || !amount || bare?.role !== 'bare' || /\.\d\d/.test(bare.text) || amountsOf(clause).length > 0) return false;
+	if (amount.role === 'duration' && entryOf(clause.match)?.unit === amount.unit && bare.value <= amount.value * 2)
+		revise(job, clause, clause, clause.terms.map((term) => (term === bare ? { ...bare, role: amount.role, unit: amount.unit } : term)));
+	if (clause.terms.some(isNaming) || bare.value > amount.value * 2 || bare.value < amount.value / 2 || isOpen(target)) return false;
+	revise(job, target, clause, target.terms.map((term) => (term === amount ? { ...amount, value: bare.value, from: null } : term)));
+	return true;
+};
+
+const RULES = [echo, hours, price, variety, amount, verb];
 
 /** Joins a clause that names nothing of its own to the mention that it goes on about. False when it stands alone. */
 export const applyDetail = (job: Job, clause: Mention): boolean => RULES.some((rule) => rule(job, clause));

@@ -8,8 +8,8 @@ import { markSaidNames } from '../book/saidNames';
 import { respell } from '../book/spelling';
 import { applyCorrection } from './corrections';
 import { applyDetail } from './details';
-import { isPriced, type Job, type Mention } from './mention';
-import { applyRestatement, dropHeadings, mergeLumps, settleTwins } from './merges';
+import { isPriced, namesGoods, type Job, type Mention } from './mention';
+import { applyRestatement, dropHeadings, lendMeasures, mergeLumps, settleTwins } from './merges';
 import { moodOf } from './mood';
 import { isWanted } from './wanted';
 import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
@@ -31,7 +31,7 @@ const correctionCue = (clauses: readonly Mention[], at: number): Term | undefine
 	for (const clause of clauses.slice(Math.max(0, at - CORRECTION_REACH), at + 1).reverse()) {
 		const isEarlier = clause !== clauses[at];
 		const cue = clause.terms.findLast(({ role, text }) => role === 'correction' || role === 'replacement' || text === 'scratch');
-		if (isEarlier && clause.wanted) return undefined;
+		if (isEarlier && (clause.wanted || (cue && clause.terms.some((term) => isNaming(term) || isFigure(term))))) return undefined;
 		if (cue) return cue;
 	}
 	return undefined;
@@ -56,10 +56,10 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], at: number, claus
 			return applyUnpriced(job, clause);
 	}
 	// "The other outfit gave her a number, 1,900".
-	if (previous?.mood === 'hearsay' && !isPriced(previous) && isBare(clause) && !hasRole(clause.terms, 'speaker', 'want') && previous.sentence === clause.sentence) return true;
+	if (previous?.mood === 'hearsay' && !isPriced(previous) && !hasRole(clause.terms, 'speaker') && previous.sentence === clause.sentence && (isBare(clause) ? !hasRole(clause.terms, 'want') : clause.opener.length === 0 && isPriced(clause))) return true;
 
 	const cue = correctionCue(clauses, at);
-	const corrects = clause.wanted || clause.terms.some((term) => term.role === 'quality' || (isFigure(term) && term.role !== 'other'));
+	const corrects = (clause.wanted && (namesGoods(clause) || !hasRole(clause.terms, 'thing'))) || clause.terms.some((term) => term.role === 'quality' || (isFigure(term) && term.role !== 'other'));
 	if (cue && corrects && applyCorrection(job, clause, cue.role === 'replacement')) return true;
 	return applyDetail(job, clause) || (clause.wanted && applyRestatement(job, clause));
 };
@@ -69,13 +69,14 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	const clauses = splitClauses(readTerms(text, book)).map((clause, at, all) => mentionOf(clause, all[at + 1], book));
 	const job: Job = { book, mentions: [] };
 	clauses.forEach((clause, at) => {
-		clause.wanted = isWanted(clause, clauses[at - 1]);
+		clause.wanted = isWanted(clause, clauses[at - 1], clauses[at + 1]);
 		if (applyToEarlier(job, clauses, at, clause)) return;
-		clause.wanted = isWanted(clause, clauses[at - 1]);
+		clause.wanted = isWanted(clause, clauses[at - 1], clauses[at + 1]);
 		if (clause.wanted || clause.terms.some(isNaming) || hasRole(clause.terms, 'crew')) job.mentions.push(clause);
 	});
 	mergeLumps(job);
 	settleTwins(job, clauses.filter(({ wanted, mood }) => !wanted && mood !== 'refusal'));
+	lendMeasures(job);
 	dropHeadings(job);
-	return job.mentions;
+	return job.mentions.filter(({ mood, wanted }) => wanted || (mood !== 'refusal' && mood !== 'supplied'));
 };

@@ -1,4 +1,5 @@
 import type { Clause } from '@/utils/text/clauses';
+import { isEverydayWord } from '@/utils/text/lexicon';
 import { hasRole, isAmount, isFigure, isNaming, type Figure, type Term } from '@/utils/text/terms';
 import type { Span } from '@/utils/text/tokens';
 import { HOUR } from '@/utils/text/units';
@@ -37,6 +38,10 @@ export const isTimed = (mention: Mention): boolean => hasRole(mention.terms, 'du
 export const isInBook = ({ match }: Mention): boolean => match.entries.length > 0;
 export const isTask = ({ terms }: Mention): boolean => subjectOf(terms).actions.length > 0;
 
+/** It names something that could be sold, and not just "the lake". */
+export const namesGoods = ({ terms }: Mention): boolean =>
+	subjectOf(terms).core.some(({ role, text, name }) => role === 'thing' && (name !== undefined || !isEverydayWord(text)));
+
 /** Work that was asked for and has neither a price nor hours yet. */
 export const isOpen = (mention: Mention): boolean =>
 	mention.wanted && !mention.unpriced && !isPriced(mention) && !isTimed(mention) && !isInBook(mention);
@@ -52,11 +57,7 @@ export const namingKeys = (terms: readonly Term[]): string[] =>
 const MEMORY = 40;
 
 /** The latest mentions, newest first. */
-export const recent = ({ mentions }: Job): Mention[] => mentions.slice(-MEMORY).reverse();
-
-export const forget = (job: Job, mention: Mention): void => {
-	job.mentions.splice(job.mentions.lastIndexOf(mention), 1);
-};
+export const recent = ({ mentions }: Job): Mention[] => mentions.slice(-MEMORY).filter(({ mood }) => mood !== 'refusal').reverse();
 
 /** Gives a mention new terms after a later clause has spoken of it. */
 export const revise = (job: Job, mention: Mention, later: Mention, terms: Term[]): void => {

@@ -72,6 +72,17 @@ export const dropHeadings = (job: Job): void => {
 	});
 };
 
+/** Gives work that is sold by a measure the one such measure said in passing: "it's 2,400 square feet. Final clean." */
+export const lendMeasures = (job: Job): void => {
+	const spare = job.mentions.filter(({ wanted }) => !wanted).flatMap(amountsOf).filter(({ role }) => role === 'measure');
+	for (const mention of job.mentions) {
+		if (!mention.wanted || amountsOf(mention).length > 0) continue;
+		const unit = isPriced(mention) ? pricesOf(mention)[0]?.unit : entryOf(mention.match)?.unit;
+		const fitting = spare.filter((measure) => measure.unit === unit);
+		if (fitting.length === 1) mention.terms = [...fitting, ...mention.terms];
+	}
+};
+
 /** Tells twins apart by what was said in passing: "it's a two story house … clean the gutters". */
 export const settleTwins = (job: Job, asides: readonly Mention[]): void => {
 	const hints = asides.flatMap(({ terms }) => (hasRole(terms, 'existing') ? [] : terms.filter((term) => isFigure(term) && (term.role === 'size' || term.role === 'count') && term.unit))).slice(0, NEIGHBORS);

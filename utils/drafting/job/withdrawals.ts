@@ -1,6 +1,6 @@
 import { hasRole, isNaming } from '@/utils/text/terms';
 import { entryOf } from '../book/match';
-import { forget, isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
+import { isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
 import { antecedentOf } from './references';
 
 const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place');
@@ -14,7 +14,8 @@ export const applyRefusal = (job: Job, clause: Mention): void => {
 	const target = targetOf(job, clause);
 	// "A flapper so the toilet doesn't run" takes nothing back.
 	const isOutright = hasRole(clause.terms, 'drop', 'want') || /^(no|without|minus|instead of|no need for|no need to)$/.test(clause.terms.find(({ role }) => role === 'not')?.text ?? '');
-	if (target && isOutright) forget(job, target);
+	if (target && isOutright) Object.assign(target, { wanted: false, mood: 'refusal' });
+	if (!target && isOutright) job.mentions.push({ ...clause, wanted: false });
 };
 
 /** "She already bought the door" takes back the door, and not the work of hanging it. */
@@ -22,7 +23,7 @@ export const applySupplied = (job: Job, clause: Mention): void => {
 	const target = targetOf(job, clause);
 	if (!target || isTask(target) || isTimed(target) || (entryOf(target.match)?.item.kind ?? 'material') !== 'material') return;
 	const isOnlyHaving = clause.terms.some(({ text }) => /^(s?he has|they have)$/.test(text)) && !clause.terms.some(isNaming) && !hasRole(clause.terms, 'pronoun');
-	if (!isOnlyHaving && (namesSomething(clause) || target.sentence === clause.sentence)) target.wanted = false;
+	if (!isOnlyHaving && (namesSomething(clause) || target.sentence === clause.sentence)) Object.assign(target, { wanted: false, mood: 'supplied' });
 };
 
 /** "I'll have to get a price on that". */

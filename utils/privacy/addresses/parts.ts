@@ -16,8 +16,9 @@ const MOST_TOWN_WORDS = 3;
 /** `St` is `street`, and `N` is `north`. */
 export const inFull = ({ key }: Word): string => ADDRESS_SPELLINGS.get(key)?.[0] ?? key;
 
-export const isStreetType = (word: Word): boolean =>
-	[STREET_TYPES, LOOSE_STREET_TYPES, RARE_STREET_TYPES].some((types) => types.has(inFull(word)));
+const ALL_STREET_TYPES = new Set([...STREET_TYPES, ...LOOSE_STREET_TYPES, ...RARE_STREET_TYPES]);
+
+export const isStreetType = (word: Word): boolean => ALL_STREET_TYPES.has(inFull(word));
 
 /** The `th` of `5th`. */
 export const isOrdinalEnding = (word: Word): boolean => word.gap === '' && /^(?:st|nd|rd|th)$/.test(word.key);
@@ -84,8 +85,13 @@ const pastTown = (words: readonly Word[], at: number): number => {
 		const word = wordAt(words, next);
 		const isParted = next === first ? !/^(?:\.?,)? $/.test(word.gap) : !followsOn(words, next);
 		if (isParted || word.sense === 'grammar' || word.sense === 'number') break;
-		const isName = word.sense === 'unknown' ? word.capital || first > at : word.capital && first > at;
-		if (isName && word.sense !== 'calendar' && (next === first || named === next)) named = next + 1;
+		const isName =
+			word.sense === 'unknown'
+				? word.capital || first > at
+				: word.capital && (first > at || (named === next && next > first));
+		const isUnbroken =
+			named === next || words.slice(first, next).every(({ capital, sense }) => capital && sense !== 'job');
+		if (isName && isUnbroken && word.sense !== 'calendar') named = next + 1;
 	}
 	return named;
 };

@@ -1,8 +1,8 @@
 import { isAlike } from '../likeness';
 import { digitsOf, findDigitRuns } from '../phones/digitRuns';
 import { DIRECTIONS, ORDINALS, STATES, UNIT_WORDS } from '../vocabulary/places';
-import { cover, isDigits, readWords, runsOn, wordAt, type Finding, type Word } from '../words';
-import { inFull, isOrdinalEnding, isStreetType, pastAddress, startOfHouseNumber } from './parts';
+import { cover, isDigits, runsOn, wordAt, type Finding, type Word } from '../words';
+import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, startOfHouseNumber } from './parts';
 
 export interface SavedAddress {
 	parts: readonly Word[];
@@ -10,19 +10,9 @@ export interface SavedAddress {
 	chosen: boolean;
 }
 
-/** Reads the chosen address, and those others whose house number and next word are both among `said`. */
-export const readAddresses = (chosen: string, others: readonly string[], said: ReadonlySet<string>): SavedAddress[] => {
-	const mentioned = others.filter((address) => {
-		const [, number = '', name = ''] = /^\s*(\d+)\S* (?:\S{1,2} )?([a-z]+)/i.exec(address) ?? [];
-		return said.has(number) && said.has(name.toLowerCase());
-	});
-	return [...new Set([chosen, ...mentioned])].map((address) => ({
-		parts: readWords(address),
-		chosen: address === chosen,
-	}));
-};
-
 const ORDINAL_DIGITS = new Map([...ORDINALS].map((ordinal, index) => [ordinal, `${index + 1}`]));
+
+const spellingOf = (word: Word): string => ORDINAL_DIGITS.get(word.key) ?? inFull(word);
 
 /** A word that names the street or the town, unlike `12`, `North` or `Apt`. */
 const isName = (part: Word): boolean =>
@@ -35,8 +25,7 @@ const isName = (part: Word): boolean =>
 const lengthOfMatch = (words: readonly Word[], index: number, part: Word): number => {
 	const word = wordAt(words, index);
 	const after = wordAt(words, index + 1);
-	const [said, saved] = [word, part].map((each) => ORDINAL_DIGITS.get(each.key) ?? inFull(each));
-	if (said === saved) return isOrdinalEnding(after) ? 2 : 1;
+	if (spellingOf(word) === spellingOf(part)) return isOrdinalEnding(after) ? 2 : 1;
 	if (part.sense === 'number') return 0;
 	if (word.key + after.key === part.key) return 2;
 	return word.sense === 'unknown' && word.key.length > 4 && isAlike(word.key, part.key) ? 1 : 0;
@@ -50,6 +39,8 @@ const matchFrom = (words: readonly Word[], first: number, parts: readonly Word[]
 		const isLooseNumber = isDigits(part) && part.key.length < 5 && !isOrdinalEnding(wordAt(parts, index + 1));
 		if (isLooseNumber && index > 0 && matched.at(-1) !== parts[index - 1]) continue;
 		if (part.sense === 'grammar' && matched.at(-1) !== parts[index - 1]) continue;
+		if (next > first && !followsOn(words, next) && /[.!?]\s/.test(wordAt(words, next).gap) && !part.gap.includes('.'))
+			break;
 		const length = lengthOfMatch(words, next, part);
 		if (length > 0) matched.push(part);
 		next += length;
@@ -69,9 +60,12 @@ const startOfSavedNumber = (words: readonly Word[], name: number, number: string
 const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): Finding[] => {
 	const findings: Finding[] = [];
 	const house = wordAt(parts, 0);
+	const spellings = new Set(parts.map(spellingOf));
+	const mayOpen = (word: Word): boolean =>
+		word.sense === 'unknown' || spellings.has(spellingOf(word)) || parts.some(({ key }) => key.startsWith(word.key));
 	for (let at = 0; at < words.length; at++) {
 		const word = wordAt(words, at);
-		if (!chosen && word.key !== house.key) continue;
+		if (chosen ? !mayOpen(word) : word.key !== house.key) continue;
 		const [matched, next] = matchFrom(words, at, parts);
 		if (matched.length === 0) continue;
 		const first = startOfSavedNumber(words, at, house.key);
@@ -88,6 +82,7 @@ const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): F
 			(hasNumber && (isLed || house.key.length > 2 || !describesWork));
 		const isWhole = matched.length > 2 || (matched.length === 2 && parts.length === 2);
 		const isUnit = matched.length > 1 && UNIT_WORDS.has(inFull(word));
+		if (!chosen && matched.length < 2) continue;
 		const isZip = matched[0] !== house && /^\d{5}$/.test(word.key);
 		if (!(names.length > 0 && isPlace) && !isWhole && !isUnit && !isZip) continue;
 		findings.push(cover('address', words, first, pastAddress(words, next)));

@@ -8,6 +8,7 @@ import {
 	PLACE_LEADS,
 	STREET_NAME_WORDS,
 	STREET_TYPES,
+	UNIT_WORDS,
 } from '../vocabulary/places';
 import { cover, endsPhrase, isDigits, isInTradePhrase, runsOn, wordAt, type Finding, type Word } from '../words';
 import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, pastUnit, startOfHouseNumber } from './parts';
@@ -30,7 +31,8 @@ const startOfName = (words: readonly Word[], type: number, fits: (word: Word) =>
 	while (first > Math.max(0, type - MOST_NAME_WORDS) && followsOn(words, first)) {
 		const word = wordAt(words, first - 1);
 		const isPlain = ['grammar', 'measure'].includes(word.sense) && !(word.capital && runsOn(word));
-		if (first > 1 && isOrdinalEnding(word)) first -= 2;
+		const isCompoundOrdinal = ORDINALS.has(word.key) && /ty$/.test(wordAt(words, first - 2).key);
+		if (first > 1 && (isOrdinalEnding(word) || isCompoundOrdinal)) first -= 2;
 		else if (isPlain || word.sense === 'number' || (word.gap === '' && first > 1) || !fits(word)) break;
 		else first--;
 	}
@@ -82,6 +84,24 @@ const withoutEnding: StreetReader = (words, index) => {
 	return [first, hasTwoWords ? index + 2 : index + 1];
 };
 
+/** A number and a name with capitals are an address if a unit or a ZIP code follows: "268 Barton Forge, Apt 2". */
+const beforeUnitOrZip: StreetReader = (words, index) => {
+	if (!wordAt(words, index).capital || !isDigits(wordAt(words, index - 1))) return null;
+	let next = index;
+	while (
+		next < index + MOST_NAME_WORDS &&
+		wordAt(words, next).capital &&
+		followsOn(words, next) &&
+		pastUnit(words, next) === next
+	)
+		next++;
+	const hasZip = words
+		.slice(next, pastAddress(words, next))
+		.some(({ key }, offset) => offset > 0 && /^\d{5}$/.test(key));
+	const hasUnit = pastUnit(words, next) > next && /^(?:apartment|suite)$/.test(inFull(wordAt(words, next)));
+	return next > index && (hasZip || hasUnit) ? [startOfHouseNumber(words, index), next] : null;
+};
+
 /** "PO Box 12", "4410 County Road 9". */
 const numbered: StreetReader = (words, index) => {
 	const number = wordAt(words, index + 1);
@@ -95,15 +115,25 @@ const numbered: StreetReader = (words, index) => {
 	return [startOfHouseNumber(words, name), goesOn ? index + 3 : index + 2];
 };
 
-/** "Apt 4B" with no street before it. */
+/** "Apt 4" or "unit 2B" with no street before it. "Unit 250" alone may be a price. */
 const apartment: StreetReader = (words, index) => {
-	const next = wordAt(words, index).key === 'apt' ? pastUnit(words, index) : index;
+	const isDwelling =
+		wordAt(words, index).key === 'apt' ||
+		(UNIT_WORDS.has(inFull(wordAt(words, index))) &&
+			/^[a-f]$/.test(wordAt(words, index + 2).key) &&
+			wordAt(words, index + 2).gap === '');
+	const next = isDwelling ? pastUnit(words, index) : index;
 	return next > index ? [index, next] : null;
 };
 
 /** Street addresses that are known by their shape alone. */
 export const findStreets = (words: readonly Word[]): Finding[] =>
 	words.flatMap((_, at) => {
-		const street = numbered(words, at) ?? endingInType(words, at) ?? withoutEnding(words, at) ?? apartment(words, at);
+		const street =
+			numbered(words, at) ??
+			endingInType(words, at) ??
+			beforeUnitOrZip(words, at) ??
+			withoutEnding(words, at) ??
+			apartment(words, at);
 		return street ? cover('address', words, street[0], pastAddress(words, street[1])) : [];
 	});

@@ -1,4 +1,4 @@
-import { DETERMINERS, VERB_LEADS } from '../vocabulary/everyday';
+import { DETERMINERS, THING_LEADS, VERB_LEADS } from '../vocabulary/everyday';
 import {
 	HOUSEHOLD_WORDS,
 	INTRODUCTIONS,
@@ -27,12 +27,13 @@ interface Setting {
 
 const isWork = ({ sense }: Word): boolean => sense === 'job' || sense === 'measure' || sense === 'brand';
 
+const isStrange = ({ sense, key }: Word): boolean => sense === 'unknown' && key.length > 3;
+
 const hasTellingCapital = ({ word, after, style, opensText, introduced }: Setting): boolean =>
 	word.capital &&
 	style !== 'label' &&
 	!['brand', 'calendar'].includes(word.sense) &&
-	(introduced || !(opensText || /[.!?\n]/.test(word.gap))) &&
-	!(after.capital && isWork(after));
+	(introduced || !(opensText || /[.!?\n]/.test(word.gap) || (after.capital && isWork(after))));
 
 /** Each sign that holds adds its weight: above zero for a person, below for a thing. */
 const SIGNS: readonly [weight: number, holds: (setting: Setting) => boolean][] = [
@@ -40,15 +41,18 @@ const SIGNS: readonly [weight: number, holds: (setting: Setting) => boolean][] =
 	[4, ({ after }) => HOUSEHOLD_WORDS.has(after.key)],
 	[3, ({ introduced }) => introduced],
 	[3, hasTellingCapital],
-	[3, ({ word }) => word.possessive],
+	[3, ({ word }) => word.possessive && word.sense !== 'brand'],
 	[
 		2,
 		({ word, before, after }) =>
-			word.sense === 'unknown' && [before, after].some(({ sense, key }) => sense === 'unknown' && key.length > 3),
+			word.sense === 'unknown'
+				? isStrange(before) || isStrange(after)
+				: word.capital && after.capital && isStrange(after),
 	],
 	[1, ({ opensText, style }) => opensText && style !== 'label'],
 	[1, ({ before }) => WEAK_LEADS.has(before.key)],
-	[1, ({ after }) => WEAK_VERBS.has(after.key)],
+	[-2, ({ word, before }) => ['brand', 'calendar'].includes(word.sense) && THING_LEADS.has(before.key)],
+	[2, ({ after }) => WEAK_VERBS.has(after.key)],
 	[-1, ({ predicate }) => predicate.sense === 'number'],
 	[-1, ({ predicate }) => predicate.gap.endsWith('$')],
 	[-2, ({ after, predicate }) => after.key === 'is' && isWork(predicate)],

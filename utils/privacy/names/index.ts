@@ -1,8 +1,9 @@
 import { NAME_FILLERS, PERSON_VERBS } from '../vocabulary/people';
 import { cover, isInTradePhrase, runsOn, wordAt, type Finding, type Word } from '../words';
+import { matchChosen, type PartMatch } from './chosen';
 import { hasTitle, type TextStyle } from './evidence';
 import { isGivenName, isName } from './odds';
-import { matchChosen, wholeNamesAt, type PartMatch, type SavedNames } from './saved';
+import { wholeNamesAt, type SavedNames } from './saved';
 
 type Owner = 'customer' | 'name';
 
@@ -32,7 +33,7 @@ const isSurname = (words: readonly Word[], index: number, style: TextStyle, isKn
 
 /** Every person's or business's name. The chosen customer's is told apart from the rest. */
 export const findNames = (words: readonly Word[], names: SavedNames, style: TextStyle): Finding[] => {
-	const matches = words.map((_, index) => matchChosen(words, index, names.chosen));
+	const matches = matchChosen(words, names.chosen);
 	const owners = words.map((): Owner | null => null);
 
 	for (const [index, match] of matches.entries()) {

@@ -2,8 +2,9 @@ import type { Sense } from '../lexicon';
 import { GIVEN_NAMES, NAME_FORMS } from '../vocabulary/givenNames';
 import { NAME_FILLERS, PERSON_VERBS, ROLES } from '../vocabulary/people';
 import { isInTradePhrase, wordAt, type Word } from '../words';
+import type { PartMatch } from './chosen';
 import { hasTitle, weighSetting, type TextStyle } from './evidence';
-import { singulars, type PartMatch, type SavedNames } from './saved';
+import { singulars, type SavedNames } from './saved';
 
 /** Why a word might be a name: it is the chosen customer's, another customer's, a common given name, or none. */
 type Ground = PartMatch['how'] | 'other' | 'given' | 'none';
@@ -55,12 +56,13 @@ export const isName = (
 	const length = match?.length ?? 1;
 	const sense = length > 1 ? senseOfPieces(words.slice(index, index + length)) : word.sense;
 	if (hasTitle(words, index)) return !!match || word.capital || (COLUMNS[sense] < 3 && !PERSON_VERBS.has(word.key));
-	const isFiller = sense === 'number' || /^[a-z]$/.test(word.key) || NAME_FILLERS.has(word.key) || ROLES.has(word.key);
-	if (isFiller && length === 1) return false;
-	if (style === 'label' && sense !== 'unknown' && !word.possessive) return false;
 	const ground = match?.how ?? groundOf(word, names);
-	// With no capital, a plain word that is nobody's name cannot gather enough weight.
 	if (ground === 'none' && sense !== 'unknown' && !word.capital) return false;
+	const isFiller = sense === 'number' || /^[a-z]$/.test(word.key) || NAME_FILLERS.has(word.key) || ROLES.has(word.key);
+	const isInitials = match?.how === 'exact' && names.chosen[match.part] !== word.key;
+	if (isFiller && !isInitials) return false;
+	if (style === 'label' && sense !== 'unknown' && !word.possessive) return false;
+
 	if (isInTradePhrase(words, index)) return false;
 	return STARTING_ODDS[ground][COLUMNS[sense]] + weighSetting(words, index, style) > 0;
 };

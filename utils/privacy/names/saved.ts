@@ -1,6 +1,4 @@
-import { isAlike } from '../likeness';
 import { DETERMINERS } from '../vocabulary/everyday';
-import { NAME_FORMS } from '../vocabulary/givenNames';
 import { TITLES } from '../vocabulary/people';
 import { readKeys, runsOn, wordAt, type Word } from '../words';
 
@@ -9,7 +7,7 @@ export interface SavedNames {
 	chosen: readonly string[];
 	/** The words of those other customers' names that have a word in the text. */
 	otherParts: ReadonlySet<string>;
-	/** Names of two words or more, by their first two. */
+	/** Names of two words or more, by their first. */
 	whole: ReadonlyMap<string, readonly (readonly string[])[]>;
 }
 
@@ -21,7 +19,7 @@ export const readNames = (chosenName: string, otherNames: readonly string[], sai
 	const whole = new Map<string, string[][]>();
 	for (const parts of [chosen, ...others]) {
 		if (parts.length < 2 || !parts.every((part) => said.has(part))) continue;
-		const opening = `${parts[0]} ${parts[1]}`;
+		const [opening = ''] = parts;
 		const names = whole.get(opening) ?? [];
 		if (!names.some((name) => name.join() === parts.join())) whole.set(opening, [...names, parts]);
 	}
@@ -41,7 +39,7 @@ export const wholeNamesAt = (
 	names: SavedNames,
 	isLabel: boolean,
 ): (readonly string[])[] =>
-	(names.whole.get(`${wordAt(words, first).key} ${wordAt(words, first + 1).key}`) ?? []).filter((parts) => {
+	(names.whole.get(wordAt(words, first).key) ?? []).filter((parts) => {
 		if (!parts.every((part, offset) => wordAt(words, first + offset).key === part)) return false;
 		const said = words.slice(first, first + parts.length);
 		const before = wordAt(words, first - 1);
@@ -52,47 +50,3 @@ export const wholeNamesAt = (
 			!said.at(-1)?.possessive
 		);
 	});
-
-/** How the words from some point say the chosen customer's name, or a part of it. */
-export interface PartMatch {
-	how: 'exact' | 'plural' | 'alike';
-	/** Which word of the name. */
-	part: number;
-	/** How many words of the text say it. */
-	length: number;
-}
-
-/** "Mac Allister" or "S-C-H-A-E-F-E-R" for one saved word. */
-const lengthInPieces = (words: readonly Word[], first: number, part: string): number => {
-	let joined = '';
-	for (let at = first; at < words.length && part.startsWith(joined + wordAt(words, at).key); at++) {
-		if (at > first && !/^(?:[-.,]? ?)$/.test(wordAt(words, at).gap)) break;
-		joined += wordAt(words, at).key;
-		if (joined === part) return at + 1 - first;
-	}
-	return 0;
-};
-
-/** Chinese, Japanese, Korean and Thai write a name and its title or particle with no space between. */
-const UNSPACED_SCRIPT = /[\u0E00-\u0E7F\u1100-\u11FF\u3040-\u9FFF]/;
-
-export const matchChosen = (words: readonly Word[], index: number, parts: readonly string[]): PartMatch | null => {
-	const { key, sense } = wordAt(words, index);
-	for (const [part, saved] of parts.entries()) {
-		const isRunTogether =
-			key.startsWith(saved) && [2, 3].some((count) => parts.slice(part, part + count).join('') === key);
-		const isWithin = UNSPACED_SCRIPT.test(saved) && (key.includes(saved) || saved.startsWith(key.slice(0, 2)));
-		const length = isRunTogether || isWithin ? 1 : lengthInPieces(words, index, saved);
-		if (length > 0) return { how: 'exact', part, length };
-	}
-	if (sense === 'number') return null;
-	const forms = singulars(key);
-	const plural = parts.findIndex((saved) => forms.includes(saved));
-	if (plural >= 0) return { how: 'plural', part: plural, length: 1 };
-	const alike = parts.findIndex(
-		(saved) =>
-			NAME_FORMS.get(saved)?.includes(key) ||
-			(sense !== 'grammar' && [key, ...forms].some((form) => isAlike(form, saved))),
-	);
-	return alike >= 0 ? { how: 'alike', part: alike, length: 1 } : null;
-};

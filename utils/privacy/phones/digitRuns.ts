@@ -52,15 +52,16 @@ const groupsAt = (words: readonly Word[], first: number): DigitGroup[] => {
 	return [{ digits: said[0], spoken: true, gap, start, end: wordAt(words, next - 1).end, first, next }];
 };
 
-const SEPARATOR = /^(?:[^\S\n]|[\p{Pd}.()/]|, ){1,4}$/u;
+const SEPARATOR = /^(?:[^\S\n]|[-‐-―.()/]|, ){1,4}$/;
 
 /** The stretches of the text that hold nothing but digits, written or spoken, and what may part a phone number's. */
 export const findDigitRuns = (words: readonly Word[]): DigitGroup[][] => {
 	const runs: DigitGroup[][] = [];
 	let run: DigitGroup[] | null = null;
 	for (let at = 0; at < words.length;) {
-		const groups = groupsAt(words, at);
-		if (groups.length === 0 && wordAt(words, at).key !== 'dash') run = null;
+		const { key, sense } = wordAt(words, at);
+		const groups = sense === 'number' || ZERO_WORDS.has(key) || REPEATS.has(key) ? groupsAt(words, at) : [];
+		if (groups.length === 0 && key !== 'dash') run = null;
 		for (const group of groups) {
 			if (!run || !SEPARATOR.test(group.gap)) runs.push((run = []));
 			run.push(group);

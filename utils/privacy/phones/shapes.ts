@@ -17,7 +17,7 @@ const isWrittenPhone = (groups: Groups, announced: boolean): boolean => {
 	if (/[,.] /.test(written)) return false;
 	if (shape !== '3-4') return /[^\d ]/.test(written) || !readsAsPrices(groups);
 	const [low = 0, high = 0] = groups.map(({ digits }) => Number(digits));
-	return /^\d+[\p{Pd}.]\d+$/u.test(written) && !(readsAsPrices(groups) && high <= 4 * low);
+	return /^\d+[-‐-―.]\d+$/.test(written) && !(readsAsPrices(groups) && high <= 4 * low);
 };
 
 /** People say a phone number's first three digits one by one, and never a price's. */
@@ -43,7 +43,7 @@ export const isHomePhone = (groups: Groups, announced: boolean): boolean =>
 export const isUnmistakable = (groups: Groups): boolean => /^\d{3}[-.)]+ ?\d{3}[-.]\d{4}$/.test(asWritten(groups));
 
 export const isDigitByDigit = (groups: Groups): boolean =>
-	groups.length >= 7 && groups.slice(1).every(({ digits }) => digits.length === 1);
+	groups.length >= 7 && groups.every(({ digits }) => digits.length === 1);
 
 const DATE_OR_DECIMAL = /^(?:\d\d?([-./])\d\d?\1(?:\d\d){1,2}|\d{4}-\d\d-\d\d|\d+\.\d\d?)(?![-./\d])/;
 

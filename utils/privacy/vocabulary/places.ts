@@ -17,8 +17,9 @@ export const LOOSE_STREET_TYPES = wordSet('circle court drive place terrace trai
 
 /** These are more often plain words than the end of a street name. */
 export const RARE_STREET_TYPES = wordSet(`
-	alley bend bluff close commons cove creek crest crossing gardens glen green grove heights hill hollow knoll landing
-	loop manor meadow mews park pass path pike plaza point ridge row run square trace view vista walk
+	alley bend bluff canyon close commons corners cove creek crest crossing estates forest gardens glen green grove
+	harbor haven heights hill hills hollow knoll landing loop manor meadow meadows mews oaks park pass path pike plaza
+	point ridge row run shores springs square trace valley view village vista walk woods
 `);
 
 /** These come before the name: "Calle Serena". */

@@ -4,7 +4,7 @@ export const GRAMMAR = {
 	pause: '-, :, (, ), [, ], *, >',
 	and: 'and, &, +, n',
 	joiner: `
-		plus, then, also, so, but, because, cause, since, if, when, while, unless, until, though, although, where, or,
+		plus, then, and also, so, but, because, cause, since, if, when, while, unless, until, though, although, where, or,
 		as well as, along with, on top of that, on top of all that, after that, other than that, besides that, anyway,
 		okay, ok, alright, all right, finally, lastly, next up, last thing, one more thing, what else, for us, otherwise`,
 	a: 'a, an, some, another, any',
@@ -34,7 +34,7 @@ export const GRAMMAR = {
 		measures, measured, call it, call that, let's say, say, i'd say, i said, i told her, i told him, i told them,
 		told her, told him, told them, i quoted, we quoted, i'm at, we're at, i'm thinking, has, have, got, having`,
 	filler: `
-		uh, um, er, ah, oh, hmm, well, yeah, yep, yes, hey, like, just, only, about, roughly, approximately, approx, maybe,
+		also, uh, um, er, ah, oh, hmm, well, yeah, yep, yes, hey, like, just, only, about, roughly, approximately, approx, maybe,
 		probably, prob, really, pretty, very, too, all, even, still, now, here, there, again, first, first off, next, please,
 		thanks, sure, right, kind of, sort of, you know, i think, i guess, let's see, let me see, let me think, of course,
 		as well, for sure, this time, today, yet, ish, or so, give or take, at least, a good, ~, ", ', #, ahead, go ahead and,

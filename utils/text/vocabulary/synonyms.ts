@@ -33,6 +33,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	charge: 'chg',
 	helper: 'assistant, second man, second guy, extra guy',
 	overtime: 'ot',
+	mile: 'mileage',
+	permit: 'pull a permit, pull the permit, pull permit, pulling a permit, pulling the permit',
 	material: 'matl, mats, mtl',
 
 	small: 'sm, sml, little, smaller, tiny',
@@ -66,7 +68,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	tub: 'bathtub',
 	toilet: 'commode',
 	bib: 'bibb',
-	tv: 'television',
+	tv: 'television, flat screen, flatscreen',
 	drywall: 'sheetrock, sheet rock',
 	molding: 'moulding',
 	shrub: 'bush, bushes',

@@ -40,6 +40,9 @@ export const IMPLIED_OBJECTS: Readonly<Record<string, string>> = {
 	sprinkler: 'winterize blowout',
 	lock: 'rekey',
 	furniture: 'assemble',
+	appliance: 'haul',
+	debris: 'haul',
+	junk: 'haul',
 };
 
 /** Names for a worker's time. */

@@ -1,0 +1,1 @@
+export { BusinessPage as default } from '@/components/Profile/pages';

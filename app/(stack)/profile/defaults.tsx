@@ -1,0 +1,1 @@
+export { DefaultsPage as default } from '@/components/Profile/pages';

@@ -1,0 +1,1 @@
+export { NumberingPage as default } from '@/components/Profile/pages';

@@ -1,0 +1,1 @@
+export { HowToPayPage as default } from '@/components/Profile/pages';

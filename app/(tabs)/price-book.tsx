@@ -1,0 +1,1 @@
+export { PriceBook as default } from '@/components/PriceBook/PriceBook';

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { CustomerSection } from '@/components/Customers/CustomerSection';
+import { Button, Choices, Icon, Input, Screen, Section, Tap, Text } from '@/components/ui';
+import { NEW_JOB, useCapturedJob } from '@/hooks/capture/useCapturedJob';
+import { useDictation } from '@/hooks/capture/useDictation';
+import { useDrafting, type DraftWay } from '@/hooks/capture/useDrafting';
+import { usePrompts } from '@/hooks/ui/usePrompts';
+import { TYPE_LABELS } from '@/utils/documents/labels';
+import { DraftActions } from './DraftActions';
+import { OutgoingSheet } from './OutgoingSheet';
+import { TEXT_PROBLEMS } from './problems';
+import { RecorderCard } from './RecorderCard';
+import { RecordingNotices } from './RecordingNotices';
+
+const START_OVER = { title: 'Start over?', message: 'The description and any recording are deleted.', yes: 'Clear', destructive: true };
+
+interface CaptureProps {
+	/** Adds lines to this document, and makes no new one. */
+	documentId?: string;
+	speakAtOnce: boolean;
+}
+
+export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode => {
+	const key = documentId ?? NEW_JOB;
+	const job = useCapturedJob(key);
+	const dictation = useDictation(key);
+	const drafting = useDrafting(key);
+	const { ask } = usePrompts();
+	const [showingOutgoing, setShowingOutgoing] = useState(false);
+
+	const draft = async (way: DraftWay): Promise<void> => {
+		if (await dictation.finish()) await drafting.start(way);
+	};
+	const textProblem = drafting.failure === 'no_text' && job.text ? null : drafting.failure;
+
+	return (
+		<Screen
+			title={documentId ? 'Add lines' : 'New job'}
+			action={job.text !== '' && !drafting.working && <Button variant='link' label='Clear' onPress={async () => (await ask(START_OVER)) && job.clear()} />}
+			footer={<DraftActions drafting={drafting} manual={!documentId} onDraft={draft} />}>
+			{!documentId && (
+				<>
+					<Choices label='Document' options={TYPE_LABELS} value={job.type} onChange={(type) => job.change({ type })} />
+					<CustomerSection value={job.customer} onChange={(customer) => job.change({ customer })} />
+				</>
+			)}
+			<Section title={documentId ? 'What else does the job need?' : 'Job description'}>
+				<Input
+					hideLabel
+					multiline
+					tall
+					label='Job description'
+					placeholder='Say or type the work, the parts and any prices'
+					readOnly={drafting.working !== null}
+					value={job.text}
+					error={textProblem ? TEXT_PROBLEMS[textProblem] : undefined}
+					onChangeText={(text) => job.change({ text })}
+				/>
+			</Section>
+			<Tap className='-my-2.5 flex-row items-center gap-2 rounded-md' onPress={() => setShowingOutgoing(true)}>
+				<Icon name='lock-closed' size={14} tone='soft' />
+				<Text look='caption' className='flex-1'>
+					Names are removed from this text.{' '}
+					<Text look='label' tone='link'>
+						See what is sent
+					</Text>
+				</Text>
+			</Tap>
+			<RecordingNotices dictation={dictation} waiting={job.recordings.length} />
+			{dictation.available !== false && <RecorderCard dictation={dictation} startAtOnce={speakAtOnce} disabled={drafting.working !== null} />}
+			{showingOutgoing && <OutgoingSheet jobKey={key} onClose={() => setShowingOutgoing(false)} />}
+		</Screen>
+	);
+};

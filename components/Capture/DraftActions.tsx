@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Button, Notice, Text, Wrap, type ButtonProps } from '@/components/ui';
+import type { Drafting, DraftWay } from '@/hooks/capture/useDrafting';
+import { usePlan } from '@/hooks/plan/usePlan';
+import { useKeyboardShown } from '@/hooks/ui/useKeyboardShown';
+import { UPLOAD_PROBLEMS } from './problems';
+
+interface DraftActionsProps {
+	drafting: Drafting;
+	/** Offers an empty editor. */
+	manual: boolean;
+	onDraft(way: DraftWay): Promise<void>;
+}
+
+export const DraftActions = ({ drafting: { working, slow, failure }, manual, onDraft }: DraftActionsProps): ReactNode => {
+	const { draftsText } = usePlan();
+	const typing = useKeyboardShown();
+	const problem = failure && UPLOAD_PROBLEMS[failure];
+	const way = (name: DraftWay): Pick<ButtonProps, 'onPress' | 'className'> => ({ onPress: () => onDraft(name), className: 'grow px-3' });
+
+	return (
+		<>
+			{!!problem && <Notice tone='danger' title={problem} message='Your text is kept, and no draft was used.' />}
+			<Text role='status' look='caption' className='text-center'>
+				{slow ? 'This is taking longer than usual.' : draftsText}
+			</Text>
+			<Button icon='sparkles' label={working === 'ai' ? 'Drafting…' : problem ? 'Retry Draft with AI' : 'Draft with AI'} {...way('ai')} />
+			{(slow || !!problem || (manual && !typing)) && (
+				<Wrap>
+					{(slow || !!problem) && <Button variant='outline' label='Draft from price book' {...way('book')} />}
+					{manual && <Button variant='outline' label='Create manually' {...way('manual')} />}
+				</Wrap>
+			)}
+		</>
+	);
+};

@@ -1,0 +1,34 @@
+import { useMemo, type ReactNode } from 'react';
+import { List, Section } from '@/components/ui';
+import { useDocumentList } from '@/hooks/documents/useDocumentList';
+import type { DocumentListing, DocumentSummary } from '@/types/document';
+import { monthTitle } from '@/utils/dates';
+import { groupedBy } from '@/utils/lists';
+import { DocumentRow } from './DocumentRow';
+
+/** A month's heading has the month's first day as its ID. */
+type Row = DocumentSummary | { id: string };
+
+const underMonths = (documents: DocumentSummary[]): Row[] =>
+	[...groupedBy(documents, ({ issueDate }) => `${issueDate.slice(0, 7)}-01`)].flatMap(([id, rows]) => [{ id }, ...rows]);
+
+const isDocument = (row: Row): row is DocumentSummary => 'number' in row;
+
+interface DocumentListProps {
+	listing: DocumentListing;
+	header: ReactNode;
+	empty: ReactNode;
+}
+
+export const DocumentList = ({ listing, ...props }: DocumentListProps): ReactNode => {
+	const [documents, loadMore] = useDocumentList(listing);
+	return (
+		<List
+			{...props}
+			items={useMemo(() => documents && underMonths(documents), [documents])}
+			getItemType={(row) => (isDocument(row) ? 'document' : 'month')}
+			row={(row) => (isDocument(row) ? <DocumentRow document={row} /> : <Section title={monthTitle(row.id)} />)}
+			onEndReached={loadMore}
+		/>
+	);
+};

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Button, EmptyState } from '@/components/ui';
+import { useNewJob } from '@/hooks/capture/useNewJob';
+import type { DocumentType, InvoiceFilter } from '@/types/document';
+
+const INVITATIONS: Record<DocumentType, string> = {
+	estimate: 'Say the job and hand over an itemized estimate before you leave.',
+	invoice: 'Convert an accepted estimate, or bill a job straight away.',
+};
+
+const FILTERED: Record<Exclude<InvoiceFilter, 'all'>, string> = {
+	unpaid: 'Nobody owes you anything.',
+	overdue: 'Nothing is past its due date.',
+	paid: 'An invoice shows here once you mark it paid.',
+};
+
+interface NoDocumentsProps {
+	type: DocumentType;
+	filter: InvoiceFilter;
+	search: string;
+}
+
+export const NoDocuments = ({ type, filter, search }: NoDocumentsProps): ReactNode => {
+	const newJob = useNewJob(type);
+	if (search.trim()) {
+		return <EmptyState icon='search-outline' title={`No matching ${type}s`} message='Try a customer’s name, a number or a word from a line.' />;
+	}
+	if (type === 'invoice' && filter !== 'all') {
+		return <EmptyState icon='checkmark-done-outline' title={`No ${filter} invoices`} message={FILTERED[filter]} />;
+	}
+	return (
+		<EmptyState icon='document-text-outline' title={`No ${type}s yet`} message={INVITATIONS[type]}>
+			<Button icon='mic' label='New by voice' onPress={() => newJob.capture({ speak: true })} />
+			<Button variant='outline' label='New manually' onPress={newJob.manually} />
+		</EmptyState>
+	);
+};

@@ -1,0 +1,53 @@
+import { cva } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const group = cva('flex-row flex-wrap', {
+	variants: { variant: { switcher: 'rounded-lg bg-field', chips: 'gap-x-2' } },
+});
+
+const target = cva('max-w-full', {
+	variants: { variant: { switcher: 'grow rounded-lg p-1', chips: 'rounded-full py-1' } },
+});
+
+const face = cva('grow items-center justify-center', {
+	variants: {
+		variant: { switcher: 'rounded-md px-2', chips: 'rounded-full border px-3.5' },
+		chosen: { true: 'border-ink bg-ink', false: 'border-outline' },
+	},
+});
+
+interface ChoicesProps<Value extends string> {
+	label: string;
+	/** Each value's label, in the order to show them. */
+	options: Record<Value, string>;
+	value: Value | null;
+	onChange(value: Value): void;
+	variant?: 'switcher' | 'chips';
+	/** The choice changes what the screen shows, and is not an answer in a form. */
+	tabs?: boolean;
+}
+
+/** One of a few: the two- or three-way switcher, or a row of chips. */
+export const Choices = <Value extends string>({ label, options, value, onChange, variant = 'switcher', tabs }: ChoicesProps<Value>): ReactNode => (
+	<View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} className={group({ variant })}>
+		{(Object.keys(options) as Value[]).map((option) => {
+			const chosen = option === value;
+			return (
+				<Tap
+					key={option}
+					{...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
+					className={target({ variant })}
+					onPress={() => void onChange(option)}>
+					<View className={face({ variant, chosen })}>
+						<Text look={variant === 'chips' ? 'label' : 'strong'} tone={chosen ? 'page' : 'soft'}>
+							{options[option]}
+						</Text>
+					</View>
+				</Tap>
+			);
+		})}
+	</View>
+);

@@ -1,0 +1,35 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { cn, COLUMN } from './cn';
+import { KEYBOARD_SCROLLING } from './KeyboardFrame';
+import { Waiting } from './Spinner';
+
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'getItemType'> {
+	/** Undefined while they load. */
+	items: readonly Item[] | undefined;
+	row(item: Item): ReactNode;
+	/** Scrolls with the rows. */
+	header: ReactNode;
+	empty: ReactNode;
+}
+
+/** The last row can scroll clear of the floating button. */
+const CONTENT = { paddingBottom: 76 };
+
+/** A new first row has to come into view, not be scrolled past. */
+const FROM_THE_TOP = { disabled: true };
+
+export const List = <Item extends { id: string }>({ items, row, header, empty, ...props }: ListProps<Item>): ReactNode => (
+	<FlashList
+		{...KEYBOARD_SCROLLING}
+		{...props}
+		data={items}
+		keyExtractor={({ id }) => id}
+		renderItem={({ item }) => <View className={cn(COLUMN, 'pb-2.5')}>{row(item)}</View>}
+		ListHeaderComponent={<View className={cn(COLUMN, 'gap-2.5 pb-2.5 pt-1')}>{header}</View>}
+		ListEmptyComponent={<View className={COLUMN}>{items ? empty : <Waiting />}</View>}
+		contentContainerStyle={CONTENT}
+		maintainVisibleContentPosition={FROM_THE_TOP}
+	/>
+);

@@ -1,0 +1,69 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable } from 'react-native';
+import { create } from 'zustand';
+import { cn } from './cn';
+import { Layer } from './Layer';
+
+// Sheets and dialogs are drawn in the app's own view tree. As native modals on iOS, one could not open while another
+// was closing, and neither could the share sheet.
+
+interface OverlayProps {
+	onClose(): unknown;
+	children: ReactNode;
+}
+
+const useOverlays = create<Record<string, OverlayProps & { shown: boolean }>>(() => ({}));
+
+/** Draws its children over the whole app, for as long as the screen that it belongs to is in front. */
+export const Overlay = (props: OverlayProps): ReactNode => {
+	const id = useId();
+	const shown = useIsFocused();
+
+	useLayoutEffect(() => {
+		Keyboard.dismiss();
+		return () => useOverlays.setState(({ [id]: _closed, ...others }) => others, true);
+	}, [id]);
+	useLayoutEffect(() => useOverlays.setState({ [id]: { ...props, shown } }));
+
+	return null;
+};
+
+/** Android's back key, and Escape in a browser. */
+const listenForBack = (goBack: () => unknown): (() => void) => {
+	if (Platform.OS !== 'web') {
+		const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+			goBack();
+			return true;
+		});
+		return () => listener.remove();
+	}
+	const onKey = ({ key }: KeyboardEvent): unknown => key === 'Escape' && goBack();
+	document.addEventListener('keyup', onKey);
+	return () => document.removeEventListener('keyup', onKey);
+};
+
+interface OverlayHostProps {
+	children: ReactNode;
+}
+
+export const OverlayHost = ({ children }: OverlayHostProps): ReactNode => {
+	const overlays = useOverlays();
+	const top = Object.values(overlays).findLast(({ shown }) => shown);
+
+	useEffect(() => top && listenForBack(top.onClose), [top]);
+
+	return (
+		<>
+			<Layer covered={top !== undefined} className='flex-1'>
+				{children}
+			</Layer>
+			{Object.entries(overlays).map(([id, overlay]) => (
+				<Layer key={id} covered={overlay !== top} className={cn('absolute inset-0', !overlay.shown && 'hidden')}>
+					<Pressable aria-hidden tabIndex={-1} className='absolute inset-0 bg-scrim' onPress={() => overlay.onClose()} />
+					{overlay.children}
+				</Layer>
+			))}
+		</>
+	);
+};

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SHADOWS } from '@/context/tokens';
+import { cn, COLUMN } from './cn';
+import { Footer } from './Footer';
+import { Icon } from './Icon';
+import { KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface ScreenProps {
+	title: string;
+	/** Null where there is nothing to go back to. */
+	onBack?: (() => void) | null;
+	/** At the right of the header. */
+	action?: ReactNode;
+	footer?: ReactNode;
+	/** The content fills the screen and does its own scrolling. */
+	fixed?: boolean;
+	children: ReactNode;
+}
+
+/** A screen above the tabs: a centred header, its content, and its main action at the bottom. */
+export const Screen = ({ title, onBack = goBack, action, footer, fixed, children }: ScreenProps): ReactNode => (
+	<KeyboardFrame className='bg-page'>
+		<SafeAreaView edges={['top']}>
+			<View className={cn(COLUMN, 'min-h-14 flex-row items-center gap-1 px-2')}>
+				<View className='min-w-20 grow items-start'>
+					{onBack && (
+						<Tap className='flex-row items-center gap-0.5 rounded-lg pl-1 pr-2' onPress={onBack}>
+							<Icon name='chevron-back' size={22} />
+							<Text>Back</Text>
+						</Tap>
+					)}
+				</View>
+				<Text role='heading' look='title' className='shrink text-center'>
+					{title}
+				</Text>
+				<View className='min-w-12 shrink-[999] grow basis-20 items-end'>{action}</View>
+			</View>
+		</SafeAreaView>
+		{fixed ? (
+			<View className='flex-1'>{children}</View>
+		) : (
+			<ScrollView {...KEYBOARD_SCROLLING} contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>
+				{children}
+			</ScrollView>
+		)}
+		{footer ? (
+			<View style={SHADOWS.bar} className='bg-page'>
+				<Footer>{footer}</Footer>
+			</View>
+		) : (
+			<SafeAreaView edges={['bottom']} />
+		)}
+	</KeyboardFrame>
+);

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import type { Scheme } from './tokens';
+
+export const SchemeContext = createContext<Scheme>('light');

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { openInNode, nodeSqlite } from '../nodeSqlite';
+import { fillWithSample } from '../sample';
+import { readNewFiles, saveWaiting, compactFiles } from '@/operations/mirror/engine';
+import { readBackup, restoreBackup, forgetDeleted } from '@/db/backup';
+import { readBackupFile, writeBackupFile } from '@/utils/backup/file';
+import { readConflicts } from '@/db/mirror/conflicts';
+import { countRecords } from '@/db/mirror/files';
+const device:any={now:()=>new Date(),newId:randomUUID,region:{locale:'en-US',country:'US',currency:'USD'}};
+const files=new Map<string,string>();
+const folder={isAvailable:async()=>true,list:async()=>[...files.keys()],read:async(n:string)=>files.get(n)??null,write:async(n:string,t:string)=>void files.set(n,t),remove:async(n:string)=>void files.delete(n)};
+let st=new Map<string,[number,number]>();
+const open=()=>{const c=nodeSqlite();return openInNode(device,{...c,query:async(s,p)=>{const t=performance.now();const r=await c.query(s,p);const k=s.slice(0,50)+'…'+s.slice(-70);const e=st.get(k)??[0,0];st.set(k,[e[0]+1,e[1]+performance.now()-t]);return r}})};
+const t=async(n:string,f:()=>any)=>{st=new Map();const s=performance.now();const r=await f();console.log('##',n,Math.round(performance.now()-s),'stmts',[...st.values()].reduce((a,b)=>a+b[0],0),'sql ms',Math.round([...st.values()].reduce((a,b)=>a+b[1],0)));[...st].sort((a,b)=>b[1][1]-a[1][1]).slice(0,4).forEach(([k,v])=>console.log('   ',v[0],Math.round(v[1]),k.replace(/\s+/g,' ')));return r};
+(async()=>{
+const a={db:await t('open',open),folder,device,writer:'a'},b={db:await t('open',open),folder,device,writer:'b'};
+await t('fill',()=>a.db.write((tx:any)=>fillWithSample(tx,{documents:+process.argv[2]!,customers:2000,prices:1000})));
+console.log(await t('count',()=>a.db.read((tx:any)=>countRecords(tx,null))));
+await t('save',()=>saveWaiting(a));console.log(files.size,[...files.values()].join('').length);
+console.log(await t('restore',()=>readNewFiles(b)));
+await t('idle',async()=>{await readNewFiles(b);await saveWaiting(b)});
+await t('compact',()=>compactFiles(a));await t('conflicts',()=>b.db.read(readConflicts));await t('forget',()=>b.db.write(forgetDeleted));
+const text=await t('backup',async()=>writeBackupFile(await b.db.read(readBackup)));console.log(text.length);
+const r=await t('check',()=>readBackupFile(text));const c=await open();
+await t('restore',()=>c.write(tx=>restoreBackup(tx,r.value)));await t('again',()=>c.write(tx=>restoreBackup(tx,r.value)));
+})();

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { finishJob, type CaptureFailure, type DraftWay } from '@/operations/capture';
+import { priceBookQuery } from '@/operations/queries';
+import { NEW_JOB } from '@/store/capture';
+import { promptStore } from '@/store/prompts';
+
+export type { CaptureFailure, DraftWay };
+
+const SLOW_AFTER_MS = 5000;
+
+export interface Drafting {
+	working: DraftWay | null;
+	/** The AI draft has kept the user waiting. */
+	slow: boolean;
+	failure: CaptureFailure | null;
+	/** Gives up the way that is under way, if any. It ends in the editor. */
+	start(way: DraftWay): Promise<void>;
+}
+
+export const useDrafting = (key: string): Drafting => {
+	const runtime = useRuntime();
+	const attempt = useRef<AbortController>(null);
+	const [state, setState] = useState<Omit<Drafting, 'start'>>({ working: null, slow: false, failure: null });
+
+	// Time that the user spends reading a prompt is not time spent waiting.
+	const asking = useStore(promptStore, ({ consent, paywall, question }) => Boolean(consent ?? paywall ?? question));
+	const waiting = state.working === 'ai' && !asking;
+	useEffect(() => {
+		if (!waiting) return;
+		const timer = setTimeout(() => setState((now) => ({ ...now, slow: true })), SLOW_AFTER_MS);
+		return () => clearTimeout(timer);
+	}, [waiting]);
+
+	useEffect(() => {
+		void runtime.queries.prefetchQuery(priceBookQuery(runtime.db));
+		return () => attempt.current?.abort();
+	}, [runtime]);
+
+	const start = async (way: DraftWay): Promise<void> => {
+		attempt.current?.abort();
+		attempt.current = new AbortController();
+		const { signal } = attempt.current;
+		setState({ working: way, slow: false, failure: null });
+
+		const outcome = await finishJob(runtime, key, way, signal);
+		if (signal.aborted) return;
+		if (!outcome.ok) setState({ working: null, slow: false, failure: outcome.reason });
+		else if (key === NEW_JOB) router.replace(`/document/${outcome.value}?fresh=1`);
+		else router.dismissTo(`/document/${key}`);
+	};
+
+	return { ...state, start };
+};

@@ -1,0 +1,6 @@
+import { useLive } from '@/hooks/app/useLive';
+import { priceBookQuery } from '@/operations/queries';
+import type { PriceItem } from '@/types/priceItem';
+import type { Directory } from '@/utils/search';
+
+export const usePriceBook = (): Directory<PriceItem> | undefined => useLive(priceBookQuery);

@@ -1,0 +1,65 @@
+import { hasRoomForDocument, startDocument } from '@/db/documents/create';
+import { appendJob } from '@/db/documents/lines';
+import { capturedJob, NEW_JOB } from '@/store/capture';
+import { prompt, type Question } from '@/store/prompts';
+import type { Outcome } from '@/types/basics';
+import { LIMITS } from '@/types/limits';
+import { applyChange } from './change';
+import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
+import { currentTier } from './entitlement';
+import { clearJob } from './recordings';
+import type { Runtime } from './runtime';
+
+export type DraftWay = 'ai' | 'book' | 'manual';
+export type CaptureFailure = DraftFailure | 'no_text' | 'too_long' | 'stopped';
+
+const STOPPED = { ok: false, reason: 'stopped' } as const;
+
+const DRAFTERS = {
+	ai: draftWithAi,
+	book: draftFromBook,
+	manual: async (): Promise<DraftOutcome> => ({ ok: true, value: [] }),
+};
+
+const UNHEARD_RECORDING: Question = {
+	title: 'Go on without the recording?',
+	message: 'It has not been turned into text yet, and it will be deleted.',
+	yes: 'Go on',
+	destructive: true,
+};
+
+/** The plan's limits come before anything is spent. After a purchase the job carries on. */
+const mayProceed = async (runtime: Runtime, key: string, way: DraftWay): Promise<boolean> => {
+	if (way === 'ai' && !hasDraftsLeft(runtime) && !(await prompt('paywall', 'drafts'))) return false;
+	const hasRoom = key !== NEW_JOB || (await runtime.db.read((tx) => hasRoomForDocument(tx, currentTier(runtime))));
+	if (!hasRoom && !(await prompt('paywall', 'documents'))) return false;
+	return capturedJob(key).recordings.length === 0 || prompt('question', UNHEARD_RECORDING);
+};
+
+/** Turns the captured job into a document, or into more lines of one, and gives its ID. Short of that, the job is kept. */
+export const finishJob = async (
+	runtime: Runtime,
+	key: string,
+	way: DraftWay,
+	signal?: AbortSignal,
+): Promise<Outcome<string, CaptureFailure>> => {
+	if (!(await mayProceed(runtime, key, way))) return STOPPED;
+	const { type, customer, text } = capturedJob(key);
+	const jobText = text.trim();
+	if (way !== 'manual' && jobText === '') return { ok: false, reason: 'no_text' };
+	if (jobText.length > LIMITS.longTextChars) return { ok: false, reason: 'too_long' };
+
+	const drafted = await DRAFTERS[way](runtime, { text, customer }, signal);
+	if (signal?.aborted) return STOPPED;
+	if (!drafted.ok) {
+		if (drafted.reason !== 'quota') return drafted;
+		return (await prompt('paywall', 'drafts')) ? finishJob(runtime, key, way, signal) : STOPPED;
+	}
+
+	const job = { jobText, lines: drafted.value, aiDrafted: way === 'ai' };
+	const saved = await applyChange(runtime, (tx, tier) =>
+		key === NEW_JOB ? startDocument(tx, tier, { ...job, type, customer }) : appendJob(tx, key, job).then(() => key),
+	);
+	if (saved.ok) await clearJob(runtime, key);
+	return saved;
+};
