@@ -34,6 +34,10 @@ export const readAmount = (tokens: readonly Token[], at: number): Amount | null 
 	const follower = textAt(tokens, next);
 	if (CENT_WORDS.has(follower)) return { value: value / 100, next: next + 1, money: true };
 
+	// "Pounds" is a weight unless pence follow.
+	const withPence = /^pounds?$/.test(follower) ? withCents(tokens, { value, next: next + 1 }) : null;
+	if (withPence && CENT_WORDS.has(textAt(tokens, withPence.next - 1))) return { ...withPence, money: true };
+
 	const signsNextNumber = CURRENCY_SIGNS.has(follower) && !tokens[next]?.joined && tokens[next + 1]?.kind === 'digits';
 	if (CURRENCY_WORDS.has(follower) && !signsNextNumber)
 		return { ...withCents(tokens, { value, next: next + 1 }), money: true };

@@ -25,7 +25,7 @@ const readImplied = (tokens: readonly Token[], at: number): Reading | null => {
 const withScales = (tokens: readonly Token[], head: Reading, below = Infinity): Reading => {
 	const at = head.value < 1 && isArticle(textAt(tokens, head.next)) ? head.next + 1 : head.next;
 	const word = textAt(tokens, at);
-	if (word === 'dozen') return { value: head.value * 12, next: at + 1 };
+	if (word === 'dozen' || word === 'dozens') return { value: head.value * 12, next: at + 1 };
 	const scale = SCALES.get(word);
 	if (!scale || scale >= below) return head;
 

@@ -23,7 +23,8 @@ const isWorkTime = (tokens: readonly Token[], at: number): boolean =>
 /** The last two digits of a larger number, less any word that belongs to the hours which follow. */
 const readTail = (tokens: readonly Token[], at: number): Reading | null => {
 	const tail = readBelowHundred(tokens, at);
-	if (!tail || wordAt(tokens, tail.next) === 'hundred') return null;
+	if (!tail || wordAt(tokens, tail.next) === 'hundred' || tail.value < (PARTS.get(wordAt(tokens, tail.next)) ?? 0))
+		return null;
 	if (!isWorkTime(tokens, tail.next)) return tail;
 	return tail.next > at + 1 ? { value: tail.value - (tail.value % 10), next: at + 1 } : null;
 };

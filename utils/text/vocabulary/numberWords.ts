@@ -12,7 +12,7 @@ export const SMALL_NUMBERS: ReadonlyMap<string, number> = new Map([
 ]);
 
 /** Zero inside a number: "one oh five". */
-export const ZERO_WORDS = wordSet('oh o zero');
+export const ZERO_WORDS = wordSet('oh o zero nought');
 
 export const SCALES: ReadonlyMap<string, number> = new Map(
 	Object.entries({ thousand: 1e3, grand: 1e3, k: 1e3, million: 1e6, billion: 1e9 }),
