@@ -16,13 +16,17 @@ const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}{3,}/
 
 export const plantWrongPrices = ({ text, priceBook, lines }: JobCase): Plant[] => {
 	const numbers = readNumbers(text);
-	const known = new Set([...priceBook.map(({ price }) => price), ...numbers.flatMap(({ value, asCents }) => [value, asCents])]);
+	const known = new Set([
+		...priceBook.map(({ price }) => price),
+		...numbers.flatMap(({ value, asCents }) => [value, asCents]),
+	]);
 
 	return lines.flatMap((line, index) => {
 		let madeUp = Math.round((line.unitPrice ?? 40) * 1.2) + 3;
 		while (known.has(madeUp)) madeUp++;
 
-		const sharedWords = (name: string): number => wordsOf(name).filter((word) => wordsOf(line.description).includes(word)).length;
+		const sharedWords = (name: string): number =>
+			wordsOf(name).filter((word) => wordsOf(line.description).includes(word)).length;
 		const rotated = [...priceBook.slice(index), ...priceBook.slice(0, index)];
 		const misplaced: Partial<WireLine>[] = [
 			...rotated
@@ -34,7 +38,9 @@ export const plantWrongPrices = ({ text, priceBook, lines }: JobCase): Plant[] =
 				unitPrice: value,
 				priceSource: 'spoken' as const,
 				item: null,
-				quote: lines.find((other) => other.priceSource === 'spoken' && other.unitPrice === value)?.quote ?? text.slice(start, end),
+				quote:
+					lines.find((other) => other.priceSource === 'spoken' && other.unitPrice === value)?.quote ??
+					text.slice(start, end),
 			})),
 		];
 		const planted = (sort: Plant['sort'], claims: Partial<WireLine>): Plant => ({
@@ -44,7 +50,9 @@ export const plantWrongPrices = ({ text, priceBook, lines }: JobCase): Plant[] =
 		});
 		return [
 			planted('made up', { unitPrice: madeUp, priceSource: line.priceSource === 'book' ? 'book' : 'spoken' }),
-			...misplaced.filter(({ unitPrice }) => unitPrice !== line.unitPrice).map((claims) => planted('misplaced', claims)),
+			...misplaced
+				.filter(({ unitPrice }) => unitPrice !== line.unitPrice)
+				.map((claims) => planted('misplaced', claims)),
 		];
 	});
 };

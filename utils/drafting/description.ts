@@ -12,13 +12,27 @@ const endsDescription = roleTest('link', 'talk', 'speaker', 'person', 'unpriced'
 
 /** The speaker's own words for a thing, without the talk and the figures around them. */
 const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string => {
-	const isShown = (term: Term): boolean => isNaming(term) || (isAmount(term) && term !== amount && term.role !== 'duration' && terms.slice(terms.indexOf(term)).some(isNaming));
+	const isShown = (term: Term): boolean =>
+		isNaming(term) ||
+		(isAmount(term) && term !== amount && term.role !== 'duration' && terms.slice(terms.indexOf(term)).some(isNaming));
 	const first = terms.findIndex(isShown);
 	const firstWork = terms.findIndex(({ role }) => role === 'thing' || role === 'action');
-	const end = terms.findIndex((term, at) => at > Math.max(first, firstWork) && endsDescription(term) && !(term.role === 'talk' && isNaming(terms[at + 1])));
+	const end = terms.findIndex(
+		(term, at) =>
+			at > Math.max(first, firstWork) && endsDescription(term) && !(term.role === 'talk' && isNaming(terms[at + 1])),
+	);
 	const phrase = terms.slice(Math.max(first, 0), end < 0 ? undefined : end);
-	const last = phrase.findLastIndex((term, at) => isShown(term) || (term.role === 'particle' && isNaming(phrase[at - 1])));
-	const shown = phrase.slice(0, last + 1).filter((term, at) => isShown(term) || term.role === 'talk' || (joinsWords(term) && !hasRole(phrase.slice(at + 1, at + 2), 'price', 'bare', 'duration', 'pronoun')));
+	const last = phrase.findLastIndex(
+		(term, at) => isShown(term) || (term.role === 'particle' && isNaming(phrase[at - 1])),
+	);
+	const shown = phrase
+		.slice(0, last + 1)
+		.filter(
+			(term, at) =>
+				isShown(term) ||
+				term.role === 'talk' ||
+				(joinsWords(term) && !hasRole(phrase.slice(at + 1, at + 2), 'price', 'bare', 'duration', 'pronoun')),
+		);
 	return shown
 		.map((term, at) => {
 			const gap = text.slice(shown[at - 1]?.end ?? term.start, term.start);
@@ -38,7 +52,12 @@ const wordingOf = (text: string, mention: Mention, pricing: Pricing): string => 
 	}
 	const saysOnlyName = match.full && subjectOf(terms).core.every((term) => term.name ?? term.role !== 'thing');
 	const isItem = pricing.spoken.length > 0 ? saysOnlyName && !hasRole(terms, 'neutral') : pricing.entry !== null;
-	return (isItem && name) || ownWords(text, mention, pricing) || (pricing.amount?.text.split(/[\s\d]+/).at(-1) ?? '') || 'Work as discussed';
+	return (
+		(isItem && name) ||
+		ownWords(text, mention, pricing) ||
+		(pricing.amount?.text.split(/[\s\d]+/).at(-1) ?? '') ||
+		'Work as discussed'
+	);
 };
 
 /** What the customer reads: the price book's name for it, or else the speaker's words. */

@@ -18,7 +18,9 @@ const FEES = keySet(FEE_WORDS);
 const kindOf = (mention: Mention): LineKind => {
 	const { core } = subjectOf(mention.terms);
 	if (core.some(({ key }) => FEES.has(key))) return 'fee';
-	return isTask(mention) || isTimed(mention) || !hasRole(core, 'thing') || hasRole(core, 'labor') ? 'labor' : 'material';
+	return isTask(mention) || isTimed(mention) || !hasRole(core, 'thing') || hasRole(core, 'labor')
+		? 'labor'
+		: 'material';
 };
 
 export const quoteOf = (text: string, { start, end }: Mention): string => quotable(text.slice(start, end));

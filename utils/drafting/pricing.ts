@@ -28,10 +28,12 @@ const ratio = (one: number, other: number): number => Math.max(one, other) / Mat
 /** "Blinds 6" is a count and "wax ring 15" a price, by how the number compares with the book's price. */
 const isBareAmount = (figure: Figure, mention: Mention): boolean => {
 	if (figure.role !== 'bare' || /\.\d\d$/.test(figure.text)) return false;
-	if (pricesOf(mention).some((other) => other !== figure && other.unit !== null)) return amountsOf(mention).length === 0;
+	if (pricesOf(mention).some((other) => other !== figure && other.unit !== null))
+		return amountsOf(mention).length === 0;
 	const [entry] = mention.match.entries;
 	if (!entry || amountsOf(mention).length > 0) return false;
-	if (entry.unit !== EACH) return ratio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
+	if (entry.unit !== EACH)
+		return ratio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
 	return figure.value < Math.min(entry.item.price / 3, 30) && subjectOf(mention.terms).core.some(isPlural);
 };
 
@@ -41,7 +43,8 @@ const fitsUnit = (amount: Figure, unit: string): boolean =>
 /** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
 const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
 	const { core, head } = subjectOf(mention.terms);
-	const countsIt = (amount: Figure): boolean => !amount.unit || amount.unit === unit || unit === 'room' || core.some(({ key }) => key === amount.unit);
+	const countsIt = (amount: Figure): boolean =>
+		!amount.unit || amount.unit === unit || unit === 'room' || core.some(({ key }) => key === amount.unit);
 	const isItsSize = (amount: Figure): boolean =>
 		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
 	return (
@@ -58,10 +61,14 @@ const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined)
 	if (from !== null) return [from, value];
 	if (asCents === null) return [value];
 	const [entry] = mention.match.entries;
-	const typical = (amount || entry?.unit === EACH ? entry?.item.price : undefined) ?? unitNamed(price.unit === EACH || !price.unit ? (amount?.unit ?? null) : price.unit)?.typical;
+	const typical =
+		(amount || entry?.unit === EACH ? entry?.item.price : undefined) ??
+		unitNamed(price.unit === EACH || !price.unit ? (amount?.unit ?? null) : price.unit)?.typical;
 	if (typical) return [ratio(value, typical) <= ratio(asCents, typical) ? value : asCents];
-	const isLarge = isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(subjectOf(mention.terms).head?.key ?? '');
-	if ((amount?.value ?? 1) >= MANY) return isLarge && value < 1000 && (amount?.value ?? 1) < MANY * 2 ? [value] : [asCents, value];
+	const isLarge =
+		isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(subjectOf(mention.terms).head?.key ?? '');
+	if ((amount?.value ?? 1) >= MANY)
+		return isLarge && value < 1000 && (amount?.value ?? 1) < MANY * 2 ? [value] : [asCents, value];
 	return value < 1000 || (isLarge && !amount) ? [value] : [asCents, value];
 };
 
@@ -76,11 +83,18 @@ const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lum
 	const usual = match.entries[0]?.item.price;
 	if (usual) return ratio(price.value, usual) < ratio(price.value, usual * amount.value) ? 'each' : 'lump';
 	if (price.value < amount.value / 2) return 'each';
-	return lead?.role === 'link' || isTask(mention) || amount.role !== 'count' && METERED_UNITS.includes(amount.unit ?? '') && price.value > 3 * (unitNamed(amount.unit)?.typical ?? 0) ? 'lump' : null;
+	return lead?.role === 'link' ||
+		isTask(mention) ||
+		(amount.role !== 'count' &&
+			METERED_UNITS.includes(amount.unit ?? '') &&
+			price.value > 3 * (unitNamed(amount.unit)?.typical ?? 0))
+		? 'lump'
+		: null;
 };
 
 const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
-	const crew = amount?.role === 'duration' ? mention.terms.find((term): term is Figure => term.role === 'crew') : undefined;
+	const crew =
+		amount?.role === 'duration' ? mention.terms.find((term): term is Figure => term.role === 'crew') : undefined;
 	return (amount?.value ?? 1) * (crew?.value ?? 1);
 };
 
@@ -95,13 +109,24 @@ export const pricingOf = (mention: Mention): Pricing => {
 	if (price) {
 		const basis = said ? basisOf(price, mention, said) : 'lump';
 		const amount = basis === 'lump' ? undefined : said;
-		const lacksAmount = price.unit !== null && (amount ? !!unitNamed(price.unit) && !fitsUnit(amount, price.unit) : !hasRole(mention.terms, 'a') || METERED_UNITS.includes(price.unit));
+		const lacksAmount =
+			price.unit !== null &&
+			(amount
+				? !!unitNamed(price.unit) && !fitsUnit(amount, price.unit)
+				: !hasRole(mention.terms, 'a') || METERED_UNITS.includes(price.unit));
 		const spoken = [...new Set(prices.flatMap((figure) => readingsOf(figure, mention, amount)))];
-		return { qty: qtyOf(mention, amount), amount: amount ?? null, unsureQty: basis === null || lacksAmount || !!amount?.from, spoken, entry };
+		return {
+			qty: qtyOf(mention, amount),
+			amount: amount ?? null,
+			unsureQty: basis === null || lacksAmount || !!amount?.from,
+			spoken,
+			entry,
+		};
 	}
 
 	// A flat price covers the whole job, whatever its size: "deep clean, 1,800 square feet".
-	const isFlat = entry?.unit === EACH && entry.item.kind !== 'material' && unitNamed(said?.unit ?? null)?.sort === 'measure';
+	const isFlat =
+		entry?.unit === EACH && entry.item.kind !== 'material' && unitNamed(said?.unit ?? null)?.sort === 'measure';
 	const amount = isFlat ? undefined : said;
 	const isPacked = entry?.unit === EACH && unitNamed(amount?.unit ?? null)?.sort === 'container';
 	const applies = entry !== null && !mention.unpriced && (!amount || isPacked || fitsUnit(amount, entry.unit));

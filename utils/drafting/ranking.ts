@@ -13,22 +13,31 @@ const rankItems = (text: string, book: Book): BookItem[] => {
 	const terms = respell(scanTerms(text), book);
 	const keys = new Set(terms.map(({ key }) => key));
 	const scored = [...namesNear(terms, book)].map(({ entry, parts }) => {
-		const said = parts.filter((part) => (part.size ? terms.some((_, at) => saysPart(terms, at, part)) : keys.has(part.key)));
+		const said = parts.filter((part) =>
+			part.size ? terms.some((_, at) => saysPart(terms, at, part)) : keys.has(part.key),
+		);
 		return { item: entry.item, score: said.length / parts.length + said.length / 100 };
 	});
 	return [...new Set(scored.sort((one, other) => other.score - one.score).map(({ item }) => item))];
 };
 
 /** What a flagged line offers, nearest first. */
-export const nearestItems = <Item extends BookItem>(description: string, items: readonly Item[], count: number): Item[] =>
-	rankItems(description, readBook(items)).slice(0, count) as Item[];
+export const nearestItems = <Item extends BookItem>(
+	description: string,
+	items: readonly Item[],
+	count: number,
+): Item[] => rankItems(description, readBook(items)).slice(0, count) as Item[];
 
 /** The part of a large price book that a job may need, in the book's order. */
 export const likelyItems = <Item extends BookItem>(text: string, items: readonly Item[]): Item[] => {
 	if (items.length <= MOST_ITEMS_SENT) return [...items];
 	const book = readBook(items);
-	const meant = readJob(text, book).flatMap(({ match, wanted }) => (wanted ? match.entries.map(({ item }) => item) : []));
-	const standing = book.names.flatMap(({ entry }) => (entry.unit === HOUR || entry.item.kind === 'fee' ? entry.item : []));
+	const meant = readJob(text, book).flatMap(({ match, wanted }) =>
+		wanted ? match.entries.map(({ item }) => item) : [],
+	);
+	const standing = book.names.flatMap(({ entry }) =>
+		entry.unit === HOUR || entry.item.kind === 'fee' ? entry.item : [],
+	);
 	const chosen = [...new Set([...meant, ...standing, ...rankItems(text, book)])].slice(0, MOST_ITEMS_SENT);
 
 	// Two items of one name are a doubt, which is lost if only one of them is sent.

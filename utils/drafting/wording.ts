@@ -1,9 +1,16 @@
 import { PLACEHOLDER_PATTERN } from '@/utils/text/placeholders';
 
-const PLACEHOLDER = new RegExp(String.raw`(?:\b(?:for|at|to|from|with|of|mrs?|ms|miss|dr)\.?\s+){0,2}${PLACEHOLDER_PATTERN}(?:['’]s)?`, 'gi');
+const PLACEHOLDER = new RegExp(
+	String.raw`(?:\b(?:for|at|to|from|with|of|mrs?|ms|miss|dr)\.?\s+){0,2}${PLACEHOLDER_PATTERN}(?:['’]s)?`,
+	'gi',
+);
 const hasPlaceholder = (text: string): boolean => text.search(PLACEHOLDER) >= 0;
 
-const trimMarks = (text: string): string => text.replace(/\(\s*\)/g, '').replace(/\s+/g, ' ').replace(/^[ ,:;-]+|[ ,:;(-]+$/g, '');
+const trimMarks = (text: string): string =>
+	text
+		.replace(/\(\s*\)/g, '')
+		.replace(/\s+/g, ' ')
+		.replace(/^[ ,:;-]+|[ ,:;(-]+$/g, '');
 
 /** Takes out the placeholders of redaction, with the "for" or "at" that led up to each. */
 export const withoutPlaceholders = (text: string): string =>

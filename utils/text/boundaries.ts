@@ -17,7 +17,19 @@ type Rule = (gap: Gap) => boolean;
 
 export const CATEGORIES = keySet(wordSet(CATEGORY_NOUNS));
 
-const opensStatement = roleTest('speaker', 'person', 'want', 'correction', 'replacement', 'not', 'drop', 'supplied', 'usually', 'unpriced', 'unsure');
+const opensStatement = roleTest(
+	'speaker',
+	'person',
+	'want',
+	'correction',
+	'replacement',
+	'not',
+	'drop',
+	'supplied',
+	'usually',
+	'unpriced',
+	'unsure',
+);
 const leadsOn = roleTest('preposition', 'link', 'a', 'the', 'want', 'cost', 'not', 'drop', 'supplied', 'replacement');
 const isPrice = roleTest('price', 'bare');
 const endsThought = roleTest('price', 'bare', 'each', 'lump', 'together', 'unpriced');
@@ -32,11 +44,15 @@ const awaitsObject = ({ said, last }: Gap): boolean =>
 const newStatement: Rule = (gap) => {
 	const { said, last, term } = gap;
 	if (term.role === 'link') return /^(it|that|they|there)('|s$)/.test(term.text) && said.length > 1;
-	if (term.role === 'correction' || term.role === 'replacement') return term.text !== 'instead' && !said.every(opensStatement);
+	if (term.role === 'correction' || term.role === 'replacement')
+		return term.text !== 'instead' && !said.every(opensStatement);
 	if (!opensStatement(term)) return false;
 	const isObject = (term.role === 'person' || term.role === 'speaker') && (leadsOn(last) || awaitsObject(gap));
 	const isDescription = term.role === 'supplied' && last.role === 'person' && said[0]?.role === 'action';
-	const endsRemark = hasRole(said, 'drop', 'unpriced', 'fault', 'talk', 'cost') && !leadsOn(last) && (term.role === 'speaker' || term.role === 'person');
+	const endsRemark =
+		hasRole(said, 'drop', 'unpriced', 'fault', 'talk', 'cost') &&
+		!leadsOn(last) &&
+		(term.role === 'speaker' || term.role === 'person');
 	return !isObject && !isDescription && (namesWork(said) || said.some(isFigure) || (gap.runOn && endsRemark));
 };
 
@@ -44,8 +60,11 @@ const newStatement: Rule = (gap) => {
 const newArticle: Rule = (gap) => {
 	const { said, last, term } = gap;
 	const takesObject = last.role === 'action' && (said.at(-2)?.text === 'to' || !said.some(isNoun));
-	if (!isArticle(term) || leadsOn(last) || takesObject || last.role === 'particle' || last.role === 'quality') return false;
-	return last.role === 'talk' ? gap.runOn && nextNoun(gap.after)?.name?.complete === true : namesWork(said) || isFigure(last) || last.role === 'pronoun';
+	if (!isArticle(term) || leadsOn(last) || takesObject || last.role === 'particle' || last.role === 'quality')
+		return false;
+	return last.role === 'talk'
+		? gap.runOn && nextNoun(gap.after)?.name?.complete === true
+		: namesWork(said) || isFigure(last) || last.role === 'pronoun';
 };
 
 /** "… fall cleanup | trim eleven shrubs", but not "faucet install 150" or "14 shrubs to trim". */
@@ -54,7 +73,10 @@ const newVerb: Rule = ({ said, last, term, after: [next], runOn }) => {
 	if (!namesWork(said)) return runOn && hasRole([last], 'talk', 'fault', 'pronoun');
 	const takesBareNoun = runOn && (isNoun(next) || isModifier(next)) && !CATEGORIES.has(next?.key ?? '');
 	const hasObject = takesBareNoun || hasRole(next ? [next] : [], 'a', 'the', 'count', 'measure', 'pronoun', 'particle');
-	return (hasObject && (said.some(isNoun) || isAmount(last)) && !/(ed|ion|al|ment|s)$/.test(term.text)) || (endsThought(last) && !term.text.endsWith('ed'));
+	return (
+		(hasObject && (said.some(isNoun) || isAmount(last)) && !/(ed|ion|al|ment|s)$/.test(term.text)) ||
+		(endsThought(last) && !term.text.endsWith('ed'))
+	);
 };
 
 /** An amount between two things goes with the one that is sold by its unit. */
@@ -77,7 +99,12 @@ const newAmount: Rule = (gap) => {
 	if (term.role === 'crew') return namesWork(said) && !leadsOn(last);
 	if (!isAmount(term) || leadsOn(last) || awaitsObject(gap)) return false;
 	if (last.role === 'action' && said.length === 1 && term.role === 'count' && !nextNoun(gap.after)?.name) return false;
-	return hasRole(said, term.role) || ((namesWork(said) || isFigure(last) || hasRole(said, 'supplied', 'drop', 'unpriced', 'cost')) && last.role !== 'crew' && measuresWhatFollows(gap));
+	return (
+		hasRole(said, term.role) ||
+		((namesWork(said) || isFigure(last) || hasRole(said, 'supplied', 'drop', 'unpriced', 'cost')) &&
+			last.role !== 'crew' &&
+			measuresWhatFollows(gap))
+	);
 };
 
 /** "… the dryer vent | ninety bucks to put in the cat door" */
@@ -85,8 +112,11 @@ const newPrice: Rule = ({ said, last, term, after: [next, ...rest], runOn }) => 
 	if (!isPrice(term)) return false;
 	if (hasRole(said, 'price')) return true;
 	const owner = nextNoun(rest);
-	const pointsAhead = /^(for|to|in)$/.test(next?.text ?? '') && hasRole(owner ? [owner] : [], 'thing', 'action', 'labor');
-	return said.some(isPrice) ? !leadsOn(last) : runOn && pointsAhead && (namesWork(said) || said.some(isAmount)) && !leadsOn(last);
+	const pointsAhead =
+		/^(for|to|in)$/.test(next?.text ?? '') && hasRole(owner ? [owner] : [], 'thing', 'action', 'labor');
+	return said.some(isPrice)
+		? !leadsOn(last)
+		: runOn && pointsAhead && (namesWork(said) || said.some(isAmount)) && !leadsOn(last);
 };
 
 /** "… tailpiece nine | supply line", "… the drain is slow | flapper" */
@@ -94,17 +124,34 @@ const newThing: Rule = ({ said, last, term, runOn }) => {
 	if (!isNaming(term) || term.role === 'action' || !namesWork(said)) return false;
 	if (endsThought(last)) return term.role !== 'labor' || runOn;
 	const followsAmount = isAmount(last) && last.role !== 'count' && said.some(isNoun) && !leadsOn(said.at(-2));
-	return runOn && (followsAmount || last.role === 'talk' || (last.role === 'fault' && hasRole(said, 'link')) || (term.text === 'new' && isNoun(last)));
+	return (
+		runOn &&
+		(followsAmount ||
+			last.role === 'talk' ||
+			(last.role === 'fault' && hasRole(said, 'link')) ||
+			(term.text === 'new' && isNoun(last)))
+	);
 };
 
 /** "service call | wax ring | supply line", "… labor | faucet part", "a reset | with a new wax ring" */
 const newName: Rule = (gap) => {
 	const { said, last, term, after, runOn } = gap;
-	if (term.text === 'with' || term.text === 'w /') return namesWork(said) && (nextNoun(after)?.name !== undefined || isAmount(after[0]));
+	if (term.text === 'with' || term.text === 'w /')
+		return namesWork(said) && (nextNoun(after)?.name !== undefined || isAmount(after[0]));
 	if (!runOn || leadsOn(last) || !isNaming(term)) return false;
-	if (!term.name) return last.name?.complete === true && last.role !== 'action' && term.role !== 'size' && (term.role !== 'place' || after[0]?.role === 'thing') && !CATEGORIES.has(term.key);
+	if (!term.name)
+		return (
+			last.name?.complete === true &&
+			last.role !== 'action' &&
+			term.role !== 'size' &&
+			(term.role !== 'place' || after[0]?.role === 'thing') &&
+			!CATEGORIES.has(term.key)
+		);
 	if (last.name) return term.role !== 'labor' || last.name.unit !== term.name.unit;
-	if (!isNoun(last)) return hasRole([last], 'talk', 'pronoun', 'person') || (isAmount(last) && last.role !== 'count' && said.some(isNoun));
+	if (!isNoun(last))
+		return (
+			hasRole([last], 'talk', 'pronoun', 'person') || (isAmount(last) && last.role !== 'count' && said.some(isNoun))
+		);
 	return (term.name.complete && last.role === 'thing') || (hasRole(said, 'thing') && hasRole(said, 'preposition'));
 };
 

@@ -19,7 +19,8 @@ const phraseAfter = (after: readonly Term[]): Term[] => {
 	const phrase: Term[] = [];
 	for (const term of after) {
 		const hasNoun = phrase.some(isNoun);
-		const describes = !hasNoun && (isModifier(term) || term.role === 'measure' || (term.role === 'bare' && term.value % 1 > 0));
+		const describes =
+			!hasNoun && (isModifier(term) || term.role === 'measure' || (term.role === 'bare' && term.value % 1 > 0));
 		const isNominal = term.role === 'action' && (phrase.length > 0 || isPlural(term) || term.name !== undefined);
 		if (!describes && !isNoun(term) && !isNominal && !(hasNoun && term.text === '/')) break;
 		phrase.push(term);
@@ -29,10 +30,14 @@ const phraseAfter = (after: readonly Term[]): Term[] => {
 };
 
 const isDateOrTime = (figure: Figure, { before: [last, earlier], after }: Around): boolean => {
-	const isYear = /^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && /^(in|from|since|a|built)$/.test(last?.text ?? '');
+	const isYear =
+		/^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && /^(in|from|since|a|built)$/.test(last?.text ?? '');
 	const fitsClock = figure.value <= 12 || (figure.asCents !== null && figure.value <= 1259);
 	const lead = last?.text === 'at' || last?.text === 'around' ? fitsClock && earlier : last;
-	const isTimeOfDay = fitsClock && last?.text === 'at' && after.slice(0, 3).some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
+	const isTimeOfDay =
+		fitsClock &&
+		last?.text === 'at' &&
+		after.slice(0, 3).some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
 	return isYear || isTimeOfDay || (!!lead && CALENDAR_WORDS.has(lead.text));
 };
 
@@ -51,11 +56,14 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	if (!countsPlural && isDateOrTime(figure, around)) return { role: 'other' };
 	if (next?.text === 'of' || next?.role === 'more') return { role: 'count', unit: noun?.key };
 	if (/\/|half|quarter|eighth/.test(figure.text) && (phrase.length > 0 || figure.value < 2)) return { role: 'size' };
-	if (isArticle(last) && last?.text !== 'another' && !countsPlural) return { role: 'size', unit: next?.role === 'place' ? next.key : null };
-	if (next?.role === 'place' && !countsPlural && figure.value > 1 && figure.value < 8) return { role: 'size', unit: next.key };
+	if (isArticle(last) && last?.text !== 'another' && !countsPlural)
+		return { role: 'size', unit: next?.role === 'place' ? next.key : null };
+	if (next?.role === 'place' && !countsPlural && figure.value > 1 && figure.value < 8)
+		return { role: 'size', unit: next.key };
 
 	// With no pause to go by, "tailpiece nine supply line" is a price, and "tailpiece nine supply lines" a count.
-	const mayEndThing = isNoun(last) || last?.role === 'action' || leadsPrice(last) || /^(at|@|for)$/.test(last?.text ?? '');
+	const mayEndThing =
+		isNoun(last) || last?.role === 'action' || leadsPrice(last) || /^(at|@|for)$/.test(last?.text ?? '');
 	const agrees = figure.value === 1 || (countsPlural && figure.asCents === null);
 	if (phrase.length > 0 && Number.isInteger(figure.value) && (agrees || !mayEndThing))
 		return { role: 'count', unit: noun?.key };
@@ -63,7 +71,8 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	if (last?.text === 'for all') return { role: 'other' };
 	if (HAVING_WORDS.has(last?.text ?? '') || figure.value === 1) return { role: 'count' };
 	const isPlaced = next?.role === 'preposition' && !/^(for|to|with)$/.test(next.text) && figure.value <= 20;
-	if (isPlaced && (!last || isBreak(last) || afterNext?.role === 'price' || /^(at|@)$/.test(next.text))) return { role: 'count' };
+	if (isPlaced && (!last || isBreak(last) || afterNext?.role === 'price' || /^(at|@)$/.test(next.text)))
+		return { role: 'count' };
 	if (next?.text === '@') return { role: 'count' };
 	return endsPrice(next) || /^(at|@|for)$/.test(last?.text ?? '') ? { role: 'price' } : {};
 };
@@ -82,7 +91,11 @@ export const figureIn = (figure: Figure, around: Around): Figure => {
 	if (figure.role === 'price' && next?.role === 'each') return { ...figure, unit: figure.unit ?? EACH };
 	if (figure.role === 'price' && /^(off|down)$/.test(next?.text ?? '')) return { ...figure, role: 'other' };
 	if (figure.role === 'price') return figure;
-	if (/^(ago|old|away|late|early|tall|high|wide|deep|thick)$/.test(next?.text ?? '') && !next?.name && figure.role !== 'count')
+	if (
+		/^(ago|old|away|late|early|tall|high|wide|deep|thick)$/.test(next?.text ?? '') &&
+		!next?.name &&
+		figure.role !== 'count'
+	)
 		return { ...figure, role: figure.role === 'duration' ? 'other' : figure.role === 'measure' ? 'size' : figure.role };
 	return figure.role === 'measure' && isSize(figure, around) ? { ...figure, role: 'size' } : figure;
 };

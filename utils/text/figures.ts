@@ -58,7 +58,8 @@ const readRate = (tokens: readonly Token[], at: number): { unit: string; next: n
 
 	const unit = unitAt(tokens, at + 1);
 	if (unit) {
-		const startsNextThing = isArticle && (textAt(tokens, unit.next) === 'of' || textAt(tokens, unit.next + 2) === 'half');
+		const startsNextThing =
+			isArticle && (textAt(tokens, unit.next) === 'of' || textAt(tokens, unit.next + 2) === 'half');
 		return startsNextThing ? null : { unit: unit.meaning.name === 'piece' ? EACH : unit.meaning.name, next: unit.next };
 	}
 	const { role, key, next } = senseAt(tokens, noun, at + 1);
@@ -75,7 +76,11 @@ const withUnit = (tokens: readonly Token[], figure: Found): Found => {
 	const unit = skipsArticle && figure.value >= 1 ? null : unitAt(tokens, at);
 	// "Six hundred flat" is a price, where "six flats" are plants.
 	const isSingularContainer = unit?.meaning.sort === 'container' && textAt(tokens, at) === unit.meaning.name;
-	if (!unit || (isSingularContainer && figure.value > 1 && (unit.meaning.name === 'flat' || /s$/.test(textAt(tokens, unit.next))))) return figure;
+	if (
+		!unit ||
+		(isSingularContainer && figure.value > 1 && (unit.meaning.name === 'flat' || /s$/.test(textAt(tokens, unit.next))))
+	)
+		return figure;
 
 	const { name, sort } = unit.meaning;
 	const role: FigureRole = sort === 'container' ? 'measure' : sort;
@@ -86,7 +91,11 @@ const withUnit = (tokens: readonly Token[], figure: Found): Found => {
 const readSaidNumber = (source: NumberedTokens, first: SaidNumber): Found => {
 	const { tokens, numbers } = source;
 	const upper = RANGE_WORDS.has(textAt(tokens, first.next)) ? numbers.get(first.next + 1) : undefined;
-	const isRange = upper && upper.value > first.value && upper.value <= first.value * 3 && (first.money || !upper.money || tokens[upper.first]?.kind !== 'mark');
+	const isRange =
+		upper &&
+		upper.value > first.value &&
+		upper.value <= first.value * 3 &&
+		(first.money || !upper.money || tokens[upper.first]?.kind !== 'mark');
 	const { value, asCents, next, money } = isRange ? upper : first;
 	const figure = { value, asCents, next, from: isRange ? first.value : null };
 
@@ -107,7 +116,8 @@ const readUnnumbered = ({ tokens, numbers }: NumberedTokens, at: number): Found 
 	if (numbers.has(start)) return null;
 	if (word === 'couple' || (word === 'both' && textAt(tokens, start + 1) !== 'sides'))
 		return withUnit(tokens, { role: 'count', value: 2, next: start + 1 });
-	if (word === 'few' || word === 'several') return withUnit(tokens, { role: 'count', value: 3, from: 2, next: start + 1 });
+	if (word === 'few' || word === 'several')
+		return withUnit(tokens, { role: 'count', value: 3, from: 2, next: start + 1 });
 
 	const unit = unitAt(tokens, word === 'extra' ? start + 1 : start);
 	if (!unit || /s$|feet/.test(textAt(tokens, unit.next - 1))) return null;

@@ -68,7 +68,7 @@ const BY_STEM = new Map(
 );
 
 /** Whether any list has the word, so that it is no slip of the finger. */
-export const isKnownWord = (word: string): boolean => 
+export const isKnownWord = (word: string): boolean =>
 	word.includes(' ') || PHRASES.get(word)?.at(-1)?.words.length === 1 || BY_STEM.has(stemmer(word));
 
 const FAMILIAR = new Set(daleChall);

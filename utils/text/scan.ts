@@ -11,7 +11,8 @@ const tidy = (tokens: readonly Token[]): Token[] =>
 		if (token.text === '-' && token.joined && after?.joined)
 			return after.kind === 'word' || (before?.kind === 'word' && before.text.length < 4) ? [] : token;
 		// "(2) valves"
-		if (token.text === ')' && tokens[index - 2]?.text === '(' && /^\d+$/.test(before?.text ?? '')) return { ...token, text: 'qty' };
+		if (token.text === ')' && tokens[index - 2]?.text === '(' && /^\d+$/.test(before?.text ?? ''))
+			return { ...token, text: 'qty' };
 		if (token.text === '(' && tokens[index + 2]?.text === ')' && /^\d+$/.test(after?.text ?? '')) return [];
 		if (token.kind !== 'word' || !token.text.endsWith("'s") || isKnownWord(token.text)) return token;
 		const split = token.end - 2;

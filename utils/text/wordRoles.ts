@@ -1,5 +1,15 @@
 import { isKnownWord, keySet } from './lexicon';
-import { isArticle, isBreak, isFigure, isModifier, isNoun, roleTest, type Term, type Word, type WordRole } from './terms';
+import {
+	isArticle,
+	isBreak,
+	isFigure,
+	isModifier,
+	isNoun,
+	roleTest,
+	type Term,
+	type Word,
+	type WordRole,
+} from './terms';
 import { ACTIONS_OR_THINGS } from './vocabulary/work';
 
 /** The terms on either side of a word, fillers aside. */
@@ -22,7 +32,13 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 	if (isArticle(before) || isModifier(before) || before?.text === 'of' || before?.role === 'measure') return false;
 	if (startsObject(after) || (after?.role === 'bare' && (isNoun(afterNext) || isModifier(afterNext)))) return true;
 	const opensClause = !before || isBreak(before) || before.role === 'price';
-	return opensClause && (isNoun(after) || isModifier(after) || after?.role === 'action' || (after?.role === 'and' && afterNext?.role === 'action'));
+	return (
+		opensClause &&
+		(isNoun(after) ||
+			isModifier(after) ||
+			after?.role === 'action' ||
+			(after?.role === 'and' && afterNext?.role === 'action'))
+	);
 };
 
 /** A word that no list knows is a thing, unless it stands where only a verb or an adjective can. */
@@ -40,7 +56,14 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 	const { before, after } = around;
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
 	if (word.name) return word.role;
-	if (word.role === 'action' && before && /^(it's|'s|is|was|not|isn't|keeps|won't)$/.test(before.text) && !isArticle(after) && !isFigure(after)) return 'talk';
+	if (
+		word.role === 'action' &&
+		before &&
+		/^(it's|'s|is|was|not|isn't|keeps|won't)$/.test(before.text) &&
+		!isArticle(after) &&
+		!isFigure(after)
+	)
+		return 'talk';
 	if (word.role === 'thing' && !isKnownWord(word.text)) return roleOfUnknown(word, around);
 
 	switch (word.text) {

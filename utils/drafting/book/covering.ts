@@ -8,7 +8,9 @@ export const isSizeLike = (term: Term, { size }: Part): boolean => {
 	if (Number.isNaN(size.high) !== Number.isNaN(term.value)) return false;
 	if (term.role === 'size') return !size.unit || !term.unit || size.unit === term.unit;
 	if (term.role === 'bare') return size.low === size.high;
-	return size.unit ? size.unit === term.unit || size.unit === `${term.unit}room` : term.role === 'count' && !unitNamed(term.unit);
+	return size.unit
+		? size.unit === term.unit || size.unit === `${term.unit}room`
+		: term.role === 'count' && !unitNamed(term.unit);
 };
 
 /** Whether the term at an index says a part of a name. */

@@ -32,12 +32,18 @@ const DEARER = keySet(wordSet(UPGRADES));
 const familyOf = ({ key }: { key: string }): string => FAMILIES.get(key) ?? key;
 export const isInstalling = (action: { key: string }): boolean => familyOf(action) === 'install';
 const areAlike = (one: string, other: string): boolean => one === other || [one, other].sort().join() === 'clean,clear';
-const hasPart = (parts: readonly Part[], ...roles: Part['role'][]): boolean => parts.some(({ role }) => roles.includes(role));
+const hasPart = (parts: readonly Part[], ...roles: Part['role'][]): boolean =>
+	parts.some(({ role }) => roles.includes(role));
 
 /** "45/5 cap", or "evaporator coil" for "Evap coil". */
 const abbreviates = (term: Term, part: Part): boolean =>
-	!part.size && !isFigure(term) && isNaming(term) && Math.min(term.text.length, part.text.length) >= 3 &&
-	(part.text.startsWith(term.key) || term.text.startsWith(part.text)) && !WHOLE_THINGS.has(term.key) && !WHOLE_THINGS.has(part.key);
+	!part.size &&
+	!isFigure(term) &&
+	isNaming(term) &&
+	Math.min(term.text.length, part.text.length) >= 3 &&
+	(part.text.startsWith(term.key) || term.text.startsWith(part.text)) &&
+	!WHOLE_THINGS.has(term.key) &&
+	!WHOLE_THINGS.has(part.key);
 
 export const fitOf = (subject: Subject, name: Name): Fit => {
 	const { terms } = subject;
@@ -45,7 +51,9 @@ export const fitOf = (subject: Subject, name: Name): Fit => {
 	const saidBy = (says: (term: Term, at: number) => boolean): boolean =>
 		terms.filter(says).map((term) => used.add(term)).length > 0;
 	const exactly = name.parts.filter((part) => saidBy((_, at) => saysPart(terms, at, part)));
-	const said = name.parts.filter((part) => exactly.includes(part) || saidBy((term) => !used.has(term) && abbreviates(term, part)));
+	const said = name.parts.filter(
+		(part) => exactly.includes(part) || saidBy((term) => !used.has(term) && abbreviates(term, part)),
+	);
 	const unsaid = name.parts.filter((part) => part.role !== 'minor' && !said.includes(part));
 	const { unit } = name.entry;
 	const sameUnit = unit !== EACH && terms.some((term) => isFigure(term) && term.role !== 'size' && term.unit === unit);
@@ -54,11 +62,22 @@ export const fitOf = (subject: Subject, name: Name): Fit => {
 
 /** The words that describe the thing and are not in the name. */
 const extrasOf = ({ subject, used }: Fit): Term[] =>
-	subject.core.filter((term) => !used.has(term) && /^(thing|quality)$/.test(term.role) && term.text.length > 1 && !CATEGORIES.has(term.key));
+	subject.core.filter(
+		(term) =>
+			!used.has(term) && /^(thing|quality)$/.test(term.role) && term.text.length > 1 && !CATEGORIES.has(term.key),
+	);
 
 /** "A 50 gallon heater" is not "Heater 40 gal". */
 export const hasOtherSize = ({ unsaid, subject, used }: Fit): boolean =>
-	unsaid.some((part) => subject.terms.some((term) => !used.has(term) && term.role !== 'bare' && (term.role === 'size' || !!part.size?.unit) && isSizeLike(term, part)));
+	unsaid.some((part) =>
+		subject.terms.some(
+			(term) =>
+				!used.has(term) &&
+				term.role !== 'bare' &&
+				(term.role === 'size' || !!part.size?.unit) &&
+				isSizeLike(term, part),
+		),
+	);
 
 /** "A toilet seat" is not "Toilet". */
 export const hasOtherHead = ({ subject: { head }, used, name, sameUnit, unsaid }: Fit): boolean => {
@@ -83,10 +102,17 @@ const saysTooLittle = ({ said, unsaid, name, sameUnit, subject }: Fit): boolean 
 	const telling = said.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
 	if (said.every(({ role }) => role === 'minor' || role === 'note')) return true;
 	if (!hasPart(unsaid, 'noun', 'action')) return false;
-	if (telling.length === 0) return !said.some(({ size, role }) => Number.isNaN(size?.high) || (role === 'quality' && sameUnit));
+	if (telling.length === 0)
+		return !said.some(({ size, role }) => Number.isNaN(size?.high) || (role === 'quality' && sameUnit));
 	const head = name.parts.findLast(({ role }) => role === 'noun');
 	if (!head || said.includes(head) || sameUnit) return false;
-	return telling.every(({ key }) => WHOLE_THINGS.has(key) || subject.terms.some((term) => term.key === key && term.role !== 'thing' && term.role !== 'action' && !isFigure(term)));
+	return telling.every(
+		({ key }) =>
+			WHOLE_THINGS.has(key) ||
+			subject.terms.some(
+				(term) => term.key === key && term.role !== 'thing' && term.role !== 'action' && !isFigure(term),
+			),
+	);
 };
 
 /** "Clean the sensor" buys no sensor, and "five new shrubs" are not "Shrub trimming". */
@@ -95,11 +121,17 @@ const isOtherWork = ({ name, subject, used, unsaid, said }: Fit): boolean => {
 	const verbs = subject.actions.filter((action) => !used.has(action)).map(familyOf);
 	const isNew = subject.core.some((term) => term.text === 'new' && !used.has(term));
 	if (kind === 'material')
-		return subject.core.some((term) => /^(fee|charge)$/.test(term.text) && !used.has(term)) || (verbs.length > 0 && !verbs.includes('install'));
+		return (
+			subject.core.some((term) => /^(fee|charge)$/.test(term.text) && !used.has(term)) ||
+			(verbs.length > 0 && !verbs.includes('install'))
+		);
 	if (hasPart(said, 'action')) return false;
 
 	const meant = unsaid.filter(({ role }) => role === 'action').map(familyOf);
-	if (meant.length === 0) return (kind === 'fee' && isNew) || (verbs.length > 0 && verbs.every((verb) => verb === 'remove' || verb === 'repair'));
+	if (meant.length === 0)
+		return (
+			(kind === 'fee' && isNew) || (verbs.length > 0 && verbs.every((verb) => verb === 'remove' || verb === 'repair'))
+		);
 	if (verbs.length > 0) return !verbs.some((verb) => meant.some((other) => areAlike(verb, other)));
 	return isNew && !meant.includes('install');
 };
@@ -113,8 +145,12 @@ export const scoreOf = (fit: Fit): number => {
 	const { said, unsaid, subject, sameUnit, name } = fit;
 	const explained = said.reduce((sum, { role }) => sum + (role === 'minor' ? 1 : 10), 0);
 	const isAskedFor = subject.actions.length > 0 && hasPart(name.parts, 'action');
-	const isWordForWord = said.every(({ text, size }) => size || subject.terms.some((term) => term.text.startsWith(text)));
+	const isWordForWord = said.every(
+		({ text, size }) => size || subject.terms.some((term) => term.text.startsWith(text)),
+	);
 	const lacksWord = hasPart(unsaid, 'noun', 'quality');
 	const shortfall = (lacksWord ? 6 : hasPart(unsaid, 'size') ? 2 : 0) + (hasPart(unsaid, 'action') ? 3 : 0);
-	return explained - shortfall + (sameUnit ? 7 : 0) + (isAskedFor ? 4 : 0) + (isWordForWord && unsaid.length === 0 ? 0.5 : 0);
+	return (
+		explained - shortfall + (sameUnit ? 7 : 0) + (isAskedFor ? 4 : 0) + (isWordForWord && unsaid.length === 0 ? 0.5 : 0)
+	);
 };

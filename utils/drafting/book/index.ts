@@ -42,7 +42,10 @@ export const readBook = (items: readonly BookItem[]): Book => {
 		return [item.name, ...item.aliases].map((written) => ({ entry, parts: readName(written, item.kind) }));
 	});
 	for (const name of names)
-		for (const key of [...keysOf(name.parts), ...name.parts.filter(({ role }) => role === 'quality').map(({ key }) => `${key} ${name.entry.unit}`)]) {
+		for (const key of [
+			...keysOf(name.parts),
+			...name.parts.filter(({ role }) => role === 'quality').map(({ key }) => `${key} ${name.entry.unit}`),
+		]) {
 			const sharing = byKey.get(key);
 			if (sharing) sharing.push(name);
 			else byKey.set(key, [name]);

@@ -20,15 +20,21 @@ export interface Match {
 const PLAIN_LABOR = keySet([...phraseList(LABOR_WORDS), 'standard', 'general', 'base', 'lead', 'shop']);
 export const SPECIAL = keySet(SPECIAL_RATES);
 
-const sameName = (one: Entry, other: Entry): boolean => one.item.name.trim().toLowerCase() === other.item.name.trim().toLowerCase();
+const sameName = (one: Entry, other: Entry): boolean =>
+	one.item.name.trim().toLowerCase() === other.item.name.trim().toLowerCase();
 
 /** The one item that a match means. Several count as one when they cost the same and share a name. */
 export const entryOf = ({ entries }: Match): Entry | null => {
 	const [first] = entries;
-	return first && entries.every((entry) => entry.item.price === first.item.price && sameName(entry, first)) ? first : null;
+	return first && entries.every((entry) => entry.item.price === first.item.price && sameName(entry, first))
+		? first
+		: null;
 };
 
-const topScoring = <Candidate>(candidates: readonly Candidate[], score: (candidate: Candidate) => number): Candidate[] => {
+const topScoring = <Candidate>(
+	candidates: readonly Candidate[],
+	score: (candidate: Candidate) => number,
+): Candidate[] => {
 	const scores = candidates.map(score);
 	const top = scores.reduce((most, value) => Math.max(most, value), -Infinity);
 	return candidates.filter((_, index) => scores[index] === top);
@@ -41,14 +47,18 @@ const matchOf = (fits: readonly Fit[], byDefault = false): Match => ({
 });
 
 /** The words that set an hourly rate apart from plain labor. */
-const distinctive = (parts: readonly Part[]): Part[] => parts.filter(({ role, key }) => role !== 'minor' && !PLAIN_LABOR.has(key));
+const distinctive = (parts: readonly Part[]): Part[] =>
+	parts.filter(({ role, key }) => role !== 'minor' && !PLAIN_LABOR.has(key));
 
 /** Less has to be said of an hourly rate than of a thing: "assemble the crib" is "Furniture assembly". */
 const namesRate = (fit: Fit): boolean => {
 	const [said, unsaid] = [distinctive(fit.said), distinctive(fit.unsaid)];
 	if (said.length === 0) return false;
 	if (unsaid.length === 0 || said.some(({ key }) => SPECIAL.has(key))) return true;
-	return !unsaid.some(({ key }) => SPECIAL.has(key)) && (isSound(fit) || said.some(({ role, key }) => role === 'action' && !BROAD.has(key)));
+	return (
+		!unsaid.some(({ key }) => SPECIAL.has(key)) &&
+		(isSound(fit) || said.some(({ role, key }) => role === 'action' && !BROAD.has(key)))
+	);
 };
 
 const isOrdinary = ({ parts, entry }: Name): boolean =>
@@ -58,11 +68,18 @@ const isOrdinary = ({ parts, entry }: Name): boolean =>
 
 const matchHours = (subject: Subject, book: Book): Match => {
 	const fits = book.hourly.map((name) => fitOf(subject, name));
-	const weight = (parts: readonly Part[]): number => distinctive(parts).reduce((sum, { key }) => sum + (SPECIAL.has(key) ? 2 : 1), 0);
+	const weight = (parts: readonly Part[]): number =>
+		distinctive(parts).reduce((sum, { key }) => sum + (SPECIAL.has(key) ? 2 : 1), 0);
 	const named = topScoring(fits.filter(namesRate), ({ said, unsaid }) => weight(said) - weight(unsaid) / 10);
 	if (named.length > 0) return matchOf(named);
 	const ordinary = fits.filter(({ name }) => isOrdinary(name));
-	return matchOf(topScoring(ordinary, ({ name, said }) => said.filter(({ key }) => key !== 'labor').length / 10 - distinctive(name.parts).length), true);
+	return matchOf(
+		topScoring(
+			ordinary,
+			({ name, said }) => said.filter(({ key }) => key !== 'labor').length / 10 - distinctive(name.parts).length,
+		),
+		true,
+	);
 };
 
 /** The price book items that some words mean. */
@@ -71,6 +88,7 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 	const fits = [...namesNear(terms, book)].map((name) => fitOf(subject, name)).filter(isSound);
 	const best = topScoring(fits, scoreOf);
 	const isTimed = terms.some((term) => isFigure(term) && term.unit === HOUR && term.role !== 'size');
-	const isBareLabor = best.length === 0 && subject.core.length > 0 && subject.core.every(({ role }) => role === 'labor');
+	const isBareLabor =
+		best.length === 0 && subject.core.length > 0 && subject.core.every(({ role }) => role === 'labor');
 	return hourly || isTimed || isBareLabor ? matchHours(subject, book) : matchOf(best);
 };

@@ -21,7 +21,19 @@ export const BROAD = keySet(BROAD_ACTIONS);
 const IMPLYING_ACTIONS = new Map(
 	Object.entries(IMPLIED_OBJECTS).map(([noun, actions]) => [keyOf(noun), keySet(wordSet(actions))]),
 );
-const isGlue = roleTest('stop', 'pause', 'and', 'joiner', 'a', 'the', 'preposition', 'particle', 'link', 'each', 'lump');
+const isGlue = roleTest(
+	'stop',
+	'pause',
+	'and',
+	'joiner',
+	'a',
+	'the',
+	'preposition',
+	'particle',
+	'link',
+	'each',
+	'lump',
+);
 
 /** `up to 55"` and `over 2,000 sq ft` hold a range. */
 const sizeOf = (figure: Figure, [before, after]: (Term | undefined)[]): Part['size'] => {
@@ -53,7 +65,8 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 		if (isFigure(term)) return 'size';
 		if (term.text.length === 1 || term.text.startsWith('[')) return 'minor';
 		if (term.role === 'quality' || term.role === 'neutral') return 'quality';
-		const isVerb = term.role === 'action' || (term.text.endsWith('ing') && (term.role === 'talk' || !isKnownWord(term.text)));
+		const isVerb =
+			term.role === 'action' || (term.text.endsWith('ing') && (term.role === 'talk' || !isKnownWord(term.text)));
 		return isVerb && kind !== 'material' ? 'action' : 'noun';
 	};
 
@@ -67,6 +80,8 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 
 	// In "Replace switch" and "Pipe 3/4" the minor word is all that there is.
 	const stands = parts.some(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
-	const main = stands ? undefined : parts.find(({ role, text }) => role === 'minor' && !/^(.|new|fee|charge|rate|service)$/.test(text));
+	const main = stands
+		? undefined
+		: parts.find(({ role, text }) => role === 'minor' && !/^(.|new|fee|charge|rate|service)$/.test(text));
 	return parts.map((part) => (part === main ? { ...part, role: 'noun' } : part));
 };

@@ -19,12 +19,18 @@ const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name
 			continue;
 		}
 		// "Trim the eleven shrubs", "pull and reset".
-		const followsVerb = length === 1 && parts.some((said) => said.role === 'action' && !unsaid.has(said) || terms[from]?.role === 'quality') && mayFollowVerb(term);
-		const isWritten = term?.role === 'and' && length > 0 && /&|\+|\/| and /i.test([entry.item.name, ...entry.item.aliases].join());
+		const followsVerb =
+			length === 1 &&
+			parts.some((said) => (said.role === 'action' && !unsaid.has(said)) || terms[from]?.role === 'quality') &&
+			mayFollowVerb(term);
+		const isWritten =
+			term?.role === 'and' && length > 0 && /&|\+|\/| and /i.test([entry.item.name, ...entry.item.aliases].join());
 		if (!followsVerb && !isWritten && !(term?.text === '/' && length > 0)) break;
 	}
 	const hasWord = parts.some((part) => !unsaid.has(part) && part.role !== 'minor');
-	return hasWord && [...unsaid].every(({ role }) => role === 'minor' || role === 'note' || role === 'size') ? length : 0;
+	return hasWord && [...unsaid].every(({ role }) => role === 'minor' || role === 'note' || role === 'size')
+		? length
+		: 0;
 };
 
 const asPartOf = (term: Term, name: SaidName, part: Part | undefined): Term => {
@@ -36,7 +42,7 @@ const asPartOf = (term: Term, name: SaidName, part: Part | undefined): Term => {
 /** Marks the price book names that are said in full, so that none is split or taken for small talk. */
 export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 	const terms = [...scanned];
-	for (let at = 0; at < terms.length; ) {
+	for (let at = 0; at < terms.length;) {
 		let [best, longest]: [Name | undefined, number] = [undefined, 0];
 		for (const name of namesNear(terms.slice(at, at + 3), book)) {
 			const length = name.parts.some((part) => saysPart(terms, at, part)) ? lengthSaid(terms, at, name) : 0;
@@ -44,10 +50,15 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 		}
 		if (best && (longest > 1 || isNaming(terms[at]) || mayFollowVerb(terms[at - 1]))) {
 			const { entry, parts } = best;
-			const isTask = entry.item.kind === 'labor' && (entry.unit === 'hr' || parts.length > 1 || parts[0]?.role === 'action');
+			const isTask =
+				entry.item.kind === 'labor' && (entry.unit === 'hr' || parts.length > 1 || parts[0]?.role === 'action');
 			const name = { unit: entry.unit, complete: isTask || entry.item.kind === 'fee' };
 			const marked = terms.slice(at, at + longest).map((term, offset) =>
-				asPartOf(term, name, parts.find((part) => saysPart(terms, at + offset, part))),
+				asPartOf(
+					term,
+					name,
+					parts.find((part) => saysPart(terms, at + offset, part)),
+				),
 			);
 			marked.forEach((term, offset) => (terms[at + offset] = term));
 		}

@@ -28,7 +28,8 @@ const isShortFor = (said: string, meant: string): boolean =>
 /** Reads each word that nothing knows as the price book word that it is a slip or short for, if there is one. */
 export const respell = (terms: readonly Term[], book: Book): Term[] => {
 	const bookWords = new Map<string, Part>();
-	for (const { parts } of book.names) for (const part of parts) if (!part.size) bookWords.set(singular(part.text), part);
+	for (const { parts } of book.names)
+		for (const part of parts) if (!part.size) bookWords.set(singular(part.text), part);
 	const spellings = [...bookWords.keys()];
 
 	return terms.map((term) => {

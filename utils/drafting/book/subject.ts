@@ -16,8 +16,11 @@ export const subjectOf = (terms: readonly Term[]): Subject => {
 	const firstThing = terms.findIndex(({ role }) => role === 'thing');
 	const firstNoun = terms.findIndex(isNoun);
 	// "A standard clean on the townhouse" is about the clean.
-	const nominal = terms.findIndex((term, at) => term.role === 'action' && /^(for|on|at)$/.test(terms[at + 1]?.text ?? '') && term.name);
-	const anchor = nominal >= 0 && nominal < firstNoun ? nominal : Math.max(firstNoun, terms[firstNoun]?.name ? -1 : firstThing);
+	const nominal = terms.findIndex(
+		(term, at) => term.role === 'action' && /^(for|on|at)$/.test(terms[at + 1]?.text ?? '') && term.name,
+	);
+	const anchor =
+		nominal >= 0 && nominal < firstNoun ? nominal : Math.max(firstNoun, terms[firstNoun]?.name ? -1 : firstThing);
 	const end = terms.findIndex((term, at) => anchor >= 0 && at > anchor && !staysInCore(term));
 	const core = terms.slice(0, end < 0 ? undefined : end).filter(isNaming);
 	const things = core.filter(({ role, text }) => role === 'thing' && text.length > 1);
@@ -26,6 +29,9 @@ export const subjectOf = (terms: readonly Term[]): Subject => {
 		terms,
 		core,
 		head: things.findLast(({ key }) => !CATEGORIES.has(key)) ?? things.at(-1),
-		actions: actions.length > 0 ? actions : terms.filter((term, at) => term.role === 'action' && !/^(a|the)$/.test(terms[at + 1]?.role ?? '')),
+		actions:
+			actions.length > 0
+				? actions
+				: terms.filter((term, at) => term.role === 'action' && !/^(a|the)$/.test(terms[at + 1]?.role ?? '')),
 	};
 };

@@ -10,7 +10,8 @@ import { itemOf, priceSourceOf } from './price';
 import { claimOf, sameNumber, sourcesIn, traceClaims, type Claim, type Source } from './sources';
 
 const isUsableQty = (qty: number): boolean => qty >= 0.001 && qty <= LIMITS.qty;
-const isUsablePrice = (price: number, qty: number): boolean => price * 100 <= LIMITS.priceCents && price * 100 * qty <= LIMITS.lineCents;
+const isUsablePrice = (price: number, qty: number): boolean =>
+	price * 100 <= LIMITS.priceCents && price * 100 * qty <= LIMITS.lineCents;
 
 const flagged = (line: CheckedLine, flagReason: FlagReason): CheckedLine => ({ ...line, flagged: true, flagReason });
 
@@ -37,7 +38,8 @@ const checkLine = (drafted: WireLine, claim: Claim, source: Source | undefined, 
 	const { mention, pricing } = source;
 	const item = itemOf(claim, source, book);
 	const line = { ...tidied(drafted), item: item?.name ?? null, quote: source.quote };
-	const priceSource = unitPrice !== null && isUsablePrice(unitPrice, line.qty) ? priceSourceOf(unitPrice, source, item) : 'none';
+	const priceSource =
+		unitPrice !== null && isUsablePrice(unitPrice, line.qty) ? priceSourceOf(unitPrice, source, item) : 'none';
 	if (priceSource === 'none') {
 		const priceChoices = pricing.spoken.filter((price) => isUsablePrice(price, line.qty));
 		if (priceChoices.length > 1) return flagged({ ...line, priceChoices }, 'unclear_price');
@@ -46,7 +48,9 @@ const checkLine = (drafted: WireLine, claim: Claim, source: Source | undefined, 
 	}
 
 	const priced = { ...line, priceSource, unitPrice: pricing.spoken[0] ?? item?.price ?? null };
-	return sameNumber(drafted.qty, pricing.qty) && isUsableQty(drafted.qty) && !pricing.unsureQty ? priced : flagged(priced, 'untraced_quantity');
+	return sameNumber(drafted.qty, pricing.qty) && isUsableQty(drafted.qty) && !pricing.unsureQty
+		? priced
+		: flagged(priced, 'untraced_quantity');
 };
 
 /** The price guard: the same lines in order, each with a price that the text or the book gives it, or with a flag. */

@@ -9,7 +9,8 @@ import { sameNumber, type Claim, type Source } from './sources';
 /** The words name no item, and the line names one: "unclog the sink" drafted as "Drain clearing". */
 const paraphrasedEntry = (claim: Claim, { mention }: Source, book: Book): Entry | null => {
 	const entry = entryOf(claim.match);
-	if (!entry || !claim.match.full || isInBook(mention) || mention.unpriced || isTimed(mention) !== claim.hourly) return null;
+	if (!entry || !claim.match.full || isInBook(mention) || mention.unpriced || isTimed(mention) !== claim.hourly)
+		return null;
 	const subject = subjectOf(mention.terms);
 	return book.names.some((name) => name.entry === entry && hasOtherSize(fitOf(subject, name))) ? null : entry;
 };
@@ -17,7 +18,8 @@ const paraphrasedEntry = (claim: Claim, { mention }: Source, book: Book): Entry 
 /** The price book item that both a line and the words it came from are about. */
 export const itemOf = (claim: Claim, source: Source, book: Book): BookItem | null => {
 	const { mention, pricing } = source;
-	if (pricing.spoken.length > 0) return mention.match.full || mention.match.byDefault ? (pricing.entry?.item ?? null) : null;
+	if (pricing.spoken.length > 0)
+		return mention.match.full || mention.match.byDefault ? (pricing.entry?.item ?? null) : null;
 	if (!pricing.entry) return paraphrasedEntry(claim, source, book)?.item ?? null;
 	const namesAnother = claim.match.full && !claim.match.byDefault && !claim.match.entries.includes(pricing.entry);
 	return namesAnother && claim.line.description !== source.description ? null : pricing.entry.item;

@@ -43,9 +43,17 @@ export const sourcesIn = (text: string, book: Book): Source[] =>
 
 /** Each word that names something, by how much it tells. */
 const weightsOf = (terms: readonly Term[]): Map<string, number> => {
-	const weightOf = ({ role, key }: Term): number => (role === 'neutral' || role === 'place' || BROAD.has(key) ? 0.5 : 1);
-	const named = terms.filter((term) => (isNaming(term) || term.role === 'fault' || term.role === 'talk') && term.text !== 'new');
-	return new Map(named.map((term) => [isFigure(term) ? String(term.value || term.key) : term.key, isNaming(term) ? weightOf(term) : 0.25]));
+	const weightOf = ({ role, key }: Term): number =>
+		role === 'neutral' || role === 'place' || BROAD.has(key) ? 0.5 : 1;
+	const named = terms.filter(
+		(term) => (isNaming(term) || term.role === 'fault' || term.role === 'talk') && term.text !== 'new',
+	);
+	return new Map(
+		named.map((term) => [
+			isFigure(term) ? String(term.value || term.key) : term.key,
+			isNaming(term) ? weightOf(term) : 0.25,
+		]),
+	);
 };
 
 /** The share of one set of words that the other holds too. */
@@ -62,7 +70,11 @@ const shareIn = (words: ReadonlyMap<string, number>, others: ReadonlyMap<string,
  * Finds what in the text each line is about. The lines that fit best choose first, and no source serves two lines while
  * another fits as well. The price plays no part, since it is what is being checked, and the quote only breaks ties.
  */
-export const traceClaims = (claims: readonly Claim[], sources: readonly Source[], text: string): (Source | undefined)[] => {
+export const traceClaims = (
+	claims: readonly Claim[],
+	sources: readonly Source[],
+	text: string,
+): (Source | undefined)[] => {
 	const lowered = text.toLowerCase();
 	const sourceWords = sources.map(({ mention }) => weightsOf(mention.terms));
 
@@ -74,7 +86,8 @@ export const traceClaims = (claims: readonly Claim[], sources: readonly Source[]
 		return sources.flatMap((source, at) => {
 			const { mention, pricing } = source;
 			const others = sourceWords[at] ?? words;
-			const sameItem = !claim.match.byDefault && mention.match.entries.some((entry) => claim.match.entries.includes(entry));
+			const sameItem =
+				!claim.match.byDefault && mention.match.entries.some((entry) => claim.match.entries.includes(entry));
 			const likeness =
 				shareIn(words, others) +
 				shareIn(others, words) / 2 +
@@ -83,7 +96,10 @@ export const traceClaims = (claims: readonly Claim[], sources: readonly Source[]
 				(claim.hourly && isTimed(mention) ? 0.6 : 0);
 			const isQuoted = quoteStart >= 0 && quoteStart < mention.end && quoteStart + quote.length > mention.start;
 			if (likeness === 0 && !(isQuoted && mention.wanted)) return [];
-			const standing = (mention.wanted ? 1 : 0) + (sameNumber(pricing.qty, line.qty) ? (line.qty === 1 ? 0.3 : 0.6) : 0) + (isQuoted ? 0.1 : 0);
+			const standing =
+				(mention.wanted ? 1 : 0) +
+				(sameNumber(pricing.qty, line.qty) ? (line.qty === 1 ? 0.3 : 0.6) : 0) +
+				(isQuoted ? 0.1 : 0);
 			return { index, source, score: likeness + standing };
 		});
 	});

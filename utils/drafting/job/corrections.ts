@@ -10,10 +10,13 @@ const isMoney = ({ role }: Term): boolean => role === 'price' || role === 'bare'
 const counterpartOf = (figure: Figure, terms: readonly Term[]): Figure | undefined => {
 	const figures = terms.filter(isFigure).filter(({ role }) => role !== 'other');
 	const gap = ({ value }: Figure): number => Math.abs(Math.log((value + 1) / (figure.value + 1))) || 0;
-	const nearest = (candidates: Figure[]): Figure | undefined => candidates.sort((one, other) => gap(one) - gap(other))[0];
+	const nearest = (candidates: Figure[]): Figure | undefined =>
+		candidates.sort((one, other) => gap(one) - gap(other))[0];
 	if (figure.role === 'bare') return nearest(figures.filter(({ value }) => !Number.isNaN(value)));
 	if (figure.role === 'price') return figures.findLast(isMoney);
-	const alike = figures.filter(({ role, unit }) => role !== 'price' && (figure.unit && unit === figure.unit || role === figure.role));
+	const alike = figures.filter(
+		({ role, unit }) => role !== 'price' && ((figure.unit && unit === figure.unit) || role === figure.role),
+	);
 	return nearest(alike) ?? (figure.role === 'count' ? figures.find(isAmount) : undefined);
 };
 
@@ -23,12 +26,20 @@ export const restated = (earlier: readonly Term[], later: readonly Term[]): Term
 	for (const term of later) {
 		const old = isFigure(term) ? counterpartOf(term, earlier) : undefined;
 		if (old && isFigure(term) && terms.includes(old)) {
-			const takesRole = term.role === 'bare' || term.role === 'count' || (old.role === 'size' && term.role === 'measure');
+			const takesRole =
+				term.role === 'bare' || term.role === 'count' || (old.role === 'size' && term.role === 'measure');
 			const keepsRate = old.role === 'price' && !hasRole(later, 'lump', 'together');
 			const unit = takesRole && old.role !== 'price' ? old.unit : (term.unit ?? (keepsRate ? old.unit : null));
 			terms = terms.map((other) => (other === old ? { ...term, role: takesRole ? old.role : term.role, unit } : other));
 		} else if (term.role === 'quality' || (term.role === 'thing' && !terms.some(({ key }) => key === term.key))) {
-			terms.splice(Math.max(0, terms.findIndex((other) => isNaming(other) && other.role !== 'action' && other.role !== 'neutral')), 0, term);
+			terms.splice(
+				Math.max(
+					0,
+					terms.findIndex((other) => isNaming(other) && other.role !== 'action' && other.role !== 'neutral'),
+				),
+				0,
+				term,
+			);
 		} else if (isFigure(term) || hasRole([term], 'each', 'lump', 'together')) {
 			terms.push(term);
 		}
@@ -52,20 +63,25 @@ export const applyCorrection = (job: Job, clause: Mention, outright: boolean): b
 	const names = hasRole(clause.terms, 'thing', 'action', 'labor');
 	if (clause.terms.some(({ text }) => /^(add|another|more|extra)$/.test(text))) return false;
 
-	const fits = (mention: Mention): boolean => figures.every((figure) => figure.role === 'price' || counterpartOf(figure, mention.terms));
+	const fits = (mention: Mention): boolean =>
+		figures.every((figure) => figure.role === 'price' || counterpartOf(figure, mention.terms));
 	const bareFits = figures.every(({ role }) => role === 'bare' || role === 'count');
 	const target = names
 		? (antecedentOf(job, clause) ?? wanted.slice(0, 3).find((mention) => sharesHead(clause, mention)))
-		: bareFits ? wanted[0] : wanted.find(fits);
+		: bareFits
+			? wanted[0]
+			: wanted.find(fits);
 	if (target) {
 		const before = target.terms;
 		revise(job, target, clause, restated(before, clause.terms));
 		const meant = entryOf(clause.match);
-		if (names && meant && clause.match.full && !isTimed(target) && entryOf(target.match) !== meant) replace(job, target, clause, before);
+		if (names && meant && clause.match.full && !isTimed(target) && entryOf(target.match) !== meant)
+			replace(job, target, clause, before);
 		return true;
 	}
 	const [last] = wanted;
-	if (!last || !names || !outright || !(isInBook(clause) || isPriced(clause) || hasRole(clause.terms, 'a', 'the'))) return false;
+	if (!last || !names || !outright || !(isInBook(clause) || isPriced(clause) || hasRole(clause.terms, 'a', 'the')))
+		return false;
 	replace(job, last, clause, last.terms);
 	return true;
 };

@@ -3,7 +3,21 @@ import { isInstalling } from '../book/fit';
 import { entryOf, matchBook } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { restated } from './corrections';
-import { amountsOf, namesGoods, isInBook, isOpen, isPlainLabor, isPriced, isTask, isTimed, pricesOf, recent, revise, type Job, type Mention } from './mention';
+import {
+	amountsOf,
+	namesGoods,
+	isInBook,
+	isOpen,
+	isPlainLabor,
+	isPriced,
+	isTask,
+	isTimed,
+	pricesOf,
+	recent,
+	revise,
+	type Job,
+	type Mention,
+} from './mention';
 
 /** Takes a clause that goes on about an earlier mention, and says whether it did. */
 type Rule = (job: Job, clause: Mention) => boolean;
@@ -19,7 +33,8 @@ const continued = ({ terms, end }: Mention, added: readonly Term[]): Term[] => [
 
 const append = (job: Job, target: Mention, clause: Mention, terms: readonly Term[] = clause.terms): true => {
 	revise(job, target, clause, continued(target, terms));
-	target.wanted ||= isPriced(target) || isTimed(target) || isInBook(target) || (namesGoods(target) && hasRole(terms, 'count'));
+	target.wanted ||=
+		isPriced(target) || isTimed(target) || isInBook(target) || (namesGoods(target) && hasRole(terms, 'count'));
 	return true;
 };
 
@@ -29,7 +44,9 @@ const topicOf = (job: Job): Mention | undefined => {
 	if (!last || last.wanted) return last;
 	const asked = earlier.find(({ wanted }) => wanted);
 	if (asked && isOpen(asked) && asked.sentence >= last.sentence - 1) return asked;
-	const named = [last, ...earlier.slice(0, 3)].find((mention) => mention.wanted || namesGoods(mention) || hasRole(mention.terms, 'labor', 'crew'));
+	const named = [last, ...earlier.slice(0, 3)].find(
+		(mention) => mention.wanted || namesGoods(mention) || hasRole(mention.terms, 'labor', 'crew'),
+	);
 	return named && (named.sentence === last.sentence || !isPriced(named)) ? named : last;
 };
 
@@ -45,9 +62,13 @@ const withNounsOf = (job: Job, earlier: Mention, clause: Mention): Term[] => [
 const hours: Rule = (job, clause) => {
 	const last = topicOf(job);
 	if (!last || !isPlainLabor(clause) || !hasRole(clause.terms, 'duration', 'crew')) return false;
-	if (!isTimed(clause)) return isTimed(last) && !hasRole(last.terms, 'crew') && last.sentence === clause.sentence && append(job, last, clause);
+	if (!isTimed(clause))
+		return (
+			isTimed(last) && !hasRole(last.terms, 'crew') && last.sentence === clause.sentence && append(job, last, clause)
+		);
 	if (isTimed(last)) {
-		if (amountsOf(last).every(({ from }) => from === null) && !clause.terms.some(({ text }) => text === 'call it')) return false;
+		if (amountsOf(last).every(({ from }) => from === null) && !clause.terms.some(({ text }) => text === 'call it'))
+			return false;
 		revise(job, last, clause, restated(last.terms, clause.terms));
 		return true;
 	}
@@ -58,7 +79,9 @@ const hours: Rule = (job, clause) => {
 	const saysLabor = hasRole(clause.terms, 'labor');
 	const isAdded = clause.opener.some(({ role, text }) => role === 'and' || text === 'plus' || text === 'also');
 	if (saysLabor || isAdded) return isOpen(last) && isTask(last) && !(saysLabor && isAdded) && append(job, last, clause);
-	const isJob = isTask(last) ? entryOf(last.match)?.item.kind !== 'fee' : !isInBook(last) && last.sentence === clause.sentence && amountsOf(last).length === 0;
+	const isJob = isTask(last)
+		? entryOf(last.match)?.item.kind !== 'fee'
+		: !isInBook(last) && last.sentence === clause.sentence && amountsOf(last).length === 0;
 	return isJob && append(job, last, clause);
 };
 
@@ -67,17 +90,26 @@ const price: Rule = (job, clause) => {
 	const target = topicOf(job);
 	if (!target || !namesNothing(clause) || !isPriced(clause) || (isTimed(clause) && !isPlainLabor(target))) return false;
 	const figure = clause.terms.findIndex(isFigure);
-	const namesPlace = hasRole(clause.terms.slice(0, figure), 'place') || (hasRole(clause.terms, 'place') && (isPriced(target) || hasRole(clause.terms, 'count')));
+	const namesPlace =
+		hasRole(clause.terms.slice(0, figure), 'place') ||
+		(hasRole(clause.terms, 'place') && (isPriced(target) || hasRole(clause.terms, 'count')));
 	if (namesPlace && (!isOpen(target) || isInBook(clause))) return false;
 	if (isInBook(clause) && !isTimed(clause) && isInBook(target)) return false;
-	if (!isPriced(target)) return !(amountsOf(clause).length > 0 && hasRole(clause.terms, 'size', 'quality') && amountsOf(target).length > 0) && append(job, target, clause);
+	if (!isPriced(target))
+		return (
+			!(amountsOf(clause).length > 0 && hasRole(clause.terms, 'size', 'quality') && amountsOf(target).length > 0) &&
+			append(job, target, clause)
+		);
 	if (hasRole(clause.terms, 'usually')) return true;
 	if (amountsOf(clause).length > 0 && amountsOf(target).length > 0 && clause.terms.some(isNaming)) return false;
 
 	// "Forty each, so 320" adds up what was said. It is no new price.
 	const isSum = pricesOf(target).some(({ unit }) => unit) && pricesOf(clause).every(({ unit }) => !unit);
 	if (isSum && amountsOf(target).length === 0) return append(job, target, clause);
-	const isChange = hasRole(target.terms, 'usually') || hasRole(clause.terms, 'want', 'link') || clause.opener.some(({ text }) => text === 'but');
+	const isChange =
+		hasRole(target.terms, 'usually') ||
+		hasRole(clause.terms, 'want', 'link') ||
+		clause.opener.some(({ text }) => text === 'but');
 	if (isSum && !hasRole(clause.terms, 'want')) return true;
 	if (hasRole(clause.terms, 'lump', 'together') && !hasRole(clause.terms, 'want')) return true;
 	if (!isChange) return append(job, target, clause);
@@ -90,9 +122,20 @@ const amount: Rule = (job, clause) => {
 	const [added] = amountsOf(clause);
 	const target = topicOf(job);
 	if (!target || !added || added.role === 'duration') return false;
-	const countsItsUnit = added.unit !== null && target.match.entries.some(({ unit }) => unit === added.unit) && subjectOf(clause.terms).core.length <= 1;
+	const countsItsUnit =
+		added.unit !== null &&
+		target.match.entries.some(({ unit }) => unit === added.unit) &&
+		subjectOf(clause.terms).core.length <= 1;
 	const countsPlaces = hasRole(subjectOf(clause.terms).core, 'place') && added.role === 'count' && added.unit !== null;
-	if ((countsItsUnit ? clause.match.full : isInBook(clause)) || !(countsItsUnit || (namesNothing(clause) && (!countsPlaces || isOpen(target) || target.match.entries.some(({ unit }) => unit === 'room'))))) return false;
+	if (
+		(countsItsUnit ? clause.match.full : isInBook(clause)) ||
+		!(
+			countsItsUnit ||
+			(namesNothing(clause) &&
+				(!countsPlaces || isOpen(target) || target.match.entries.some(({ unit }) => unit === 'room')))
+		)
+	)
+		return false;
 
 	const own = amountsOf(target).find(({ role }) => role === added.role);
 	if (!own) return append(job, target, clause);
@@ -100,22 +143,42 @@ const amount: Rule = (job, clause) => {
 		revise(job, clause, clause, withNounsOf(job, target, clause));
 		return false;
 	}
-	const isFurther = /more|another|extra/.test(clause.terms.map(({ text }) => text).join()) || (hasRole(clause.terms, 'place') && hasRole(target.terms, 'place'));
+	const isFurther =
+		/more|another|extra/.test(clause.terms.map(({ text }) => text).join()) ||
+		(hasRole(clause.terms, 'place') && hasRole(target.terms, 'place'));
 	if (!isFurther && hasRole(clause.terms, 'place', 'preposition', 'talk', 'fault')) return true;
 	const value = added.value + (isFurther ? own.value : 0);
-	revise(job, target, clause, target.terms.map((term) => (term === own ? { ...own, value, from: added.from } : term)));
+	revise(
+		job,
+		target,
+		clause,
+		target.terms.map((term) => (term === own ? { ...own, value, from: added.from } : term)),
+	);
 	return true;
 };
 
 /** "Standard clean, [four bedroom]", "windows, [interior only]". */
 const variety: Rule = (job, clause) => {
 	const target = topicOf(job);
-	if (!target || !clause.terms.some((term) => isNaming(term) || isAmount(term)) || clause.match.full || isPriced(clause) || isTimed(clause)) return false;
+	if (
+		!target ||
+		!clause.terms.some((term) => isNaming(term) || isAmount(term)) ||
+		clause.match.full ||
+		isPriced(clause) ||
+		isTimed(clause)
+	)
+		return false;
 	const words = clause.terms.filter((term) => isNaming(term) || isAmount(term));
 	const together = matchBook(continued(target, words), job.book);
 	const entry = entryOf(together);
-	const settles = entry !== null && together.full && entry !== entryOf(target.match) && !(hasRole(clause.terms, 'count') && hasRole(target.terms, 'count'));
-	const isNear = target.wanted ? namesNothing(clause) || !target.match.full : clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
+	const settles =
+		entry !== null &&
+		together.full &&
+		entry !== entryOf(target.match) &&
+		!(hasRole(clause.terms, 'count') && hasRole(target.terms, 'count'));
+	const isNear = target.wanted
+		? namesNothing(clause) || !target.match.full
+		: clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
 	return settles && isNear && append(job, target, clause, words);
 };
 
@@ -123,16 +186,27 @@ const variety: Rule = (job, clause) => {
 const verb: Rule = (job, clause) => {
 	const target = topicOf(job);
 	const { core, actions } = subjectOf(clause.terms);
-	const asksForOne = hasRole(clause.terms, 'pronoun') && (core.some(({ text }) => text === 'new') || (clause.mood === 'order' && !hasRole(clause.terms, 'talk', 'preposition')));
-	const isItsNeed = clause.opener.length === 0 && clause.mood === 'order' && clause.terms.some(({ text }) => /^(go|done|doing)$/.test(text));
-	if (!target || hasRole(core, 'thing', 'labor', 'place') || (actions.length === 0 && !asksForOne && !isItsNeed)) return false;
+	const asksForOne =
+		hasRole(clause.terms, 'pronoun') &&
+		(core.some(({ text }) => text === 'new') ||
+			(clause.mood === 'order' && !hasRole(clause.terms, 'talk', 'preposition')));
+	const isItsNeed =
+		clause.opener.length === 0 &&
+		clause.mood === 'order' &&
+		clause.terms.some(({ text }) => /^(go|done|doing)$/.test(text));
+	if (!target || hasRole(core, 'thing', 'labor', 'place') || (actions.length === 0 && !asksForOne && !isItsNeed))
+		return false;
 	if (clause.mood === 'remark' && !isPriced(clause) && !isTimed(clause)) return false;
 
 	const nouns = subjectOf(target.terms).core.filter(({ role }) => role !== 'action');
 	const terms = [...actions, ...nouns, ...clause.terms.filter((term) => !actions.includes(term))];
 	const together = matchBook(terms, job.book);
 	if (clause.match.full && (target.wanted || !together.full)) return false;
-	if (!target.wanted || (isOpen(target) && !isTask(target) && !hasRole(clause.opener, 'and')) || (clause.opener.length === 0 && !isPriced(target) && !isTask(target) && clause.mood === 'order')) {
+	if (
+		!target.wanted ||
+		(isOpen(target) && !isTask(target) && !hasRole(clause.opener, 'and')) ||
+		(clause.opener.length === 0 && !isPriced(target) && !isTask(target) && clause.mood === 'order')
+	) {
 		if (nouns.length === 0 || (actions.length === 0 && !hasRole(nouns, 'thing'))) return false;
 		revise(job, target, clause, [...amountsOf(target), ...terms]);
 		target.wanted = true;
@@ -144,7 +218,11 @@ const verb: Rule = (job, clause) => {
 		if (entryOf(together) === entryOf(target.match)) clause.match = { ...together, entries: [] };
 		return false;
 	}
-	return !isOwnLine && !isInBook(clause) && (actions.length === 0 || (actions.every(isInstalling) && hasRole(clause.terms, 'pronoun')));
+	return (
+		!isOwnLine &&
+		!isInBook(clause) &&
+		(actions.length === 0 || (actions.every(isInstalling) && hasRole(clause.terms, 'pronoun')))
+	);
 };
 
 /** "Five bags, [maybe six]" says the amount again, and "four hours for me, [four for my helper]" borrows its unit. */
@@ -152,11 +230,23 @@ const echo: Rule = (job, clause) => {
 	const target = topicOf(job);
 	const [bare] = pricesOf(clause);
 	const amount = target && amountsOf(target).at(-1);
-	if (!target || !amount || bare?.role !== 'bare' || /\.\d\d/.test(bare.text) || amountsOf(clause).length > 0) return false;
+	if (!target || !amount || bare?.role !== 'bare' || /\.\d\d/.test(bare.text) || amountsOf(clause).length > 0)
+		return false;
 	if (amount.role === 'duration' && entryOf(clause.match)?.unit === amount.unit && bare.value <= amount.value * 2)
-		revise(job, clause, clause, clause.terms.map((term) => (term === bare ? { ...bare, role: amount.role, unit: amount.unit } : term)));
-	if (clause.terms.some(isNaming) || bare.value > amount.value * 2 || bare.value < amount.value / 2 || isOpen(target)) return false;
-	revise(job, target, clause, target.terms.map((term) => (term === amount ? { ...amount, value: bare.value, from: null } : term)));
+		revise(
+			job,
+			clause,
+			clause,
+			clause.terms.map((term) => (term === bare ? { ...bare, role: amount.role, unit: amount.unit } : term)),
+		);
+	if (clause.terms.some(isNaming) || bare.value > amount.value * 2 || bare.value < amount.value / 2 || isOpen(target))
+		return false;
+	revise(
+		job,
+		target,
+		clause,
+		target.terms.map((term) => (term === amount ? { ...amount, value: bare.value, from: null } : term)),
+	);
 	return true;
 };
 

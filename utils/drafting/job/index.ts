@@ -17,7 +17,8 @@ import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 /** How many clauses after "no, wait" the correction itself may come. */
 const CORRECTION_REACH = 3;
 
-export const readTerms = (text: string, book: Book): Term[] => settleRoles(markSaidNames(respell(scanTerms(text), book), book));
+export const readTerms = (text: string, book: Book): Term[] =>
+	settleRoles(markSaidNames(respell(scanTerms(text), book), book));
 
 const mentionOf = (clause: Clause, next: Clause | undefined, book: Book): Mention => {
 	const { terms } = clause;
@@ -30,8 +31,11 @@ const mentionOf = (clause: Clause, next: Clause | undefined, book: Book): Mentio
 const correctionCue = (clauses: readonly Mention[], at: number): Term | undefined => {
 	for (const clause of clauses.slice(Math.max(0, at - CORRECTION_REACH), at + 1).reverse()) {
 		const isEarlier = clause !== clauses[at];
-		const cue = clause.terms.findLast(({ role, text }) => role === 'correction' || role === 'replacement' || text === 'scratch');
-		if (isEarlier && (clause.wanted || (cue && clause.terms.some((term) => isNaming(term) || isFigure(term))))) return undefined;
+		const cue = clause.terms.findLast(
+			({ role, text }) => role === 'correction' || role === 'replacement' || text === 'scratch',
+		);
+		if (isEarlier && (clause.wanted || (cue && clause.terms.some((term) => isNaming(term) || isFigure(term)))))
+			return undefined;
 		if (cue) return cue;
 	}
 	return undefined;
@@ -46,20 +50,31 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], at: number, claus
 			return true;
 		case 'refusal':
 			// "Scratch that, three" changes a number, where "scratch that" alone takes the line back.
-			if (!(isBare(clause) && next && isBare(next) && next.terms.some(isFigure) && correctionCue(clauses, at))) applyRefusal(job, clause);
+			if (!(isBare(clause) && next && isBare(next) && next.terms.some(isFigure) && correctionCue(clauses, at)))
+				applyRefusal(job, clause);
 			return true;
 		case 'supplied':
 			applySupplied(job, clause);
-			if (clause.terms.some(isNaming)) job.mentions.push({ ...clause, wanted: isPriced(clause) && hasRole(clause.terms, 'action') });
+			if (clause.terms.some(isNaming))
+				job.mentions.push({ ...clause, wanted: isPriced(clause) && hasRole(clause.terms, 'action') });
 			return true;
 		case 'unpriced':
 			return applyUnpriced(job, clause);
 	}
 	// "The other outfit gave her a number, 1,900".
-	if (previous?.mood === 'hearsay' && !isPriced(previous) && !hasRole(clause.terms, 'speaker') && previous.sentence === clause.sentence && (isBare(clause) ? !hasRole(clause.terms, 'want') : clause.opener.length === 0 && isPriced(clause))) return true;
+	if (
+		previous?.mood === 'hearsay' &&
+		!isPriced(previous) &&
+		!hasRole(clause.terms, 'speaker') &&
+		previous.sentence === clause.sentence &&
+		(isBare(clause) ? !hasRole(clause.terms, 'want') : clause.opener.length === 0 && isPriced(clause))
+	)
+		return true;
 
 	const cue = correctionCue(clauses, at);
-	const corrects = (clause.wanted && (namesGoods(clause) || !hasRole(clause.terms, 'thing'))) || clause.terms.some((term) => term.role === 'quality' || (isFigure(term) && term.role !== 'other'));
+	const corrects =
+		(clause.wanted && (namesGoods(clause) || !hasRole(clause.terms, 'thing'))) ||
+		clause.terms.some((term) => term.role === 'quality' || (isFigure(term) && term.role !== 'other'));
 	if (cue && corrects && applyCorrection(job, clause, cue.role === 'replacement')) return true;
 	return applyDetail(job, clause) || (clause.wanted && applyRestatement(job, clause));
 };
@@ -75,7 +90,10 @@ export const readJob = (text: string, book: Book): Mention[] => {
 		if (clause.wanted || clause.terms.some(isNaming) || hasRole(clause.terms, 'crew')) job.mentions.push(clause);
 	});
 	mergeLumps(job);
-	settleTwins(job, clauses.filter(({ wanted, mood }) => !wanted && mood !== 'refusal'));
+	settleTwins(
+		job,
+		clauses.filter(({ wanted, mood }) => !wanted && mood !== 'refusal'),
+	);
 	lendMeasures(job);
 	dropHeadings(job);
 	return job.mentions.filter(({ mood, wanted }) => wanted || (mood !== 'refusal' && mood !== 'supplied'));

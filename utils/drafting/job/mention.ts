@@ -32,7 +32,8 @@ export interface Job {
 const figures = (terms: readonly Term[]): Figure[] => terms.filter(isFigure);
 
 export const amountsOf = ({ terms }: Mention): Figure[] => figures(terms).filter(isAmount);
-export const pricesOf = ({ terms }: Mention): Figure[] => figures(terms).filter(({ role, name }) => role === 'price' || (role === 'bare' && !name));
+export const pricesOf = ({ terms }: Mention): Figure[] =>
+	figures(terms).filter(({ role, name }) => role === 'price' || (role === 'bare' && !name));
 export const isPriced = (mention: Mention): boolean => pricesOf(mention).length > 0;
 export const isTimed = (mention: Mention): boolean => hasRole(mention.terms, 'duration');
 export const isInBook = ({ match }: Mention): boolean => match.entries.length > 0;
@@ -40,7 +41,9 @@ export const isTask = ({ terms }: Mention): boolean => subjectOf(terms).actions.
 
 /** It names something that could be sold, and not just "the lake". */
 export const namesGoods = ({ terms }: Mention): boolean =>
-	subjectOf(terms).core.some(({ role, text, name }) => role === 'thing' && (name !== undefined || !isEverydayWord(text)));
+	subjectOf(terms).core.some(
+		({ role, text, name }) => role === 'thing' && (name !== undefined || !isEverydayWord(text)),
+	);
 
 /** Work that was asked for and has neither a price nor hours yet. */
 export const isOpen = (mention: Mention): boolean =>
@@ -48,7 +51,9 @@ export const isOpen = (mention: Mention): boolean =>
 
 /** "Two hours", "labor", "call it two hours labor": time that names no job. */
 export const isPlainLabor = ({ terms, match }: Mention): boolean =>
-	!hasRole(terms, 'thing', 'action') && (match.byDefault || match.entries.every(({ unit }) => unit === HOUR)) && hasRole(terms, 'duration', 'labor', 'crew');
+	!hasRole(terms, 'thing', 'action') &&
+	(match.byDefault || match.entries.every(({ unit }) => unit === HOUR)) &&
+	hasRole(terms, 'duration', 'labor', 'crew');
 
 export const namingKeys = (terms: readonly Term[]): string[] =>
 	terms.filter((term) => isNaming(term) && term.role !== 'neutral' && term.role !== 'size').map(({ key }) => key);
@@ -57,7 +62,11 @@ export const namingKeys = (terms: readonly Term[]): string[] =>
 const MEMORY = 40;
 
 /** The latest mentions, newest first. */
-export const recent = ({ mentions }: Job): Mention[] => mentions.slice(-MEMORY).filter(({ mood }) => mood !== 'refusal').reverse();
+export const recent = ({ mentions }: Job): Mention[] =>
+	mentions
+		.slice(-MEMORY)
+		.filter(({ mood }) => mood !== 'refusal')
+		.reverse();
 
 /** Gives a mention new terms after a later clause has spoken of it. */
 export const revise = (job: Job, mention: Mention, later: Mention, terms: Term[]): void => {

@@ -23,7 +23,8 @@ export type Mood =
 const hasPrice = (terms: readonly Term[]): boolean => hasRole(terms, 'price', 'bare');
 
 const isUnpriced = (terms: readonly Term[]): boolean =>
-	!hasPrice(terms) && (hasRole(terms, 'unpriced') || (hasRole(terms, 'cost') && hasRole(terms, 'not', 'unsure', 'want', 'action')));
+	!hasPrice(terms) &&
+	(hasRole(terms, 'unpriced') || (hasRole(terms, 'cost') && hasRole(terms, 'not', 'unsure', 'want', 'action')));
 
 /** "Not" takes work back, unless it only says what is wrong: "it's not draining". */
 const isRefusal = (terms: readonly Term[]): boolean => {
@@ -31,16 +32,36 @@ const isRefusal = (terms: readonly Term[]): boolean => {
 	const not = terms.findIndex(({ role }) => role === 'not');
 	if (not < 0) return false;
 	const denied = terms.slice(not + 1);
-	const isDeclined = denied[0]?.role === 'want' && !hasRole(denied, 'talk') && !denied.some(({ text }) => /^(any|some)thing$/.test(text));
+	const isDeclined =
+		denied[0]?.role === 'want' &&
+		!hasRole(denied, 'talk') &&
+		!denied.some(({ text }) => /^(any|some)thing$/.test(text));
 	return isDeclined || denied.some(isNoun);
 };
 
 const isHearsay = (terms: readonly Term[]): boolean => {
 	const cue = terms.findIndex(({ role }) => role === 'hearsay');
-	if (cue >= 0 && terms[cue - 1]?.role !== 'count') return terms[cue]?.text !== 'wanted' || hasPrice(terms.slice(cue + 1, cue + 2));
-	if (terms.some((term, at) => /^(another|other|last|previous)$/.test(term.text) && hasRole(terms.slice(at + 1, at + 2), 'labor', 'person') && !isFigure(terms[at + 1]))) return true;
+	if (cue >= 0 && terms[cue - 1]?.role !== 'count')
+		return terms[cue]?.text !== 'wanted' || hasPrice(terms.slice(cue + 1, cue + 2));
+	if (
+		terms.some(
+			(term, at) =>
+				/^(another|other|last|previous)$/.test(term.text) &&
+				hasRole(terms.slice(at + 1, at + 2), 'labor', 'person') &&
+				!isFigure(terms[at + 1]),
+		)
+	)
+		return true;
 	// "The dealer wants 900", "Home Depot sells it for 200".
-	return hasPrice(terms) && !hasRole(terms, 'speaker') && terms.some(({ text }, at) => /^(sells?|charges|spent)$/.test(text) || (/^(wants|said|told|was)$/.test(text) && hasPrice(terms.slice(at + 1, at + 2)) && hasRole(terms, 'person')));
+	return (
+		hasPrice(terms) &&
+		!hasRole(terms, 'speaker') &&
+		terms.some(
+			({ text }, at) =>
+				/^(sells?|charges|spent)$/.test(text) ||
+				(/^(wants|said|told|was)$/.test(text) && hasPrice(terms.slice(at + 1, at + 2)) && hasRole(terms, 'person')),
+		)
+	);
 };
 
 export const moodOf = ({ terms }: Clause, next: Clause | undefined): Mood => {
@@ -51,22 +72,36 @@ export const moodOf = ({ terms }: Clause, next: Clause | undefined): Mood => {
 	const start = terms.findIndex((term) => isNaming(term) || isAmount(term));
 	const lead = start < 0 ? terms : terms.slice(0, start);
 	const rest = start < 0 ? [] : terms.slice(start);
-	if (hasRole(lead, 'supplied') && !hasRole(lead, 'speaker')) return lead.some(({ text }) => /^(s?he has|they have)$/.test(text)) && rest.some(isAmount) ? 'report' : 'supplied';
+	if (hasRole(lead, 'supplied') && !hasRole(lead, 'speaker'))
+		return lead.some(({ text }) => /^(s?he has|they have)$/.test(text)) && rest.some(isAmount) ? 'report' : 'supplied';
 	if (hasRole(lead, 'not')) return 'remark';
 
 	const verb = lead.findLast(({ role }) => role === 'want' || role === 'talk' || role === 'replacement');
 	const isThirdParty = lead.some(({ role, text }) => role === 'person' || text === "they're") && !verb;
-	const isLocated = lead.findLastIndex(({ role, text }) => role === 'preposition' && !/^(to|for|of|with)$/.test(text)) > lead.findLastIndex(({ role }) => role === 'want') + 1;
+	const isLocated =
+		lead.findLastIndex(({ role, text }) => role === 'preposition' && !/^(to|for|of|with)$/.test(text)) >
+		lead.findLastIndex(({ role }) => role === 'want') + 1;
 	if (isLocated && !rest.some(isFigure) && !rest[0]?.name?.complete) return 'remark';
 	if (verb?.role === 'want' || verb?.role === 'replacement' || hasRole(lead, 'hearsay')) return 'order';
-	if (rest[0]?.role === 'action' && !verb && !isThirdParty && !hasRole(rest, 'link') && !(hasRole(lead, 'the') && hasRole(rest, 'talk'))) return 'order';
+	if (
+		rest[0]?.role === 'action' &&
+		!verb &&
+		!isThirdParty &&
+		!hasRole(rest, 'link') &&
+		!(hasRole(lead, 'the') && hasRole(rest, 'talk'))
+	)
+		return 'order';
 
-	const isSubjectOfNext = next?.opener.length === 0 && (/^(needs|gets|wants|requires|doesn'?t|won'?t|isn'?t|not|has to)$/.test(next.terms[0]?.text ?? '') || (next.terms[0]?.role === 'correction' && next.terms[1]?.role === 'talk'));
+	const isSubjectOfNext =
+		next?.opener.length === 0 &&
+		(/^(needs|gets|wants|requires|doesn'?t|won'?t|isn'?t|not|has to)$/.test(next.terms[0]?.text ?? '') ||
+			(next.terms[0]?.role === 'correction' && next.terms[1]?.role === 'talk'));
 	const statement = rest.findIndex(({ role }) => role === 'link' || role === 'talk' || role === 'fault');
 	const adjunct = rest.findIndex(({ role }) => role === 'preposition');
 	const isDescribed = statement >= 0 && (adjunct < 0 || statement < adjunct || rest[statement]?.role === 'link');
 	if (verb || isDescribed || isSubjectOfNext || hasRole(lead, 'existing', 'fault')) return 'remark';
 	if (isThirdParty && rest[0]?.role === 'action') return 'remark';
-	if (hasRole(lead, 'link')) return hasRole(terms, 'other') || lead.at(-2)?.role === 'preposition' ? 'remark' : 'report';
+	if (hasRole(lead, 'link'))
+		return hasRole(terms, 'other') || lead.at(-2)?.role === 'preposition' ? 'remark' : 'report';
 	return isThirdParty || (hasRole(lead, 'preposition') && !rest.some(isFigure)) ? 'remark' : 'list';
 };

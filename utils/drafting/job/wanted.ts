@@ -11,8 +11,10 @@ export const isWanted = (mention: Mention, previous: Mention | undefined, next: 
 	const { core, head, actions } = subjectOf(terms);
 	const amounts = amountsOf(mention);
 	const isSaidInFull = match.full && terms.some(({ name }) => name?.complete);
-	const namesWork = isInBook(mention) || hasRole(core, 'thing', 'action') || (hasRole(core, 'place') && hasRole(terms, 'count'));
-	const introduces = next?.sentence === mention.sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
+	const namesWork =
+		isInBook(mention) || hasRole(core, 'thing', 'action') || (hasRole(core, 'place') && hasRole(terms, 'count'));
+	const introduces =
+		next?.sentence === mention.sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
 	if (hasRole(terms, 'price')) return true;
 
 	switch (mood) {
@@ -21,15 +23,39 @@ export const isWanted = (mention: Mention, previous: Mention | undefined, next: 
 			return namesWork || isTimed(mention) || isPriced(mention);
 		case 'list': {
 			if (isInBook(mention) || isPriced(mention) || isTimed(mention)) return true;
-			const continuesTalk = previous?.wanted === false && previous.sentence === mention.sentence && hasRole(opener, 'and') && opener.length === 1;
+			const continuesTalk =
+				previous?.wanted === false &&
+				previous.sentence === mention.sentence &&
+				hasRole(opener, 'and') &&
+				opener.length === 1;
 			const isNew = core.some(({ text }) => text === 'new');
-			return namesWork && (amounts.length > 0 || isNew || (!continuesTalk && !introduces && (namesGoods(mention) || actions.length > 0 || hasRole(terms, 'a'))));
+			return (
+				namesWork &&
+				(amounts.length > 0 ||
+					isNew ||
+					(!continuesTalk && !introduces && (namesGoods(mention) || actions.length > 0 || hasRole(terms, 'a'))))
+			);
 		}
 		case 'report':
 			if (isPriced(mention) || isTimed(mention) || isSaidInFull) return true;
 			if (isInBook(mention)) return amounts.length > 0 || (match.full && !hasRole(terms, 'person'));
-			return actions.length > 0 || core.some(({ text }) => text === 'new') || (amounts.length > 0 && isKnownWord(head?.text ?? ''));
+			return (
+				actions.length > 0 ||
+				core.some(({ text }) => text === 'new') ||
+				(amounts.length > 0 && isKnownWord(head?.text ?? ''))
+			);
 		default:
-			return (isPriced(mention) && namesWork) || (isTimed(mention) && (hasRole(terms, 'labor', 'action') || (namesGoods(mention) && !hasRole(terms, 'talk', 'fault')))) || (isInBook(mention) && amounts.length > 0 && !isTimed(mention)) || (isTimed(mention) && hasRole(terms, 'link') && !hasRole(terms, 'talk', 'person')) || isFee(mention) || (isSaidInFull && !hasRole(terms, 'fault', 'existing', 'not', 'other') && (actions.length > 0 || !hasRole(terms, 'link', 'preposition'))) || (isPriced(mention) && hasRole(core, 'labor', 'place'));
+			return (
+				(isPriced(mention) && namesWork) ||
+				(isTimed(mention) &&
+					(hasRole(terms, 'labor', 'action') || (namesGoods(mention) && !hasRole(terms, 'talk', 'fault')))) ||
+				(isInBook(mention) && amounts.length > 0 && !isTimed(mention)) ||
+				(isTimed(mention) && hasRole(terms, 'link') && !hasRole(terms, 'talk', 'person')) ||
+				isFee(mention) ||
+				(isSaidInFull &&
+					!hasRole(terms, 'fault', 'existing', 'not', 'other') &&
+					(actions.length > 0 || !hasRole(terms, 'link', 'preposition'))) ||
+				(isPriced(mention) && hasRole(core, 'labor', 'place'))
+			);
 	}
 };

@@ -13,7 +13,11 @@ const targetOf = (job: Job, clause: Mention): Mention | undefined =>
 export const applyRefusal = (job: Job, clause: Mention): void => {
 	const target = targetOf(job, clause);
 	// "A flapper so the toilet doesn't run" takes nothing back.
-	const isOutright = hasRole(clause.terms, 'drop', 'want') || /^(no|without|minus|instead of|no need for|no need to)$/.test(clause.terms.find(({ role }) => role === 'not')?.text ?? '');
+	const isOutright =
+		hasRole(clause.terms, 'drop', 'want') ||
+		/^(no|without|minus|instead of|no need for|no need to)$/.test(
+			clause.terms.find(({ role }) => role === 'not')?.text ?? '',
+		);
 	if (target && isOutright) Object.assign(target, { wanted: false, mood: 'refusal' });
 	if (!target && isOutright) job.mentions.push({ ...clause, wanted: false });
 };
@@ -21,16 +25,23 @@ export const applyRefusal = (job: Job, clause: Mention): void => {
 /** "She already bought the door" takes back the door, and not the work of hanging it. */
 export const applySupplied = (job: Job, clause: Mention): void => {
 	const target = targetOf(job, clause);
-	if (!target || isTask(target) || isTimed(target) || (entryOf(target.match)?.item.kind ?? 'material') !== 'material') return;
-	const isOnlyHaving = clause.terms.some(({ text }) => /^(s?he has|they have)$/.test(text)) && !clause.terms.some(isNaming) && !hasRole(clause.terms, 'pronoun');
-	if (!isOnlyHaving && (namesSomething(clause) || target.sentence === clause.sentence)) Object.assign(target, { wanted: false, mood: 'supplied' });
+	if (!target || isTask(target) || isTimed(target) || (entryOf(target.match)?.item.kind ?? 'material') !== 'material')
+		return;
+	const isOnlyHaving =
+		clause.terms.some(({ text }) => /^(s?he has|they have)$/.test(text)) &&
+		!clause.terms.some(isNaming) &&
+		!hasRole(clause.terms, 'pronoun');
+	if (!isOnlyHaving && (namesSomething(clause) || target.sentence === clause.sentence))
+		Object.assign(target, { wanted: false, mood: 'supplied' });
 };
 
 /** "I'll have to get a price on that". */
 export const applyUnpriced = (job: Job, clause: Mention): boolean => {
 	const names = hasRole(clause.terms, 'thing');
 	const [last, ...earlier] = recent(job).filter((mention) => mention.wanted || hasRole(mention.terms, 'thing'));
-	const latest = last?.wanted ? last : (earlier.find(({ wanted, sentence }) => wanted && sentence === last?.sentence) ?? last);
+	const latest = last?.wanted
+		? last
+		: (earlier.find(({ wanted, sentence }) => wanted && sentence === last?.sentence) ?? last);
 	const target = names ? antecedentOf(job, clause) : latest;
 	if (target && !isPriced(target)) Object.assign(target, { wanted: true, unpriced: true });
 	return target !== undefined || !names;

@@ -36,12 +36,14 @@ export const CUES = {
 		owe, discount, coupon, rebate, knock off, other guy, other guys, another guy, last guy, other company,
 		another company, other outfit, another outfit, other plumber, another plumber, competitor, somebody else, someone else,
 		last time, last year, keep it under, stay under, spend`,
-	usually: 'usually, normally, ordinarily, typically, regularly, book says, list is, lists for, retails for, my cost, cost me',
+	usually:
+		'usually, normally, ordinarily, typically, regularly, book says, list is, lists for, retails for, my cost, cost me',
 	unpriced: `
 		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, fill it in, fill that in,
 		fill in later, price it, price that, price those, price them, price out, price later, to be determined, to be priced,
 		get back to, call around`,
-	unsure: 'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
+	unsure:
+		'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
 	cost: 'price, prices, priced, pricing, cost, costs, runs, go for, goes for, going for, how much, quote, a number',
 	each: 'each, ea, apiece, a piece, a pop, per each, per unit, each one',
 	lump: `

@@ -47,7 +47,8 @@ export const QUALITIES = `
 `;
 
 /** These make a dearer thing of it, so the book's plain one is not meant. */
-export const UPGRADES = 'tankless smart commercial custom industrial hybrid designer antique motorized oversized retaining';
+export const UPGRADES =
+	'tankless smart commercial custom industrial hybrid designer antique motorized oversized retaining';
 
 /** These describe a thing without making it a different one. */
 export const NEUTRAL_WORDS = `

@@ -45,7 +45,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	double: 'dbl',
 	interior: 'int, inside, indoor',
 	exterior: 'ext, outside, outdoor',
-	'in and out': 'in & out, in / out, inside and out, inside & out, inside and outside, interior and exterior, both sides',
+	'in and out':
+		'in & out, in / out, inside and out, inside & out, inside and outside, interior and exterior, both sides',
 	gray: 'grey',
 	wifi: 'wi fi',
 

@@ -82,4 +82,15 @@ export const UNIT_SUFFIXES: ReadonlyMap<string, Unit> = new Map<string, Unit>([
 export const WHOLE_UNITS = 'each ea unit item job flat fixed lot ls lump piece pc service';
 
 /** Nobody sells one of these without saying so. */
-export const METERED_UNITS: readonly string[] = ['hr', 'ft', 'sq ft', 'sq yd', 'yd', 'm', 'sq m', 'mile', 'lb', 'square'];
+export const METERED_UNITS: readonly string[] = [
+	'hr',
+	'ft',
+	'sq ft',
+	'sq yd',
+	'yd',
+	'm',
+	'sq m',
+	'mile',
+	'lb',
+	'square',
+];

@@ -52,7 +52,9 @@ export const LABOR_WORDS = `
 `;
 
 /** An hourly rate with one of these in its name is not the ordinary one. */
-export const SPECIAL_RATES = wordSet('helper apprentice emergency overtime weekend holiday afterhours night second travel');
+export const SPECIAL_RATES = wordSet(
+	'helper apprentice emergency overtime weekend holiday afterhours night second travel',
+);
 
 /** A line with one of these is a fee. */
 export const FEE_WORDS = wordSet(`
