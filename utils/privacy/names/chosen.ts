@@ -1,6 +1,5 @@
 import { isAlike } from '../likeness';
 import { NAME_FORMS } from '../vocabulary/givenNames';
-import { NAME_FILLERS } from '../vocabulary/people';
 import { wordAt, type Word } from '../words';
 import { singulars } from './saved';
 
