@@ -32,7 +32,10 @@ export const removeCustomer = async (tx: Tx, id: string): Promise<void> => {
 const savedCustomerFor = async (tx: Tx, { id, name, ...details }: CustomerChoice): Promise<Customer | null> => {
 	if (id) return readCustomer(tx, id);
 	if (Object.values(details).some(Boolean)) return null;
-	const [only = null, another] = await tx.sql.select().from(customers).where(sql`${customers.name} = ${name} collate nocase`);
+	const [only = null, another] = await tx.sql
+		.select()
+		.from(customers)
+		.where(sql`${customers.name} = ${name} collate nocase`);
 	return another ? null : only;
 };
 

@@ -7,8 +7,14 @@ import type { Runtime } from './runtime';
 type Export = (runtime: Runtime, period: Period) => Promise<[name: string, csv: string]>;
 
 const EXPORTS = {
-	invoices: async ({ db }, period) => [`Invoices ${period.title}`, invoicesCsv(await db.read((tx) => readInvoicesIn(tx, period)))],
-	payments: async ({ db }, period) => [`Payments ${period.title}`, paymentsCsv(await db.read((tx) => readPaymentsIn(tx, period)))],
+	invoices: async ({ db }, period) => [
+		`Invoices ${period.title}`,
+		invoicesCsv(await db.read((tx) => readInvoicesIn(tx, period))),
+	],
+	payments: async ({ db }, period) => [
+		`Payments ${period.title}`,
+		paymentsCsv(await db.read((tx) => readPaymentsIn(tx, period))),
+	],
 	customers: async ({ db, queries }) => ['Customers', customersCsv((await queries.fetchQuery(customersQuery(db))).all)],
 	prices: async ({ db, queries }) => ['Price book', priceBookCsv((await queries.fetchQuery(priceBookQuery(db))).all)],
 } satisfies Record<string, Export>;

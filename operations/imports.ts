@@ -5,7 +5,14 @@ import { customers, priceItems } from '@/db/schema';
 import type { Tx } from '@/db/transaction';
 import type { Contact } from '@/types/customer';
 import type { PriceItemFields } from '@/types/priceItem';
-import { planCustomerImport, planPriceImport, readCustomerList, readPriceList, type ImportPlan, type ImportProblem } from '@/utils/csv';
+import {
+	planCustomerImport,
+	planPriceImport,
+	readCustomerList,
+	readPriceList,
+	type ImportPlan,
+	type ImportProblem,
+} from '@/utils/csv';
 import type { DecimalSeparator } from '@/utils/money';
 import { applyChange } from './change';
 import type { Runtime } from './runtime';

@@ -23,7 +23,11 @@ export const linkRule: Rule<string> = textRule(LIMITS.addressChars)
 	.transform((link) => (link === '' || /^https?:/i.test(link) ? link : `https://${link}`));
 
 /** `read` gives the value, or a message as text. A blank field is null. */
-const numberRule = (separator: DecimalSeparator, example: string, read: (value: number) => number | string): Rule<number | null> =>
+const numberRule = (
+	separator: DecimalSeparator,
+	example: string,
+	read: (value: number) => number | string,
+): Rule<number | null> =>
 	z.string().transform((text, context) => {
 		if (text.trim() === '') return null;
 		const typed = readDecimal(text, separator);

@@ -12,7 +12,12 @@ import { TEXT_PROBLEMS } from './problems';
 import { RecorderCard } from './RecorderCard';
 import { RecordingNotices } from './RecordingNotices';
 
-const START_OVER = { title: 'Start over?', message: 'The description and any recording are deleted.', yes: 'Clear', destructive: true };
+const START_OVER = {
+	title: 'Start over?',
+	message: 'The description and any recording are deleted.',
+	yes: 'Clear',
+	destructive: true,
+};
 
 interface CaptureProps {
 	/** Adds lines to this document, and makes no new one. */
@@ -36,7 +41,12 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 	return (
 		<Screen
 			title={documentId ? 'Add lines' : 'New job'}
-			action={job.text !== '' && !drafting.working && <Button variant='link' label='Clear' onPress={async () => (await ask(START_OVER)) && job.clear()} />}
+			action={
+				job.text !== '' &&
+				!drafting.working && (
+					<Button variant='link' label='Clear' onPress={async () => (await ask(START_OVER)) && job.clear()} />
+				)
+			}
 			footer={<DraftActions drafting={drafting} manual={!documentId} onDraft={draft} />}>
 			{!documentId && (
 				<>
@@ -67,7 +77,9 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 				</Text>
 			</Tap>
 			<RecordingNotices dictation={dictation} waiting={job.recordings.length} />
-			{dictation.available !== false && <RecorderCard dictation={dictation} startAtOnce={speakAtOnce} disabled={drafting.working !== null} />}
+			{dictation.available !== false && (
+				<RecorderCard dictation={dictation} startAtOnce={speakAtOnce} disabled={drafting.working !== null} />
+			)}
 			{showingOutgoing && <OutgoingSheet jobKey={key} onClose={() => setShowingOutgoing(false)} />}
 		</Screen>
 	);

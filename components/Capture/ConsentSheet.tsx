@@ -3,7 +3,10 @@ import { Button, Point, Sheet, Wrap } from '@/components/ui';
 import type { Pending } from '@/hooks/ui/useOpenPrompts';
 import type { HealthResponse } from '@/types/api';
 
-export const ConsentSheet = ({ about: { textRecipient, audioRecipient }, answer }: Pending<HealthResponse>): ReactNode => (
+export const ConsentSheet = ({
+	about: { textRecipient, audioRecipient },
+	answer,
+}: Pending<HealthResponse>): ReactNode => (
 	<Sheet
 		title='Before anything is sent'
 		onClose={() => answer(false)}

@@ -12,11 +12,18 @@ interface DraftActionsProps {
 	onDraft(way: DraftWay): Promise<void>;
 }
 
-export const DraftActions = ({ drafting: { working, slow, failure }, manual, onDraft }: DraftActionsProps): ReactNode => {
+export const DraftActions = ({
+	drafting: { working, slow, failure },
+	manual,
+	onDraft,
+}: DraftActionsProps): ReactNode => {
 	const { draftsText } = usePlan();
 	const typing = useKeyboardShown();
 	const problem = failure && UPLOAD_PROBLEMS[failure];
-	const way = (name: DraftWay): Pick<ButtonProps, 'onPress' | 'className'> => ({ onPress: () => onDraft(name), className: 'grow px-3' });
+	const way = (name: DraftWay): Pick<ButtonProps, 'onPress' | 'className'> => ({
+		onPress: () => onDraft(name),
+		className: 'grow px-3',
+	});
 
 	return (
 		<>
@@ -24,7 +31,11 @@ export const DraftActions = ({ drafting: { working, slow, failure }, manual, onD
 			<Text role='status' look='caption' className='text-center'>
 				{slow ? 'This is taking longer than usual.' : draftsText}
 			</Text>
-			<Button icon='sparkles' label={working === 'ai' ? 'Drafting…' : problem ? 'Retry Draft with AI' : 'Draft with AI'} {...way('ai')} />
+			<Button
+				icon='sparkles'
+				label={working === 'ai' ? 'Drafting…' : problem ? 'Retry Draft with AI' : 'Draft with AI'}
+				{...way('ai')}
+			/>
 			{(slow || !!problem || (manual && !typing)) && (
 				<Wrap>
 					{(slow || !!problem) && <Button variant='outline' label='Draft from price book' {...way('book')} />}

@@ -12,11 +12,15 @@ interface OutgoingSheetProps {
 export const OutgoingSheet = ({ jobKey, onClose }: OutgoingSheetProps): ReactNode => {
 	const request = useOutgoingDraft(jobKey);
 	const { number } = useFormat();
-	const items = request?.priceBook.map(({ name, kind, unit, price, aliases }) => dotted(name, kind, unit, number(price), aliases.join(', ')));
+	const items = request?.priceBook.map(({ name, kind, unit, price, aliases }) =>
+		dotted(name, kind, unit, number(price), aliases.join(', ')),
+	);
 
 	return (
 		<Sheet title='What is sent' onClose={onClose}>
-			<Text tone='soft'>This is all that the AI gets. A recording is sent as you spoke it, to be turned into text.</Text>
+			<Text tone='soft'>
+				This is all that the AI gets. A recording is sent as you spoke it, to be turned into text.
+			</Text>
 			{request && items ? (
 				<>
 					<Section title='The job'>

@@ -22,9 +22,19 @@ export const RecordingNotices = ({ dictation, waiting }: RecordingNoticesProps):
 	return (
 		<>
 			{available === false && (
-				<Notice icon='mic-off' title='Recording is not available right now' message='Type the job, or use the microphone key on your keyboard.' />
+				<Notice
+					icon='mic-off'
+					title='Recording is not available right now'
+					message='Type the job, or use the microphone key on your keyboard.'
+				/>
 			)}
-			{trouble && <Notice tone='warning' {...trouble} actions={[problem === 'denied' && { label: 'Open Settings', onPress: () => device.openSettings() }]} />}
+			{trouble && (
+				<Notice
+					tone='warning'
+					{...trouble}
+					actions={[problem === 'denied' && { label: 'Open Settings', onPress: () => device.openSettings() }]}
+				/>
+			)}
 			{waiting > 0 && phase === 'idle' && (
 				<Notice
 					tone={notSent ? 'danger' : 'link'}
@@ -32,7 +42,11 @@ export const RecordingNotices = ({ dictation, waiting }: RecordingNoticesProps):
 					message={`${kept} on this phone.`}
 					actions={[
 						{ label: 'Transcribe', onPress: dictation.transcribe },
-						{ label: 'Delete recording', onPress: async () => (await askToDelete('the recording', 'It has not been turned into text.')) && dictation.discard() },
+						{
+							label: 'Delete recording',
+							onPress: async () =>
+								(await askToDelete('the recording', 'It has not been turned into text.')) && dictation.discard(),
+						},
 					]}
 				/>
 			)}

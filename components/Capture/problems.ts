@@ -20,9 +20,18 @@ export const TEXT_PROBLEMS: Partial<Record<CaptureFailure, string>> = {
 };
 
 export const RECORDING_PROBLEMS: Partial<Record<DictationProblem, { title: string; message: string }>> = {
-	denied: { title: 'The microphone is off for Sayso', message: 'Allow it in Settings to say the job. You can still type it.' },
-	failed: { title: 'The recording did not work', message: 'Another app may be using the microphone. Try again, or type the job.' },
-	silent: { title: 'Nothing was heard', message: 'The recording was silent, so it was not sent. Try again, closer to the phone.' },
+	denied: {
+		title: 'The microphone is off for Sayso',
+		message: 'Allow it in Settings to say the job. You can still type it.',
+	},
+	failed: {
+		title: 'The recording did not work',
+		message: 'Another app may be using the microphone. Try again, or type the job.',
+	},
+	silent: {
+		title: 'Nothing was heard',
+		message: 'The recording was silent, so it was not sent. Try again, closer to the phone.',
+	},
 	nothing_heard: { title: 'No words were made out', message: 'Try again closer to the phone, or type the job.' },
 	recording_lost: { title: 'The recording is no longer on this phone', message: 'Record it again, or type the job.' },
 };

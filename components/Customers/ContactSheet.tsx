@@ -33,8 +33,14 @@ export const ContactSheet = ({ customer, onDelete, ...sheet }: ContactSheetProps
 	};
 
 	return (
-		<FormSheet {...sheet} form={form} title={customer.id ? 'Edit customer' : 'New customer'} remove={onDelete && { label: 'Delete', run: onDelete }}>
-			{!customer.id && <Button variant='outline' icon='person-add-outline' label='Choose from contacts' onPress={fillFromContacts} />}
+		<FormSheet
+			{...sheet}
+			form={form}
+			title={customer.id ? 'Edit customer' : 'New customer'}
+			remove={onDelete && { label: 'Delete', run: onDelete }}>
+			{!customer.id && (
+				<Button variant='outline' icon='person-add-outline' label='Choose from contacts' onPress={fillFromContacts} />
+			)}
 			<Field control={control} name='name' label='Name' autoCapitalize='words' autoCorrect={false} />
 			<PhoneField control={control} name='phone' />
 			<EmailField control={control} name='email' />

@@ -10,5 +10,11 @@ interface CustomerMatchesProps {
 
 export const CustomerMatches = ({ customers, onPick }: CustomerMatchesProps): ReactNode =>
 	customers.map((customer) => (
-		<MenuRow key={customer.id} icon='person-outline' label={customer.name} detail={contactLine(customer)} onPress={() => onPick(customer)} />
+		<MenuRow
+			key={customer.id}
+			icon='person-outline'
+			label={customer.name}
+			detail={contactLine(customer)}
+			onPress={() => onPick(customer)}
+		/>
 	));

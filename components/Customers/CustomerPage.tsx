@@ -26,7 +26,11 @@ export const CustomerPage = ({ id }: CustomerPageProps): ReactNode => {
 	if (!customer) {
 		return (
 			<Screen title='Customer'>
-				{customers ? <EmptyState icon='person-outline' title='This customer was deleted' message={DOCUMENTS_STAY} /> : <Waiting />}
+				{customers ? (
+					<EmptyState icon='person-outline' title='This customer was deleted' message={DOCUMENTS_STAY} />
+				) : (
+					<Waiting />
+				)}
 			</Screen>
 		);
 	}
@@ -51,9 +55,22 @@ export const CustomerPage = ({ id }: CustomerPageProps): ReactNode => {
 						<OwedFigures customerId={id} />
 					</>
 				}
-				empty={<EmptyState icon='document-text-outline' title='No documents yet' message='Their estimates and invoices will show here.' />}
+				empty={
+					<EmptyState
+						icon='document-text-outline'
+						title='No documents yet'
+						message='Their estimates and invoices will show here.'
+					/>
+				}
 			/>
-			{editing && <ContactSheet customer={customer} onSave={(contact) => change(id, contact)} onDelete={removeAndLeave} onClose={() => setEditing(false)} />}
+			{editing && (
+				<ContactSheet
+					customer={customer}
+					onSave={(contact) => change(id, contact)}
+					onDelete={removeAndLeave}
+					onClose={() => setEditing(false)}
+				/>
+			)}
 		</Screen>
 	);
 };

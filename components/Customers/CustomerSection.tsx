@@ -34,13 +34,20 @@ export const CustomerSection = ({ value, onChange, correctableId }: CustomerSect
 	};
 
 	return (
-		<Section title='Customer' action={!settled && !!customers?.all.length && { label: 'Choose', icon: 'people-outline', onPress: () => setSheet('chooser') }}>
+		<Section
+			title='Customer'
+			action={
+				!settled &&
+				!!customers?.all.length && { label: 'Choose', icon: 'people-outline', onPress: () => setSheet('chooser') }
+			}>
 			{settled ? (
 				<Card className='py-2'>
 					<Split>
 						<ContactSummary contact={choice} />
 						<Wrap className='-mr-2 max-w-full gap-0'>
-							{(choice.id === null || choice.id === correctableId) && <Button variant='link' label='Edit' onPress={() => setSheet('details')} />}
+							{(choice.id === null || choice.id === correctableId) && (
+								<Button variant='link' label='Edit' onPress={() => setSheet('details')} />
+							)}
 							<Button variant='link' label='Change' onPress={() => onChange(null)} />
 						</Wrap>
 					</Split>
@@ -55,7 +62,15 @@ export const CustomerSection = ({ value, onChange, correctableId }: CustomerSect
 					maxLength={LIMITS.nameChars}
 					value={choice.name}
 					onChangeText={(name) => onChange(name ? { ...SOMEONE_NEW, name } : null)}
-					after={<Button variant='link' label='Details' aria-label='Customer details' className='-mr-2' onPress={() => setSheet('details')} />}
+					after={
+						<Button
+							variant='link'
+							label='Details'
+							aria-label='Customer details'
+							className='-mr-2'
+							onPress={() => setSheet('details')}
+						/>
+					}
 				/>
 			)}
 			{matches.length > 0 && (
@@ -64,7 +79,9 @@ export const CustomerSection = ({ value, onChange, correctableId }: CustomerSect
 				</Card>
 			)}
 			{sheet === 'chooser' && customers && <CustomerChooser customers={customers} onPick={choose} onClose={close} />}
-			{sheet === 'details' && <ContactSheet customer={choice} onSave={(contact) => choose({ ...choice, ...contact })} onClose={close} />}
+			{sheet === 'details' && (
+				<ContactSheet customer={choice} onSave={(contact) => choose({ ...choice, ...contact })} onClose={close} />
+			)}
 		</Section>
 	);
 };

@@ -30,13 +30,27 @@ export const Customers = (): ReactNode => {
 				)}
 				empty={
 					none ? (
-						<EmptyState icon='people-outline' title='No customers yet' message='Everyone you quote is saved here. You can also add one now, or import your list.' />
+						<EmptyState
+							icon='people-outline'
+							title='No customers yet'
+							message='Everyone you quote is saved here. You can also add one now, or import your list.'
+						/>
 					) : (
-						<EmptyState icon='search-outline' title='No matching customers' message='Try part of a name, phone number or address.' />
+						<EmptyState
+							icon='search-outline'
+							title='No matching customers'
+							message='Try part of a name, phone number or address.'
+						/>
 					)
 				}
 			/>
-			{adding && <ContactSheet customer={{ ...NO_CONTACT, id: null }} onSave={(contact) => add([contact])} onClose={() => setAdding(false)} />}
+			{adding && (
+				<ContactSheet
+					customer={{ ...NO_CONTACT, id: null }}
+					onSave={(contact) => add([contact])}
+					onClose={() => setAdding(false)}
+				/>
+			)}
 		</TabScreen>
 	);
 };

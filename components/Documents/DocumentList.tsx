@@ -10,7 +10,10 @@ import { DocumentRow } from './DocumentRow';
 type Row = DocumentSummary | { id: string };
 
 const underMonths = (documents: DocumentSummary[]): Row[] =>
-	[...groupedBy(documents, ({ issueDate }) => `${issueDate.slice(0, 7)}-01`)].flatMap(([id, rows]) => [{ id }, ...rows]);
+	[...groupedBy(documents, ({ issueDate }) => `${issueDate.slice(0, 7)}-01`)].flatMap(([id, rows]) => [
+		{ id },
+		...rows,
+	]);
 
 const isDocument = (row: Row): row is DocumentSummary => 'number' in row;
 

@@ -21,7 +21,13 @@ export const Home = (): ReactNode => {
 		<TabScreen
 			fixed
 			title={useProfile().name || 'Sayso'}
-			action={<IconButton icon={searching ? 'close' : 'search-outline'} label={searching ? 'Close search' : 'Search'} onPress={() => setSearch(searching ? null : '')} />}
+			action={
+				<IconButton
+					icon={searching ? 'close' : 'search-outline'}
+					label={searching ? 'Close search' : 'Search'}
+					onPress={() => setSearch(searching ? null : '')}
+				/>
+			}
 			main={{ label: 'New', icon: 'mic', onPress: () => newJob.capture() }}>
 			{searching && (
 				<View className={cn(COLUMN, 'pb-1.5 pt-1')}>

@@ -15,12 +15,20 @@ interface HomeHeaderProps {
 	onFilter(filter: InvoiceFilter): void;
 }
 
-export const HomeHeader = memo(function HomeHeader({ type, filter, searching, onType, onFilter }: HomeHeaderProps): ReactNode {
+export const HomeHeader = memo(function HomeHeader({
+	type,
+	filter,
+	searching,
+	onType,
+	onFilter,
+}: HomeHeaderProps): ReactNode {
 	return (
 		<>
 			{!searching && <OwedFigures />}
 			<Choices tabs label='Documents' options={LISTS} value={type} onChange={onType} />
-			{type === 'invoice' && <Choices variant='chips' label='Show' options={FILTERS} value={filter} onChange={onFilter} />}
+			{type === 'invoice' && (
+				<Choices variant='chips' label='Show' options={FILTERS} value={filter} onChange={onFilter} />
+			)}
 		</>
 	);
 });

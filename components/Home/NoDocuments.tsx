@@ -23,7 +23,13 @@ interface NoDocumentsProps {
 export const NoDocuments = ({ type, filter, search }: NoDocumentsProps): ReactNode => {
 	const newJob = useNewJob(type);
 	if (search.trim()) {
-		return <EmptyState icon='search-outline' title={`No matching ${type}s`} message='Try a customer’s name, a number or a word from a line.' />;
+		return (
+			<EmptyState
+				icon='search-outline'
+				title={`No matching ${type}s`}
+				message='Try a customer’s name, a number or a word from a line.'
+			/>
+		);
 	}
 	if (type === 'invoice' && filter !== 'all') {
 		return <EmptyState icon='checkmark-done-outline' title={`No ${filter} invoices`} message={FILTERED[filter]} />;

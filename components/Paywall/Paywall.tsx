@@ -20,7 +20,9 @@ export const Paywall = ({ about: reason, answer }: Pending<PaywallReason>): Reac
 	return (
 		<Sheet title='Sayso Pro' onClose={close} footer={<Button label='OK' onPress={close} />}>
 			<Text look='figure'>You have used this month’s {PLAN_LIMITS.proDraftsPerMonth} AI drafts</Text>
-			<Text tone='soft'>More arrive on the first of the month. Until then you can create estimates and invoices manually.</Text>
+			<Text tone='soft'>
+				More arrive on the first of the month. Until then you can create estimates and invoices manually.
+			</Text>
 		</Sheet>
 	);
 };

@@ -15,8 +15,16 @@ interface PlanOptionProps {
 }
 
 /** The billed amount is the largest thing on it, as the stores require. */
-export const PlanOption = ({ plan: { title, price, period, trial, note }, chosen, onPress }: PlanOptionProps): ReactNode => (
-	<TapCard role='radio' aria-checked={chosen} className={cn('flex-row items-center gap-3 border-2 py-2', chosen ? 'border-link' : 'border-card')} onPress={onPress}>
+export const PlanOption = ({
+	plan: { title, price, period, trial, note },
+	chosen,
+	onPress,
+}: PlanOptionProps): ReactNode => (
+	<TapCard
+		role='radio'
+		aria-checked={chosen}
+		className={cn('flex-row items-center gap-3 border-2 py-2', chosen ? 'border-link' : 'border-card')}
+		onPress={onPress}>
 		<Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size={22} tone={chosen ? 'link' : 'soft'} />
 		<View className='flex-1'>
 			<Split>
@@ -25,7 +33,9 @@ export const PlanOption = ({ plan: { title, price, period, trial, note }, chosen
 					{price} <Text look='caption'>a {period}</Text>
 				</Text>
 			</Split>
-			{!!(trial ?? note) && <Text look='caption'>{dotted(trial && `${trial.count}-${trial.unit} free trial`, note)}</Text>}
+			{!!(trial ?? note) && (
+				<Text look='caption'>{dotted(trial && `${trial.count}-${trial.unit} free trial`, note)}</Text>
+			)}
 		</View>
 	</TapCard>
 );

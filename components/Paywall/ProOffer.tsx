@@ -39,7 +39,12 @@ export const ProOffer = ({ reason, onClose }: ProOfferProps): ReactNode => {
 	const [title, message] = REASONS[reason];
 
 	return (
-		<Sheet title='Sayso Pro' onClose={onClose} footer={chosen && <Button label={chosen.trial ? 'Start free trial' : 'Subscribe'} onPress={() => buy(chosen.id)} />}>
+		<Sheet
+			title='Sayso Pro'
+			onClose={onClose}
+			footer={
+				chosen && <Button label={chosen.trial ? 'Start free trial' : 'Subscribe'} onPress={() => buy(chosen.id)} />
+			}>
 			<View className='gap-1'>
 				<Text look='figure'>{title}</Text>
 				<Text tone='soft'>{message}</Text>
@@ -64,12 +69,27 @@ export const ProOffer = ({ reason, onClose }: ProOfferProps): ReactNode => {
 			) : isFetching ? (
 				<Waiting label='Getting prices from the store…' />
 			) : (
-				<Notice tone='danger' title='The store did not answer' message='Check your connection.' actions={[{ label: 'Try again', onPress: refetch }]} />
+				<Notice
+					tone='danger'
+					title='The store did not answer'
+					message='Check your connection.'
+					actions={[{ label: 'Try again', onPress: refetch }]}
+				/>
 			)}
 			<Wrap className='-my-2 justify-center gap-0'>
 				<Button variant='link' label='Restore purchases' className='w-full' onPress={restore} />
-				<Button variant='link' role='link' label='Privacy Policy' onPress={() => device.openLink(device.policyLinks.privacy)} />
-				<Button variant='link' role='link' label='Terms of Use' onPress={() => device.openLink(device.policyLinks.terms)} />
+				<Button
+					variant='link'
+					role='link'
+					label='Privacy Policy'
+					onPress={() => device.openLink(device.policyLinks.privacy)}
+				/>
+				<Button
+					variant='link'
+					role='link'
+					label='Terms of Use'
+					onPress={() => device.openLink(device.policyLinks.terms)}
+				/>
 			</Wrap>
 		</Sheet>
 	);

@@ -11,7 +11,10 @@ export const EmptyBook = (): ReactNode => {
 	);
 
 	return (
-		<EmptyState icon='pricetags-outline' title='Start with two prices' message='Add your service call fee and your hourly rate. Drafts use only your own prices.'>
+		<EmptyState
+			icon='pricetags-outline'
+			title='Start with two prices'
+			message='Add your service call fee and your hourly rate. Drafts use only your own prices.'>
 			<StarterFields form={form} />
 			<Button label='Save prices' className='mt-2' onPress={save} />
 		</EmptyState>

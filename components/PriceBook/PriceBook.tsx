@@ -38,7 +38,17 @@ export const PriceBook = (): ReactNode => {
 						<Text look='caption'>{dotted(KIND_LABELS[item.kind], item.aliases.join(', '))}</Text>
 					</TapCard>
 				)}
-				empty={none ? <EmptyBook /> : <EmptyState icon='search-outline' title='No matching prices' message='Try another word, or add it as a new price.' />}
+				empty={
+					none ? (
+						<EmptyBook />
+					) : (
+						<EmptyState
+							icon='search-outline'
+							title='No matching prices'
+							message='Try another word, or add it as a new price.'
+						/>
+					)
+				}
 			/>
 			{editing && <PriceSheet item={editing.item} onClose={() => setEditing(undefined)} />}
 		</TabScreen>

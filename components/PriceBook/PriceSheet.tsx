@@ -38,15 +38,40 @@ export const PriceSheet = ({ item, onClose }: PriceSheetProps): ReactNode => {
 			form={form}
 			title={item ? 'Edit price' : 'New price'}
 			onSave={(fields) => (item ? change(item.id, fields) : add([fields]))}
-			remove={item && { label: 'Delete', run: async () => (await askToDelete(item.name, 'Estimates and invoices that use it keep their prices.')) && remove(item.id) }}
+			remove={
+				item && {
+					label: 'Delete',
+					run: async () =>
+						(await askToDelete(item.name, 'Estimates and invoices that use it keep their prices.')) && remove(item.id),
+				}
+			}
 			onClose={onClose}>
 			<ChoicesField control={control} name='kind' label='Kind' options={KIND_LABELS} />
 			<Field control={control} name='name' label='Name' />
 			<Wrap>
-				<MoneyField control={control} name='unitPriceCents' label='Unit price' currency={currency} className='grow-[2] basis-[9rem]' />
-				<Field control={control} name='unit' label='Unit' placeholder='hr, ft, each' autoCapitalize='none' className='grow basis-[7.5rem]' />
+				<MoneyField
+					control={control}
+					name='unitPriceCents'
+					label='Unit price'
+					currency={currency}
+					className='grow-[2] basis-[9rem]'
+				/>
+				<Field
+					control={control}
+					name='unit'
+					label='Unit'
+					placeholder='hr, ft, each'
+					autoCapitalize='none'
+					className='grow basis-[7.5rem]'
+				/>
 			</Wrap>
-			<Field control={control} name='aliases' label='Aliases' hint='Other ways that you say it, with commas between.' autoCapitalize='none' />
+			<Field
+				control={control}
+				name='aliases'
+				label='Aliases'
+				hint='Other ways that you say it, with commas between.'
+				autoCapitalize='none'
+			/>
 		</FormSheet>
 	);
 };

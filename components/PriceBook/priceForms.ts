@@ -12,7 +12,10 @@ const aliasesRule = z
 	.string()
 	.transform((text) => [...new Set(text.split(/[,;\n]/).map((alias) => alias.trim()))].filter(Boolean))
 	.refine((aliases) => aliases.length <= LIMITS.aliases, `Use at most ${LIMITS.aliases} aliases.`)
-	.refine((aliases) => aliases.every(({ length }) => length <= LIMITS.nameChars), `Keep each to ${LIMITS.nameChars} characters.`);
+	.refine(
+		(aliases) => aliases.every(({ length }) => length <= LIMITS.nameChars),
+		`Keep each to ${LIMITS.nameChars} characters.`,
+	);
 
 export const priceFormSchema = (separator: DecimalSeparator): z.ZodType<PriceItemFields, TypedPrice> =>
 	z.object({
@@ -26,7 +29,9 @@ export const priceFormSchema = (separator: DecimalSeparator): z.ZodType<PriceIte
 export type TypedStarters = Record<keyof typeof STARTER_ITEMS, string>;
 
 /** Gives an item for each price that was entered. */
-export const startersFormSchema = (separator: DecimalSeparator): z.ZodType<{ items: PriceItemFields[] }, TypedStarters> =>
+export const startersFormSchema = (
+	separator: DecimalSeparator,
+): z.ZodType<{ items: PriceItemFields[] }, TypedStarters> =>
 	z.object({ serviceCall: moneyRule(separator), hourlyRate: moneyRule(separator) }).transform((prices) => ({
 		items: (['serviceCall', 'hourlyRate'] as const).flatMap((key) => {
 			const unitPriceCents = prices[key];

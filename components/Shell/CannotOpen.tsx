@@ -24,4 +24,6 @@ interface CannotOpenProps {
 	onRetry(): void;
 }
 
-export const CannotOpen = ({ reason, onRetry }: CannotOpenProps): ReactNode => <Trouble {...WORDING[reason]} onRetry={onRetry} />;
+export const CannotOpen = ({ reason, onRetry }: CannotOpenProps): ReactNode => (
+	<Trouble {...WORDING[reason]} onRetry={onRetry} />
+);

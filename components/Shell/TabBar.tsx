@@ -28,12 +28,20 @@ const Tab = ({ tab: { label, icon }, selected, onPress }: TabProps): ReactNode =
 
 	// Five labels have to share one line, so like the system's tab bar they keep their size.
 	return (
-		<Tap role='tab' aria-selected={selected} className='grow items-center gap-0.5 rounded-xl pb-1.5 pt-2' onPress={onPress}>
+		<Tap
+			role='tab'
+			aria-selected={selected}
+			className='grow items-center gap-0.5 rounded-xl pb-1.5 pt-2'
+			onPress={onPress}>
 			<Animated.View style={lift}>
 				<Icon name={selected ? icon : `${icon}-outline`} size={23} tone={tone} />
 			</Animated.View>
 			<View>
-				<Text look={selected ? 'label' : 'caption'} tone={tone} allowFontScaling={false} className='text-[11px] leading-[15px]'>
+				<Text
+					look={selected ? 'label' : 'caption'}
+					tone={tone}
+					allowFontScaling={false}
+					className='text-[11px] leading-[15px]'>
 					{label}
 				</Text>
 				<Animated.View style={underline}>
@@ -48,7 +56,12 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
 	<View className={cn(COLUMN, 'px-2.5')} style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
 		<View role='tablist' aria-label='Sayso' style={SHADOWS.floating} className='flex-row rounded-2xl bg-card p-1'>
 			{TABS.map((tab) => (
-				<Tab key={tab.name} tab={tab} selected={state.routes[state.index]?.name === tab.name} onPress={() => navigation.navigate(tab.name)} />
+				<Tab
+					key={tab.name}
+					tab={tab}
+					selected={state.routes[state.index]?.name === tab.name}
+					onPress={() => navigation.navigate(tab.name)}
+				/>
 			))}
 		</View>
 	</View>

@@ -17,7 +17,13 @@ const badge = cva('rounded-full border px-2.5 py-0.5', {
 
 export type BadgeVariant = NonNullable<VariantProps<typeof badge>['variant']>;
 
-const TONES: Record<BadgeVariant, Tone> = { plain: 'soft', info: 'link', success: 'on-fill', danger: 'on-fill', flag: 'on-flag' };
+const TONES: Record<BadgeVariant, Tone> = {
+	plain: 'soft',
+	info: 'link',
+	success: 'on-fill',
+	danger: 'on-fill',
+	flag: 'on-flag',
+};
 
 interface BadgeProps {
 	label: string;

@@ -20,7 +20,13 @@ const button = cva('min-h-13 max-w-full flex-row items-center justify-center gap
 
 type Variant = NonNullable<VariantProps<typeof button>['variant']>;
 
-const TONES: Record<Variant, Tone> = { primary: 'on-fill', outline: 'link', danger: 'danger', link: 'link', off: 'soft' };
+const TONES: Record<Variant, Tone> = {
+	primary: 'on-fill',
+	outline: 'link',
+	danger: 'danger',
+	link: 'link',
+	off: 'soft',
+};
 
 export interface ButtonProps extends Omit<TapProps, 'children'> {
 	label: string;
@@ -30,7 +36,14 @@ export interface ButtonProps extends Omit<TapProps, 'children'> {
 	busy?: boolean;
 }
 
-export const Button = ({ label, icon, variant: wanted = 'primary', busy, className, ...props }: ButtonProps): ReactNode => {
+export const Button = ({
+	label,
+	icon,
+	variant: wanted = 'primary',
+	busy,
+	className,
+	...props
+}: ButtonProps): ReactNode => {
 	const variant = props.disabled ? 'off' : wanted;
 	const tone = TONES[variant];
 	return (

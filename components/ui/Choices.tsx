@@ -31,7 +31,14 @@ interface ChoicesProps<Value extends string> {
 }
 
 /** One of a few: the two- or three-way switcher, or a row of chips. */
-export const Choices = <Value extends string>({ label, options, value, onChange, variant = 'switcher', tabs }: ChoicesProps<Value>): ReactNode => (
+export const Choices = <Value extends string>({
+	label,
+	options,
+	value,
+	onChange,
+	variant = 'switcher',
+	tabs,
+}: ChoicesProps<Value>): ReactNode => (
 	<View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} className={group({ variant })}>
 		{(Object.keys(options) as Value[]).map((option) => {
 			const chosen = option === value;

@@ -25,8 +25,20 @@ export const Dialog = ({ about: { title, message, yes, no, destructive }, answer
 					<Text>{message}</Text>
 				</ScrollView>
 				<Wrap>
-					<Button variant='outline' label={no ?? (yes ? 'Cancel' : 'OK')} className='grow' onPress={() => answer(false)} />
-					{!!yes && <Button variant={destructive ? 'danger' : 'primary'} label={yes} className='grow' onPress={() => answer(true)} />}
+					<Button
+						variant='outline'
+						label={no ?? (yes ? 'Cancel' : 'OK')}
+						className='grow'
+						onPress={() => answer(false)}
+					/>
+					{!!yes && (
+						<Button
+							variant={destructive ? 'danger' : 'primary'}
+							label={yes}
+							className='grow'
+							onPress={() => answer(true)}
+						/>
+					)}
 				</Wrap>
 			</Panel>
 		</KeyboardFrame>

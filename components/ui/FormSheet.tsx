@@ -33,8 +33,14 @@ export const FormSheet = <Typed extends FieldValues, Values>({
 			onClose={() => closeIf(!isDirty || askToDiscard())}
 			footer={
 				<Wrap>
-					{remove && <Button variant='danger' label={remove.label} className='grow' onPress={() => closeIf(remove.run())} />}
-					<Button label={saveLabel} className='grow-[8]' onPress={form.handleSubmit((values) => closeIf(onSave(values)))} />
+					{remove && (
+						<Button variant='danger' label={remove.label} className='grow' onPress={() => closeIf(remove.run())} />
+					)}
+					<Button
+						label={saveLabel}
+						className='grow-[8]'
+						onPress={form.handleSubmit((values) => closeIf(onSave(values)))}
+					/>
 				</Wrap>
 			}
 		/>

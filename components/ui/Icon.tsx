@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { Role } from '@/context/tokens';
 import { usePalette } from '@/hooks/ui/usePalette';
 
-
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {

@@ -6,21 +6,26 @@ import { KEYBOARD_SCROLLING } from './KeyboardFrame';
 import { Waiting } from './Spinner';
 
 interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'getItemType'> {
-	/** Undefined while they load. */
+	/** `undefined` while loading. */
 	items: readonly Item[] | undefined;
 	row(item: Item): ReactNode;
-	/** Scrolls with the rows. */
+	/** `header` and `footer` scroll with the rows. */
 	header: ReactNode;
-	empty: ReactNode;
+	footer?: ReactNode;
+	empty?: ReactNode;
 }
 
-/** The last row can scroll clear of the floating button. */
-const CONTENT = { paddingBottom: 76 };
+/** FlashList anchors to the previous first row by default, which would hide a row inserted above it. */
+const NO_SCROLL_ANCHORING = { disabled: true };
 
-/** A new first row has to come into view, not be scrolled past. */
-const FROM_THE_TOP = { disabled: true };
-
-export const List = <Item extends { id: string }>({ items, row, header, empty, ...props }: ListProps<Item>): ReactNode => (
+export const List = <Item extends { id: string }>({
+	items,
+	row,
+	header,
+	footer,
+	empty,
+	...props
+}: ListProps<Item>): ReactNode => (
 	<FlashList
 		{...KEYBOARD_SCROLLING}
 		{...props}
@@ -29,7 +34,8 @@ export const List = <Item extends { id: string }>({ items, row, header, empty, .
 		renderItem={({ item }) => <View className={cn(COLUMN, 'pb-2.5')}>{row(item)}</View>}
 		ListHeaderComponent={<View className={cn(COLUMN, 'gap-2.5 pb-2.5 pt-1')}>{header}</View>}
 		ListEmptyComponent={<View className={COLUMN}>{items ? empty : <Waiting />}</View>}
-		contentContainerStyle={CONTENT}
-		maintainVisibleContentPosition={FROM_THE_TOP}
+		// The minimum height lets the last row scroll clear of a floating button.
+		ListFooterComponent={<View className={cn(COLUMN, 'min-h-20 gap-3 pb-6')}>{footer}</View>}
+		maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 	/>
 );

@@ -10,7 +10,13 @@ interface MeterProps {
 export const Meter = ({ label, share }: MeterProps): ReactNode => {
 	const percent = Math.round(share * 100);
 	return (
-		<View role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className='h-2 overflow-hidden rounded-full bg-rule'>
+		<View
+			role='progressbar'
+			aria-label={label}
+			aria-valuemin={0}
+			aria-valuemax={100}
+			aria-valuenow={percent}
+			className='h-2 overflow-hidden rounded-full bg-rule'>
 			<View className='h-2 rounded-full bg-fill' style={{ width: `${percent}%` }} />
 		</View>
 	);

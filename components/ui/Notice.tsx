@@ -7,7 +7,9 @@ import { Wrap } from './Split';
 import { Text } from './Text';
 
 const notice = cva('flex-row gap-2.5 rounded-xl border px-3.5 py-2.5', {
-	variants: { tone: { link: 'border-outline', warning: 'border-warning', danger: 'border-danger', success: 'border-success' } },
+	variants: {
+		tone: { link: 'border-outline', warning: 'border-warning', danger: 'border-danger', success: 'border-success' },
+	},
 });
 
 const ICONS = {

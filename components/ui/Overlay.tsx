@@ -60,7 +60,12 @@ export const OverlayHost = ({ children }: OverlayHostProps): ReactNode => {
 			</Layer>
 			{Object.entries(overlays).map(([id, overlay]) => (
 				<Layer key={id} covered={overlay !== top} className={cn('absolute inset-0', !overlay.shown && 'hidden')}>
-					<Pressable aria-hidden tabIndex={-1} className='absolute inset-0 bg-scrim' onPress={() => overlay.onClose()} />
+					<Pressable
+						aria-hidden
+						tabIndex={-1}
+						className='absolute inset-0 bg-scrim'
+						onPress={() => overlay.onClose()}
+					/>
 					{overlay.children}
 				</Layer>
 			))}

@@ -13,7 +13,11 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'children'> {
 export const Tap = ({ onPress, className, children, ...props }: TapProps): ReactNode => {
 	const [press, busy] = usePress(onPress);
 	return (
-		<Pressable role='button' onPress={press} className={cn('min-h-12 min-w-12 active:bg-pressed', className)} {...props}>
+		<Pressable
+			role='button'
+			onPress={press}
+			className={cn('min-h-12 min-w-12 active:bg-pressed', className)}
+			{...props}>
 			{typeof children === 'function' ? children(busy) : children}
 		</Pressable>
 	);

@@ -35,6 +35,11 @@ export type Tone = NonNullable<VariantProps<typeof text>['tone']>;
 interface TextProps extends NativeTextProps, VariantProps<typeof text> {}
 
 /** A caption is soft unless it is given a tone. */
-export const Text = ({ look = 'body', tone = look === 'caption' ? 'soft' : 'ink', className, ...props }: TextProps): ReactNode => (
+export const Text = ({
+	look = 'body',
+	tone = look === 'caption' ? 'soft' : 'ink',
+	className,
+	...props
+}: TextProps): ReactNode => (
 	<NativeText maxFontSizeMultiplier={2} className={cn(text({ look, tone }), className)} {...props} />
 );

@@ -19,7 +19,11 @@ export const Toggle = ({ label, hint, value, onChange }: ToggleProps): ReactNode
 		transform: [{ translateX: withTiming(value ? KNOB_TRAVEL : 0, { duration: 140 }) }],
 	}));
 	return (
-		<Tap role='switch' aria-checked={value} className='flex-row items-center gap-3 rounded-md py-1' onPress={() => onChange(!value)}>
+		<Tap
+			role='switch'
+			aria-checked={value}
+			className='flex-row items-center gap-3 rounded-md py-1'
+			onPress={() => onChange(!value)}>
 			<View className='flex-1'>
 				<Text look='strong'>{label}</Text>
 				{!!hint && <Text look='caption'>{hint}</Text>}

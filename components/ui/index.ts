@@ -1,3 +1,4 @@
+export { AmountRow } from './AmountRow';
 export { Badge, type BadgeVariant } from './Badge';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Card, TapCard } from './Card';

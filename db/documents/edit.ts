@@ -53,10 +53,16 @@ export const editDocument = async (tx: Tx, id: string, edit: Edit): Promise<void
 	applyEdit(tx, await documentFor(tx, id, 'edit'), edit);
 
 /** A correction made on a document also reaches the saved customer, who takes only the details that were corrected. */
-const changedCustomer = async (tx: Tx, before: FullDocument, choice: CustomerChoice | null): Promise<Partial<DocumentFacts>> => {
+const changedCustomer = async (
+	tx: Tx,
+	before: FullDocument,
+	choice: CustomerChoice | null,
+): Promise<Partial<DocumentFacts>> => {
 	if (!choice?.id || choice.id !== before.customerId) return customerFacts(tx, choice);
 	const customerSnapshot = contactSchema.parse(choice);
-	const corrected = Object.entries(customerSnapshot).filter(([key, value]) => value !== before.customerSnapshot?.[key as keyof Contact]);
+	const corrected = Object.entries(customerSnapshot).filter(
+		([key, value]) => value !== before.customerSnapshot?.[key as keyof Contact],
+	);
 	const saved = corrected.length > 0 && (await readCustomer(tx, choice.id));
 	if (saved) await changeCustomer(tx, saved.id, { ...saved, ...Object.fromEntries(corrected) });
 	return { customerSnapshot };

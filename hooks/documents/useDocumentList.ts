@@ -9,7 +9,9 @@ import type { DocumentListing, DocumentSummary } from '@/types/document';
 
 const allRows = ({ pages }: InfiniteData<DocumentSummary[]>): DocumentSummary[] => pages.flat();
 
-export const useDocumentList = (listing: DocumentListing): [rows: DocumentSummary[] | undefined, loadMore: () => void] => {
+export const useDocumentList = (
+	listing: DocumentListing,
+): [rows: DocumentSummary[] | undefined, loadMore: () => void] => {
 	const { db } = useRuntime();
 	const { data, fetchNextPage } = useInfiniteQuery({
 		queryKey: ['documents', listing, useToday()],

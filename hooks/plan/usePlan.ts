@@ -20,10 +20,17 @@ export const usePlan = (): Plan => {
 	const { queries } = useRuntime();
 	const { now } = useStore(clockStore);
 	const entitlement = useSyncExternalStore(
-		(onChange) => queries.getQueryCache().subscribe(({ type, query }) => type === 'updated' && query.queryKey[0] === ENTITLEMENT_KEY && onChange()),
+		(onChange) =>
+			queries
+				.getQueryCache()
+				.subscribe(({ type, query }) => type === 'updated' && query.queryKey[0] === ENTITLEMENT_KEY && onChange()),
 		() => queries.getQueryData<Entitlement>([ENTITLEMENT_KEY]),
 	);
 	const tier = tierOf(entitlement, now);
 	const left = `${draftsLeft(useStore(usageStore), tier, now)} of ${DRAFT_LIMITS[tier]}`;
-	return { tier, entitlement, draftsText: tier === 'free' ? `${left} free AI drafts left` : `${left} AI drafts left this month` };
+	return {
+		tier,
+		entitlement,
+		draftsText: tier === 'free' ? `${left} free AI drafts left` : `${left} AI drafts left this month`,
+	};
 };

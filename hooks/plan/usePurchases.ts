@@ -5,7 +5,10 @@ import type { Question } from '@/store/prompts';
 
 const NOT_BOUGHT: Record<Exclude<UpgradeFailure, 'cancelled'>, Question> = {
 	pending: { title: 'Waiting for approval', message: 'Pro turns on by itself once the store approves the purchase.' },
-	failed: { title: 'The purchase did not go through', message: 'Check your connection and payment method, then try again.' },
+	failed: {
+		title: 'The purchase did not go through',
+		message: 'Check your connection and payment method, then try again.',
+	},
 	unverified: {
 		title: 'The purchase is not confirmed yet',
 		message: 'Sayso checks again each time you open it, or you can tap Restore purchases. Do not buy it again.',
@@ -17,7 +20,10 @@ const NOTHING_TO_RESTORE: Question = {
 	message: 'The store account on this phone has no active Sayso Pro subscription.',
 };
 
-const NOT_CHECKED: Question = { title: 'Purchases could not be checked', message: 'Check your connection, then try again.' };
+const NOT_CHECKED: Question = {
+	title: 'Purchases could not be checked',
+	message: 'Check your connection, then try again.',
+};
 
 interface Purchases {
 	buy(planId: string): Promise<boolean>;

@@ -39,6 +39,18 @@ export const bookPrice = (item: PriceItem): PriceOrigin => ({
 	sourceText: item.name,
 });
 
+/** Replaces the line's kind, description, unit and price with those of `item`, and keeps its quantity. */
+export const applyPriceItem = (line: NewLine, item: PriceItem): NewLine => ({
+	...line,
+	...UNFLAGGED,
+	...bookPrice(item),
+	kind: item.kind,
+	description: item.name,
+	unit: item.unit,
+});
+
+export const isCreditLine = ({ unitPriceCents }: NewLine): boolean => unitPriceCents !== null && unitPriceCents < 0;
+
 /** `item` is the price book item that the guard found the line to be about. */
 export const draftedLine = (line: CheckedLine, item: PriceItem | undefined): NewLine => ({
 	kind: line.kind,

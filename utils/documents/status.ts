@@ -54,3 +54,5 @@ export const refusalOf = (document: FullDocument, action: DocumentAction): Refus
 	if (!rule.from.includes(document.status)) return 'wrong_status';
 	return rule.unless?.(document) || (rule.goesOut ? holdUp(document) : null);
 };
+
+export const canEdit = (document: FullDocument): boolean => refusalOf(document, 'edit') === null;

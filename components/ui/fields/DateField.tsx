@@ -20,7 +20,11 @@ interface DateFieldProps<Typed extends FieldValues> extends Bound<Typed> {
 	optional?: boolean;
 }
 
-export const DateField = <Typed extends FieldValues>({ label, optional, ...bound }: DateFieldProps<Typed>): ReactNode => {
+export const DateField = <Typed extends FieldValues>({
+	label,
+	optional,
+	...bound
+}: DateFieldProps<Typed>): ReactNode => {
 	const { field, fieldState } = useController(bound);
 	const { Calendar } = useServices().views;
 	const [open, setOpen] = useState(false);
@@ -42,7 +46,9 @@ export const DateField = <Typed extends FieldValues>({ label, optional, ...bound
 					<Text className='flex-1'>{shown}</Text>
 					<Icon name='calendar-outline' />
 				</Tap>
-				{optional && !!field.value && <IconButton icon='close-circle' label={`Clear ${label}`} onPress={() => field.onChange(null)} />}
+				{optional && !!field.value && (
+					<IconButton icon='close-circle' label={`Clear ${label}`} onPress={() => field.onChange(null)} />
+				)}
 			</View>
 			{open && (
 				<Calendar

@@ -16,7 +16,13 @@ export interface FieldProps<Typed extends FieldValues> extends InputProps, Bound
 }
 
 /** A text field of a form. */
-export const Field = <Typed extends FieldValues>({ control, name, mask, tidy, ...props }: FieldProps<Typed>): ReactNode => {
+export const Field = <Typed extends FieldValues>({
+	control,
+	name,
+	mask,
+	tidy,
+	...props
+}: FieldProps<Typed>): ReactNode => {
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState,

@@ -13,7 +13,18 @@ export interface InputProps extends TextInputProps, LabelledProps {
 	ref?: Ref<TextInput>;
 }
 
-export const Input = ({ label, hideLabel, hint, error, className, before, after, tall, onBlur, ...props }: InputProps): ReactNode => {
+export const Input = ({
+	label,
+	hideLabel,
+	hint,
+	error,
+	className,
+	before,
+	after,
+	tall,
+	onBlur,
+	...props
+}: InputProps): ReactNode => {
 	const [focused, setFocused] = useState(false);
 	const palette = usePalette();
 	const ring = { boxShadow: `0 0 0 1px ${focused ? palette[error ? 'danger' : 'link'] : 'transparent'}` };

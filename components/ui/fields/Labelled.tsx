@@ -19,7 +19,14 @@ export interface LabelledProps {
 }
 
 /** A field with its label above, and its error or hint below. */
-export const Labelled = ({ label, hideLabel, hint, error, className, children }: LabelledProps & { children: ReactNode }): ReactNode => (
+export const Labelled = ({
+	label,
+	hideLabel,
+	hint,
+	error,
+	className,
+	children,
+}: LabelledProps & { children: ReactNode }): ReactNode => (
 	<View className={cn('max-w-full gap-1', className)}>
 		{!hideLabel && (
 			<Text aria-hidden look='caption'>

@@ -23,8 +23,19 @@ export const MoneyField = <Typed extends FieldValues>({ currency, ...props }: Mo
 		const read = moneyRule(separator, { signed: true }).safeParse(text);
 		return read.success ? typedMoney(read.data) : text;
 	};
-	const sign = money(0, currency).replace(/\p{Nd}.\p{Nd}+/u, '').trim();
-	return <Field inputMode='decimal' selectTextOnFocus mask={moneyMask} tidy={tidy} before={<Affix text={sign} />} {...props} />;
+	const sign = money(0, currency)
+		.replace(/\p{Nd}.\p{Nd}+/u, '')
+		.trim();
+	return (
+		<Field
+			inputMode='decimal'
+			selectTextOnFocus
+			mask={moneyMask}
+			tidy={tidy}
+			before={<Affix text={sign} />}
+			{...props}
+		/>
+	);
 };
 
 interface NumberFieldProps<Typed extends FieldValues> extends FieldProps<Typed> {

@@ -20,6 +20,10 @@ export const SearchBox = ({ label, value, onChange, autoFocus }: SearchBoxProps)
 		enterKeyHint='search'
 		onChangeText={onChange}
 		before={<Icon name='search' tone='soft' />}
-		after={value !== '' && <IconButton icon='close-circle' label='Clear search' className='-mr-3' onPress={() => onChange('')} />}
+		after={
+			value !== '' && (
+				<IconButton icon='close-circle' label='Clear search' className='-mr-3' onPress={() => onChange('')} />
+			)
+		}
 	/>
 );

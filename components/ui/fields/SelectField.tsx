@@ -15,7 +15,12 @@ interface SelectFieldProps<Typed extends FieldValues> extends Bound<Typed>, Labe
 }
 
 /** One of many, from the system's picker. iOS draws that as a tall wheel, so there it opens on a tap. */
-export const SelectField = <Typed extends FieldValues>({ control, name, options, ...labelled }: SelectFieldProps<Typed>): ReactNode => {
+export const SelectField = <Typed extends FieldValues>({
+	control,
+	name,
+	options,
+	...labelled
+}: SelectFieldProps<Typed>): ReactNode => {
 	const { field } = useController({ control, name });
 	const [open, setOpen] = useState(false);
 	const palette = usePalette();
@@ -29,7 +34,9 @@ export const SelectField = <Typed extends FieldValues>({ control, name, options,
 			onValueChange={field.onChange}
 			dropdownIconColor={palette.ink}
 			itemStyle={text}
-			style={!wheel && { ...text, flex: 1, minWidth: 0, minHeight: 48, borderWidth: 0, backgroundColor: palette.field }}>
+			style={
+				!wheel && { ...text, flex: 1, minWidth: 0, minHeight: 48, borderWidth: 0, backgroundColor: palette.field }
+			}>
 			{Object.entries(options).map(([value, label]) => (
 				<Picker.Item key={value} value={value} label={label} />
 			))}
@@ -39,7 +46,11 @@ export const SelectField = <Typed extends FieldValues>({ control, name, options,
 	return (
 		<Labelled {...labelled}>
 			{wheel ? (
-				<Tap aria-label={`${labelled.label}: ${options[field.value]}`} aria-expanded={open} className={fieldBox()} onPress={() => setOpen(!open)}>
+				<Tap
+					aria-label={`${labelled.label}: ${options[field.value]}`}
+					aria-expanded={open}
+					className={fieldBox()}
+					onPress={() => setOpen(!open)}>
 					<Text className='flex-1'>{options[field.value]}</Text>
 					<Icon name='chevron-expand' />
 				</Tap>

@@ -5,7 +5,8 @@ const anyOf = (allowed: RegExp, text: string): MaskArray => text.split('').map((
 const digitsIn = (pattern: string): MaskArray => [...pattern].map((mark) => (mark === '0' ? /\d/ : mark));
 
 /** Follows the digits and separators as typed. It drops only a pasted currency sign, since the field shows its own. */
-export const moneyMask = (text = ''): MaskArray => anyOf(/^[-\s]*\p{Sc}|\d\s*\p{Sc}$/u.test(text) ? /\P{Sc}/u : /./, text);
+export const moneyMask = (text = ''): MaskArray =>
+	anyOf(/^[-\s]*\p{Sc}|\d\s*\p{Sc}$/u.test(text) ? /\P{Sc}/u : /./, text);
 
 /** Shapes a North American number. One with a country code, an extension or a word stays as typed. */
 export const northAmericanPhoneMask = (text = ''): MaskArray => {

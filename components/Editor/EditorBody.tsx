@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { Button, List, Section } from '@/components/ui';
+import type { LineItem } from '@/types/document';
+import { LINE_KINDS, type LineKind } from '@/types/lineKind';
+import { KIND_HEADINGS } from '@/utils/documents/labels';
+import { EditorNotices } from './EditorNotices';
+import { HeaderCard } from './HeaderCard';
+import { LineCard } from './LineCard';
+import { PaymentList } from './PaymentList';
+import { ReminderLog } from './ReminderLog';
+import type { EditorSectionProps } from './sheetTypes';
+import { TextSections } from './TextSections';
+import { TotalsCard } from './TotalsCard';
+
+interface GroupHeading {
+	id: LineKind;
+}
+
+const isLine = (row: GroupHeading | LineItem): row is LineItem => 'description' in row;
+
+/** Flattens the lines into list rows. An empty group keeps its heading only while lines can be added to it. */
+const buildRows = (lines: LineItem[], isEditable: boolean): (GroupHeading | LineItem)[] =>
+	LINE_KINDS.flatMap((kind) => {
+		const group = lines.filter((line) => line.kind === kind);
+		return group.length > 0 || isEditable ? [{ id: kind }, ...group] : [];
+	});
+
+export const EditorBody = memo(function EditorBody(props: EditorSectionProps): ReactNode {
+	const { document, onOpenSheet } = props;
+	const isEditable = canEdit(document);
+
+	const renderHeading = (kind: LineKind): ReactNode => (
+		<Section
+			title={KIND_HEADINGS[kind]}
+			action={
+				isEditable && {
+					label: 'Add',
+					'aria-label': `Add ${kind}`,
+					icon: 'add-circle-outline',
+					onPress: () => onOpenSheet({ name: 'newLine', kind }),
+				}
+			}
+		/>
+	);
+
+	return (
+		<List
+			items={buildRows(document.lines, isEditable)}
+			getItemType={(row) => (isLine(row) ? 'line' : 'heading')}
+			row={(row) =>
+				isLine(row) ? (
+					<LineCard line={row} currency={document.currency} isEditable={isEditable} onOpenSheet={onOpenSheet} />
+				) : (
+					renderHeading(row.id)
+				)
+			}
+			header={
+				<>
+					<HeaderCard {...props} />
+					<EditorNotices document={document} />
+				</>
+			}
+			footer={
+				<>
+					<TotalsCard {...props} />
+					{isEditable && (
+						<Button
+							variant='outline'
+							icon='mic-outline'
+							label='Say more lines'
+							onPress={() => router.push(`/capture?into=${document.id}`)}
+						/>
+					)}
+					<PaymentList document={document} />
+					<ReminderLog reminders={document.reminders} />
+					<TextSections {...props} />
+				</>
+			}
+		/>
+	);
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { DocumentProps } from '@/components/Documents/WithDocument';
+import { Button, Notice, type ButtonProps } from '@/components/ui';
+import { useFormat } from '@/hooks/ui/useFormat';
+import type { DocumentLink } from '@/types/document';
+import { longDate } from '@/utils/dates';
+import { DueNotificationOffer } from './DueNotificationOffer';
+
+const buildOpenAction = ({ id, number }: DocumentLink): ButtonProps => ({
+	label: `Open ${number}`,
+	onPress: () => router.replace(`/document/${id}`),
+});
+
+export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
+	const { money } = useFormat();
+	const { invoice, estimate, signature, status, balanceCents, currency } = document;
+	const isOverpaid = document.payments.length > 0 && balanceCents < 0;
+
+	return (
+		<>
+			{document.needsReview && (
+				<Notice
+					tone='warning'
+					icon='eye-outline'
+					title='Check every amount'
+					message='These lines were drafted from your words.'
+				/>
+			)}
+			{invoice && (
+				<Notice
+					icon='lock-closed'
+					title='Read-only'
+					message='This estimate has become an invoice.'
+					actions={[buildOpenAction(invoice)]}
+				/>
+			)}
+			{signature && <Notice tone='success' title={`Signed by ${signature.name}`} message={longDate(signature.date)} />}
+			{status === 'void' && (
+				<Notice icon='ban' title='Void' message='It keeps its number and is left out of your totals.' />
+			)}
+			{isOverpaid && (
+				<Notice
+					tone='warning'
+					title={`Overpaid by ${money(-balanceCents, currency)}`}
+					message='The payments are more than the total.'
+				/>
+			)}
+			{status === 'unpaid' && document.lines.length > 0 && <DueNotificationOffer />}
+			{estimate && (
+				<Button
+					{...buildOpenAction(estimate)}
+					variant='link'
+					icon='link-outline'
+					label={`From ${estimate.number}`}
+					className='-my-2 -ml-2 self-start'
+				/>
+			)}
+		</>
+	);
+};

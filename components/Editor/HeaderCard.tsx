@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StatusBadge } from '@/components/Documents/StatusBadge';
+import { cn, Split, TapCard, Text, YIELDS } from '@/components/ui';
+import { shortDate } from '@/utils/dates';
+import { dueOrPaidLabel, NO_CUSTOMER } from '@/utils/documents/labels';
+import { dotted } from '@/utils/wording';
+import type { EditorSectionProps } from './sheetTypes';
+
+export const HeaderCard = ({ document, onOpenSheet }: EditorSectionProps): ReactNode => {
+	const { customerSnapshot, issueDate, validUntil } = document;
+	const isEditable = canEdit(document);
+	const showsAddCustomer = isEditable && !customerSnapshot;
+	const validity = validUntil && `valid until ${shortDate(validUntil, issueDate)}`;
+
+	return (
+		<TapCard
+			disabled={!isEditable}
+			accessibilityHint='Edits the customer and dates'
+			onPress={() => onOpenSheet({ name: 'details' })}>
+			<Split>
+				<View className={cn(YIELDS, 'gap-0.5')}>
+					<Text look='strong' tone={showsAddCustomer ? 'link' : 'ink'}>
+						{showsAddCustomer ? 'Add customer' : (customerSnapshot?.name ?? NO_CUSTOMER)}
+					</Text>
+					<Text look='caption'>{dotted(shortDate(issueDate), validity, dueOrPaidLabel(document, issueDate))}</Text>
+				</View>
+				<StatusBadge document={document} />
+			</Split>
+		</TapCard>
+	);
+};

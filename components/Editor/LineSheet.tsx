@@ -1,0 +1,150 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoicesField, Field, FormSheet, MoneyField, NumberField, Toggle, ToggleField, Wrap } from '@/components/ui';
+import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
+import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
+import { useProfile } from '@/hooks/profile/useProfile';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { usePrompts } from '@/hooks/ui/usePrompts';
+import type { PriceItem } from '@/types/priceItem';
+import { KIND_LABELS } from '@/utils/documents/labels';
+import { editedLine, type NewLine } from '@/utils/documents/lines';
+import { lineCents } from '@/utils/money';
+import { dotted } from '@/utils/wording';
+import { createAmountSchema, createLineSchema, type LineFormValues } from './lineForm';
+import { LineOrder } from './LineOrder';
+import { PriceSuggestions } from './PriceSuggestions';
+import type { EditorSheetProps } from './sheetTypes';
+
+interface LineSheetProps extends EditorSheetProps {
+	/** `null` for a line that is being added. */
+	lineId: string | null;
+	initialLine: NewLine;
+	isCredit: boolean;
+}
+
+export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: LineSheetProps): ReactNode => {
+	const { saveLine, removeLine } = useDocumentChanges(document.id);
+	const { taxableKinds } = useProfile();
+	const { ask } = usePrompts();
+	const format = useFormat();
+	const book = usePriceBook();
+	// Holds the price source, which selecting a price book item replaces.
+	const [sourceLine, setSourceLine] = useState(initialLine);
+	const bookItem = book?.all.find(({ id }) => id === sourceLine.priceItemId);
+
+	const initialCents = initialLine.unitPriceCents;
+	const schemas = useMemo(
+		() => ({
+			line: createLineSchema(format.separator, isCredit),
+			amount: createAmountSchema(format.separator, isCredit),
+		}),
+		[format.separator, isCredit],
+	);
+	const form = useForm({
+		resolver: zodResolver(schemas.line),
+		defaultValues: {
+			kind: initialLine.kind,
+			description: initialLine.description,
+			qty: format.typedNumber(initialLine.qty),
+			unit: initialLine.unit,
+			unitPriceCents: format.typedMoney(initialCents === null ? null : Math.abs(initialCents)),
+			taxable: initialLine.taxable === taxableKinds[initialLine.kind] ? null : (initialLine.taxable ?? null),
+			updatesBook: false,
+		},
+	});
+	const { control } = form;
+	const [kind, description, qty, unitPriceCents, taxable] = useWatch({
+		control,
+		name: ['kind', 'description', 'qty', 'unitPriceCents', 'taxable'],
+	});
+	const amount = schemas.amount.safeParse({ qty, unitPriceCents }).data;
+	const lineTotal = amount && amount.unitPriceCents !== null && format.money(lineCents(amount), document.currency);
+
+	const selectPriceItem = (item: PriceItem): void => {
+		setSourceLine(applyPriceItem(sourceLine, item));
+		const itemValues = {
+			kind: item.kind,
+			description: item.name,
+			unit: item.unit,
+			unitPriceCents: format.typedMoney(item.unitPriceCents),
+		};
+		form.reset({ ...form.getValues(), ...itemValues, updatesBook: false }, { keepDefaultValues: true });
+	};
+
+	const submitLine = ({ updatesBook, ...values }: LineFormValues): Promise<boolean> => {
+		const line = editedLine(sourceLine, { ...values, taxable: values.taxable ?? taxableKinds[values.kind] });
+		const bookUpdate = bookItem ? 'remember' : 'add';
+		return saveLine({ lineId, line, book: updatesBook ? bookUpdate : undefined });
+	};
+
+	const confirmAndRemove = async (id: string): Promise<boolean> => {
+		const isConfirmed = await ask({
+			title: 'Remove this line?',
+			message: initialLine.description,
+			yes: 'Remove',
+			destructive: true,
+		});
+		return isConfirmed && removeLine(id);
+	};
+
+	const showsSuggestions = !isCredit && (description !== sourceLine.description || description === '');
+
+	return (
+		<FormSheet
+			form={form}
+			title={`${lineId ? 'Edit' : 'Add'} ${isCredit ? 'credit' : 'line'}`}
+			saveLabel={dotted('Save', lineTotal)}
+			onSave={submitLine}
+			remove={lineId !== null && { label: 'Remove', run: () => confirmAndRemove(lineId) }}
+			onClose={onClose}>
+			<ChoicesField control={control} name='kind' label='Kind' options={KIND_LABELS} />
+			<Field
+				control={control}
+				name='description'
+				label='Description'
+				multiline={initialLine.description.length > 40}
+				placeholder={isCredit ? 'What it is for' : 'Type, or search your price book'}
+			/>
+			{showsSuggestions && book && (
+				<PriceSuggestions
+					book={book}
+					query={description}
+					kind={kind}
+					currency={document.currency}
+					onSelect={selectPriceItem}
+				/>
+			)}
+			<Wrap>
+				<NumberField control={control} name='qty' label='Quantity' className='grow basis-[4.5rem]' />
+				<Field control={control} name='unit' label='Unit' autoCapitalize='none' className='grow basis-[4.5rem]' />
+				<MoneyField
+					control={control}
+					name='unitPriceCents'
+					label={isCredit ? 'Credit amount' : 'Unit price'}
+					currency={document.currency}
+					autoFocus={lineId !== null && initialCents === null}
+					className='grow-[2] basis-[8rem]'
+				/>
+			</Wrap>
+			<View>
+				{!isCredit && (
+					<ToggleField
+						control={control}
+						name='updatesBook'
+						label={bookItem ? 'Remember this price' : 'Add to price book'}
+						hint={bookItem && `Your price book has ${bookItem.name} at ${format.rate(bookItem, document.currency)}`}
+					/>
+				)}
+				<Toggle
+					label='Taxable'
+					value={taxable ?? taxableKinds[kind]}
+					onChange={(value) => form.setValue('taxable', value, { shouldDirty: true })}
+				/>
+				{lineId !== null && <LineOrder document={document} lineId={lineId} kind={initialLine.kind} />}
+			</View>
+		</FormSheet>
+	);
+};
