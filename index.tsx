@@ -5,6 +5,7 @@ import { App } from '@/App';
 import { createApi } from '@/platform/api';
 import { createStoreBilling } from '@/platform/billing';
 import { createCredentials } from '@/platform/credentials';
+import { createICloudFolder } from '@/platform/iCloudFolder';
 import { keychain } from '@/platform/keychain';
 import { createPhoneServices } from '@/platform/phone';
 import { MicrophoneProvider } from '@/platform/recorder/MicrophoneProvider';
@@ -20,7 +21,7 @@ const services: Services = {
 	...phone,
 	api: createApi({ baseUrl, ...createCredentials(keychain, billing, phone.device.newId) }),
 	billing,
-	cloudFolder: null,
+	cloudFolder: createICloudFolder(),
 };
 
 const Root = () => (

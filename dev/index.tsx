@@ -12,6 +12,7 @@ import type { Services } from '@/services';
 import { createDevApi } from './app/api';
 import { localBilling } from './app/billing';
 import { createBrowserServices } from './app/browser';
+import { createBrowserCloudFolder } from './app/cloudFolder';
 import { DEV_SERVER_URL } from './app/serverUrl';
 import { useDevStore } from './app/store';
 
@@ -27,7 +28,7 @@ const services: Services = {
 	...phone,
 	api: createDevApi(DEV_SERVER_URL, credentials),
 	billing: localBilling,
-	cloudFolder: null,
+	cloudFolder: inBrowser ? createBrowserCloudFolder(DEV_SERVER_URL) : null,
 };
 
 const Root = () => {

@@ -3,10 +3,11 @@ import { setClock } from '@/store/clock';
 import { settingsStore } from '@/store/settings';
 import type { Unsubscribe } from '@/types/basics';
 import { checkEntitlement } from './entitlement';
+import { startMirror } from './mirror/scheduler';
 import { reconcileNotices } from './notices';
 import type { Runtime } from './runtime';
 
-/** Keeps the day, the plan and the notifications current for as long as the app runs. */
+/** Keeps the day, the plan, the notifications and the mirror current for as long as the app runs. */
 export const startUpkeep = (runtime: Runtime): Unsubscribe => {
 	const { device, billing } = runtime.services;
 	let midnight: ReturnType<typeof setTimeout> | undefined;
@@ -30,6 +31,7 @@ export const startUpkeep = (runtime: Runtime): Unsubscribe => {
 	const stops = [
 		() => clearTimeout(midnight),
 		device.onForeground(catchUp),
+		startMirror(runtime),
 		billing.onReceipt(() => void checkEntitlement(runtime)),
 		runtime.db.onChange((tables) => tables.has('documents') && reconcile()),
 		settingsStore.subscribe((now, before) => now.dueNotices !== before.dueNotices && reconcile()),

@@ -14,7 +14,7 @@ import {
 import { priceItemSchema } from './priceItem';
 import { businessProfileSchema, logoSchema } from './profile';
 
-const profileDetailsSchema = businessProfileSchema.extend({ logo: logoSchema.nullable() }).partial().strict();
+const profileDetailsSchema = businessProfileSchema.extend({ logo: logoSchema.nullable() }).partial();
 
 /** What travels of each table. A change here is a new `FORMAT_VERSION`. Parents come before their parts. */
 export const ROW_SCHEMAS = {
@@ -62,6 +62,11 @@ export type FileFault = 'damaged' | 'newer_version';
 
 /** How many files a sync left to try again, by cause. */
 export type FilesLeft = Record<FileFault | 'downloading', number>;
+
+/** The result of the latest sync. `folder_changed` means that the folder was erased or the account was switched. */
+export type SyncState = 'starting' | 'connected' | 'signed_out' | 'folder_changed' | 'failed';
+
+export type MirrorState = SyncState | 'unsupported' | 'disabled';
 
 export interface Progress {
 	done: number;

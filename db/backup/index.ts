@@ -1,4 +1,4 @@
-import { notInArray, sql } from 'drizzle-orm/sql';
+import { sql } from 'drizzle-orm/sql';
 import type { Backup } from '@/types/backup';
 import { rowsToRestore } from '@/utils/backup/restore';
 import { chunksOf } from '@/utils/lists';
@@ -9,6 +9,7 @@ import { readAround, readOwned } from '../mirror/read';
 import { mirrorRows } from '../mirror/schema';
 import { storeRows } from '../mirror/store';
 import { rehomeDeposits } from '../mirror/stranded';
+import { documents } from '../schema';
 import type { Tx } from '../transaction';
 
 const liveOwners = (tx: Tx) =>
@@ -34,7 +35,12 @@ export const restoreBackup = async (tx: Tx, { batches }: Backup, onBatch?: (done
 	await rehomeDeposits(tx);
 };
 
-/** For a phone that can never mirror: a backup has no use for the traces of what was deleted whole. */
-export const forgetDeleted = async (tx: Tx): Promise<void> => {
-	await tx.sql.delete(mirrorRows).where(notInArray(mirrorRows.owner, liveOwners(tx)));
+/** Returns `createdAt` of the first stored document, or null if there is none. Ordering by rowid avoids a scan. */
+export const readFirstDocumentTime = async (tx: Tx): Promise<number | null> => {
+	const [first] = await tx.sql
+		.select({ createdAt: documents.createdAt })
+		.from(documents)
+		.orderBy(sql`rowid`)
+		.limit(1);
+	return first?.createdAt ?? null;
 };

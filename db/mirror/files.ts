@@ -67,6 +67,20 @@ export const claimRows = async (tx: Tx, name: string, writer: string, source: Ro
 	return owned.filter((row) => files.has(row.file) || (paid.has(row.owner) && row.values));
 };
 
+/** True if any row came from, or was saved to, a file that `writerId` did not write. */
+export const hasRowsFromOtherWriters = async (tx: Tx, writerId: string): Promise<boolean> => {
+	const otherFileIds = tx.sql
+		.select({ id: mirrorFiles.id })
+		.from(mirrorFiles)
+		.where(sql`${mirrorFiles.writer} is not ${writerId}`);
+	const rows = await tx.sql
+		.select({ id: mirrorRows.id })
+		.from(mirrorRows)
+		.where(inArray(mirrorRows.file, otherFileIds))
+		.limit(1);
+	return rows.length > 0;
+};
+
 const isAmong = (names: string[]): SQL => among(mirrorFiles.name, names);
 
 /** For files that are not in iCloud: what they held waits to be saved, and should they turn up they are read anew. */

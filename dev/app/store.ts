@@ -32,6 +32,9 @@ interface DevState {
 	/** Oldest first. */
 	sharedTexts: string[];
 	nextContact: Contact | 'cancelled' | 'denied';
+
+	/** The account name of the dev cloud folder. Null means signed out. */
+	cloudAccount: string | null;
 }
 
 const DEFAULTS: DevState = {
@@ -56,6 +59,7 @@ const DEFAULTS: DevState = {
 	notices: [],
 	noticePermission: 'undetermined',
 	sharedTexts: [],
+	cloudAccount: null,
 	nextContact: {
 		name: 'Rosa Delgado',
 		phone: '(503) 555-0142',

@@ -5,6 +5,7 @@ import { atMost } from '@/server/http/body';
 import type { BackendParts } from '@/server/parts';
 import { STAND_IN_HEADER } from '@/test/msw/switches';
 import { guardAccess, type DevEnv } from './access';
+import { createCloudFolderRoutes } from './cloudFolder';
 import { printRoute } from './printRoute';
 import { standInRoutes } from './standIn';
 
@@ -18,6 +19,7 @@ export const createDevApp = (parts: BackendParts): Hono<DevEnv> => {
 	return new Hono<DevEnv>()
 		.use(guardAccess, cors({ origin: (loopbackOrigin) => loopbackOrigin, allowHeaders, maxAge: 600 }))
 		.post('/dev/print', atMost(PRINT_BYTES), printRoute)
+		.route('/dev/icloud', createCloudFolderRoutes())
 		.route('/stand-in', standInRoutes)
 		.all('*', (call) => backend.fetch(call.req.raw, call.env));
 };

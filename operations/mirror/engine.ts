@@ -14,7 +14,7 @@ import {
 import type { CloudFolder } from '@/services/cloudFolder';
 import type { Device } from '@/services/device';
 import type { FilesLeft, Progress } from '@/types/mirror';
-import { isMirrorFileName, mirrorFileName, readMirrorFile, writeMirrorFile } from '@/utils/mirror/file';
+import { getWriterId, isMirrorFileName, mirrorFileName, readMirrorFile, writeMirrorFile } from '@/utils/mirror/file';
 
 /** One device's side of the mirror. Only one of this file's functions may run on it at a time. */
 export interface Mirror {
@@ -33,30 +33,45 @@ const namesOf = (files: KnownFile[]): string[] => files.map(({ name }) => name);
 
 const listFiles = async (folder: CloudFolder): Promise<string[]> => (await folder.list()).filter(isMirrorFileName);
 
-/** Merges each file that is new to this device, in a transaction of its own. Gives what it had to leave for later. */
+/** True if this database has synced before and the folder lists no file from any writer that it knows. */
+export const hasFolderChanged = async ({ db, folder }: Mirror): Promise<boolean> => {
+	const knownWriterIds = new Set(namesOf(await db.read(readKnownFiles)).map(getWriterId));
+	if (knownWriterIds.size === 0) return false;
+	return !(await listFiles(folder)).some((name) => knownWriterIds.has(getWriterId(name)));
+};
+
+/**
+ * Merges each unknown file in its own transaction, and returns the counts of files skipped until the next call.
+ * If there are unknown files, `onProgress` is called before the first and after each.
+ */
 export const readNewFiles = async (
 	{ db, folder, writer }: Mirror,
-	onProgress?: (progress: Progress) => void,
+	onProgress?: (progress: Progress) => unknown,
 ): Promise<FilesLeft> => {
-	const listed = new Set(await listFiles(folder));
-	const known = await db.read(readKnownFiles);
-	const ownFiles = new Set(known.filter((file) => file.writer === writer).map(({ id }) => id));
-	const knownNames = new Set(namesOf(known));
-	const fresh = [...listed].filter((name) => !knownNames.has(name));
-	const left: FilesLeft = { downloading: 0, damaged: 0, newer_version: 0 };
+	const listedNames = new Set(await listFiles(folder));
+	const knownFiles = await db.read(readKnownFiles);
+	const ownFileIds = new Set(knownFiles.filter((file) => file.writer === writer).map(({ id }) => id));
+	const knownNames = new Set(namesOf(knownFiles));
+	const newNames = [...listedNames].filter((name) => !knownNames.has(name));
+	const skipped: FilesLeft = { downloading: 0, damaged: 0, newer_version: 0 };
+	let doneCount = listedNames.size - newNames.length;
 
-	for (const [index, name] of fresh.entries()) {
-		onProgress?.({ done: index - left.downloading, of: fresh.length });
+	if (newNames.length > 0) await onProgress?.({ done: doneCount, of: listedNames.size });
+	for (const name of newNames) {
 		const text = await folder.read(name);
 		const file = text === null ? ({ ok: false, reason: 'downloading' } as const) : readMirrorFile(text);
-		if (file.ok) await db.write((tx) => mergeFile(tx, name, file.value, ownFiles));
-		else left[file.reason]++;
+		if (file.ok) await db.write((tx) => mergeFile(tx, name, file.value, ownFileIds));
+		else skipped[file.reason]++;
+		if (text !== null) doneCount++;
+		await onProgress?.({ done: doneCount, of: listedNames.size });
 	}
 
-	// Another device's file may have given way to one that is still on its way here.
-	const gone = known.filter(({ id, name }) => !listed.has(name) && (ownFiles.has(id) || left.downloading === 0));
-	if (gone.length > 0) await db.write((tx) => forgetFiles(tx, namesOf(gone)));
-	return left;
+	// Another writer's missing file may have been compacted into one that is still downloading.
+	const missingFiles = knownFiles.filter(
+		({ id, name }) => !listedNames.has(name) && (ownFileIds.has(id) || skipped.downloading === 0),
+	);
+	if (missingFiles.length > 0) await db.write((tx) => forgetFiles(tx, namesOf(missingFiles)));
+	return skipped;
 };
 
 const writeFiles = async ({ db, folder, device, writer }: Mirror, source: RowSource): Promise<number> => {
@@ -93,8 +108,13 @@ export const compactFiles = async (mirror: Mirror): Promise<void> => {
 	for (const { name, retiredAt } of own) if (retiredAt !== null && retiredAt <= cutoff) await folder.remove(name);
 };
 
-/** Removes every device's files. Nothing on this one is deleted. */
-export const eraseFiles = async ({ db, folder }: Mirror): Promise<void> => {
-	for (const name of await listFiles(folder)) await folder.remove(name);
+/** Marks every row as pending and every file as unread, so that the next sync exchanges all data. */
+export const resetFileIndex = async ({ db }: Mirror): Promise<void> => {
 	await db.write(async (tx) => forgetFiles(tx, namesOf(await readKnownFiles(tx))));
+};
+
+/** Deletes every writer's files from the folder. Local records are unchanged. */
+export const eraseFiles = async (mirror: Mirror): Promise<void> => {
+	for (const name of await listFiles(mirror.folder)) await mirror.folder.remove(name);
+	await resetFileIndex(mirror);
 };

@@ -10,6 +10,8 @@ export const mirrorFileName = (writer: string, newId: string): string => `sayso_
 
 export const isMirrorFileName = (name: string): boolean => /^sayso_.+\.json$/.test(name);
 
+export const getWriterId = (fileName: string): string | undefined => fileName.split('_')[1];
+
 export const writeMirrorFile = (rows: readonly RowState[]): string => seal(FORMAT, packBatch(rows));
 
 export const readMirrorFile = (text: string): Outcome<RowState[], FileFault> => unseal(FORMAT, text, unpackBatch);

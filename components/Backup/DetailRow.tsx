@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Split, Text } from '@/components/ui';
+
+interface DetailRowProps {
+	label: string;
+	value: string;
+}
+
+export const DetailRow = ({ label, value }: DetailRowProps): ReactNode => (
+	<Split accessible>
+		<Text look='caption'>{label}</Text>
+		<Text look='label'>{value}</Text>
+	</Split>
+);

@@ -1,0 +1,9 @@
+import { keptStore } from './kept';
+
+interface BackupHistory {
+	/** The creation time of the newest backup file that was shared from, or restored on, this device. */
+	lastBackupAt: number | null;
+	reminderDismissedAt: number | null;
+}
+
+export const backupStore = keptStore<BackupHistory>('backup', { lastBackupAt: null, reminderDismissedAt: null });
