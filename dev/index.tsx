@@ -13,6 +13,7 @@ import { createDevApi } from './app/api';
 import { localBilling } from './app/billing';
 import { createBrowserServices } from './app/browser';
 import { createBrowserCloudFolder } from './app/cloudFolder';
+import { DeveloperSection } from './app/Developer/DeveloperSection';
 import { DEV_SERVER_URL } from './app/serverUrl';
 import { useDevStore } from './app/store';
 
@@ -28,6 +29,7 @@ const services: Services = {
 	...phone,
 	api: createDevApi(DEV_SERVER_URL, credentials),
 	billing: localBilling,
+	SettingsExtra: DeveloperSection,
 	cloudFolder: inBrowser ? createBrowserCloudFolder(DEV_SERVER_URL) : null,
 };
 

@@ -1,1 +1,1 @@
-export { BusinessPage as default } from '@/components/Profile/pages';
+export { BusinessPage as default } from '@/components/Profile/BusinessPage';

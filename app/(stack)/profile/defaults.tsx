@@ -1,1 +1,1 @@
-export { DefaultsPage as default } from '@/components/Profile/pages';
+export { DefaultsPage as default } from '@/components/Profile/DefaultsPage';

@@ -1,1 +1,1 @@
-export { HowToPayPage as default } from '@/components/Profile/pages';
+export { HowToPayPage as default } from '@/components/Profile/HowToPayPage';

@@ -1,1 +1,0 @@
-export { NumberingPage as default } from '@/components/Profile/pages';

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import type { DocumentProps } from '@/components/Documents/WithDocument';
+import { Button, Field, goBack, Screen, Text } from '@/components/ui';
+import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
+import { LIMITS } from '@/types/limits';
+import { fingerprintOf } from '@/utils/documents/fingerprint';
+import { textRule } from '@/utils/fieldRules';
+import { SignaturePad } from './SignaturePad';
+import { SigningSummary } from './SigningSummary';
+
+const signingSchema = z.object({
+	name: textRule(LIMITS.nameChars).min(1, 'Enter your name.'),
+	// A path without a line segment is a stray tap, not a signature.
+	path: z.string().includes('L', { error: 'Sign in the box with your finger.' }),
+});
+
+export const Signing = ({ document }: DocumentProps): ReactNode => {
+	const { sign } = useDocumentChanges(document.id);
+	const form = useForm({
+		resolver: zodResolver(signingSchema),
+		defaultValues: { name: document.customerSnapshot?.name ?? '', path: '' },
+	});
+
+	const submitSignature = form.handleSubmit(async (signature) => {
+		if (await sign({ ...signature, fingerprint: fingerprintOf(document, document.lines) })) goBack();
+	});
+
+	return (
+		<Screen
+			title={`Accept ${document.number}`}
+			footer={<Button icon='checkmark' label='Accept and sign' onPress={submitSignature} />}>
+			{/* On iOS a stroke to the right would otherwise trigger the swipe-back gesture. */}
+			<Stack.Screen options={{ gestureEnabled: false }} />
+			<SigningSummary document={document} />
+			<Field control={form.control} name='name' label='Your name' autoCapitalize='words' autoCorrect={false} />
+			<Controller
+				control={form.control}
+				name='path'
+				render={({ field, fieldState }) => <SignaturePad error={fieldState.error?.message} onChange={field.onChange} />}
+			/>
+			<Text look='caption'>By signing, you accept this estimate and its terms.</Text>
+		</Screen>
+	);
+};
