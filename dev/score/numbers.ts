@@ -9,7 +9,8 @@ interface NumberCase {
 	anyOf?: number[][];
 }
 
-const TOLERANCE = 1e-9;
+/** Cases give repeating decimals to six places. */
+const TOLERANCE = 1e-6;
 
 const areEqual = (actual: readonly number[], expected: readonly number[] = []): boolean =>
 	actual.length === expected.length &&

@@ -92,6 +92,12 @@ const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lum
 		: null;
 };
 
+/** Converts "a pair of springs" to a count of 2 where the price is for one spring. */
+const convertAmount = (amount: Figure, unit: string | null, entry: Entry | null): Figure =>
+	amount.unit === 'pair' && unit === EACH && !/pair|set|s$/i.test(entry?.item.name ?? '')
+		? { ...amount, role: 'count', value: amount.value * 2, unit: null }
+		: amount;
+
 const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
 	const crew =
 		amount?.role === 'duration' ? mention.terms.find((term): term is Figure => term.role === 'crew') : undefined;
@@ -104,7 +110,12 @@ export const pricingOf = (mention: Mention): Pricing => {
 	const prices = pricesOf(mention).filter((figure) => !bareAmounts.includes(figure));
 	const price = prices.at(-1);
 	const entry = entryOf(mention.match);
-	const said = amountFor(mention, amounts, price?.unit ?? entry?.unit ?? null);
+	const unit = price?.unit ?? entry?.unit ?? null;
+	const said = amountFor(
+		mention,
+		amounts.map((amount) => convertAmount(amount, unit, entry)),
+		unit,
+	);
 
 	if (price) {
 		const basis = said ? basisOf(price, mention, said) : 'lump';
@@ -112,7 +123,7 @@ export const pricingOf = (mention: Mention): Pricing => {
 		const lacksAmount =
 			price.unit !== null &&
 			(amount
-				? !!unitNamed(price.unit) && !fitsUnit(amount, price.unit)
+				? !!unitNamed(price.unit) && !fitsUnit(amount, price.unit) && amount.unit !== `sq ${price.unit}`
 				: !hasRole(mention.terms, 'a') || METERED_UNITS.includes(price.unit));
 		const spoken = [...new Set(prices.flatMap((figure) => readingsOf(figure, mention, amount)))];
 		return {

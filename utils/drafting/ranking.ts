@@ -4,13 +4,13 @@ import { HOUR } from '@/utils/text/units';
 import { readJob } from './job';
 import { namesNear, readBook, type Book } from './book';
 import { saysPart } from './book/covering';
-import { respell } from './book/spelling';
+import { correctSpelling } from './book/spelling';
 
 const MOST_ITEMS_SENT = 150;
 
 /** The items that share a telling word with the text, those most fully said first. */
 const rankItems = (text: string, book: Book): BookItem[] => {
-	const terms = respell(scanTerms(text), book);
+	const terms = scanTerms(text, (word) => correctSpelling(word, book));
 	const keys = new Set(terms.map(({ key }) => key));
 	const scored = [...namesNear(terms, book)].map(({ entry, parts }) => {
 		const said = parts.filter((part) =>

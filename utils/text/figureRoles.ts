@@ -13,6 +13,7 @@ const STREET_WORDS = wordSet('street st avenue ave road rd lane ln drive dr cour
 const HAVING_WORDS = wordSet("there's has have got need needs wants all");
 const leadsPrice = roleTest('link', 'cost', 'hearsay', 'usually', 'lump', 'together');
 const endsPrice = roleTest('lump', 'together');
+const isPriceLike = roleTest('price', 'bare');
 
 /** The nouns that a number stands before, with what describes them: "[two] new 3/4 ball valves". */
 const phraseAfter = (after: readonly Term[]): Term[] => {
@@ -38,7 +39,8 @@ const isDateOrTime = (figure: Figure, { before: [last, earlier], after }: Around
 		fitsClock &&
 		last?.text === 'at' &&
 		after.slice(0, 3).some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
-	return isYear || isTimeOfDay || (!!lead && CALENDAR_WORDS.has(lead.text));
+	const followsDate = fitsClock && last?.text === 'at' && (earlier?.role === 'other' || earlier?.role === 'talk');
+	return isYear || isTimeOfDay || followsDate || (!!lead && CALENDAR_WORDS.has(lead.text));
 };
 
 const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
@@ -53,7 +55,8 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	if (last?.end === figure.start && isNoun(last)) return { role: 'size' };
 	if (next?.start === figure.end && isNoun(next)) return { role: 'size' };
 	if (around.after.slice(1, 3).some(({ text }) => STREET_WORDS.has(text)) && isNoun(next)) return { role: 'other' };
-	if (!countsPlural && isDateOrTime(figure, around)) return { role: 'other' };
+	if ((!countsPlural || last?.role === 'a') && isDateOrTime(figure, around)) return { role: 'other' };
+	if (next?.text === 'for' && isPriceLike(afterNext) && !isNoun(around.after[2])) return { role: 'count' };
 	if (next?.text === 'of' || next?.role === 'more') return { role: 'count', unit: noun?.key };
 	if (/\/|half|quarter|eighth/.test(figure.text) && (phrase.length > 0 || figure.value < 2)) return { role: 'size' };
 	if (isArticle(last) && last?.text !== 'another' && !countsPlural)

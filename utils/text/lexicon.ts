@@ -82,6 +82,9 @@ const senseOfUnlisted = (token: Token): Sense => {
 	if (token.kind === 'mark') return { role: 'filler', key: token.text };
 	const key = stemmer(token.text);
 	const known = BY_STEM.get(key);
+	// The stemmer gives "excavator" the stem of "excavate", and "winter" that of "winterize".
+	if (known?.role === 'action' && /[eo]rs?$/.test(token.text))
+		return { role: 'thing', key: token.text.replace(/s$/, '') };
 	if (known) return known;
 	if (/^re.../.test(key) && BY_STEM.has(key.slice(2))) return { role: 'action', key };
 	return { role: /...ly$|'(ll|d|ve)$/.test(token.text) ? 'filler' : 'thing', key };

@@ -2,44 +2,78 @@ import { figureAt } from './figures';
 import { isKnownWord, senseAt } from './lexicon';
 import { findNumbers } from './numbers';
 import type { Term } from './terms';
-import { tokenize, type Token } from './tokens';
+import { textAt, tokenize, type Token } from './tokens';
+import { unitAt } from './units';
+import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
-/** A hyphen inside a word means nothing ("tune-up", "6-inch"), and the "'s" of "the tank's" is a word of its own. */
-const tidy = (tokens: readonly Token[]): Token[] =>
+/** Matches a count in parentheses, "(2) valves", at the index of its opening parenthesis. */
+const isParenthesizedCount = (tokens: readonly Token[], index: number): boolean =>
+	textAt(tokens, index) === '(' && /^\d+$/.test(textAt(tokens, index + 1)) && textAt(tokens, index + 2) === ')';
+
+/** Matches the digits of a list marker, "1." or "2)", at the start of a line. */
+const isListMarker = (tokens: readonly Token[], index: number): boolean =>
+	(index === 0 || textAt(tokens, index - 1) === '\n') &&
+	/^\d\d?$/.test(textAt(tokens, index)) &&
+	/^[.)]$/.test(textAt(tokens, index + 1));
+
+/** Removes the punctuation that carries no meaning, and rewrites the punctuation that stands for something else. */
+const normalizeMark = (token: Token, index: number, tokens: readonly Token[]): Token[] => {
+	const [before, after] = [tokens[index - 1], tokens[index + 1]];
+	const isInnerHyphen = token.text === '-' && token.joined && after?.joined;
+	if (isInnerHyphen && (after.kind === 'word' || (before?.kind === 'word' && before.text.length < 4))) return [];
+	if (isParenthesizedCount(tokens, index) || isListMarker(tokens, index - 1)) return [];
+	if (isParenthesizedCount(tokens, index - 2)) return [{ ...token, text: 'qty' }];
+	const isSeparator = token.text === '/' && !token.joined && !after?.joined && !unitAt(tokens, index + 1);
+	return [isSeparator ? { ...token, text: ',' } : token];
+};
+
+/** Expands an abbreviation, and splits the "'s" of "the tank's" into a token of its own. */
+const normalizeWord = (token: Token): Token[] => {
+	const expansion = ABBREVIATIONS.get(token.text);
+	if (expansion) return [{ ...token, text: expansion }];
+	if (!token.text.endsWith("'s") || isKnownWord(token.text)) return [token];
+	const splitOffset = token.end - 2;
+	return [
+		{ ...token, text: token.text.slice(0, -2), end: splitOffset },
+		{ ...token, text: "'s", start: splitOffset, joined: true },
+	];
+};
+
+const normalizeTokens = (tokens: readonly Token[]): Token[] =>
 	tokens.flatMap((token, index) => {
-		const [before, after] = [tokens[index - 1], tokens[index + 1]];
-		if (token.text === '-' && token.joined && after?.joined)
-			return after.kind === 'word' || (before?.kind === 'word' && before.text.length < 4) ? [] : token;
-		// "(2) valves"
-		if (token.text === ')' && tokens[index - 2]?.text === '(' && /^\d+$/.test(before?.text ?? ''))
-			return { ...token, text: 'qty' };
-		if (token.text === '(' && tokens[index + 2]?.text === ')' && /^\d+$/.test(after?.text ?? '')) return [];
-		if (token.kind !== 'word' || !token.text.endsWith("'s") || isKnownWord(token.text)) return token;
-		const split = token.end - 2;
-		return [
-			{ ...token, text: token.text.slice(0, -2), end: split },
-			{ ...token, text: "'s", start: split, joined: true },
-		];
+		if (token.kind === 'mark') return normalizeMark(token, index, tokens);
+		if (token.kind === 'word') return normalizeWord(token);
+		return isListMarker(tokens, index) ? [] : token;
 	});
 
-/** The text as words, set phrases and figures, each with the role that it has out of context. */
-export const scanTerms = (text: string): Term[] => {
-	const tokens = tidy(tokenize(text));
-	const source = { tokens, numbers: new Map(findNumbers(tokens).map((number) => [number.first, number])) };
+/**
+ * Splits `text` into words, set phrases and figures, each with its context-free role.
+ * `correctWord` is applied to every word that is neither a unit nor part of a number.
+ */
+export const scanTerms = (text: string, correctWord = (word: string): string => word): Term[] => {
+	const writtenTokens = normalizeTokens(tokenize(text));
+	const numbers = new Map(findNumbers(writtenTokens).map((number) => [number.first, number]));
+	let numberEnd = 0;
+	const tokens = writtenTokens.map((token, index) => {
+		numberEnd = numbers.get(index)?.next ?? numberEnd;
+		const isPlainWord = token.kind === 'word' && index >= numberEnd && !unitAt(writtenTokens, index);
+		return isPlainWord ? { ...token, text: correctWord(token.text) } : token;
+	});
+
 	const terms: Term[] = [];
-	let at = 0;
-	for (let token = tokens[at]; token; token = tokens[at]) {
+	let index = 0;
+	for (let token = tokens[index]; token; token = tokens[index]) {
 		const { start } = token;
-		const figure = figureAt(source, at);
+		const figure = figureAt({ tokens, numbers }, index);
 		if (figure) {
 			const { role, value, from = null, asCents = null, unit = null, key = '', next } = figure;
 			const end = tokens[next - 1]?.end ?? start;
 			terms.push({ role, text: text.slice(start, end).toLowerCase(), key, start, end, value, from, asCents, unit });
-			at = next;
+			index = next;
 		} else {
-			const { role, key, text: said, next } = senseAt(tokens, token, at);
-			terms.push({ role, text: said, key, start, end: tokens[next - 1]?.end ?? start });
-			at = next;
+			const { role, key, text: phrase, next } = senseAt(tokens, token, index);
+			terms.push({ role, text: phrase, key, start, end: tokens[next - 1]?.end ?? start });
+			index = next;
 		}
 	}
 	return terms;

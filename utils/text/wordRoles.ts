@@ -5,6 +5,7 @@ import {
 	isFigure,
 	isModifier,
 	isNoun,
+	isPlural,
 	roleTest,
 	type Term,
 	type Word,
@@ -45,7 +46,7 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
 	if (/..[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
 	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
-	if (after?.text === 'the' && (!before || isBreak(before))) return 'action';
+
 	const followsSubject = before !== undefined && /^(i|we|he|she|they|you)('\w+)?$/.test(before.text);
 	const isPredicate = before !== undefined && /^(is|are|'s|was|were|it's)$/.test(before.text) && !isNoun(after);
 	return (followsSubject && !before.text.endsWith("'ll")) || isPredicate ? 'talk' : 'thing';
@@ -64,6 +65,13 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 		!isFigure(after)
 	)
 		return 'talk';
+	if (
+		word.role === 'thing' &&
+		after?.text === 'the' &&
+		!isPlural(word) &&
+		(!before || isBreak(before) || before.role === 'want' || before.role === 'speaker')
+	)
+		return 'action';
 	if (word.role === 'thing' && !isKnownWord(word.text)) return roleOfUnknown(word, around);
 
 	switch (word.text) {

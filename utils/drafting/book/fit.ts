@@ -100,10 +100,15 @@ const isOtherSort = (fit: Fit): boolean => {
 /** "A toilet" is not "Toilet seat", and "install" or "large" alone is nothing. */
 const saysTooLittle = ({ said, unsaid, name, sameUnit, subject }: Fit): boolean => {
 	const telling = said.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
+	// A plural category noun stands for the item: "cables" for "Lift cables".
+	if (said.some(({ role, text }) => role === 'minor' && text.endsWith('s') && subject.head?.text === text))
+		return false;
 	if (said.every(({ role }) => role === 'minor' || role === 'note')) return true;
 	if (!hasPart(unsaid, 'noun', 'action')) return false;
 	if (telling.length === 0)
-		return !said.some(({ size, role }) => Number.isNaN(size?.high) || (role === 'quality' && sameUnit));
+		return !said.some(
+			({ size, role }) => Number.isNaN(size?.high) || ((role === 'quality' || role === 'size') && sameUnit),
+		);
 	const head = name.parts.findLast(({ role }) => role === 'noun');
 	if (!head || said.includes(head) || sameUnit) return false;
 	return telling.every(
@@ -149,7 +154,10 @@ export const scoreOf = (fit: Fit): number => {
 		({ text, size }) => size || subject.terms.some((term) => term.text.startsWith(text)),
 	);
 	const lacksWord = hasPart(unsaid, 'noun', 'quality');
-	const shortfall = (lacksWord ? 6 : hasPart(unsaid, 'size') ? 2 : 0) + (hasPart(unsaid, 'action') ? 3 : 0);
+	const head = name.parts.findLast(({ role }) => role === 'noun');
+	const lacksHead = head !== undefined && unsaid.includes(head) && !/[,(-]/.test(name.entry.item.name);
+	const shortfall =
+		(lacksWord ? 6 : hasPart(unsaid, 'size') ? 2 : 0) + (hasPart(unsaid, 'action') ? 3 : 0) + (lacksHead ? 1 : 0);
 	return (
 		explained - shortfall + (sameUnit ? 7 : 0) + (isAskedFor ? 4 : 0) + (isWordForWord && unsaid.length === 0 ? 0.5 : 0)
 	);

@@ -1,5 +1,5 @@
 import type { BookItem } from '@/types/api';
-import { isFigure, type Term } from '@/utils/text/terms';
+import { isAmount, isFigure, type Term } from '@/utils/text/terms';
 import { HOUR, readUnit } from '@/utils/text/units';
 import { BROAD, compoundsOf, readName, type Part } from './names';
 
@@ -20,6 +20,9 @@ export interface Book {
 	names: Name[];
 	hourly: Name[];
 	byKey: ReadonlyMap<string, Name[]>;
+	/** Every word of the names, aliases and units, in lower case. */
+	words: ReadonlySet<string>;
+	units: ReadonlySet<string>;
 }
 
 const sizeKey = (value: number, unit: string | null): string => `${value} ${unit ?? ''}`;
@@ -27,7 +30,9 @@ const sizeKey = (value: number, unit: string | null): string => `${value} ${unit
 /** What leads to a name. "Install" leads to too many, unless it is the whole name. */
 const keysOf = (parts: readonly Part[]): string[] => {
 	const telling = parts.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
-	const codes = parts.filter(({ size }) => Number.isNaN(size?.high));
+	const codes = parts.filter(
+		({ size, role, text }) => Number.isNaN(size?.high) || (role === 'minor' && text.endsWith('s')),
+	);
 	return (telling.length > 0 ? [...telling, ...codes] : parts).flatMap(({ key, compounds, size }) =>
 		size && !Number.isNaN(size.high) ? [sizeKey(size.high, size.unit), sizeKey(size.high, null)] : [key, ...compounds],
 	);
@@ -44,13 +49,27 @@ export const readBook = (items: readonly BookItem[]): Book => {
 	for (const name of names)
 		for (const key of [
 			...keysOf(name.parts),
-			...name.parts.filter(({ role }) => role === 'quality').map(({ key }) => `${key} ${name.entry.unit}`),
+			...name.parts
+				.filter(({ role }) => role === 'quality' || role === 'size')
+				.map(({ key }) => `${key} ${name.entry.unit}`),
 		]) {
 			const sharing = byKey.get(key);
 			if (sharing) sharing.push(name);
 			else byKey.set(key, [name]);
 		}
-	return { names, byKey, hourly: names.filter(({ entry }) => entry.unit === HOUR) };
+	const labels = items.flatMap(({ name, aliases, unit }) => [name, unit, ...aliases]);
+	return {
+		names,
+		byKey,
+		hourly: names.filter(({ entry }) => entry.unit === HOUR),
+		words: new Set(
+			labels
+				.join(' ')
+				.toLowerCase()
+				.match(/[a-z]+/g),
+		),
+		units: new Set(units.values()),
+	};
 };
 
 /** The names that share a telling word with the terms. */
@@ -58,7 +77,8 @@ export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
 	const near = new Set<Name>();
 	terms.forEach((term, at) => {
 		const others = isFigure(term) ? [sizeKey(term.value, term.unit)] : compoundsOf(term, undefined, terms[at + 1]);
-		if (term.role === 'quality') others.push(`${term.key} ${terms.find(isFigure)?.unit}`);
+		if (term.role === 'quality' || term.role === 'size')
+			others.push(`${term.key} ${terms.filter(isFigure).find(isAmount)?.unit}`);
 		for (const key of [term.key, ...others]) book.byKey.get(key)?.forEach((name) => near.add(name));
 	});
 	return near;

@@ -1,4 +1,4 @@
-import { isFigure, isNaming, roleTest, type SaidName, type Term } from '@/utils/text/terms';
+import { isFigure, isNaming, isNoun, isPlural, roleTest, type SaidName, type Term } from '@/utils/text/terms';
 import { namesNear, type Book, type Name } from '.';
 import { saysPart } from './covering';
 import type { Part } from './names';
@@ -66,3 +66,13 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 	}
 	return terms;
 };
+
+/** Reads a number before a unit that only `book` knows as a count: "rekey 6 cylinder", "36 panes". */
+export const markBookUnits = (terms: readonly Term[], book: Book): Term[] =>
+	terms.map((term, index) => {
+		const [noun, follower] = [terms[index + 1], terms[index + 2]];
+		if (term.role !== 'bare' || term.asCents !== null || !noun || !isNoun(noun) || !book.units.has(noun.key))
+			return term;
+		const isPrice = !isPlural(noun) && (isNaming(follower) || isFigure(follower));
+		return isPrice ? term : { ...term, role: 'count', unit: noun.key };
+	});

@@ -1,41 +1,41 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
-import { isKnownWord } from '@/utils/text/lexicon';
-import type { Term } from '@/utils/text/terms';
+import { isEverydayWord, isKnownWord, keyOf } from '@/utils/text/lexicon';
 import type { Book } from '.';
-import type { Part } from './names';
 
-const SHORTEST_MISSPELLING = 5;
-const SHORTEST_ABBREVIATION = 4;
+const MIN_MISSPELLING_LENGTH = 5;
+const MIN_PREFIX_LENGTH = 4;
+const MIN_CONTRACTION_LENGTH = 3;
 
-const sortedLetters = (word: string): string => [...word].sort().join('');
-const singular = (word: string): string => word.replace(/s$/, '');
+const sortLetters = (word: string): string => [...word].sort().join('');
+const removeVowels = (word: string): string => word.replace(/(?<=.)[aeiou]/g, '').replace(/(.)\1/g, '$1');
 
-/** A letter dropped, doubled or swapped with its neighbor, or a spelling by ear. "Stair" is no slip for "stain". */
-const isSlipFor = (said: string, meant: string): boolean => {
-	if (said[0] !== meant[0] || Math.abs(said.length - meant.length) > 2) return false;
-	if (Math.max(said.length, meant.length) < SHORTEST_MISSPELLING) return false;
-	const edits = distance(said, meant);
-	if (edits > 2) return false;
-	if (edits === 1 && (said.length !== meant.length || said.length > 7)) return true;
-	if (sortedLetters(said) === sortedLetters(meant)) return true;
-	return (edits === 1 || meant.length > 7) && doubleMetaphone(said)[0] === doubleMetaphone(meant)[0];
+/** True for a dropped, doubled or transposed letter, or a phonetic spelling. False for "stair" and "stain". */
+const isMisspelling = (word: string, bookWord: string): boolean => {
+	if (Math.abs(word.length - bookWord.length) > 2) return false;
+	if (Math.max(word.length, bookWord.length) < MIN_MISSPELLING_LENGTH) return false;
+	const editCount = distance(word, bookWord);
+	if (editCount > 2) return false;
+	if (editCount === 1 && (word.length !== bookWord.length || word.length > 7)) return true;
+	if (sortLetters(word) === sortLetters(bookWord)) return true;
+	return (editCount === 1 || bookWord.length > 7) && doubleMetaphone(word)[0] === doubleMetaphone(bookWord)[0];
 };
 
-const isShortFor = (said: string, meant: string): boolean =>
-	said.length >= SHORTEST_ABBREVIATION && meant.startsWith(said) && !isKnownWord(meant.slice(said.length));
+/** True for a prefix ("evap") or a contraction without vowels ("fncng"). */
+const isAbbreviation = (word: string, bookWord: string): boolean =>
+	bookWord.startsWith(word)
+		? word.length >= MIN_PREFIX_LENGTH && !isKnownWord(bookWord.slice(word.length))
+		: word.length >= MIN_CONTRACTION_LENGTH && word === removeVowels(bookWord);
 
-/** Reads each word that nothing knows as the price book word that it is a slip or short for, if there is one. */
-export const respell = (terms: readonly Term[], book: Book): Term[] => {
-	const bookWords = new Map<string, Part>();
-	for (const { parts } of book.names)
-		for (const part of parts) if (!part.size) bookWords.set(singular(part.text), part);
-	const spellings = [...bookWords.keys()];
-
-	return terms.map((term) => {
-		if (term.role !== 'thing' || book.byKey.has(term.key) || isKnownWord(term.text)) return term;
-		const said = singular(term.text);
-		const meant = bookWords.get(spellings.find((word) => isSlipFor(said, word) || isShortFor(said, word)) ?? '');
-		return meant ? { ...term, key: meant.key, role: meant.role === 'action' ? 'action' : 'thing' } : term;
-	});
+/** Returns the word of `book` that an unknown `word` misspells or abbreviates, or else `word` itself. */
+export const correctSpelling = (word: string, book: Book): string => {
+	if (book.words.has(word) || isKnownWord(word) || isEverydayWord(word) || book.byKey.has(keyOf(word))) return word;
+	const singular = word.replace(/s$/, '');
+	for (const bookWord of book.words) {
+		if (bookWord[0] !== word[0]) continue;
+		const bookSingular = bookWord.replace(/(?<!s)s$/, '');
+		if (isMisspelling(singular, bookSingular) || isAbbreviation(singular, bookSingular))
+			return singular === word ? bookSingular : `${bookSingular}s`;
+	}
+	return word;
 };

@@ -4,8 +4,8 @@ import { scanTerms } from '@/utils/text/scan';
 import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
-import { markSaidNames } from '../book/saidNames';
-import { respell } from '../book/spelling';
+import { markBookUnits, markSaidNames } from '../book/saidNames';
+import { correctSpelling } from '../book/spelling';
 import { applyCorrection } from './corrections';
 import { applyDetail } from './details';
 import { isPriced, namesGoods, type Job, type Mention } from './mention';
@@ -18,7 +18,15 @@ import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 const CORRECTION_REACH = 3;
 
 export const readTerms = (text: string, book: Book): Term[] =>
-	settleRoles(markSaidNames(respell(scanTerms(text), book), book));
+	settleRoles(
+		markSaidNames(
+			markBookUnits(
+				scanTerms(text, (word) => correctSpelling(word, book)),
+				book,
+			),
+			book,
+		),
+	);
 
 const mentionOf = (clause: Clause, next: Clause | undefined, book: Book): Mention => {
 	const { terms } = clause;

@@ -1,3 +1,4 @@
+import { DOING_VERBS } from '@/utils/text/vocabulary/work';
 import type { Clause } from '@/utils/text/clauses';
 import { hasRole, isAmount, isFigure, isNaming, isNoun, type Term } from '@/utils/text/terms';
 
@@ -58,16 +59,39 @@ const isHearsay = (terms: readonly Term[]): boolean => {
 		!hasRole(terms, 'speaker') &&
 		terms.some(
 			({ text }, at) =>
-				/^(sells?|charges|spent)$/.test(text) ||
+				/^(sells?|selling|sold|listing|listed|asking|charges|spent|bought|saved?)$/.test(text) ||
 				(/^(wants|said|told|was)$/.test(text) && hasPrice(terms.slice(at + 1, at + 2)) && hasRole(terms, 'person')),
 		)
 	);
 };
 
+/** True when someone else does the work: "they'll move the furniture", "her son's going to do that". */
+const isDoneByOthers = (terms: readonly Term[]): boolean => {
+	const personIndex = terms.findIndex(({ role }) => role === 'person');
+	const verbIndex = terms.findIndex(({ role, text }) => role === 'action' || DOING_VERBS.has(text));
+	if (
+		personIndex < 0 ||
+		verbIndex < personIndex ||
+		hasRole(terms, 'speaker') ||
+		terms.some(isAmount) ||
+		hasPrice(terms)
+	)
+		return false;
+	const between = terms.slice(personIndex, verbIndex);
+	if (
+		terms[personIndex - 1]?.role === 'preposition' ||
+		between.some((term) => isNoun(term) || /^(wants?|needs?|asked)/.test(term.text))
+	)
+		return false;
+	const isFuture = between.some(({ text }) => /'ll$|^(going to|gonna)$/.test(text));
+	const isOngoing = /^(doing|handling|taking care of)$/.test(terms[verbIndex]?.text ?? '');
+	return isFuture || isOngoing || terms.some(({ text }) => /^(him|her|them)sel/.test(text));
+};
+
 export const moodOf = ({ terms }: Clause, next: Clause | undefined): Mood => {
 	if (isHearsay(terms)) return 'hearsay';
 	if (isUnpriced(terms)) return 'unpriced';
-	if (isRefusal(terms)) return 'refusal';
+	if (isRefusal(terms) || isDoneByOthers(terms)) return 'refusal';
 
 	const start = terms.findIndex((term) => isNaming(term) || isAmount(term));
 	const lead = start < 0 ? terms : terms.slice(0, start);
@@ -75,6 +99,20 @@ export const moodOf = ({ terms }: Clause, next: Clause | undefined): Mood => {
 	if (hasRole(lead, 'supplied') && !hasRole(lead, 'speaker'))
 		return lead.some(({ text }) => /^(s?he has|they have)$/.test(text)) && rest.some(isAmount) ? 'report' : 'supplied';
 	if (hasRole(lead, 'not')) return 'remark';
+	if (
+		/^(with|w \/)$/.test(lead[0]?.text ?? '') &&
+		lead.slice(1).every(({ role }) => role === 'a') &&
+		rest.every(isNaming)
+	)
+		return 'list';
+	// A leading prepositional phrase only sets the topic: "for the repair I'm looking at ...".
+	if (
+		lead[0]?.role === 'preposition' &&
+		lead.at(-1)?.role === 'the' &&
+		lead.length === 2 &&
+		!rest.some((term) => isFigure(term) || term.name?.complete)
+	)
+		return 'remark';
 
 	const verb = lead.findLast(({ role }) => role === 'want' || role === 'talk' || role === 'replacement');
 	const isThirdParty = lead.some(({ role, text }) => role === 'person' || text === "they're") && !verb;

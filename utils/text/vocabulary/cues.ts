@@ -7,7 +7,8 @@ export const CUES = {
 		put me down for, throw in, throw on, toss in, tack on, start with, starting with, go with, going with, went with,
 		let's go, looking at, looking for, quote for, quoting, estimate for, invoice for, order, grab a, pick up, used, using,
 		requires, recommend, recommending, calls for, would like, she'd like, he'd like, they'd like, asked for, asked me to,
-		asked us to, asked if, don't forget, can't forget, almost forgot, forgot, write up, write it up, sold, approved, spent`,
+		asked us to, asked if, don't forget, can't forget, almost forgot, forgot, write up, write it up, sold, approved, spent,
+		take care of, taking care of, handling, tackle`,
 	correction: `
 		actually, wait, sorry, hang on, hold on, oops, my bad, my mistake, correction, on second thought, you know what,
 		i take that back, that's wrong, nope, nah, tell you what`,

@@ -3,8 +3,8 @@
  * use any of them. A trade's phrase that should find a price book item goes here.
  */
 export const SYNONYMS: Readonly<Record<string, string>> = {
-	install: 'put in, putting in, put up, putting up, put it in, put them in, put that in, put those in, inst, instl',
-	replace: 'swap, swap out, swapping out, swapped out, change, change out, changing out, switch out, r & r, repl, rplc',
+	install: 'put in, putting in, put up, putting up, put it in, put them in, put that in, put those in',
+	replace: 'swap, swap out, swapping out, swapped out, change, change out, changing out, switch out, r & r',
 	remove: `
 		rip, rip out, ripping out, tear, tear out, tearing out, tore out, tear down, tear off, tearoff, take out, taking out,
 		take down, taking down, took down, took out, pull out, cut down, get rid of, yank`,
@@ -26,35 +26,31 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	lubricate: 'lube',
 	'pressure wash': 'power wash, powerwash, power washing, pressure washing, power washed, pressure washed',
 	'tune up': 'tune',
-	'service call': 'svc call, serv call, srv call, service fee, service charge, call out, callout, s / c',
+	'service call': 'service fee, service charge, call out, callout, s / c',
 	'after hours': 'after hrs, after hour, off hours',
-	labor: 'labour, lab, lbr',
-	service: 'svc, serv',
-	charge: 'chg',
+	labor: 'labour',
+
 	helper: 'assistant, second man, second guy, extra guy',
 	overtime: 'ot',
 	mile: 'mileage',
 	permit: 'pull a permit, pull the permit, pull permit, pulling a permit, pulling the permit',
-	material: 'matl, mats, mtl',
+	material: 'mats',
 
-	small: 'sm, sml, little, smaller, tiny',
-	medium: 'med, mid size, midsize',
-	large: 'lg, lrg, big, bigger, larger, huge',
+	small: 'little, smaller, tiny',
+	medium: 'mid size, midsize',
+	large: 'big, bigger, larger, huge',
 	'extra large': 'xl',
-	standard: 'std, basic, regular, reg, normal, plain, ordinary',
-	double: 'dbl',
-	interior: 'int, inside, indoor',
-	exterior: 'ext, outside, outdoor',
+	standard: 'basic, regular, reg, normal, plain, ordinary',
+
+	interior: 'inside, indoor',
+	exterior: 'outside, outdoor',
 	'in and out':
 		'in & out, in / out, inside and out, inside & out, inside and outside, interior and exterior, both sides',
 	gray: 'grey',
 	wifi: 'wi fi',
 
 	bathroom: 'bath, ba, restroom',
-	bedroom: 'br, bdrm, bd',
-	room: 'rm',
-	apartment: 'apt',
-	basement: 'bsmt',
+	bedroom: 'br, bd',
 
 	ac: 'a / c, air conditioner, air conditioning',
 	thermostat: 'tstat, t stat, stat',

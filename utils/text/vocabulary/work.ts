@@ -1,4 +1,4 @@
-import { wordSet } from './lists';
+import { phraseList, wordSet } from './lists';
 
 /** Work verbs that can stand in for one another: "hang a fan" fits "Fan install", and "repair a fan" does not. */
 export const ACTION_FAMILIES = {
@@ -61,3 +61,8 @@ export const FEE_WORDS = wordSet(`
 	fee charge surcharge permit rental rent deliver trip travel mileage parking dump dumpster haul servicecall diagnose
 	shipping freight minimum toll
 `);
+
+/** Verbs that stand for any work: "her son will handle that". */
+export const DOING_VERBS: ReadonlySet<string> = new Set(
+	phraseList('do, doing, handle, handling, take care of, taking care of, tackle'),
+);
