@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BLANK_LINE } from '@/utils/documents/lines';
+import { BLANK_LINE, isCreditLine } from '@/utils/documents/lines';
 import { ActionsSheet } from './ActionsSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { LineSheet } from './LineSheet';

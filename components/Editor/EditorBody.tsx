@@ -4,6 +4,7 @@ import { Button, List, Section } from '@/components/ui';
 import type { LineItem } from '@/types/document';
 import { LINE_KINDS, type LineKind } from '@/types/lineKind';
 import { KIND_HEADINGS } from '@/utils/documents/labels';
+import { canEdit } from '@/utils/documents/status';
 import { EditorNotices } from './EditorNotices';
 import { HeaderCard } from './HeaderCard';
 import { LineCard } from './LineCard';

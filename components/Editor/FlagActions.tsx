@@ -5,7 +5,7 @@ import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { LineFields, LineItem } from '@/types/document';
-import { editedLine } from '@/utils/documents/lines';
+import { applyPriceItem, editedLine } from '@/utils/documents/lines';
 import { nearestItems } from '@/utils/drafting';
 import { withWirePrice } from '@/utils/priceBook';
 import { dotted } from '@/utils/wording';

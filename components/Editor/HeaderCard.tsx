@@ -4,6 +4,7 @@ import { StatusBadge } from '@/components/Documents/StatusBadge';
 import { cn, Split, TapCard, Text, YIELDS } from '@/components/ui';
 import { shortDate } from '@/utils/dates';
 import { dueOrPaidLabel, NO_CUSTOMER } from '@/utils/documents/labels';
+import { canEdit } from '@/utils/documents/status';
 import { dotted } from '@/utils/wording';
 import type { EditorSectionProps } from './sheetTypes';
 

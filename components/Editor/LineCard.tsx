@@ -4,6 +4,7 @@ import { Badge, Card, cn, Icon, Split, Tap, Text, YIELDS, type IconName } from '
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { LineItem } from '@/types/document';
 import type { FlagReason } from '@/types/draft';
+import { isCreditLine } from '@/utils/documents/lines';
 import { needsAttention } from '@/utils/documents/standing';
 import { lineCents } from '@/utils/money';
 import { FlagActions } from './FlagActions';

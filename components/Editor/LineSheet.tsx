@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { usePrompts } from '@/hooks/ui/usePrompts';
 import type { PriceItem } from '@/types/priceItem';
 import { KIND_LABELS } from '@/utils/documents/labels';
-import { editedLine, type NewLine } from '@/utils/documents/lines';
+import { applyPriceItem, editedLine, type NewLine } from '@/utils/documents/lines';
 import { lineCents } from '@/utils/money';
 import { dotted } from '@/utils/wording';
 import { createAmountSchema, createLineSchema, type LineFormValues } from './lineForm';

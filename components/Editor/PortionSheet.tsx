@@ -20,6 +20,8 @@ const createPortionSchema = (separator: DecimalSeparator) =>
 		z.object({ type: z.literal('amount'), percent: z.string(), amount: moneyRule(separator) }),
 	]);
 
+type PortionSchema = ReturnType<typeof createPortionSchema>;
+
 interface PortionSheetProps extends EditorSheetProps {
 	portion: PortionName;
 }
@@ -30,7 +32,7 @@ export const PortionSheet = ({ document, portion, onClose }: PortionSheetProps):
 	const format = useFormat();
 	const savedType = document[`${portion}Type`];
 	const savedValue = document[`${portion}Value`];
-	const form = useForm({
+	const form = useForm<z.input<PortionSchema>, unknown, z.output<PortionSchema>>({
 		resolver: zodResolver(createPortionSchema(format.separator)),
 		defaultValues: {
 			type: savedType === 'amount' ? 'amount' : 'pct',

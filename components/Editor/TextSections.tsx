@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { hasPrintedText, PrintedText } from '@/components/Documents/PrintedText';
 import { Section, TapCard, Text } from '@/components/ui';
+import { canEdit } from '@/utils/documents/status';
 import type { EditorSectionProps } from './sheetTypes';
 
 /** The free-text parts of a document. Empty parts are not rendered. */

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Card } from '@/components/ui';
+import { AmountRow, Card } from '@/components/ui';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { discountLabel, taxLabel } from '@/utils/documents/labels';
 import { depositAskedCents } from '@/utils/documents/standing';
+import { canEdit } from '@/utils/documents/status';
 import type { EditorSectionProps, PortionName } from './sheetTypes';
 
 export const TotalsCard = ({ document, onOpenSheet }: EditorSectionProps): ReactNode => {

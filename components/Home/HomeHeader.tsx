@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { OwedFigures } from '@/components/Documents/OwedFigures';
+import { StorageNotices } from '@/components/Mirror/StorageNotices';
 import { Choices } from '@/components/ui';
 import type { DocumentType, InvoiceFilter } from '@/types/document';
 
@@ -24,6 +25,7 @@ export const HomeHeader = memo(function HomeHeader({
 }: HomeHeaderProps): ReactNode {
 	return (
 		<>
+			{!searching && <StorageNotices />}
 			{!searching && <OwedFigures />}
 			<Choices tabs label='Documents' options={LISTS} value={type} onChange={onType} />
 			{type === 'invoice' && (

@@ -38,5 +38,6 @@ export const useProfileForm = <Field extends keyof BusinessProfile>(
 		[form],
 	);
 
-	return form as ProfileForm<Field>;
+	// react-hook-form cannot resolve field paths over a generic key, so the form is typed at this boundary.
+	return form as unknown as ProfileForm<Field>;
 };
