@@ -17,10 +17,13 @@ export const migrationsOnDisk = (): string[] =>
 /** Real SQLite in Node, for tests, benchmarks and the simulation. */
 export const nodeSqlite = (file = ':memory:'): SqlConnection & { close(): void } => {
 	const sqlite = new Libsql(file);
+	// Preparing a statement compiles its triggers, so statements are cached, as they are on the phone.
+	const statements = new Map<string, Libsql.Statement>();
 	return {
 		exec: async (sql) => void sqlite.exec(sql),
 		query: async (sql, params) => {
-			const statement = sqlite.prepare(sql);
+			const statement = statements.get(sql) ?? sqlite.prepare(sql);
+			statements.set(sql, statement);
 			if (statement.columns().length > 0) return statement.raw().all(params) as SqlValue[][];
 			statement.run(params);
 			return [];

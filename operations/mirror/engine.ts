@@ -92,20 +92,24 @@ const writeFiles = async ({ db, folder, device, writer }: Mirror, source: RowSou
 /** Gives the number of files that it wrote. */
 export const saveWaiting = (mirror: Mirror): Promise<number> => writeFiles(mirror, null);
 
-/** Joins this device's small files into few, and removes those that have long held nothing current. */
-export const compactFiles = async (mirror: Mirror): Promise<void> => {
+/**
+ * Rewrites this writer's small files as few once there are `minFileCount` of them, and deletes its files that have
+ * been obsolete for `RETIRED_FOR_MS`.
+ */
+export const compactFiles = async (mirror: Mirror, minFileCount = SMALL_FILES_TO_COMPACT): Promise<void> => {
 	const { db, folder, device, writer } = mirror;
-	const own = await db.read((tx) => readOwnFiles(tx, writer));
-	const small = own.filter(({ records }) => records > 0 && records < OWNERS_AT_ONCE / 2);
-	const joined = small.length >= SMALL_FILES_TO_COMPACT ? small : [];
-	const joinedIds = joined.map(({ id }) => id);
-	await writeFiles(mirror, joinedIds);
+	const ownFiles = await db.read((tx) => readOwnFiles(tx, writer));
+	const smallFiles = ownFiles.filter(({ records }) => records > 0 && records < OWNERS_AT_ONCE / 2);
+	const compactedFiles = smallFiles.length >= minFileCount ? smallFiles : [];
+	const compactedIds = compactedFiles.map(({ id }) => id);
+	await writeFiles(mirror, compactedIds);
 
-	const spent = [...joined, ...own.filter(({ records, retiredAt }) => records === 0 && retiredAt === null)];
-	if (spent.length > 0) await db.write((tx) => retireFiles(tx, namesOf(spent)));
+	const emptyFiles = ownFiles.filter(({ records, retiredAt }) => records === 0 && retiredAt === null);
+	const obsoleteNames = namesOf([...compactedFiles, ...emptyFiles]);
+	if (obsoleteNames.length > 0) await db.write((tx) => retireFiles(tx, obsoleteNames));
 
 	const cutoff = device.now().getTime() - RETIRED_FOR_MS;
-	for (const { name, retiredAt } of own) if (retiredAt !== null && retiredAt <= cutoff) await folder.remove(name);
+	for (const { name, retiredAt } of ownFiles) if (retiredAt !== null && retiredAt <= cutoff) await folder.remove(name);
 };
 
 /** Marks every row as pending and every file as unread, so that the next sync exchanges all data. */
