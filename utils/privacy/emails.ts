@@ -1,5 +1,6 @@
 import { SMALL_NUMBERS } from '@/utils/text/vocabulary/numberWords';
 import { DOMAIN_ENDINGS, EMAIL_LEADS, EMAIL_SIGNS, MAIL_HOSTS } from './vocabulary/contact';
+import { ROLES } from './vocabulary/people';
 import { STORES } from './vocabulary/trade';
 import { cover, endsPhrase, wordAt, type Finding, type Word } from './words';
 
@@ -12,7 +13,7 @@ const REACH = 24;
 const isSign = (word: Word): boolean => EMAIL_SIGNS.has(word.key);
 const isLetter = (word: Word): boolean => word.key.length === 1 && word.sense !== 'number';
 const isAttached = (word: Word): boolean => /^[._+-]?$/.test(word.gap);
-const isInPhrase = (word: Word): boolean => isAttached(word) || word.gap === ' ';
+const isInPhrase = (word: Word): boolean => isAttached(word) || /^[)\]]? ?[([]?$/.test(word.gap);
 
 /** Where "g mail dot com", "example.org" or a bare "yahoo" ends, if one starts at `first`. */
 const endOfDomain = (words: readonly Word[], first: number): number | null => {
@@ -43,20 +44,26 @@ const startAfterLead = (words: readonly Word[], last: number): number | null => 
 	return null;
 };
 
-/** Walks back over signs, letters and names. A number before a whole word is the job's: "tune up 109 simone at". */
-const startOfMailbox = (words: readonly Word[], last: number, saved: string): number => {
-	let first = last;
-	for (; first > Math.max(0, last - REACH); first--) {
-		const word = wordAt(words, first);
-		const before = wordAt(words, first - 1);
+/**
+ * The index at which the mailbox that ends at `lastIndex` starts. It spans signs, letters and words that are not about
+ * the job. A number before a whole word belongs to the job: "tune up 109 simone at".
+ */
+const findMailboxStart = (words: readonly Word[], lastIndex: number, savedMailbox: string): number => {
+	let index = lastIndex;
+	for (; index > Math.max(0, lastIndex - REACH); index--) {
+		const word = wordAt(words, index);
+		const before = wordAt(words, index - 1);
 		if (isAttached(word) || isSign(word) || isSign(before)) continue;
 		if (word.gap !== ' ') break;
-		const endsWithNumber = words.slice(first, last + 1).every(({ sense }) => sense === 'number');
-		const isSpelledDigit = isLetter(word) && isLetter(wordAt(words, first - 2)) && SMALL_NUMBERS.has(before.key);
-		const isSaved = before.key.length > 2 && before.sense !== 'grammar' && saved.includes(before.key);
-		if (!(endsWithNumber || isSpelledDigit || isSaved || isLetter(before) || before.sense === 'unknown')) break;
+		const wordCount = words.slice(index, lastIndex + 1).filter(({ sense }) => sense !== 'number').length;
+		const isSpelledDigit = isLetter(word) && isLetter(wordAt(words, index - 2)) && SMALL_NUMBERS.has(before.key);
+		const isSaved = before.key.length > 2 && before.sense !== 'grammar' && savedMailbox.includes(before.key);
+		const isFirstOfPair =
+			wordCount === 1 && word.sense !== 'unknown' && before.sense === 'everyday' && !ROLES.has(before.key);
+		const isNameOrLetter = isLetter(before) || before.sense === 'unknown';
+		if (!(wordCount === 0 || isSpelledDigit || isSaved || isFirstOfPair || isNameOrLetter)) break;
 	}
-	return first;
+	return index;
 };
 
 const findSpoken = (words: readonly Word[], savedMailbox: string): Finding[] =>
@@ -67,7 +74,7 @@ const findSpoken = (words: readonly Word[], savedMailbox: string): Finding[] =>
 		if (next === null) return [];
 		const last = index - 1;
 		if (word.gap !== '@')
-			return cover('email', words, startAfterLead(words, last) ?? startOfMailbox(words, last, savedMailbox), next);
+			return cover('email', words, startAfterLead(words, last) ?? findMailboxStart(words, last, savedMailbox), next);
 		let first = last;
 		while (first > Math.max(0, last - REACH) && isAttached(wordAt(words, first))) first--;
 		return cover('email', words, first, next);

@@ -6,10 +6,11 @@ import { findEmails } from './emails';
 import { findNames } from './names';
 import type { TextStyle } from './names/evidence';
 import { findPhones } from './phones';
+import { findVerbatimDetails, readVerbatimDetails } from './verbatim';
 import { readWords } from './words';
 
 /** Maps each text to its redacted form. The customers are read once for all of them. */
-const redactAll = (
+const redactTexts = (
 	texts: readonly string[],
 	style: TextStyle,
 	customer: Details | null,
@@ -17,6 +18,7 @@ const redactAll = (
 ): Map<string, string> => {
 	const readings = [...new Set(texts)].map((text) => ({ text, words: readWords(text) }));
 	const { names, phones, email, addresses } = readCustomers(readings, customer, others);
+	const verbatimDetails = readVerbatimDetails(customer);
 	return new Map(
 		readings.map(({ text, words }) => [
 			text,
@@ -24,6 +26,7 @@ const redactAll = (
 				...findEmails(text, words, email),
 				...findPhones(text, words, phones),
 				...findAddresses(words, addresses),
+				...findVerbatimDetails(words, verbatimDetails),
 				...findNames(words, names, style),
 			]),
 		]),
@@ -37,7 +40,7 @@ export const redactJobText = (
 	otherCustomers: readonly Details[] = [],
 ): { text: string } => {
 	const isProse = /^[A-ZÀ-Þ]/.test(text) && /[a-z]/.test(text) && /[.!?]$/.test(text.trimEnd());
-	return { text: redactAll([text], isProse ? 'prose' : 'loose', customer, otherCustomers).get(text) ?? '' };
+	return { text: redactTexts([text], isProse ? 'prose' : 'loose', customer, otherCustomers).get(text) ?? '' };
 };
 
 /** The same items in the same order, with their names, units and aliases redacted. */
@@ -47,7 +50,7 @@ export const redactBook = <T extends BookItem>(
 	otherCustomers: readonly Details[] = [],
 ): T[] => {
 	const labels = book.flatMap(({ name, unit, aliases }) => [name, unit, ...aliases]);
-	const redacted = redactAll(labels, 'label', customer, otherCustomers);
+	const redacted = redactTexts(labels, 'label', customer, otherCustomers);
 	const safe = (label: string): string => redacted.get(label) ?? '';
 	return book.map((item) => ({
 		...item,

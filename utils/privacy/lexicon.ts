@@ -36,19 +36,26 @@ const LISTS: readonly [Sense, ...Iterable<string>[]][] = [
 const SENSES = new Map<string, Sense>();
 for (const [sense, ...lists] of LISTS) for (const list of lists) for (const word of list) SENSES.set(word, sense);
 
-/** The lists hold words, not stems, so the stem gets back the letter that it may have lost. */
-const senseOfInflected = (word: string): Sense | undefined => {
+/** The forms that the lists may hold for an inflected `word`. A stem may have lost a final "e" or "y". */
+const getBaseForms = (word: string): string[] => {
+	if (word.endsWith('ings')) return [word.slice(0, -1), ...getBaseForms(word.slice(0, -1))];
+	if (word.endsWith('s')) return [word.slice(0, -1), word.replace(/(?<=[sxzho])es$/, ''), word.replace(/ies$/, 'y')];
+	const stem = stemmer(word);
+	return [stem, `${stem}e`, stem.replace(/i$/, 'y'), word.replace(/(?:ed|ing)$/, ''), word.replace(/(?:ed|ing)$/, 'e')];
+};
+
+const getInflectedSense = (word: string): Sense | undefined => {
 	if (!/^[a-z]{3,20}(?:s|ed|ing)$/.test(word)) return undefined;
-	const singular = SENSES.get(word.replace(/s$/, ''));
-	const stem = singular ? '' : stemmer(word);
-	const sense = singular ?? SENSES.get(stem) ?? SENSES.get(`${stem}e`) ?? SENSES.get(stem.replace(/i$/, 'y'));
+	const sense = getBaseForms(word)
+		.map((form) => SENSES.get(form))
+		.find(Boolean);
 	return sense && ['number', 'grammar', 'calendar'].includes(sense) ? 'everyday' : sense;
 };
 
-const listedSense = (word: string): Sense | undefined => SENSES.get(word) ?? senseOfInflected(word);
+const getListedSense = (word: string): Sense | undefined => SENSES.get(word) ?? getInflectedSense(word);
 
-export const senseOf = (word: string): Sense => {
+export const getSense = (word: string): Sense => {
 	if (word.includes("'") && /'(?:d|ll|m|re|t|ve)$/.test(word)) return 'grammar';
-	const isRedone = (): boolean => word.length > 5 && word.startsWith('re') && listedSense(word.slice(2)) === 'job';
-	return listedSense(word) ?? (isRedone() ? 'job' : 'unknown');
+	const isRedone = (): boolean => word.length > 5 && word.startsWith('re') && getListedSense(word.slice(2)) === 'job';
+	return getListedSense(word) ?? (isRedone() ? 'job' : 'unknown');
 };

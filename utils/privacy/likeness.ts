@@ -1,20 +1,44 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 
-const LONGEST_NAME = 30;
+/**
+ * `close` is a long word with nearly the same spelling, which is rarely a coincidence. `alike` is a likely typo or
+ * transcription. `distant` is a possible one, given other evidence.
+ */
+export type Likeness = 'close' | 'alike' | 'distant';
 
-const soundsSame = (a: string, b: string): boolean => {
-	const sounds = doubleMetaphone(a);
-	return doubleMetaphone(b).some((sound) => sound !== '' && sounds.includes(sound));
+const MIN_LONG_NAME_LENGTH = 6;
+const MAX_NAME_LENGTH = 30;
+
+/** Shorthand such as "vlv" or "yds" has no vowel. */
+const SHORTHAND_PATTERN = /^y?[b-df-hj-np-tv-xz]+$/;
+
+const sortLetters = (word: string): string => [...word].sort().join('');
+
+/** The smallest edit distance between the two words' phonetic codes. */
+const getPhoneticDistance = (first: string, second: string): number => {
+	const secondCodes = doubleMetaphone(second);
+	return Math.min(
+		...doubleMetaphone(first).flatMap((code) => (code ? secondCodes.map((other) => distance(code, other)) : [])),
+	);
 };
 
-/** Whether `said` could be a slip of the thumb for `saved`, or a speech recognizer's spelling of it. */
-export const isAlike = (said: string, saved: string): boolean => {
+/** How closely `said` resembles `saved`, by spelling and by sound. Both are word keys. */
+export const getLikeness = (said: string, saved: string): Likeness | null => {
 	const shorter = Math.min(said.length, saved.length);
 	const longer = Math.max(said.length, saved.length);
-	if (shorter < 2 || longer > Math.min(2 * shorter, LONGEST_NAME)) return false;
-	const edits = distance(said, saved);
-	// A word with no vowel is shorthand, such as "vlv".
-	if (edits > Math.ceil(longer * 0.55) || /^[b-df-hj-np-tv-xz]+$/.test(said)) return false;
-	return edits <= Math.floor(Math.min(longer, shorter + 1) / 4) || soundsSame(said, saved);
+	if (shorter < 2 || longer > Math.min(2 * shorter, MAX_NAME_LENGTH)) return null;
+	const editCount = distance(said, saved);
+	if (editCount > Math.ceil(longer * 0.6) || SHORTHAND_PATTERN.test(said)) return null;
+	const isLong = longer >= MIN_LONG_NAME_LENGTH;
+	if (editCount <= Math.floor(Math.min(longer, shorter + 1) / 4)) return isLong ? 'close' : 'alike';
+	const isTransposition = editCount === 2 && shorter > 3 && sortLetters(said) === sortLetters(saved);
+	if (isTransposition) return 'alike';
+
+	const phoneticDistance = getPhoneticDistance(said, saved);
+	const sharesSpelling = editCount <= longer / 2 || said.startsWith(saved.slice(0, 2));
+	if (phoneticDistance === 0) return isLong || sharesSpelling ? 'alike' : 'distant';
+	return phoneticDistance === 1 && shorter > 4 && sharesSpelling ? 'distant' : null;
 };
+
+export const isAlike = (said: string, saved: string): boolean => (getLikeness(said, saved) ?? 'distant') !== 'distant';

@@ -1,6 +1,6 @@
 import type { PLACEHOLDERS } from '@/utils/text/placeholders';
 import { tokenize, type Span } from '@/utils/text/tokens';
-import { senseOf, type Sense } from './lexicon';
+import { getSense, type Sense } from './lexicon';
 import { TRADE_PHRASES } from './vocabulary/trade';
 
 /** A token of letters or of digits, with what redaction asks about it. */
@@ -38,7 +38,7 @@ export const readWords = (text: string): Word[] =>
 		.filter(({ kind }) => kind === 'word' || kind === 'digits')
 		.map(({ kind, text: folded, start, end }, index, tokens) => ({
 			key: keyOf(folded),
-			sense: kind === 'digits' ? 'number' : senseOf(withoutPossessive(folded)),
+			sense: kind === 'digits' ? 'number' : getSense(withoutPossessive(folded)),
 			gap: text.slice(index > 0 ? tokens[index - 1]?.end : 0, start),
 			possessive: folded.endsWith("'s"),
 			capital: isCapitalized(text.slice(start, end)),

@@ -1,6 +1,6 @@
 import { isAlike } from '../likeness';
 import { digitsOf, findDigitRuns } from '../phones/digitRuns';
-import { DIRECTIONS, ORDINALS, STATES, UNIT_WORDS } from '../vocabulary/places';
+import { DIRECTIONS, LOCATIVE_PREPOSITIONS, ORDINALS, STATES, UNIT_WORDS } from '../vocabulary/places';
 import { cover, isDigits, runsOn, wordAt, type Finding, type Word } from '../words';
 import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, startOfHouseNumber } from './parts';
 
@@ -21,8 +21,8 @@ const isName = (part: Word): boolean =>
 	!isStreetType(part) &&
 	![DIRECTIONS, UNIT_WORDS, STATES].some((list) => list.has(inFull(part)));
 
-/** How many words from `index` say this part of an address: two where "winter berry" stands for `Winterberry`. */
-const lengthOfMatch = (words: readonly Word[], index: number, part: Word): number => {
+/** The number of words from `index` that match `part`: two where "winter berry" stands for `Winterberry`. */
+const getMatchLength = (words: readonly Word[], index: number, part: Word): number => {
 	const word = wordAt(words, index);
 	const after = wordAt(words, index + 1);
 	if (spellingOf(word) === spellingOf(part)) return isOrdinalEnding(after) ? 2 : 1;
@@ -41,52 +41,66 @@ const matchFrom = (words: readonly Word[], first: number, parts: readonly Word[]
 		if (part.sense === 'grammar' && matched.at(-1) !== parts[index - 1]) continue;
 		if (next > first && !followsOn(words, next) && /[.!?]\s/.test(wordAt(words, next).gap) && !part.gap.includes('.'))
 			break;
-		const length = lengthOfMatch(words, next, part);
+		const length = getMatchLength(words, next, part);
 		if (length > 0) matched.push(part);
 		next += length;
 	}
 	return [matched, next];
 };
 
-/** A spoken house number starts where its digits do, so that a price said just before it stays. */
-const startOfSavedNumber = (words: readonly Word[], name: number, number: string): number => {
-	for (let first = startOfHouseNumber(words, name); first < name; first++) {
-		const digits = digitsOf(findDigitRuns(words.slice(first, name)).flat());
-		if (digits.replaceAll('0', '') === number.replaceAll('0', '')) return first;
+/**
+ * The index at which `houseNumber` starts before the street name at `nameIndex`, or `nameIndex` if it is absent.
+ * Comparing digits keeps a price that was said just before it.
+ */
+const findHouseNumberStart = (words: readonly Word[], nameIndex: number, houseNumber: string): number => {
+	for (let index = startOfHouseNumber(words, nameIndex); index < nameIndex; index++) {
+		const digits = digitsOf(findDigitRuns(words.slice(index, nameIndex)).flat());
+		// "Four hundred twelve" yields the digits 40012, so zeros are ignored in a spoken number.
+		const isSpokenMatch =
+			!isDigits(wordAt(words, index)) && digits.replaceAll('0', '') === houseNumber.replaceAll('0', '');
+		if (digits === houseNumber || (isSpokenMatch && digits.length >= houseNumber.length)) return index;
 	}
-	return name;
+	return nameIndex;
+};
+
+/** Whether `matched`, the address parts found from `index` up to `nextIndex`, refer to the place and not to the job. */
+const refersToPlace = (
+	words: readonly Word[],
+	[index, nextIndex]: [number, number],
+	matched: readonly Word[],
+	houseNumber: string | null,
+): boolean => {
+	const names = matched.filter(isName);
+	if (names.length === 0) return false;
+	if (names.some(({ sense }) => sense === 'unknown') || matched.some(isStreetType)) return true;
+	const [word, after] = [wordAt(words, index), wordAt(words, nextIndex)];
+	const hasPreposition = runsOn(word) && LOCATIVE_PREPOSITIONS.has(wordAt(words, index - 1).key);
+	// "12 oak treads" are not at 12 Oak Street.
+	const describesWork = after.sense === 'job' && runsOn(after);
+	if (houseNumber !== null) return hasPreposition || houseNumber.length > 2 || !describesWork;
+	return hasPreposition && (word.capital || !describesWork || names.length > 1 || names[0]?.sense === 'everyday');
 };
 
 const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): Finding[] => {
 	const findings: Finding[] = [];
 	const house = wordAt(parts, 0);
 	const spellings = new Set(parts.map(spellingOf));
-	const mayOpen = (word: Word): boolean =>
+	const canStartMatch = (word: Word): boolean =>
 		word.sense === 'unknown' || spellings.has(spellingOf(word)) || parts.some(({ key }) => key.startsWith(word.key));
-	for (let at = 0; at < words.length; at++) {
-		const word = wordAt(words, at);
-		if (chosen ? !mayOpen(word) : word.key !== house.key) continue;
-		const [matched, next] = matchFrom(words, at, parts);
-		if (matched.length === 0) continue;
-		const first = startOfSavedNumber(words, at, house.key);
-		const names = matched.filter(isName);
-		const after = wordAt(words, next);
-		const hasNumber = first < at || (matched[0] === house && isDigits(house));
-		const isLed = ['on', 'in', 'at', 'off'].includes(wordAt(words, at - 1).key);
-		// "12 oak treads" are not at 12 Oak Street.
-		const describesWork = after.sense === 'job' && runsOn(after);
-		const isPlace =
-			names.some(({ sense }) => sense === 'unknown') ||
-			matched.some(isStreetType) ||
-			(isLed && (word.capital || names.some(({ sense }) => sense !== 'job'))) ||
-			(hasNumber && (isLed || house.key.length > 2 || !describesWork));
+	for (let index = 0; index < words.length; index++) {
+		const word = wordAt(words, index);
+		if (chosen ? !canStartMatch(word) : word.key !== house.key) continue;
+		const [matched, nextIndex] = matchFrom(words, index, parts);
+		if (matched.length < (chosen ? 1 : 2)) continue;
+		const startIndex = findHouseNumberStart(words, index, house.key);
+		const hasNumber = startIndex < index || (matched[0] === house && isDigits(house));
+		const isPlace = refersToPlace(words, [index, nextIndex], matched, hasNumber ? house.key : null);
 		const isWhole = matched.length > 2 || (matched.length === 2 && parts.length === 2);
 		const isUnit = matched.length > 1 && UNIT_WORDS.has(inFull(word));
-		if (!chosen && matched.length < 2) continue;
 		const isZip = matched[0] !== house && /^\d{5}$/.test(word.key);
-		if (!(names.length > 0 && isPlace) && !isWhole && !isUnit && !isZip) continue;
-		findings.push(cover('address', words, first, pastAddress(words, next)));
-		at = next - 1;
+		if (!isPlace && !isWhole && !isUnit && !isZip) continue;
+		findings.push(cover('address', words, startIndex, pastAddress(words, nextIndex)));
+		index = nextIndex - 1;
 	}
 	return findings;
 };

@@ -126,10 +126,27 @@ const apartment: StreetReader = (words, index) => {
 	return next > index ? [index, next] : null;
 };
 
+/** "corner of Maple and 9th". */
+const readIntersection: StreetReader = (words, index) => {
+	if (wordAt(words, index - 1).key !== 'of' || !/^(?:corner|intersection)$/.test(wordAt(words, index - 2).key))
+		return null;
+	const skipStreet = (startIndex: number): number => {
+		if (!isProper(wordAt(words, startIndex))) return startIndex;
+		const typeIndex = isOrdinalEnding(wordAt(words, startIndex + 1)) ? startIndex + 2 : startIndex + 1;
+		return isStreetType(wordAt(words, typeIndex)) ? typeIndex + 1 : typeIndex;
+	};
+	const firstEnd = skipStreet(index);
+	const secondStart = wordAt(words, firstEnd).key === 'and' ? firstEnd + 1 : firstEnd;
+	const isJoined = secondStart > firstEnd || wordAt(words, firstEnd).gap.includes('&');
+	const secondEnd = skipStreet(secondStart);
+	return firstEnd > index && isJoined && secondEnd > secondStart ? [index, secondEnd] : null;
+};
+
 /** Street addresses that are known by their shape alone. */
 export const findStreets = (words: readonly Word[]): Finding[] =>
 	words.flatMap((_, at) => {
 		const street =
+			readIntersection(words, at) ??
 			numbered(words, at) ??
 			endingInType(words, at) ??
 			beforeUnitOrZip(words, at) ??

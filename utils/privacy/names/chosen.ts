@@ -1,16 +1,22 @@
-import { isAlike } from '../likeness';
+import { distance } from 'fastest-levenshtein';
+import { getLikeness, isAlike, type Likeness } from '../likeness';
 import { NAME_FORMS } from '../vocabulary/givenNames';
-import { wordAt, type Word } from '../words';
+import { runsOn, wordAt, type Word } from '../words';
 import { singulars } from './saved';
 
-/** How the words from some point say the chosen customer's name, or a part of it. */
+/** A match between consecutive words of the text and one word of the chosen customer's name. */
 export interface PartMatch {
-	how: 'exact' | 'plural' | 'alike';
-	/** Which word of the name. */
+	how: 'exact' | 'plural' | Likeness;
+	/** The index of the matched word in the name. */
 	part: number;
-	/** How many words of the text say it. */
+	/** The number of words of the text that match. */
 	length: number;
 }
+
+type Matcher = (words: readonly Word[], index: number, parts: readonly string[]) => PartMatch | null;
+
+const MIN_SPLIT_NAME_LENGTH = 6;
+const MAX_SPLIT_EDIT_RATIO = 0.4;
 
 /** "Mac Allister" or "S-C-H-A-E-F-E-R" for one saved word. */
 const lengthInPieces = (words: readonly Word[], first: number, part: string): number => {
@@ -32,24 +38,59 @@ const holdsPart = (key: string, saved: string, part: number, parts: readonly str
 		? key.includes(saved) || saved.startsWith(key.slice(0, 2))
 		: key.startsWith(saved) && [2, 3].some((count) => parts.slice(part, part + count).join('') === key);
 
-const matchAt = (words: readonly Word[], index: number, parts: readonly string[]): PartMatch | null => {
-	const { key, sense } = wordAt(words, index);
-	const exact = parts.findIndex((saved) => saved.startsWith(key) && lengthInPieces(words, index, saved) > 0);
-	if (exact >= 0) return { how: 'exact', part: exact, length: lengthInPieces(words, index, parts[exact] ?? '') };
-	if (sense === 'number' || (sense === 'grammar' && !NAME_FORMS.has(key))) return null;
-
-	const held = parts.findIndex((saved, part) => holdsPart(key, saved, part, parts));
-	if (held >= 0) return { how: 'exact', part: held, length: 1 };
-	const forms = singulars(key);
-	const plural = parts.findIndex((saved) => forms.includes(saved));
-	if (plural >= 0) return { how: 'plural', part: plural, length: 1 };
-	const alike = parts.findIndex(
-		(saved) =>
-			NAME_FORMS.get(key)?.includes(saved) || isAlike(key, saved) || forms.some((form) => isAlike(form, saved)),
-	);
-	return alike >= 0 ? { how: 'alike', part: alike, length: 1 } : null;
+const matchExactly: Matcher = (words, index, parts) => {
+	const { key } = wordAt(words, index);
+	for (const [part, saved] of parts.entries()) {
+		const length = holdsPart(key, saved, part, parts) ? 1 : lengthInPieces(words, index, saved);
+		if (length > 0) return { how: 'exact', part, length };
+	}
+	return null;
 };
 
-/** For each word of the text, how it says a part of the chosen customer's name, if it does. */
-export const matchChosen = (words: readonly Word[], parts: readonly string[]): (PartMatch | null)[] =>
-	words.map((_, index) => matchAt(words, index, parts));
+/** A plural, a nickname, a typo or a transcription in one word. */
+const matchVariant: Matcher = (words, index, parts) => {
+	const { key, sense, gap } = wordAt(words, index);
+	const isInsideCode = gap === '' && index > 0;
+	if (isInsideCode || sense === 'number' || (sense === 'grammar' && !NAME_FORMS.has(key))) return null;
+	const singularForms = singulars(key);
+	const ratings = parts.map((saved): (PartMatch['how'] | null)[] => {
+		if (singularForms.includes(saved)) return ['plural'];
+		if (NAME_FORMS.get(key)?.includes(saved)) return ['close'];
+		return [key, ...singularForms].map((form) => getLikeness(form, saved));
+	});
+	for (const how of ['plural', 'close', 'alike', 'distant'] as const) {
+		const part = ratings.findIndex((rating) => rating.includes(how));
+		if (part >= 0) return { how, part, length: 1 };
+	}
+	return null;
+};
+
+/** A long name that a speech recognizer split and respelled: "vander hoven" for Vanderhoeven. */
+const matchSplitVariant: Matcher = (words, index, parts) => {
+	for (const length of [2, 3]) {
+		const pieces = words.slice(index, index + length);
+		if (pieces.length < length || !pieces.slice(1).every(runsOn)) return null;
+		if (pieces.some(({ sense }) => sense === 'number')) return null;
+		const keys = pieces.map(({ key }) => key);
+		const joined = keys.join('');
+		const part = parts.findIndex((saved) => {
+			if (saved.length < MIN_SPLIT_NAME_LENGTH || !isAlike(joined, saved)) return false;
+			const editCount = distance(joined, saved);
+			// Both outer pieces must improve the match, or a neighbor of the name would be removed with it.
+			const shorterForms = [keys.slice(1).join(''), keys.slice(0, -1).join('')];
+			return (
+				editCount <= saved.length * MAX_SPLIT_EDIT_RATIO &&
+				shorterForms.every((form) => distance(form, saved) > editCount)
+			);
+		});
+		if (part >= 0) return { how: 'alike', part, length };
+	}
+	return null;
+};
+
+/** For each word of the text, the best match that starts there against `parts`, the words of the chosen name. */
+export const matchChosenName = (words: readonly Word[], parts: readonly string[]): (PartMatch | null)[] =>
+	words.map(
+		(_, index) =>
+			matchExactly(words, index, parts) ?? matchSplitVariant(words, index, parts) ?? matchVariant(words, index, parts),
+	);

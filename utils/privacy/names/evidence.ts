@@ -1,65 +1,104 @@
-import { DETERMINERS, THING_LEADS, VERB_LEADS } from '../vocabulary/everyday';
+import { DEGREE_WORDS, DETERMINERS, MONTHS, THING_LEADS, VERB_LEADS } from '../vocabulary/everyday';
 import {
 	HOUSEHOLD_WORDS,
 	INTRODUCTIONS,
 	PERSON_VERBS,
+	PREMISES_WORDS,
 	ROLES,
 	TITLES,
 	WEAK_LEADS,
 	WEAK_VERBS,
 } from '../vocabulary/people';
-import { endsPhrase, isServiceCall, runsOn, wordAt, type Word } from '../words';
+import { endsPhrase, isInTradePhrase, isServiceCall, runsOn, wordAt, type Word } from '../words';
 
-/** `prose` gives every name a capital, `loose` text may not, and a price book `label` may give one to any word. */
+/** `prose` capitalizes every name, `loose` text may not, and a price book `label` may capitalize any word. */
 export type TextStyle = 'prose' | 'loose' | 'label';
 
-interface Setting {
+/** A possible name: `length` words from `index`. */
+export interface Candidate {
+	index: number;
+	length: number;
+	/** The words are a part of the chosen customer's name, or its plural. */
+	isChosenName: boolean;
+}
+
+interface Context {
 	word: Word;
-	/** The words on either side, or the edge of the text where a sign parts them. */
+	/** The adjacent words, or the edge sentinel where punctuation intervenes. */
 	before: Word;
 	after: Word;
-	style: TextStyle;
-	opensText: boolean;
-	introduced: boolean;
-	/** What comes next, past a comma or an "is": the price in "Glass is $140". */
+	/** The next word, skipping a comma or an "is": the price in "Glass is $140". */
 	predicate: Word;
+	style: TextStyle;
+	isChosenName: boolean;
+	isFirstWord: boolean;
+	isPossessive: boolean;
+	isIntroduced: boolean;
+	followsBrand: boolean;
 }
 
 const isWork = ({ sense }: Word): boolean => sense === 'job' || sense === 'measure' || sense === 'brand';
 
-const isStrange = ({ sense, key }: Word): boolean => sense === 'unknown' && key.length > 3;
+const isUnlisted = ({ sense, key }: Word): boolean => sense === 'unknown' && key.length > 3;
 
-const hasTellingCapital = ({ word, after, style, opensText, introduced }: Setting): boolean =>
-	word.capital &&
-	style !== 'label' &&
-	!['brand', 'calendar'].includes(word.sense) &&
-	(introduced || !(opensText || /[.!?\n]/.test(word.gap) || (after.capital && isWork(after))));
+const precedesHousehold = ({ after }: Context): boolean =>
+	HOUSEHOLD_WORDS.has(after.key) || PREMISES_WORDS.has(after.key);
 
-/** Each sign that holds adds its weight: above zero for a person, below for a thing. */
-const SIGNS: readonly [weight: number, holds: (setting: Setting) => boolean][] = [
+/** A capital letter that no sentence start, heading, date or brand accounts for. */
+const hasUnexplainedCapital = (context: Context): boolean => {
+	const { word, after, style, isChosenName, isFirstWord, isIntroduced, followsBrand } = context;
+	if (!word.capital || style === 'label' || followsBrand) return false;
+	if ((word.sense === 'brand' || word.sense === 'calendar') && (!isChosenName || isWork(after))) return false;
+	return isIntroduced || !(isFirstWord || /[.!?\n]/.test(word.gap) || (after.capital && isWork(after)));
+};
+
+const hasNameLikeNeighbor = ({ word, before, after }: Context): boolean =>
+	word.sense === 'unknown'
+		? isUnlisted(before) || isUnlisted(after)
+		: word.capital && after.capital && isUnlisted(after);
+
+/** Tells "Rose's fence" from the contractions in "the gate's only 36 inches" and "dryer's running". */
+const ownsNextWord = ({ word, after, isPossessive, isChosenName }: Context): boolean =>
+	isPossessive &&
+	(word.sense !== 'brand' || isChosenName) &&
+	(after.key === '' || (after.sense !== 'grammar' && !/(?:ing|ed|ly)$/.test(after.key)));
+
+const isDateOrStore = ({ word, before, isChosenName }: Context): boolean =>
+	THING_LEADS.has(before.key) &&
+	(word.sense === 'brand' ? !isChosenName : !word.possessive && (word.sense === 'calendar' || MONTHS.has(word.key)));
+
+/** A number counts a plural or a noun phrase. In "fan install 150 brown" it ends the previous clause. */
+const isCounted = ({ word, before, after }: Context): boolean =>
+	before.sense === 'number' && (isWork(after) || word.key.endsWith('s') || word.sense === 'measure');
+
+const followsDeterminer = (context: Context): boolean =>
+	DETERMINERS.has(context.before.key) && !context.before.possessive && !precedesHousehold(context);
+
+/** Each feature that applies adds its weight: positive for a person, negative for a thing. */
+const FEATURES: readonly [weight: number, applies: (context: Context) => boolean][] = [
 	[5, ({ after }) => PERSON_VERBS.has(after.key)],
 	[4, ({ after }) => HOUSEHOLD_WORDS.has(after.key)],
-	[3, ({ introduced }) => introduced],
-	[3, hasTellingCapital],
-	[3, ({ word }) => word.possessive && word.sense !== 'brand'],
-	[
-		2,
-		({ word, before, after }) =>
-			word.sense === 'unknown'
-				? isStrange(before) || isStrange(after)
-				: word.capital && after.capital && isStrange(after),
-	],
-	[1, ({ opensText, style }) => opensText && style !== 'label'],
+	[3, ({ isIntroduced }) => isIntroduced],
+	[3, hasUnexplainedCapital],
+	[3, (context) => context.isChosenName && !context.before.possessive && hasUnexplainedCapital(context)],
+	[2, ownsNextWord],
+	[2, hasNameLikeNeighbor],
+	[2, ({ after }) => PREMISES_WORDS.has(after.key) || WEAK_VERBS.has(after.key)],
+	[1, ({ word, isPossessive }) => isPossessive && word.sense !== 'brand'],
+	[1, ({ isFirstWord, style }) => isFirstWord && style !== 'label'],
 	[1, ({ before }) => WEAK_LEADS.has(before.key)],
-	[-2, ({ word, before }) => ['brand', 'calendar'].includes(word.sense) && THING_LEADS.has(before.key)],
-	[2, ({ after }) => WEAK_VERBS.has(after.key)],
 	[-1, ({ predicate }) => predicate.sense === 'number'],
 	[-1, ({ predicate }) => predicate.gap.endsWith('$')],
 	[-2, ({ after, predicate }) => after.key === 'is' && isWork(predicate)],
 	[-2, ({ word, style }) => style === 'prose' && !word.capital],
-	[-2, ({ word, after }) => !word.possessive && (isWork(after) || DETERMINERS.has(after.key))],
-	[-2, ({ before }) => isWork(before) || before.sense === 'number'],
-	[-4, ({ before }) => DETERMINERS.has(before.key) || VERB_LEADS.has(before.key)],
+	[-2, (context) => !context.isPossessive && isWork(context.after) && !precedesHousehold(context)],
+	[-2, ({ after, isPossessive }) => !isPossessive && DETERMINERS.has(after.key)],
+	[-2, ({ before }) => isWork(before)],
+	[-2, isCounted],
+	[-3, ({ before, isIntroduced }) => before.possessive && before.sense !== 'grammar' && !isIntroduced],
+	[-4, followsDeterminer],
+	[-4, ({ before }) => !before.possessive && (VERB_LEADS.has(before.key) || DEGREE_WORDS.has(before.key))],
+	[-8, isDateOrStore],
 ];
 
 /** A title may end in a point that ends no sentence. */
@@ -71,20 +110,32 @@ const followsOne = (words: readonly Word[], index: number, titles: ReadonlySet<s
 export const hasTitle = (words: readonly Word[], index: number): boolean =>
 	followsOne(words, index, TITLES) && !wordAt(words, index).gap.startsWith(',');
 
-/** How much the words around this one speak for its being a person's name. */
-export const weighSetting = (words: readonly Word[], index: number, style: TextStyle): number => {
-	const word = wordAt(words, index);
+/** "estimate for X", "her husband X", "the tenant is X". */
+const hasIntroduction = (words: readonly Word[], index: number): boolean => {
+	if (followsOne(words, index, ROLES)) return !wordAt(words, index - 1).possessive;
+	if (!/^:? $/.test(wordAt(words, index).gap)) return false;
+	if (wordAt(words, index - 1).key === 'is' && ROLES.has(wordAt(words, index - 2).key)) return true;
+	return endsPhrase(words, index - 1, INTRODUCTIONS) && !isServiceCall(words, index - 1);
+};
 
-	const isAfterLead =
-		/^:? $/.test(word.gap) && endsPhrase(words, index - 1, INTRODUCTIONS) && !isServiceCall(words, index - 1);
-	const setting: Setting = {
+/** The summed evidence, from the surrounding words, that `candidate` is a person's name. */
+export const scoreContext = (words: readonly Word[], candidate: Candidate, style: TextStyle): number => {
+	const { index, length, isChosenName } = candidate;
+	const word = wordAt(words, index);
+	const nextIndex = index + length;
+	const nextWord = wordAt(words, nextIndex);
+	const before = wordAt(words, runsOn(word) ? index - 1 : -1);
+	const context: Context = {
 		word,
-		before: wordAt(words, runsOn(word) ? index - 1 : -1),
-		after: wordAt(words, runsOn(wordAt(words, index + 1)) ? index + 1 : -1),
+		before,
+		after: wordAt(words, runsOn(nextWord) ? nextIndex : -1),
+		predicate: /^(?:is|was|are)$/.test(nextWord.key) ? wordAt(words, nextIndex + 1) : nextWord,
 		style,
-		opensText: index === 0,
-		predicate: wordAt(words, /^(?:is|was)$/.test(wordAt(words, index + 1).key) ? index + 2 : index + 1),
-		introduced: isAfterLead || followsOne(words, index, ROLES),
+		isChosenName,
+		isFirstWord: index === 0,
+		isPossessive: wordAt(words, nextIndex - 1).possessive,
+		isIntroduced: hasIntroduction(words, index),
+		followsBrand: before.capital && (before.sense === 'brand' || isInTradePhrase(words, index - 1)),
 	};
-	return SIGNS.reduce((sum, [weight, holds]) => (holds(setting) ? sum + weight : sum), 0);
+	return FEATURES.reduce((sum, [weight, applies]) => (applies(context) ? sum + weight : sum), 0);
 };

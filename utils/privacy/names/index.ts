@@ -1,67 +1,95 @@
-import { NAME_FILLERS, PERSON_VERBS } from '../vocabulary/people';
-import { cover, isInTradePhrase, runsOn, wordAt, type Finding, type Word } from '../words';
-import { matchChosen, type PartMatch } from './chosen';
+import { cover, wordAt, type Finding, type Word } from '../words';
+import { matchChosenName, type PartMatch } from './chosen';
 import { hasTitle, type TextStyle } from './evidence';
-import { isGivenName, isName } from './odds';
-import { wholeNamesAt, type SavedNames } from './saved';
+import { continuesName, isLinked, startsNextName } from './neighbors';
+import { isGivenName, scoreName } from './odds';
+import { findFullNames, type SavedNames } from './saved';
 
-type Owner = 'customer' | 'name';
+/** For each word of the text, the placeholder that replaces it, if any. */
+type Labels = ('customer' | 'name' | null)[];
+type Matches = readonly (PartMatch | null)[];
 
-const isInitial = ({ key, sense }: Word): boolean => /^[a-z]$/.test(key) && sense !== 'grammar';
+/** A score from which a mention counts as certain. */
+const CERTAIN_SCORE = 5;
 
-/** Whether the word at `index` could be one name with the word before: "Dana Lee", "D. Lee", but not "Dana's Lee". */
-const isLinked = (words: readonly Word[], index: number): boolean => {
-	const [before, word] = [wordAt(words, index - 1), wordAt(words, index)];
-	if (before.possessive || [index - 1, index].some((at) => isInTradePhrase(words, at))) return false;
-	return runsOn(word) || (before.key.length === 1 && /^\. ?$/.test(word.gap) && word.sense !== 'job');
-};
+/** The score that a word needs once it has had a certain mention: in "Mrs. Wood, wood 140" the second is lumber. */
+const REPEAT_THRESHOLD = 1;
 
 const isInOrder = (earlier?: PartMatch | null, later?: PartMatch | null): boolean =>
 	!!earlier && !!later && earlier.part < later.part;
 
-/** Whether a word that is nobody's saved name reads as the surname of the name before it. */
-const isSurname = (words: readonly Word[], index: number, style: TextStyle, isKnown: boolean): boolean => {
-	const [before, word, after] = [wordAt(words, index - 1), wordAt(words, index), wordAt(words, index + 1)];
-	if (['grammar', 'number', 'calendar'].includes(word.sense) || PERSON_VERBS.has(word.key)) return false;
-	if (word.possessive || (runsOn(after) && PERSON_VERBS.has(after.key) && word.sense !== 'everyday')) return true;
-	if (isInitial(word)) return after.gap !== '' && !/^[-/]/.test(after.gap);
-	const expectsOne = isGivenName(before.key) || NAME_FILLERS.has(before.key) || isInitial(before) || word.gap === '-';
-	if (word.sense === 'unknown') return word.capital || (expectsOne && !isKnown);
-	const isHeading = style === 'label' || (after.capital && runsOn(after) && after.sense === 'job');
-	return word.capital && !isHeading && (expectsOne || style === 'prose') && (word.sense !== 'brand' || !isKnown);
+/** Two inexact parts of the chosen name in a row confirm each other: "lee night" for Leigh Knight. */
+const startsMisheardName = (words: readonly Word[], matches: Matches, index: number): boolean => {
+	const match = matches[index];
+	const nextIndex = index + (match?.length ?? 1);
+	if (!isInOrder(match, matches[nextIndex]) || !isLinked(words, nextIndex)) return false;
+	if (match?.how === 'distant' || matches[nextIndex]?.how === 'distant') return false;
+	const senses = [index, nextIndex].map((wordIndex) => wordAt(words, wordIndex).sense);
+	return !senses.includes('grammar') && senses.some((sense) => sense === 'unknown' || sense === 'everyday');
 };
 
-/** Every person's or business's name. The chosen customer's is told apart from the rest. */
+/** Labels the words that are names on their own evidence. */
+const labelNames = (words: readonly Word[], matches: Matches, names: SavedNames, style: TextStyle): Labels => {
+	const labels: Labels = words.map(() => null);
+	const scores = matches.map((match, index) => scoreName(words, index, match, names, style));
+	for (const index of words.keys())
+		for (const parts of findFullNames(words, index, names, style === 'label')) {
+			labels.fill(parts === names.chosen ? 'customer' : 'name', index, index + parts.length);
+			scores.fill(CERTAIN_SCORE, index, index + parts.length);
+		}
+
+	const certainKeys = new Set(words.filter((_, index) => (scores[index] ?? 0) >= CERTAIN_SCORE).map(({ key }) => key));
+	for (const [index, score] of scores.entries()) {
+		const match = matches[index];
+		const threshold = certainKeys.has(wordAt(words, index).key) ? REPEAT_THRESHOLD : 0;
+		if (!labels[index] && (score > threshold || startsMisheardName(words, matches, index)))
+			labels.fill(match ? 'customer' : 'name', index, index + (match?.length ?? 1));
+	}
+	return labels;
+};
+
+/** Extends each name in `labels` over the ambiguous words before it: the Bill of "bill ostrandr". */
+const extendNamesBackward = (words: readonly Word[], matches: Matches, labels: Labels): void => {
+	for (let index = words.length - 2; index >= 0; index--) {
+		const label = labels[index + 1];
+		if (!label || labels[index] || !isLinked(words, index + 1)) continue;
+		const nextMatch = matches[index + 1];
+		const nextIsGivenName = nextMatch
+			? nextMatch.part === 0
+			: isGivenName(wordAt(words, index + 1).key) || !!labels[index + 2];
+		if (isInOrder(matches[index], nextMatch) || startsNextName(words, index, nextIsGivenName)) labels[index] = label;
+	}
+};
+
+/** Extends each name in `labels` over the ambiguous words after it: the surname of "keanu kahale". */
+const extendNamesForward = (
+	words: readonly Word[],
+	matches: Matches,
+	labels: Labels,
+	names: SavedNames,
+	style: TextStyle,
+): void => {
+	const lastPart = names.chosen.length - 1;
+	let nameLength = 0;
+	for (let index = 1; index < words.length; index++) {
+		const label = labels[index - 1];
+		nameLength = label ? nameLength + 1 : 0;
+		if (!label || labels[index] || !isLinked(words, index)) continue;
+		const isComplete = lastPart > 0 && matches[index - 1]?.part === lastPart;
+		if (isInOrder(matches[index - 1], matches[index])) labels.fill(label, index, index + (matches[index]?.length ?? 1));
+		else if (!isComplete && continuesName(words, index, nameLength, style)) labels[index] = label;
+	}
+};
+
+/** Every name of a person or business. The chosen customer's gets its own placeholder. */
 export const findNames = (words: readonly Word[], names: SavedNames, style: TextStyle): Finding[] => {
-	const matches = matchChosen(words, names.chosen);
-	const owners = words.map((): Owner | null => null);
-
-	for (const [index, match] of matches.entries()) {
-		for (const parts of wholeNamesAt(words, index, names, style === 'label'))
-			owners.fill(parts === names.chosen ? 'customer' : 'name', index, index + parts.length);
-		if (!owners[index] && isName(words, index, match, names, style))
-			owners.fill(match ? 'customer' : 'name', index, index + (match?.length ?? 1));
-	}
-
-	// A word that is surely a name vouches for its doubtful neighbors: the Bill of "bill ostrandr".
-	for (let at = words.length - 2; at >= 0; at--) {
-		if (!owners[at + 1] || !isLinked(words, at + 1)) continue;
-		const word = wordAt(words, at);
-		const isFirstName = word.sense === 'unknown' && !matches[at + 1] && !isGivenName(wordAt(words, at + 1).key);
-		const isPrefix = ['mc', 'mac', 'o'].includes(word.key) || (isInitial(word) && word.gap !== '');
-		if (isInOrder(matches[at], matches[at + 1]) || isPrefix || isFirstName) owners[at] ??= owners[at + 1] ?? null;
-	}
-	for (let at = 1; at < words.length; at++) {
-		const owner = owners[at - 1];
-		if (!owner || owners[at] || !isLinked(words, at)) continue;
-		const isComplete = names.chosen.length > 1 && matches[at - 1]?.part === names.chosen.length - 1;
-		if (isInOrder(matches[at - 1], matches[at])) owners.fill(owner, at, at + (matches[at]?.length ?? 1));
-		else if (!isComplete && isSurname(words, at, style, owner === 'customer')) owners[at] = owner;
-	}
-
-	return owners.flatMap((owner, index) => {
-		if (!owner) return [];
-		const { start, end } = cover(owner, words, hasTitle(words, index) ? index - 1 : index, index + 1);
-		return { kind: owner, start, end: wordAt(words, index).possessive ? end - "'s".length : end };
+	const matches = matchChosenName(words, names.chosen);
+	const labels = labelNames(words, matches, names, style);
+	extendNamesBackward(words, matches, labels);
+	extendNamesForward(words, matches, labels, names, style);
+	return labels.flatMap((kind, index) => {
+		if (!kind) return [];
+		const { start, end } = cover(kind, words, hasTitle(words, index) ? index - 1 : index, index + 1);
+		return { kind, start, end: wordAt(words, index).possessive ? end - "'s".length : end };
 	});
 };

@@ -1,68 +1,93 @@
 import type { Sense } from '../lexicon';
 import { GIVEN_NAMES, NAME_FORMS } from '../vocabulary/givenNames';
 import { NAME_FILLERS, PERSON_VERBS, ROLES } from '../vocabulary/people';
+import { SURNAME_PATTERN, SURNAMES } from '../vocabulary/surnames';
 import { isInTradePhrase, wordAt, type Word } from '../words';
 import type { PartMatch } from './chosen';
-import { hasTitle, weighSetting, type TextStyle } from './evidence';
+import { hasTitle, scoreContext, type TextStyle } from './evidence';
 import { singulars, type SavedNames } from './saved';
 
-/** Why a word might be a name: it is the chosen customer's, another customer's, a common given name, or none. */
-type Ground = PartMatch['how'] | 'other' | 'given' | 'none';
+/** Why a word might be a name: it matches the chosen customer, another customer, a list of common names, or nothing. */
+type Source = PartMatch['how'] | 'other' | 'given' | 'surname' | 'none';
+
+type WordClass = 'unknown' | 'everyday' | 'work' | 'grammar';
 
 const ALWAYS = Infinity;
 const NEVER = -Infinity;
 
-/** The odds before the words around are weighed, by what else the word can mean. A sum above zero is a name. */
-const STARTING_ODDS: Record<Ground, [nothingElse: number, everyday: number, work: number, grammar: number]> = {
-	exact: [ALWAYS, 2, 0.5, -1.5],
-	plural: [ALWAYS, 1.5, -0.5, NEVER],
-	alike: [4.5, -2.5, -2.5, -3.5],
-	other: [2.5, -2.5, -3.5, -5.5],
-	given: [2.5, -2.5, -2.5, -3.5],
-	none: [-4.5, -5.5, -7.5, NEVER],
+/** The score before context is added, by source and by what else the word can mean. */
+const PRIOR_SCORES: Record<Source, Record<WordClass, number>> = {
+	exact: { unknown: ALWAYS, everyday: 2.5, work: 0.5, grammar: -1.5 },
+	plural: { unknown: ALWAYS, everyday: 2.5, work: -0.5, grammar: NEVER },
+	close: { unknown: 4.5, everyday: -2.5, work: -2.5, grammar: -3.5 },
+	alike: { unknown: 1.5, everyday: -2.5, work: -2.5, grammar: -3.5 },
+	distant: { unknown: -0.5, everyday: -4.5, work: -4.5, grammar: NEVER },
+	other: { unknown: 2.5, everyday: -2.5, work: -3.5, grammar: -5.5 },
+	given: { unknown: 2.5, everyday: -2.5, work: -2.5, grammar: -3.5 },
+	surname: { unknown: 1.5, everyday: -3.5, work: -4.5, grammar: NEVER },
+	none: { unknown: -4.5, everyday: -5.5, work: -7.5, grammar: NEVER },
 };
 
-const COLUMNS: Record<Sense, 0 | 1 | 2 | 3> = {
-	unknown: 0,
-	everyday: 1,
-	calendar: 2,
-	job: 2,
-	brand: 2,
-	measure: 2,
-	grammar: 3,
-	number: 3,
+const WORD_CLASSES: Record<Sense, WordClass> = {
+	unknown: 'unknown',
+	everyday: 'everyday',
+	calendar: 'work',
+	job: 'work',
+	brand: 'work',
+	measure: 'work',
+	grammar: 'grammar',
+	number: 'grammar',
 };
 
 export const isGivenName = (key: string): boolean => GIVEN_NAMES.has(key) || NAME_FORMS.has(key);
 
-const groundOf = ({ key, sense }: Word, { otherParts }: SavedNames): Ground => {
-	if (isGivenName(key)) return 'given';
-	const forms = sense === 'unknown' ? [key, ...singulars(key)] : [key];
-	return forms.some((form) => otherParts.has(form)) ? 'other' : 'none';
+export const isCommonSurname = ({ key, sense }: Word): boolean =>
+	sense === 'unknown'
+		? [key, ...singulars(key)].some((form) => SURNAMES.has(form) || SURNAME_PATTERN.test(form))
+		: SURNAMES.has(key);
+
+const getSource = (word: Word, { otherParts }: SavedNames): Source => {
+	if (isGivenName(word.key)) return 'given';
+	const forms = word.sense === 'unknown' ? [word.key, ...singulars(word.key)] : [word.key];
+	if (forms.some((form) => otherParts.has(form))) return 'other';
+	return isCommonSurname(word) ? 'surname' : 'none';
 };
 
-/** Pieces that are all plain words, as "under wood" is for Underwood, may be just those words. */
-const senseOfPieces = (pieces: readonly Word[]): Sense =>
-	pieces.length > 3 || pieces.some(({ sense }) => sense === 'unknown') ? 'unknown' : 'job';
+/** A name split into listed words, as Underwood is in "under wood", may be just those words. */
+const getWordClass = (pieces: readonly Word[]): WordClass => {
+	if (pieces.length === 1) return WORD_CLASSES[wordAt(pieces, 0).sense];
+	if (pieces.length > 3 || pieces.some(({ sense }) => sense === 'unknown')) return 'unknown';
+	return 'work';
+};
 
-export const isName = (
+/** Numbers, initials, particles and roles identify nobody unless they adjoin a name. */
+const isFiller = ({ key, sense }: Word): boolean =>
+	sense === 'number' || /^[a-z]$/.test(key) || NAME_FILLERS.has(key) || ROLES.has(key);
+
+/** Positive if the word at `index` starts a name. `match` is its match against the chosen customer's name. */
+export const scoreName = (
 	words: readonly Word[],
 	index: number,
 	match: PartMatch | null,
 	names: SavedNames,
 	style: TextStyle,
-): boolean => {
+): number => {
 	const word = wordAt(words, index);
 	const length = match?.length ?? 1;
-	const sense = length > 1 ? senseOfPieces(words.slice(index, index + length)) : word.sense;
-	if (hasTitle(words, index)) return !!match || word.capital || (COLUMNS[sense] < 3 && !PERSON_VERBS.has(word.key));
-	const ground = match?.how ?? groundOf(word, names);
-	if (ground === 'none' && sense !== 'unknown' && !word.capital) return false;
-	const isFiller = sense === 'number' || /^[a-z]$/.test(word.key) || NAME_FILLERS.has(word.key) || ROLES.has(word.key);
-	const isInitials = match?.how === 'exact' && names.chosen[match.part] !== word.key;
-	if (isFiller && !isInitials) return false;
-	if (style === 'label' && sense !== 'unknown' && !word.possessive) return false;
+	const wordClass = getWordClass(words.slice(index, index + length));
+	if (hasTitle(words, index)) {
+		const canBeName = !!match || word.capital || (wordClass !== 'grammar' && !PERSON_VERBS.has(word.key));
+		return canBeName ? ALWAYS : NEVER;
+	}
 
-	if (isInTradePhrase(words, index)) return false;
-	return STARTING_ODDS[ground][COLUMNS[sense]] + weighSetting(words, index, style) > 0;
+	const source = getSource(word, names);
+	if (!match && source === 'none' && wordClass !== 'unknown' && !word.capital) return NEVER;
+	const isJoinedInitials = match?.how === 'exact' && names.chosen[match.part] !== word.key;
+	if (length === 1 && isFiller(word) && !isJoinedInitials) return NEVER;
+	if (style === 'label' && wordClass !== 'unknown' && !word.possessive) return NEVER;
+	if (isInTradePhrase(words, index)) return NEVER;
+
+	const prior = Math.max(PRIOR_SCORES[source][wordClass], match ? PRIOR_SCORES[match.how][wordClass] : NEVER);
+	const isChosenName = match?.how === 'exact' || match?.how === 'plural';
+	return prior + scoreContext(words, { index, length, isChosenName }, style);
 };

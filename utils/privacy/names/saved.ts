@@ -32,21 +32,24 @@ export const singulars = (key: string): string[] => {
 	return /(?:[sxz]|[cs]h)es$/.test(key) ? [key.slice(0, -1), key.slice(0, -2)] : [key.slice(0, -1)];
 };
 
-/** The saved names that stand in full from `first` on. "A rose bush" is a plant even if Rose Bush is a customer. */
-export const wholeNamesAt = (
+/**
+ * The saved names that appear in full at `index`. A name made of job words is exempt where it is used as one:
+ * "a rose bush" is a plant even if Rose Bush is a customer.
+ */
+export const findFullNames = (
 	words: readonly Word[],
-	first: number,
+	index: number,
 	names: SavedNames,
 	isLabel: boolean,
 ): (readonly string[])[] =>
-	(names.whole.get(wordAt(words, first).key) ?? []).filter((parts) => {
-		if (!parts.every((part, offset) => wordAt(words, first + offset).key === part)) return false;
-		const said = words.slice(first, first + parts.length);
-		const before = wordAt(words, first - 1);
-		const isCounted = runsOn(wordAt(words, first)) && (DETERMINERS.has(before.key) || before.sense === 'number');
-		return !(
-			said.every(({ sense }) => sense === 'job') &&
-			(isLabel || (isCounted && !said[0]?.capital)) &&
-			!said.at(-1)?.possessive
-		);
+	(names.whole.get(wordAt(words, index).key) ?? []).filter((parts) => {
+		if (!parts.every((part, offset) => wordAt(words, index + offset).key === part)) return false;
+		const nameWords = words.slice(index, index + parts.length);
+		const isJobPhrase = nameWords.every(({ sense, possessive }) => sense === 'job' && !possessive);
+		const word = wordAt(words, index);
+		const previousKey = wordAt(words, index - 1).key;
+		const isCounted =
+			runsOn(word) && !word.capital && (DETERMINERS.has(previousKey) || /^(?:\d|one)$/.test(previousKey));
+		const spansClauses = nameWords.slice(1).some(({ gap }) => /[,.;\n]/.test(gap));
+		return !(isJobPhrase && (isLabel || isCounted || (spansClauses && parts !== names.chosen)));
 	});

@@ -7,8 +7,15 @@ import { isDigitByDigit, isHomePhone, isOtherPhone, isUnmistakable } from './sha
 const FEWEST_DIGITS = 6;
 const MOST_DIGITS = 16;
 const LEAD_REACH = 5;
+const MAX_EXTENSION_WORDS = 3;
 
 const TOLL_FREE_WITH_LETTERS = /\b(?:1-)?8(\d)\1-[A-Z\d](?:-?[A-Z\d]){6,9}\b/g;
+
+/** "part number", "model #" or "serial no." directly precedes the word at `index`. */
+const hasCodeLabel = (words: readonly Word[], index: number): boolean => {
+	if (wordAt(words, index).gap.includes('#')) return CODE_LEADS.has(wordAt(words, index - 1).key);
+	return /^(?:no|num|number)$/.test(wordAt(words, index - 1).key) && CODE_LEADS.has(wordAt(words, index - 2).key);
+};
 
 /** What the words before a number say it is: "her cell is" a phone, "part number" a code. */
 const announcedAs = (words: readonly Word[], first: number): 'phone' | 'code' | null => {
@@ -60,7 +67,7 @@ const endsWithQuantity = (words: readonly Word[], last: DigitGroup | undefined):
 	return after.sense === 'measure' && runsOn(after) && (last?.digits.length ?? 0) < 4;
 };
 
-const phoneAt = (
+const matchPhone = (
 	words: readonly Word[],
 	run: readonly DigitGroup[],
 	first: number,
@@ -68,13 +75,14 @@ const phoneAt = (
 ): DigitGroup[] | undefined => {
 	const head = run[first];
 	const stretches = stretchesFrom(run, first);
-	const sure = stretches.find((groups) => isSaved(digitsOf(groups), saved) || isUnmistakable(groups));
-	if (sure || !head || stretches.length === 0 || /[$£€]$/.test(head.gap) || isTied(run, first)) return sure;
+	const certainMatch = stretches.find((groups) => isSaved(digitsOf(groups), saved) || isUnmistakable(groups));
+	if (certainMatch || !head || stretches.length === 0 || /[$£€]$/.test(head.gap) || isTied(run, first))
+		return certainMatch;
 
 	const lead = announcedAs(words, head.first);
 	const announced = lead === 'phone';
 	const isInsideCode = head.gap === '' && head.first > 0 && !announced;
-	if (isInsideCode) return undefined;
+	if (isInsideCode || hasCodeLabel(words, head.first)) return undefined;
 	const candidates = stretches.filter(
 		(groups) =>
 			!(lead === 'code' && groups.length === 1) &&
@@ -92,15 +100,21 @@ const phoneAt = (
 	return isForeign || endsClause || (isDigitByDigit(other) && other.length > home.length + 1) ? other : home;
 };
 
-const spanOf = (words: readonly Word[], head: DigitGroup, tail: DigitGroup): Finding => {
-	const extension = wordAt(words, tail.next + 1);
-	const hasExtension = EXTENSION_WORDS.has(wordAt(words, tail.next).key) && isDigits(extension);
-	const opening = /\(?\+?$/.exec(head.gap.slice(-2))?.[0] ?? '';
-	const isClosedInside = words.slice(head.next, tail.next).some(({ gap }) => gap.includes(')'));
+/** The offset at which an extension that starts at word `index` ends, or null: "x63", "extension twelve". */
+const findExtensionEnd = (words: readonly Word[], index: number): number | null => {
+	if (!EXTENSION_WORDS.has(wordAt(words, index).key) || wordAt(words, index + 1).sense !== 'number') return null;
+	if (isDigits(wordAt(words, index + 1))) return wordAt(words, index + 1).end;
+	const [groups] = findDigitRuns(words.slice(index + 1, index + 1 + MAX_EXTENSION_WORDS));
+	return groups?.at(-1)?.end ?? null;
+};
+
+const createFinding = (words: readonly Word[], head: DigitGroup, tail: DigitGroup): Finding => {
+	const prefix = /\(?\+?$/.exec(head.gap.slice(-2))?.[0] ?? '';
+	const closesParenthesis = words.slice(head.next, tail.next).some(({ gap }) => gap.includes(')'));
 	return {
 		kind: 'phone',
-		start: head.start - (isClosedInside ? opening : opening.replace('(', '')).length,
-		end: hasExtension ? extension.end : tail.end,
+		start: head.start - (closesParenthesis ? prefix : prefix.replace('(', '')).length,
+		end: findExtensionEnd(words, tail.next) ?? tail.end,
 	};
 };
 
@@ -111,9 +125,9 @@ export const findPhones = (text: string, words: readonly Word[], saved: SavedPho
 		findings.push({ kind: 'phone', start: index, end: index + phone.length });
 	for (const run of findDigitRuns(words))
 		for (let first = 0; first < run.length;) {
-			const groups = phoneAt(words, run, first, saved) ?? [];
+			const groups = matchPhone(words, run, first, saved) ?? [];
 			const [head, tail] = [groups[0], groups.at(-1)];
-			if (head && tail) findings.push(spanOf(words, head, tail));
+			if (head && tail) findings.push(createFinding(words, head, tail));
 			first += groups.length || 1;
 		}
 	return findings;

@@ -8,9 +8,9 @@ export const DETERMINERS = wordSet(`
 /** Words that hold a sentence together, and are in no street name. */
 export const GRAMMAR_WORDS = wordSet(`
 	about above across after along also am and are around as at be because been before behind below between both but by
-	can could did do does down for from get go had has have he here i if in inside into is just like may might must near
-	need needs not of off on onto or out outside over per plus she should so than then there they through to too under
-	until up was we were what when where which while who will with without would you
+	can could did do does down for from get go had has have he here i if in inside into is just let like may might must
+	near need needs not of off on onto or out outside over per plus she should so than then there they through to too
+	under until up was we were what when where which while who whole will with without would you
 `);
 
 /** What follows one of these is a verb or a stuff: "I'll bill", "a ton of stone". No apostrophes. */
@@ -35,3 +35,9 @@ export const EVERYDAY_WORDS = wordSet(`
 	specific std supplier supposed system tbd tech technician temporary tenant total totally typical uh um update usual
 	usually various versus via wanna weekday weekend weekly whatever whoever yeah yep
 `);
+
+/** An adjective follows these: "too sandy". */
+export const DEGREE_WORDS = wordSet('how pretty quite really too very');
+
+/** Months that are also given names. */
+export const MONTHS = wordSet('april august june may');

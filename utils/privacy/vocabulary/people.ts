@@ -12,15 +12,15 @@ export const ROLES = wordSet(`
 
 /** A person follows each of these. `_` joins two words. */
 export const INTRODUCTIONS = wordSet(`
-	ask ask_for asked bid_for call called check_with client_is contact customer_is email estimate_for invoice_for is_for
-	job_for meet met met_with name name_is named owner_is quote_for referred_by remind spoke_to spoke_with talk_to
-	talked_to talked_with tell tenant_is text texted thank thanks told
+	ask ask_for asked bid_for bill_to call called cc check_with contact dear email estimate_for hello hi invoice
+	invoice_for is_for job_for meet met met_with name name_is named quote quote_for quoted referred_by remind spoke_to
+	spoke_with talk_to talked_to talked_with tell text texted thank thanks told
 `);
 
 /** Only people do these. */
 export const PERSON_VERBS = wordSet(`
-	agreed approved asked asks called decided emailed likes mentioned okayed owes paid pays picked prefers requested
-	said says texted thinks told want wanted wants
+	agreed approved asked asks bought called complained confirmed decided emailed hates insists knows likes loves
+	mentioned okayed owes paid pays picked prefers requested said says signed texted texts thinks told want wanted wants
 `);
 
 /** These come before people a little more often than before things. */
@@ -29,8 +29,14 @@ export const WEAK_LEADS = wordSet('at by for from per with');
 /** These come after people a little more often than after things. */
 export const WEAK_VERBS = wordSet('had has need needs will would');
 
-/** A family name comes before these: "the Stone residence". */
-export const HOUSEHOLD_WORDS = wordSet('account family household job place property residence');
+/** A family name precedes these: "the Stone residence". */
+export const HOUSEHOLD_WORDS = wordSet('account family household residence');
+
+/** A family name or an adjective precedes these: "the Brown house". */
+export const PREMISES_WORDS = wordSet('condo estimate home house invoice job place project property quote rental');
+
+/** A speech recognizer may write these as separate words: "mc allister". */
+export const SURNAME_PREFIXES = wordSet('mac mc o');
 
 /** Parts of a saved name that point to nobody by themselves. */
 export const NAME_FILLERS = wordSet(`

@@ -65,3 +65,6 @@ export const ORDINALS = wordSet(`
 	first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth
 	sixteenth seventeenth eighteenth nineteenth twentieth
 `);
+
+/** After one of these, a word of the customer's address is the street or the town: "over on Maple". */
+export const LOCATIVE_PREPOSITIONS = wordSet('at in off on');

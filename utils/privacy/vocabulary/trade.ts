@@ -2,35 +2,36 @@ import { wordSet } from '@/utils/text/vocabulary/lists';
 
 /** Job words beyond the drafter's vocabulary, above all those that are also names. List the plain form. */
 export const JOB_WORDS = wordSet(`
-	access acid acre acrylic additive aeration afci air alarm algae amp angle antenna appliance apprentice apron
-	arborvitae arc arrestor asbestos ash asphalt auger awning azalea backer backflow backup baffle bag ball bamboo
-	banister bark barrel bath bathtub batt batten bay bead beadboard beech bell berm berry bibb bid bidet bifold bill
-	bin birch bit bleach bluestone bond bookcase booster border bore boxwood braid branch bucket bulkhead bundle bush
-	bushing bypass can canopy carpentry casement cast cell ceramic chamfer channel chase cherry chip chipper circuit
-	circulator cistern clapboard clay cleanup cleat clog clover coax combo condensate cooktop cooler coping copper core
-	cork cove crack crane crawl cream culvert cupboard cypress daisy delivery demolition deposit diagnostic diffuser
-	discount dispatch dispenser disposer ditch dock dogwood dolly doorknob dormer downrod drainage drape driver ductwork
-	dump eave edger ejector electrical ell elm emergency escutcheon estimate ev evaporator exchanger exhaust expansion
-	feeder fern fescue field fir fire firewood fix flagstone flame flat flex flint flood floodlight fluorescent
-	foundation fountain french freon frost fuel gable galvanized garbage gas gauge gazebo gfci gfi glaze gold grab
-	granite grass grease grey ground hammer hardwood harness hatch hazel hearth heat heather hedge helper hemlock
-	hickory hole holly hookup hopper hosta hvac hydrangea hydrant ice icemaker ignitor impeller inducer inlet insert
-	inspection installation interlock inverter invoice iris irrigation ivory ivy jasmine junction juniper labour lacquer
-	laminate landscape lantern latex lath laundry laurel lav lavatory lavender lead leaves led ledger leveler lilac lily
-	lime limestone linen lineset linoleum lint lintel load loam lockset log louver lube lvp magnolia mahogany main
-	maintenance manifold maple marble mark mason masonry mast mastic mdf mildew mini misc miter mixer moisture mold
-	monitor moss motion moulding mower myrtle navy neutral newel oak oil olive orange osb overflow overhang overtime
-	pallet palm parquet pave pea pear pearl peat pebble pedestal perennial pergola permit pest pet pex pier pigtail
-	pillar pilot pin pine pink pit pitch planter plenum plow plumb pocket poly polyurethane pond poplar porcelain pot
-	power pressure price propane protector prv pulley purple pvc quartz quote radiator radon rafter receptacle recess
-	recirc reducer redwood reed refrigerator relief remodel removal rental replacement resin retaining return ridge
-	river romex rooter rope rose rot rough rubber runner rust sage salt sander sandy sash saw scaffold seam septic serv
-	shade shaft shake sheathing sheetrock shellac shelves shim shiplap shock shoe showerhead shutoff silicone sillcock
-	silver skimmer skirt slat slate smoke snow soap solar solenoid spackle sprayer spruce stack staircase starter stop
-	stopper storm straw strike stringer sump surface surge surround svc swap tailpiece tankless tap tar tax teak
-	terminal thatch thermocouple tie timber topcoat topsoil touchup towel transition travertine trip truss tube tune
-	tuneup turf unclog upholstery urinal usb utility valley vapor varnish veneer vine violet volt voltage wainscot
-	walnut warranty waste water watt weatherhead weatherstrip well wheel wick willow wye yellow yew zinc zone
+	access acid acre acrylic additive aeration afci air alabaster alarm algae amber amp angle antenna appliance
+	apprentice apron arborvitae arc arrestor art asbestos ash asphalt auger awning azalea backer backflow backup baffle
+	bag ball bamboo banister bark barrel bath bathtub batt batten bay bead beadboard beech bell belly berm berry bibb
+	bid bidet bifold bill bin birch bit bleach bluestone bond bookcase booster border bore boxwood braid branch bucket
+	bulkhead bundle bush bushing bypass can canopy carpentry casement cast cell ceramic chamfer channel charcoal chase
+	cherry chip chipper circuit circulator cistern clapboard clay cleanup cleat clog clover coax combo condensate
+	cooktop cooler coping copper core cork cove crack crane crawl cream culvert cupboard cypress daisy decal delivery
+	demolition dent deposit diagnostic diffuser ding discount dispatch dispenser disposer ditch dock dogwood dolly
+	doorknob dormer downrod drainage drape driver ductwork dump eave edger ejector electrical ell elm emergency
+	escutcheon estimate ev evaporator exchanger exhaust expansion feeder fern fescue field fir fire firewood fix
+	flagstone flame flat flex flint flood floodlight fluorescent foundation fountain french freon frost fuel gable
+	galvanized garbage gas gauge gazebo gfci gfi glaze gold grab granite grass grease grey ground hammer hardwood
+	harness hatch hazel hearth heat heather hedge helper hemlock hickory hole holly hookup hopper hosta hvac hydrangea
+	hydrant ice icemaker ignitor impeller inducer inlet insert inspection installation interlock inverter invoice iris
+	irrigation ivory ivy jasmine junction juniper labour lacquer laminate landscape lantern latex lath laundry laurel
+	lav lavatory lavender layer lead leaves led ledger leveler lilac lily lime limestone linen lineset linoleum lint
+	lintel load loam lockset log louver lube lvp magnolia mahogany main maintenance manifold maple marble mark mason
+	masonry mast mastic mdf mildew mini misc miter mixer moisture mold monitor moss motion moulding mower myrtle navy
+	neutral newel oak oil olive orange osb overflow overhang overtime pallet palm parquet pave pea pear pearl peat
+	pebble pedestal perennial pergola permit pest pet pewter pex pier pigtail pillar pilot pin pine pink pit pitch
+	planter plenum plow plumb pocket poly polyurethane pond poplar porcelain pot power pressure price propane protector
+	prv pulley purple pvc quartz quote radiator radon rafter receptacle recess recirc reducer redwood reed refrigerator
+	relief remodel removal rental replacement resin retaining return ridge river romex rooter rope rose rot rough rubber
+	runner rust sage salt sander sandy sash saw scaffold seam septic serv shade shaft shake sheathing sheetrock shellac
+	shelves shim shiplap shock shoe showerhead shutoff silicone sillcock silver skimmer skirt slat slate smoke snow soap
+	solar solenoid spackle sprayer spruce stack staircase starter stop stopper storm straw strike stringer sump sundries
+	surface surge surround svc swap tailpiece tankless tap tar taupe tax teak teal terminal thatch thermocouple tie
+	timber topcoat topsoil touchup towel transition travertine trip truss tube tune tuneup turf unclog upholstery urinal
+	usb utility valley vapor varnish veneer vine violet volt voltage wainscot walnut warranty waste water watt
+	weatherhead weatherstrip well wheel wick willow wye yellow yew zinc zone
 `);
 
 /** Like a unit, each of these makes the number before it an amount, not part of a phone number or an address. */
