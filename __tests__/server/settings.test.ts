@@ -24,7 +24,7 @@ it('names every missing setting at once, and the docs cover each', () => {
 			'APPLE_BUNDLE_ID APPLE_APP_ID APPLE_ROOT_CERT_FILES APPLE_ISSUER_ID APPLE_KEY_ID APPLE_KEY_FILE ' +
 			'PLAY_PACKAGE_NAME PLAY_SERVICE_ACCOUNT_FILE',
 	);
-	const docs = readFileSync(join(__dirname, '../../docs/server-settings.md'), 'utf8');
+	const docs = readFileSync(join(__dirname, '../../docs/backend.md'), 'utf8');
 	for (const name of missing) expect(docs).toContain(`\`${name}\``);
 });
 

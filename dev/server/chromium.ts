@@ -3,24 +3,26 @@ import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { findProgram } from './programs';
 
-const usualPlaces = (): string[] => {
-	const { LOCALAPPDATA, PROGRAMFILES, 'PROGRAMFILES(X86)': PROGRAMFILES_X86 } = process.env;
-	const mac = ['/Applications', join(homedir(), 'Applications')].flatMap((folder) =>
-		['Chromium', 'Google Chrome'].map((name) => join(folder, `${name}.app`, 'Contents', 'MacOS', name)),
+/** The default executable paths on macOS and Windows, where browsers are not on PATH. */
+const listDefaultPaths = (): string[] => {
+	const macDirectories = ['/Applications', join(homedir(), 'Applications')];
+	const macPaths = macDirectories.flatMap((directory) =>
+		['Chromium', 'Google Chrome'].map((name) => join(directory, `${name}.app`, 'Contents', 'MacOS', name)),
 	);
-	const windows = [LOCALAPPDATA, PROGRAMFILES, PROGRAMFILES_X86].flatMap((folder) =>
-		folder ? ['Chromium', 'Google/Chrome'].map((name) => join(folder, name, 'Application', 'chrome.exe')) : [],
+	const windowsDirectories = [process.env.LOCALAPPDATA, process.env.PROGRAMFILES];
+	const windowsPaths = windowsDirectories.flatMap((directory) =>
+		directory ? ['Chromium', 'Google/Chrome'].map((name) => join(directory, name, 'Application', 'chrome.exe')) : [],
 	);
-	return [...mac, ...windows];
+	return [...macPaths, ...windowsPaths];
 };
 
-/** The installed Chromium or Chrome. Nothing is ever downloaded. */
+/** Returns the path of the installed Chromium or Chrome, or null. `CHROMIUM_PATH` overrides the search. */
 export const findChromium = (): string | null => {
-	const { CHROMIUM_PATH } = process.env;
-	if (CHROMIUM_PATH) return existsSync(CHROMIUM_PATH) ? CHROMIUM_PATH : null;
+	const configuredPath = process.env.CHROMIUM_PATH;
+	if (configuredPath) return existsSync(configuredPath) ? configuredPath : null;
 	return (
 		findProgram('chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome') ??
-		usualPlaces().find(existsSync) ??
+		listDefaultPaths().find(existsSync) ??
 		null
 	);
 };

@@ -51,7 +51,7 @@ const databaseOn = async (serverUrl: string) => {
 
 /** An empty database of its own: on the server at TEST_DATABASE_URL, or else in a throwaway cluster. */
 export const createTestDatabase = async () => {
-	const { TEST_DATABASE_URL } = process.env;
-	const database = await (TEST_DATABASE_URL ? databaseOn(TEST_DATABASE_URL) : startCluster());
+	const serverUrl = process.env.TEST_DATABASE_URL;
+	const database = await (serverUrl ? databaseOn(serverUrl) : startCluster());
 	return { ...database, query: (text: string) => query(database.url, text) };
 };

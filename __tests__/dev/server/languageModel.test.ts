@@ -5,7 +5,7 @@ const { arpa, vocabulary } = buildLanguageModel([
 	['the', 0.75],
 ]);
 const rows = new Map(
-	[...arpa.matchAll(/^(-?\d\S*) (.+?)(?: (-\d\S*))?$/gm)].map(([, log, run, backoff]) => [
+	[...arpa.matchAll(/^(-?\d\S*) (.+?)(?: (-\d\S*))?$/gm)].map(([, log, run, backoff = 0]) => [
 		run,
 		{ probability: 10 ** Number(log), backoff: 10 ** Number(backoff) },
 	]),

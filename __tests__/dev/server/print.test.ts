@@ -1,10 +1,15 @@
-import { getDocumentProxy } from 'unpdf';
+import { execFileSync } from 'node:child_process';
 import { printPdf } from '@/dev/server/print';
 import { startDevServer } from '@/dev/server/start';
-import { pdfText } from '@/test/helpers/pdf';
 import { startLoopback } from '@/test/server/loopback';
 import { newPhone, verdictOf } from '@/test/server/phone';
 import { PAGE_MARGIN_POINTS, PAPERS } from '@/types/paper';
+
+// PDF.js loads through a dynamic import, which Jest's VM rejects, so it runs in a child process.
+const readFirstPage = (pdf: Uint8Array) => {
+	const script = require.resolve('../../../test/server/readFirstPdfPage.mjs');
+	return JSON.parse(execFileSync(process.execPath, [script], { input: pdf }).toString());
+};
 
 let server: Awaited<ReturnType<typeof startDevServer>>;
 beforeAll(async () => void (server = await startDevServer({ PORT: '0' })));
@@ -17,14 +22,13 @@ it.each(['letter', 'a4'] as const)('prints on %s paper, inside the margins', asy
 		headers: { 'Content-Type': 'application/json' },
 		body: JSON.stringify({ html: '<!doctype html><body style="margin:0">Café 419.00', paper }),
 	});
-	const page = await (await getDocumentProxy(new Uint8Array(await response.arrayBuffer()))).getPage(1);
-	const [text] = (await page.getTextContent()).items as any[];
+	const page = readFirstPage(new Uint8Array(await response.arrayBuffer()));
 
 	expect(response.headers.get('Content-Type')).toBe('application/pdf');
-	expect(text.str).toBe('Café 419.00');
-	expect(text.transform[4]).toBeCloseTo(PAGE_MARGIN_POINTS, 0);
-	expect(Math.abs(page.view[2] - PAPERS[paper].width)).toBeLessThan(1);
-	expect(Math.abs(page.view[3] - PAPERS[paper].height)).toBeLessThan(1);
+	expect(page.text).toBe('Café 419.00');
+	expect(page.textLeft).toBeCloseTo(PAGE_MARGIN_POINTS, 0);
+	expect(Math.abs(page.width - PAPERS[paper].width)).toBeLessThan(1);
+	expect(Math.abs(page.height - PAPERS[paper].height)).toBeLessThan(1);
 });
 
 it('runs no script and makes no request', async () => {
@@ -32,7 +36,7 @@ it('runs no script and makes no request', async () => {
 	const { url, stop } = await startLoopback(reached);
 	const html = `Total<script>document.write('scripted')</script><link rel="stylesheet" href="${url}/a.css"><img alt="" src="${url}/a.png">`;
 
-	expect(await pdfText(await printPdf(html, 'letter').finally(stop))).toBe('Total');
+	expect(readFirstPage(await printPdf(html, 'letter').finally(stop)).text).toBe('Total');
 	expect(reached).not.toHaveBeenCalled();
 });
 

@@ -17,17 +17,15 @@ afterEach(resetStandIn);
 const receipt = testReceipt({ subscriptionId: 'one', expiresAt: Date.now() + 3_600_000 });
 
 /** The app's own client, as a subscriber. */
-const apiWith = (behavior: StandInSwitch, timeoutMs?: number) =>
+const createClient = (behavior: StandInSwitch) =>
 	createApi({
 		baseUrl: `${server.url}/stand-in`,
 		installId: async () => 'install',
 		receipt: async () => receipt,
 		send: (url, request) => fetch(url, { ...request, headers: { ...request.headers, [STAND_IN_HEADER]: behavior } }),
-		timeoutMs,
 	});
 
 it.each<[StandInSwitch, string]>([
-	['slow', 'timeout'],
 	['offline', 'unreachable'],
 	['invalid-json', 'invalid'],
 	['refuse-429', 'refused'],
@@ -35,17 +33,22 @@ it.each<[StandInSwitch, string]>([
 	['server-error', 'unavailable'],
 	['quota-spent', 'quota'],
 ])('%s reaches the app as %s, and counts nothing', async (behavior, reason) => {
-	expect(await apiWith(behavior, behavior === 'slow' ? 500 : undefined).draft(JOB)).toEqual({ ok: false, reason });
-	expect(await apiWith('normal').draft(JOB)).toMatchObject({ value: { usage: { used: 1, limit: 100 } } });
+	expect(await createClient(behavior).draft(JOB)).toEqual({ ok: false, reason });
+	expect(await createClient('normal').draft(JOB)).toMatchObject({ value: { usage: { used: 1, limit: 100 } } });
+});
+
+it('counts nothing for a slow response that the client aborts', async () => {
+	expect(await createClient('slow').draft(JOB, AbortSignal.timeout(500))).toEqual({ ok: false, reason: 'cancelled' });
+	expect(await createClient('normal').draft(JOB)).toMatchObject({ value: { usage: { used: 1, limit: 100 } } });
 });
 
 it('makes up prices that the guard flags, and a reminder that the phone rejects, only when told to', async () => {
 	const flagsWith = async (behavior: StandInSwitch) => {
-		const { value } = (await apiWith(behavior).draft(JOB)) as any;
+		const { value } = (await createClient(behavior).draft(JOB)) as any;
 		return checkDraft(value.lines, JOB.redactedText, JOB.priceBook).map(({ flagged }) => flagged);
 	};
 	const faithfulWith = async (behavior: StandInSwitch) =>
-		isFaithfulReminder(((await apiWith(behavior).reminder(FACTS)) as any).value.text, FACTS);
+		isFaithfulReminder(((await createClient(behavior).reminder(FACTS)) as any).value.text, FACTS);
 
 	expect(await flagsWith('normal')).toEqual([false, false, false]);
 	expect(await flagsWith('made-up-prices')).toEqual([true, true, true]);
@@ -57,7 +60,7 @@ it('keeps the plans as the backend does', async () => {
 
 	expect(await tally(4, () => free.draft())).toEqual({ 200: 3, '403 quota_spent': 1 });
 	expect((await free.entitlement()).body.tier).toBe('free');
-	expect(await apiWith('normal').entitlement(receipt)).toMatchObject({ value: { tier: 'pro' } });
+	expect(await createClient('normal').entitlement(receipt)).toMatchObject({ value: { tier: 'pro' } });
 });
 
 it('shows each install the requests that it sent', async () => {

@@ -3,6 +3,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Calendar } from '@/platform/views/Calendar';
 import { androidTest, iosTest } from '../fakes/os';
 
+// The Android entry requires these TurboModules at import.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
 const calendar = (onPick) => (
 	<Calendar label='Due date' value='2027-03-14' scheme='dark' accent='#5FCCFF' onPick={onPick} />
 );

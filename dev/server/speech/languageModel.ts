@@ -41,21 +41,28 @@ const blend = (seen: Map<string, number>, shorter: Map<string, number>): Map<str
 		}),
 	);
 
-/** A trigram model in ARPA form that expects job phrasing and can hear everyday words, with its vocabulary. */
+const formatLog = (probability: number): string => Math.log10(probability).toFixed(4);
+
+/** Formats one ARPA row per n-gram. Only an n-gram that prefixes one of `longerNgrams` has a backoff weight. */
+const formatRows = (ngrams: Map<string, number>, longerNgrams = new Map<string, number>()): string[] => {
+	const prefixes = new Set([...longerNgrams.keys()].map((ngram) => ngram.slice(0, ngram.lastIndexOf(' '))));
+	return [...ngrams].map(([ngram, probability]) => {
+		const backoff = prefixes.has(ngram) ? ` ${formatLog(1 - PHRASING_WEIGHT)}` : '';
+		return `${formatLog(probability)} ${ngram}${backoff}`;
+	});
+};
+
+/** Builds an ARPA trigram model of job phrasing, interpolated with the unigram probabilities in `stockWords`. */
 export const buildLanguageModel = (stockWords: [string, number][]): { arpa: string; vocabulary: Set<string> } => {
 	const jobs = sampleJobs();
-	const general = new Map([...stockWords].sort((a, b) => b[1] - a[1]).slice(0, GENERAL_WORDS));
-	const unseen = [...general.keys()].map((word): [string, number] => [word, 0]);
-	const unigrams = blend(new Map([...unseen, ...frequencies(jobs, 1)]), general);
+	const generalWords = new Map([...stockWords].sort((a, b) => b[1] - a[1]).slice(0, GENERAL_WORDS));
+	const zeroCounts = [...generalWords.keys()].map((word): [string, number] => [word, 0]);
+	const unigrams = blend(new Map([...zeroCounts, ...frequencies(jobs, 1)]), generalWords);
 	const bigrams = blend(frequencies(jobs, 2), unigrams);
 	const orders = [unigrams, bigrams, blend(frequencies(jobs, 3), bigrams)];
 
-	const log = (probability: number): string => Math.log10(probability).toFixed(4);
-	const sections = orders.map((runs, index) => {
-		const backoff = index < orders.length - 1 ? ` ${log(1 - PHRASING_WEIGHT)}` : '';
-		const rows = [...runs].map(([run, probability]) => `${log(probability)} ${run}${backoff}`);
-		return `\\${index + 1}-grams:\n${rows.join('\n')}`;
-	});
-	const sizes = orders.map((runs, index) => `ngram ${index + 1}=${runs.size}`).join('\n');
-	return { arpa: [`\\data\\\n${sizes}`, ...sections, '\\end\\\n'].join('\n\n'), vocabulary: new Set(unigrams.keys()) };
+	const header = ['\\data\\', ...orders.map((ngrams, index) => `ngram ${index + 1}=${ngrams.size}`)];
+	const sections = orders.map((ngrams, index) => [`\\${index + 1}-grams:`, ...formatRows(ngrams, orders[index + 1])]);
+	const arpa = [header, ...sections, ['\\end\\\n']].map((lines) => lines.join('\n')).join('\n\n');
+	return { arpa, vocabulary: new Set(unigrams.keys()) };
 };
