@@ -8,6 +8,7 @@ interface MirrorPreferences {
 	writerId: string | null;
 	lastSavedAt: number | null;
 	lastReadAt: number | null;
+	lastCompactedAt: number;
 	/** True after the first sync that found other writers' files and had none left to download. */
 	firstRestoreDone: boolean;
 }
@@ -17,6 +18,7 @@ export const mirrorStore = keptStore<MirrorPreferences>('mirror', {
 	writerId: null,
 	lastSavedAt: null,
 	lastReadAt: null,
+	lastCompactedAt: 0,
 	firstRestoreDone: false,
 });
 

@@ -13,6 +13,9 @@ import {
 	type Mirror,
 } from './engine';
 
+/** Compaction scans all row metadata, so it does not run on every sync. */
+const COMPACTION_INTERVAL_MS = 60 * 60 * 1000;
+
 let queueTail: Promise<unknown> = Promise.resolve();
 
 const getOrCreateWriterId = ({ services }: Runtime): string => {
@@ -57,6 +60,14 @@ const pullChanges = async (mirror: Mirror): Promise<void> => {
 	}
 };
 
+const compactIfDue = async (mirror: Mirror): Promise<void> => {
+	const now = mirror.device.now().getTime();
+	// The absolute difference also handles a clock that was set back.
+	if (Math.abs(now - mirrorStore.getState().lastCompactedAt) < COMPACTION_INTERVAL_MS) return;
+	await compactFiles(mirror);
+	mirrorStore.setState({ lastCompactedAt: now });
+};
+
 const runSync = async (mirror: Mirror): Promise<SyncState> => {
 	if (!(await mirror.folder.isAvailable())) return 'signed_out';
 	if (!mirrorStore.getState().enabled) return 'starting';
@@ -67,7 +78,7 @@ const runSync = async (mirror: Mirror): Promise<SyncState> => {
 	await pullChanges(mirror);
 	// A merge of concurrent edits produces rows that no file contains yet.
 	await pushChanges(mirror);
-	await compactFiles(mirror);
+	await compactIfDue(mirror);
 	return 'connected';
 };
 
