@@ -1,0 +1,47 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { findLayoutFaults } from './support/layout';
+import { TOURS } from './support/tour';
+
+const DISPLAYS = [
+	{ name: '390-light', width: 390, height: 844, colorScheme: 'light', textScale: 1 },
+	{ name: '320-dark', width: 320, height: 568, colorScheme: 'dark', textScale: 1 },
+	{ name: '390-large-text', width: 390, height: 844, colorScheme: 'light', textScale: 2 },
+	{ name: '820-dark', width: 820, height: 1180, colorScheme: 'dark', textScale: 1 },
+] as const;
+
+const findSeriousViolations = async (page: Page) => {
+	// The preview's sandboxed frame runs no scripts, so axe cannot be injected into it.
+	const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
+	return violations
+		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+		.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+};
+
+for (const { name: displayName, width, height, colorScheme, textScale } of DISPLAYS) {
+	test.describe(displayName, () => {
+		test.use({ viewport: { width, height }, colorScheme, contextOptions: { reducedMotion: 'reduce' } });
+
+		for (const [tourName, runTour] of Object.entries(TOURS)) {
+			test(`${tourName} screens fit and are accessible`, async ({ app, page }) => {
+				await page.addInitScript(
+					(fontSize) => {
+						addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = fontSize));
+					},
+					`${16 * textScale}px`,
+				);
+
+				await runTour(app, async (screenName) => {
+					await expect(app.getText('Loading…')).toHaveCount(0);
+					await expect(page.getByText('Sample data added')).toHaveCount(0);
+					expect.soft(await findSeriousViolations(page), screenName).toEqual([]);
+					expect.soft(await findLayoutFaults(page), screenName).toEqual([]);
+					if (process.env.SCREENSHOT_DIR) {
+						await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${displayName}/${screenName}.png` });
+					}
+				});
+			});
+		}
+	});
+}
