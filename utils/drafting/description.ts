@@ -45,10 +45,12 @@ const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string
 const wordingOf = (text: string, mention: Mention, pricing: Pricing): string => {
 	const { match, terms } = mention;
 	const name = entryOf(match)?.item.name;
-	if (isPlainLabor(mention)) return name ?? 'Labor';
+	if (isPlainLabor(mention))
+		return !name ? 'Labor' : /labou?r/i.test(name) || !match.byDefault ? name : `Labor (${name})`;
 	if (isTimed(mention) && match.byDefault) {
 		const job = ownWords(text, { ...mention, terms: terms.filter(({ role }) => role !== 'labor') }, pricing);
-		return hasRole(terms, 'labor') ? `Labor: ${job}` : job;
+		const isLabor = hasRole(terms, 'labor', 'action') || pricing.spoken.length === 0;
+		return isLabor ? `Labor: ${job}` : job;
 	}
 	const saysOnlyName = match.full && subjectOf(terms).core.every((term) => term.name ?? term.role !== 'thing');
 	const isItem = pricing.spoken.length > 0 ? saysOnlyName && !hasRole(terms, 'neutral') : pricing.entry !== null;

@@ -8,6 +8,7 @@ import { FEE_WORDS } from '@/utils/text/vocabulary/work';
 import { readBook } from './book';
 import { subjectOf } from './book/subject';
 import { descriptionOf } from './description';
+import { isDoubtful } from './doubts';
 import { readJob } from './job';
 import { isTask, isTimed, pricesOf, type Mention } from './job/mention';
 import { pricingOf } from './pricing';
@@ -30,7 +31,7 @@ const lineOf = (text: string, mention: Mention): WireLine => {
 	const { spoken, entry, amount } = pricing;
 	const isSpoken = spoken.length > 0;
 	const item = !isSpoken || mention.match.full || mention.match.byDefault ? entry?.item : undefined;
-	const unitPrice = (isSpoken ? (spoken.length === 1 ? spoken[0] : null) : item?.price) ?? null;
+	const unitPrice = spoken.length > 1 || isDoubtful(mention, pricing) ? null : (spoken[0] ?? item?.price ?? null);
 	const saidUnit = unitNamed(amount?.unit ?? null) ?? unitNamed(pricesOf(mention).at(-1)?.unit ?? null);
 	return {
 		kind: item?.kind ?? kindOf(mention),

@@ -12,6 +12,8 @@ export interface Pricing {
 	qty: number;
 	/** The figure that gave the quantity. */
 	amount: Figure | null;
+	/** The figure that gave the spoken price. */
+	price: Figure | null;
 	/** The words leave the quantity open: "a few hours", "some pipe". */
 	unsureQty: boolean;
 	/** The prices that were said: none, one, or several where the words can be read more than one way. */
@@ -23,7 +25,7 @@ export interface Pricing {
 /** From this many on, "four fifty each" is as likely 4.50 as 450. */
 const MANY = 5;
 
-const ratio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
+export const getRatio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
 
 /** "Blinds 6" is a count and "wax ring 15" a price, by how the number compares with the book's price. */
 const isBareAmount = (figure: Figure, mention: Mention): boolean => {
@@ -33,7 +35,7 @@ const isBareAmount = (figure: Figure, mention: Mention): boolean => {
 	const [entry] = mention.match.entries;
 	if (!entry || amountsOf(mention).length > 0) return false;
 	if (entry.unit !== EACH)
-		return ratio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
+		return getRatio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
 	return figure.value < Math.min(entry.item.price / 3, 30) && subjectOf(mention.terms).core.some(isPlural);
 };
 
@@ -64,7 +66,7 @@ const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined)
 	const typical =
 		(amount || entry?.unit === EACH ? entry?.item.price : undefined) ??
 		unitNamed(price.unit === EACH || !price.unit ? (amount?.unit ?? null) : price.unit)?.typical;
-	if (typical) return [ratio(value, typical) <= ratio(asCents, typical) ? value : asCents];
+	if (typical) return [getRatio(value, typical) <= getRatio(asCents, typical) ? value : asCents];
 	const isLarge =
 		isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(subjectOf(mention.terms).head?.key ?? '');
 	if ((amount?.value ?? 1) >= MANY)
@@ -81,7 +83,7 @@ const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lum
 	if (/^(at|@)$/.test(lead?.text ?? '') || (lead === amount && amount.role === 'count')) return 'each';
 	if (lead?.text === 'for' || terms.indexOf(price) < terms.indexOf(amount)) return 'lump';
 	const usual = match.entries[0]?.item.price;
-	if (usual) return ratio(price.value, usual) < ratio(price.value, usual * amount.value) ? 'each' : 'lump';
+	if (usual) return getRatio(price.value, usual) < getRatio(price.value, usual * amount.value) ? 'each' : 'lump';
 	if (price.value < amount.value / 2) return 'each';
 	return lead?.role === 'link' ||
 		isTask(mention) ||
@@ -130,6 +132,7 @@ export const pricingOf = (mention: Mention): Pricing => {
 			qty: qtyOf(mention, amount),
 			amount: amount ?? null,
 			unsureQty: basis === null || lacksAmount || !!amount?.from,
+			price,
 			spoken,
 			entry,
 		};
@@ -142,5 +145,12 @@ export const pricingOf = (mention: Mention): Pricing => {
 	const isPacked = entry?.unit === EACH && unitNamed(amount?.unit ?? null)?.sort === 'container';
 	const applies = entry !== null && !mention.unpriced && (!amount || isPacked || fitsUnit(amount, entry.unit));
 	const unsureQty = amount ? amount.from !== null : METERED_UNITS.includes(entry?.unit ?? '');
-	return { qty: qtyOf(mention, amount), amount: amount ?? null, unsureQty, spoken: [], entry: applies ? entry : null };
+	return {
+		qty: qtyOf(mention, amount),
+		amount: amount ?? null,
+		unsureQty,
+		price: null,
+		spoken: [],
+		entry: applies ? entry : null,
+	};
 };

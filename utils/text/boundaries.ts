@@ -52,7 +52,9 @@ const newStatement: Rule = (gap) => {
 	const endsRemark =
 		hasRole(said, 'drop', 'unpriced', 'fault', 'talk', 'cost') &&
 		!leadsOn(last) &&
-		(term.role === 'speaker' || term.role === 'person');
+		(term.role === 'speaker' ||
+			term.role === 'person' ||
+			(term.role === 'want' && hasRole([last], 'talk', 'cost', 'unpriced')));
 	return !isObject && !isDescription && (namesWork(said) || said.some(isFigure) || (gap.runOn && endsRemark));
 };
 
@@ -63,7 +65,7 @@ const newArticle: Rule = (gap) => {
 	if (!isArticle(term) || leadsOn(last) || takesObject || last.role === 'particle' || last.role === 'quality')
 		return false;
 	return last.role === 'talk'
-		? gap.runOn && nextNoun(gap.after)?.name?.complete === true
+		? (gap.runOn && nextNoun(gap.after)?.name?.complete === true) || (/^(was|were)$/.test(last.text) && namesWork(said))
 		: namesWork(said) || isFigure(last) || last.role === 'pronoun';
 };
 
@@ -98,6 +100,12 @@ const newAmount: Rule = (gap) => {
 	const { said, last, term } = gap;
 	if (term.role === 'crew') return namesWork(said) && !leadsOn(last);
 	if (!isAmount(term) || leadsOn(last) || awaitsObject(gap)) return false;
+	if (
+		endsThought(last) &&
+		(said.some(isAmount) ||
+			(term.role === 'duration' && !said.some((other) => isFigure(other) && other.unit === term.unit)))
+	)
+		return true;
 	if (last.role === 'action' && said.length === 1 && term.role === 'count' && !nextNoun(gap.after)?.name) return false;
 	return (
 		hasRole(said, term.role) ||

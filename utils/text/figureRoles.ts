@@ -1,4 +1,4 @@
-import { isArticle, isBreak, isModifier, isNoun, isPlural, roleTest, type Figure, type Term } from './terms';
+import { hasRole, isArticle, isBreak, isModifier, isNoun, isPlural, roleTest, type Figure, type Term } from './terms';
 import { EACH } from './units';
 import { wordSet } from './vocabulary/lists';
 import { CALENDAR_WORDS, COUNT_WORDS } from './vocabulary/numberWords';
@@ -13,6 +13,7 @@ const STREET_WORDS = wordSet('street st avenue ave road rd lane ln drive dr cour
 const HAVING_WORDS = wordSet("there's has have got need needs wants all");
 const leadsPrice = roleTest('link', 'cost', 'hearsay', 'usually', 'lump', 'together');
 const endsPrice = roleTest('lump', 'together');
+const precedesTime = roleTest('other', 'talk', 'particle', 'link', 'person', 'speaker');
 const isPriceLike = roleTest('price', 'bare');
 
 /** The nouns that a number stands before, with what describes them: "[two] new 3/4 ball valves". */
@@ -39,7 +40,7 @@ const isDateOrTime = (figure: Figure, { before: [last, earlier], after }: Around
 		fitsClock &&
 		last?.text === 'at' &&
 		after.slice(0, 3).some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
-	const followsDate = fitsClock && last?.text === 'at' && (earlier?.role === 'other' || earlier?.role === 'talk');
+	const followsDate = fitsClock && last?.text === 'at' && precedesTime(earlier) && !/\./.test(figure.text);
 	return isYear || isTimeOfDay || followsDate || (!!lead && CALENDAR_WORDS.has(lead.text));
 };
 
@@ -50,7 +51,14 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	const noun = phrase.findLast((term) => !isModifier(term));
 	const countsPlural = noun !== undefined && isPlural(noun);
 
+	if (last?.text === 'of' && around.before[1]?.role === 'measure') return { role: 'size' };
+	// In "two 240 circuits" the first number counts and the second is a rating.
+	if (last?.role === 'count' && countsPlural && !isNoun(around.before[1])) return { role: 'size' };
+	const precedesRating =
+		next?.role === 'bare' && figure.value < next.value && phraseAfter(around.after.slice(1)).some(isPlural);
+	if (precedesRating && !isNoun(last)) return { role: 'count' };
 	if (next?.role === 'each') return { role: 'price', unit: EACH };
+	if (next?.text === 'times' && hasRole(around.before, 'talk', 'fault', 'link')) return { role: 'other' };
 	if (COUNT_WORDS.has(last?.text ?? '') || next?.text === 'x' || next?.text === 'times') return { role: 'count' };
 	if (last?.end === figure.start && isNoun(last)) return { role: 'size' };
 	if (next?.start === figure.end && isNoun(next)) return { role: 'size' };

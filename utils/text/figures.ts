@@ -1,10 +1,12 @@
 import { keyOf, senseAt } from './lexicon';
 import type { SaidNumber } from './numbers';
+import { phraseAt, phraseTable } from './phrases';
 import type { Figure, FigureRole } from './terms';
 import { textAt, type Token } from './tokens';
 import { EACH, HOUR, unitAt } from './units';
-import { wordSet } from './vocabulary/lists';
+import { phraseList, wordSet } from './vocabulary/lists';
 import { GAUGED_WORDS, LABEL_WORDS } from './vocabulary/numberWords';
+import { CREWS_OF_TWO } from './vocabulary/units';
 
 /** A figure that runs up to, but not including, the token `next`. */
 type Found = Pick<Figure, 'role' | 'value'> & Partial<Figure> & { next: number };
@@ -15,6 +17,7 @@ export interface NumberedTokens {
 	numbers: ReadonlyMap<number, SaidNumber>;
 }
 
+const CREWS = phraseTable(phraseList(CREWS_OF_TWO).map((phrase) => [phrase, 2] as const));
 const ARTICLES = wordSet('a an');
 const BEFORE_UNIT = wordSet('a an of more extra additional solid good');
 const RANGE_WORDS = wordSet('to or -');
@@ -85,6 +88,8 @@ const withUnit = (tokens: readonly Token[], figure: Found): Found => {
 	const { name, sort } = unit.meaning;
 	const role: FigureRole = sort === 'container' ? 'measure' : sort;
 	const found = { ...figure, role, unit: name, key: keyOf(name), next: unit.next };
+	const [, hours, minutes] = /^(\d+):(\d\d)$/.exec(textAt(tokens, figure.next - 1)) ?? [];
+	if (name === HOUR && minutes) return { ...found, value: Number(hours) + Number(minutes) / 60 };
 	return name === 'min' ? { ...found, value: figure.value / 60, unit: HOUR } : found;
 };
 
@@ -133,5 +138,6 @@ export const figureAt = (source: NumberedTokens, at: number): Found | null => {
 	if (number) return readGauge(source, number) ?? readDimensions(source, number) ?? readSaidNumber(source, number);
 	const token = source.tokens[at];
 	if (token?.kind === 'digits') return { role: 'size', value: NaN, key: token.text, next: at + 1 };
-	return readUnnumbered(source, at);
+	const crew = phraseAt(CREWS, source.tokens, at);
+	return crew ? { role: 'crew', value: crew.meaning, next: crew.next } : readUnnumbered(source, at);
 };

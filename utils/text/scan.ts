@@ -1,3 +1,4 @@
+import { mergeDurations } from './durations';
 import { figureAt } from './figures';
 import { isKnownWord, senseAt } from './lexicon';
 import { findNumbers } from './numbers';
@@ -76,5 +77,5 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 			index = next;
 		}
 	}
-	return terms;
+	return mergeDurations(terms);
 };

@@ -9,7 +9,7 @@ export const HOUR = 'hr';
 
 const spellingsOf = ({ name, said }: Unit): string[] =>
 	[name, ...(said ? phraseList(said) : [])].flatMap((word) =>
-		word.length > 1 ? [word, /(x|ch)$/.test(word) ? `${word}es` : `${word}s`] : [word],
+		word.length > 1 ? [word, `${word}s`, ...(/(x|ch)$/.test(word) ? [`${word}es`] : [])] : [word],
 	);
 
 const SPELLINGS = phraseTable(UNITS.flatMap((unit) => spellingsOf(unit).map((spelling) => [spelling, unit] as const)));

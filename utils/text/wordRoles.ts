@@ -55,6 +55,7 @@ const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
 /** The role of a word where it stands. */
 export const wordRoleIn = (word: Word, around: Around): WordRole => {
 	const { before, after } = around;
+	if (word.name && (word.name === before?.name || word.name === after?.name)) return word.role;
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
 	if (word.name) return word.role;
 	if (

@@ -1,5 +1,5 @@
 import { CATEGORIES } from '@/utils/text/boundaries';
-import { keyOf, keySet } from '@/utils/text/lexicon';
+import { isEverydayWord, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { FIXTURES, UPGRADES } from '@/utils/text/vocabulary/goods';
@@ -55,7 +55,10 @@ export const fitOf = (subject: Subject, name: Name): Fit => {
 		(part) => exactly.includes(part) || saidBy((term) => !used.has(term) && abbreviates(term, part)),
 	);
 	const unsaid = name.parts.filter((part) => part.role !== 'minor' && !said.includes(part));
-	const { unit } = name.entry;
+	const { unit, keys } = name.entry;
+	// A word of one alias may be said together with another alias: "descale the tankless".
+	if (said.length > 0)
+		saidBy((term) => !isFigure(term) && term.role !== 'action' && isNaming(term) && keys.has(term.key));
 	const sameUnit = unit !== EACH && terms.some((term) => isFigure(term) && term.role !== 'size' && term.unit === unit);
 	return { name, subject, said, unsaid, used, sameUnit };
 };
@@ -68,19 +71,20 @@ const extrasOf = ({ subject, used }: Fit): Term[] =>
 	);
 
 /** "A 50 gallon heater" is not "Heater 40 gal". */
-export const hasOtherSize = ({ unsaid, subject, used }: Fit): boolean =>
+const hasOtherSize = ({ unsaid, subject, used, name }: Fit): boolean =>
 	unsaid.some((part) =>
 		subject.terms.some(
 			(term) =>
 				!used.has(term) &&
 				term.role !== 'bare' &&
+				!(term.role === 'measure' && term.unit === name.entry.unit) &&
 				(term.role === 'size' || !!part.size?.unit) &&
 				isSizeLike(term, part),
 		),
 	);
 
 /** "A toilet seat" is not "Toilet". */
-export const hasOtherHead = ({ subject: { head }, used, name, sameUnit, unsaid }: Fit): boolean => {
+const hasOtherHead = ({ subject: { head }, used, name, sameUnit, unsaid }: Fit): boolean => {
 	if (!head || used.has(head) || (sameUnit && !hasPart(unsaid, 'noun', 'action'))) return false;
 	return hasPart(name.parts, 'noun') || name.parts.every(({ role, key }) => role === 'minor' || BROAD.has(key));
 };
@@ -98,19 +102,25 @@ const isOtherSort = (fit: Fit): boolean => {
 };
 
 /** "A toilet" is not "Toilet seat", and "install" or "large" alone is nothing. */
-const saysTooLittle = ({ said, unsaid, name, sameUnit, subject }: Fit): boolean => {
+const saysTooLittle = ({ said, unsaid, name, sameUnit, subject, used }: Fit): boolean => {
 	const telling = said.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
 	// A plural category noun stands for the item: "cables" for "Lift cables".
 	if (said.some(({ role, text }) => role === 'minor' && text.endsWith('s') && subject.head?.text === text))
 		return false;
 	if (said.every(({ role }) => role === 'minor' || role === 'note')) return true;
 	if (!hasPart(unsaid, 'noun', 'action')) return false;
+	const explainsEveryWord = subject.core.every(
+		(term) => used.has(term) || term.role === 'neutral' || term.role === 'place',
+	);
+	if (explainsEveryWord && telling.length === 0 && (sameUnit || (hasPart(said, 'quality') && hasPart(said, 'action'))))
+		return false;
 	if (telling.length === 0)
 		return !said.some(
 			({ size, role }) => Number.isNaN(size?.high) || ((role === 'quality' || role === 'size') && sameUnit),
 		);
 	const head = name.parts.findLast(({ role }) => role === 'noun');
 	if (!head || said.includes(head) || sameUnit) return false;
+	if (said.length === 1 && telling.every(({ text }) => isEverydayWord(text))) return true;
 	return telling.every(
 		({ key }) =>
 			WHOLE_THINGS.has(key) ||
@@ -141,9 +151,30 @@ const isOtherWork = ({ name, subject, used, unsaid, said }: Fit): boolean => {
 	return isNew && !meant.includes('install');
 };
 
-const OBJECTIONS = [saysTooLittle, hasOtherSize, hasOtherHead, isOtherSort, isOtherWork];
+/** "A new toilet" is not a "Toilet seat". */
+const namesWholeOfPart = (fit: Fit): boolean => WHOLE_THINGS.has(fit.subject.head?.key ?? '') && saysTooLittle(fit);
+
+/** "Got the call at night" does not name a "Night call", and "three rolls of felt" does not name a "Roll off". */
+const usesNoNamingWord = ({ subject, used }: Fit): boolean =>
+	![...used].some(isNaming) && (subject.core.length > 0 || ![...used].some(isFigure));
+
+const OBJECTIONS = [usesNoNamingWord, saysTooLittle, hasOtherSize, hasOtherHead, isOtherSort, isOtherWork];
 
 export const isSound = (fit: Fit): boolean => !OBJECTIONS.some((objects) => objects(fit));
+
+/** True when the words name a different thing from the item, and do not merely fail to name it. */
+export const isContradicted = (fit: Fit): boolean => {
+	const { said, subject } = fit;
+	const sharesAction = said.some(({ role, key }) => role === 'action' && !BROAD.has(key));
+	const namesOtherGoods = hasOtherHead(fit) && (said.length > 0 || isKnownWord(subject.head?.text ?? ''));
+	if (sharesAction) return hasOtherSize(fit) || (hasPart(said, 'noun') && isOtherSort(fit));
+	return (
+		hasOtherSize(fit) ||
+		isOtherWork(fit) ||
+		namesOtherGoods ||
+		(said.length > 0 && (isOtherSort(fit) || namesWholeOfPart(fit)))
+	);
+};
 
 /** Higher for the name that explains more of the words and leaves less of itself unsaid. Twins score the same. */
 export const scoreOf = (fit: Fit): number => {

@@ -1,12 +1,14 @@
 import type { BookItem } from '@/types/api';
 import { isAmount, isFigure, type Term } from '@/utils/text/terms';
-import { HOUR, readUnit } from '@/utils/text/units';
+import { EACH, HOUR, readUnit } from '@/utils/text/units';
 import { BROAD, compoundsOf, readName, type Part } from './names';
 
 export interface Entry {
 	item: BookItem;
 	/** In the form that figures carry. */
 	unit: string;
+	/** The keys of every word of its name and aliases. */
+	keys: ReadonlySet<string>;
 }
 
 /** The name of an item, or one of its aliases. */
@@ -38,21 +40,25 @@ const keysOf = (parts: readonly Part[]): string[] => {
 	);
 };
 
+/** Keys for the words that identify a name only together with another word, or with an amount in its unit. */
+const getSecondaryKeys = ({ parts, entry }: Name): string[] =>
+	parts.flatMap(({ role, key, size }) => {
+		if (role === 'quality') return key;
+		return entry.unit !== EACH && (size || role === 'action') ? `${size?.high ?? key} per ${entry.unit}` : [];
+	});
+
 export const readBook = (items: readonly BookItem[]): Book => {
 	const units = new Map<string, string>();
 	const byKey = new Map<string, Name[]>();
 	const names = items.flatMap((item) => {
-		const entry = { item, unit: units.get(item.unit) ?? readUnit(item.unit) };
+		const partLists = [item.name, ...item.aliases].map((label) => readName(label, item.kind));
+		const keys = new Set(partLists.flat().map(({ key }) => key));
+		const entry = { item, unit: units.get(item.unit) ?? readUnit(item.unit), keys };
 		units.set(item.unit, entry.unit);
-		return [item.name, ...item.aliases].map((written) => ({ entry, parts: readName(written, item.kind) }));
+		return partLists.map((parts) => ({ entry, parts }));
 	});
 	for (const name of names)
-		for (const key of [
-			...keysOf(name.parts),
-			...name.parts
-				.filter(({ role }) => role === 'quality' || role === 'size')
-				.map(({ key }) => `${key} ${name.entry.unit}`),
-		]) {
+		for (const key of [...keysOf(name.parts), ...getSecondaryKeys(name)]) {
 			const sharing = byKey.get(key);
 			if (sharing) sharing.push(name);
 			else byKey.set(key, [name]);
@@ -75,10 +81,10 @@ export const readBook = (items: readonly BookItem[]): Book => {
 /** The names that share a telling word with the terms. */
 export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
 	const near = new Set<Name>();
+	const amountUnit = terms.filter(isFigure).find(isAmount)?.unit;
 	terms.forEach((term, at) => {
 		const others = isFigure(term) ? [sizeKey(term.value, term.unit)] : compoundsOf(term, undefined, terms[at + 1]);
-		if (term.role === 'quality' || term.role === 'size')
-			others.push(`${term.key} ${terms.filter(isFigure).find(isAmount)?.unit}`);
+		if (amountUnit) others.push(`${isFigure(term) ? term.value : term.key} per ${amountUnit}`);
 		for (const key of [term.key, ...others]) book.byKey.get(key)?.forEach((name) => near.add(name));
 	});
 	return near;

@@ -18,13 +18,15 @@ export interface Match {
 }
 
 const PLAIN_LABOR = keySet([...phraseList(LABOR_WORDS), 'standard', 'general', 'base', 'lead', 'shop']);
-export const SPECIAL = keySet(SPECIAL_RATES);
+const SPECIAL = keySet(SPECIAL_RATES);
+
+export const isSpecialRate = ({ parts }: Name): boolean => parts.some(({ key }) => SPECIAL.has(key));
 
 const sameName = (one: Entry, other: Entry): boolean =>
 	one.item.name.trim().toLowerCase() === other.item.name.trim().toLowerCase();
 
 /** The one item that a match means. Several count as one when they cost the same and share a name. */
-export const entryOf = ({ entries }: Match): Entry | null => {
+export const entryOf = ({ entries }: Pick<Match, 'entries'>): Entry | null => {
 	const [first] = entries;
 	return first && entries.every((entry) => entry.item.price === first.item.price && sameName(entry, first))
 		? first
@@ -91,4 +93,11 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 	const isBareLabor =
 		best.length === 0 && subject.core.length > 0 && subject.core.every(({ role }) => role === 'labor');
 	return hourly || isTimed || isBareLabor ? matchHours(subject, book) : matchOf(best);
+};
+
+/** The labor items that `terms` mean: "toilet" with "install" is the installation, not the toilet. */
+export const matchLabor = (terms: readonly Term[], book: Book): Match => {
+	const subject = subjectOf(terms);
+	const names = [...namesNear(terms, book)].filter(({ entry }) => entry.item.kind === 'labor');
+	return matchOf(topScoring(names.map((name) => fitOf(subject, name)).filter(isSound), scoreOf));
 };

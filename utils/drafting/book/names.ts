@@ -58,20 +58,22 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 	};
 	const [notesFrom, unitFrom] = [indexOf('('), indexOf('per')];
 
+	const isPaintFinish = ({ text }: Term): boolean => text === 'flat' && kind === 'material';
 	const roleOf = (term: Term, at: number): Part['role'] => {
 		const isImplied = terms.some(({ key }) => IMPLYING_ACTIONS.get(term.key)?.has(key));
-		if (at > unitFrom || isImplied || CATEGORIES.has(term.key) || term.text === 'new') return 'minor';
+		if (at > unitFrom || isImplied || CATEGORIES.has(term.key) || term.text === 'new' || term.role === 'existing')
+			return 'minor';
 		if (at > notesFrom) return 'note';
 		if (isFigure(term)) return 'size';
 		if (term.text.length === 1 || term.text.startsWith('[')) return 'minor';
-		if (term.role === 'quality' || term.role === 'neutral') return 'quality';
+		if (term.role === 'quality' || term.role === 'neutral' || isPaintFinish(term)) return 'quality';
 		const isVerb =
 			term.role === 'action' || (term.text.endsWith('ing') && (term.role === 'talk' || !isKnownWord(term.text)));
 		return isVerb && kind !== 'material' ? 'action' : 'noun';
 	};
 
 	const parts = terms.flatMap((term, at): Part[] => {
-		if (isGlue(term)) return [];
+		if (isGlue(term) && !isPaintFinish(term)) return [];
 		const [before, after] = [terms[at - 1], terms[at + 1]];
 		const size = isFigure(term) ? sizeOf(term, [before, after]) : undefined;
 		const role = term.role === 'place' && isFigure(before) && !before.unit ? 'minor' : roleOf(term, at);
@@ -82,6 +84,6 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 	const stands = parts.some(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
 	const main = stands
 		? undefined
-		: parts.find(({ role, text }) => role === 'minor' && !/^(.|new|fee|charge|rate|service)$/.test(text));
+		: parts.find(({ role, text }) => role === 'minor' && !/^(.|new|old|existing|fee|charge|rate|service)$/.test(text));
 	return parts.map((part) => (part === main ? { ...part, role: 'noun' } : part));
 };

@@ -1,4 +1,4 @@
-import { isFigure, isNaming, isNoun, isPlural, roleTest, type SaidName, type Term } from '@/utils/text/terms';
+import { hasRole, isFigure, isNaming, isNoun, isPlural, roleTest, type SaidName, type Term } from '@/utils/text/terms';
 import { namesNear, type Book, type Name } from '.';
 import { saysPart } from './covering';
 import type { Part } from './names';
@@ -28,15 +28,25 @@ const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name
 		if (!followsVerb && !isWritten && !(term?.text === '/' && length > 0)) break;
 	}
 	const hasWord = parts.some((part) => !unsaid.has(part) && part.role !== 'minor');
-	return hasWord && [...unsaid].every(({ role }) => role === 'minor' || role === 'note' || role === 'size')
-		? length
-		: 0;
+	const isWhole = [...unsaid].every(({ role }) => role === 'minor' || role === 'note' || role === 'size');
+	// "Ice and water" must stay in one clause to find "Ice & water shield".
+	const spansConjunction = hasRole(terms.slice(from, from + length), 'and');
+	return hasWord && (isWhole || spansConjunction) ? length : 0;
 };
 
-const asPartOf = (term: Term, name: SaidName, part: Part | undefined): Term => {
+const asPartOf = (term: Term, name: SaidName, part: Part | undefined, isCompound: boolean): Term => {
 	if (isFigure(term)) return { ...term, name, role: part?.size && term.role !== 'bare' ? 'size' : term.role };
 	if (term.role === 'and') return { ...term, name, role: 'particle' };
-	return { ...term, name, role: part?.role === 'action' ? 'action' : part && !isNaming(term) ? 'thing' : term.role };
+	return {
+		...term,
+		name,
+		role:
+			part?.role === 'action'
+				? 'action'
+				: part && (!isNaming(term) || (term.role === 'action' && isCompound))
+					? 'thing'
+					: term.role,
+	};
 };
 
 /** Marks the price book names that are said in full, so that none is split or taken for small talk. */
@@ -53,11 +63,16 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 			const isTask =
 				entry.item.kind === 'labor' && (entry.unit === 'hr' || parts.length > 1 || parts[0]?.role === 'action');
 			const name = { unit: entry.unit, complete: isTask || entry.item.kind === 'fee' };
+			// In "wax seal" no word is a verb. In "paint the interior", said of "Interior paint", the first one is.
+			const isCompound =
+				(longest > 1 && parts[0] !== undefined && saysPart(terms, at, parts[0]) && !mayFollowVerb(terms[at + 1])) ||
+				(longest > 1 && terms[at]?.role !== 'action');
 			const marked = terms.slice(at, at + longest).map((term, offset) =>
 				asPartOf(
 					term,
 					name,
 					parts.find((part) => saysPart(terms, at + offset, part)),
+					isCompound,
 				),
 			);
 			marked.forEach((term, offset) => (terms[at + offset] = term));
@@ -75,4 +90,15 @@ export const markBookUnits = (terms: readonly Term[], book: Book): Term[] =>
 			return term;
 		const isPrice = !isPlural(noun) && (isNaming(follower) || isFigure(follower));
 		return isPrice ? term : { ...term, role: 'count', unit: noun.key };
+	});
+
+const isOverridable = roleTest('talk', 'lump', 'fault', 'filler', 'cost');
+const precedesGoods = roleTest('bare', 'count', 'measure', 'size');
+
+/** Reads an everyday word as goods where it follows an amount and `book` uses it: "2 stops", "3 gal flat". */
+export const markBookWords = (terms: readonly Term[], book: Book): Term[] =>
+	terms.map((term, index) => {
+		if (isFigure(term) || !isOverridable(term) || !book.byKey.has(term.key)) return term;
+		const previous = terms[terms[index - 1]?.text === 'of' ? index - 2 : index - 1];
+		return precedesGoods(previous) && (previous?.role !== 'bare' || isPlural(term)) ? { ...term, role: 'thing' } : term;
 	});

@@ -1,62 +1,61 @@
 import type { BookItem, WireLine } from '@/types/api';
-import type { CheckedLine, FlagReason } from '@/types/draft';
-import { LIMITS } from '@/types/limits';
-import { toThreeDecimals } from '@/utils/money';
+import type { CheckedLine } from '@/types/draft';
 import { readBook, type Book } from '../book';
-import { entryOf } from '../book/match';
-import { isInBook } from '../job/mention';
-import { shortened, withoutPlaceholders } from '../wording';
-import { itemOf, priceSourceOf } from './price';
-import { claimOf, sameNumber, sourcesIn, traceClaims, type Claim, type Source } from './sources';
+import { isPriced } from '../job/mention';
+import { readClaim, traceClaims, type Claim } from './claims';
+import { checkLine, flagLine, sanitizeLine } from './line';
+import { findSources, splitSource, type Source } from './sources';
 
-const isUsableQty = (qty: number): boolean => qty >= 0.001 && qty <= LIMITS.qty;
-const isUsablePrice = (price: number, qty: number): boolean =>
-	price * 100 <= LIMITS.priceCents && price * 100 * qty <= LIMITS.lineCents;
+interface Result {
+	claim: Claim;
+	source: Source | undefined;
+	line: CheckedLine;
+}
 
-const flagged = (line: CheckedLine, flagReason: FlagReason): CheckedLine => ({ ...line, flagged: true, flagReason });
+const isUnverified = ({ line }: Result): boolean => line.flagReason === 'unverified_price';
 
-/** A line that is safe to store and show, with nothing yet believed about its price. */
-const tidied = (line: WireLine): CheckedLine => ({
-	kind: line.kind,
-	description: shortened(withoutPlaceholders(line.description), LIMITS.nameChars),
-	qty: isUsableQty(line.qty) ? toThreeDecimals(line.qty) : 1,
-	unit: shortened(withoutPlaceholders(line.unit), LIMITS.unitChars),
-	unitPrice: null,
-	priceSource: 'none',
-	quote: null,
-	item: null,
-	flagged: false,
-	flagReason: null,
-	priceChoices: [],
-});
+/** Accepts several lines for `source` where the drafter reads one, provided that each spoken price stays on its own part. */
+const acceptSplit = (results: readonly Result[], source: Source, text: string, book: Book): void => {
+	const candidates = results.filter(
+		(result) => result.source === source || (isUnverified(result) && !result.source?.mention.wanted),
+	);
+	if (!candidates.some(isUnverified)) return;
 
-const checkLine = (drafted: WireLine, claim: Claim, source: Source | undefined, book: Book): CheckedLine => {
-	const { unitPrice } = drafted;
-	const failure = unitPrice === null ? 'no_price' : 'unverified_price';
-	if (!source) return flagged(tidied(drafted), failure);
-
-	const { mention, pricing } = source;
-	const item = itemOf(claim, source, book);
-	const line = { ...tidied(drafted), item: item?.name ?? null, quote: source.quote };
-	const priceSource =
-		unitPrice !== null && isUsablePrice(unitPrice, line.qty) ? priceSourceOf(unitPrice, source, item) : 'none';
-	if (priceSource === 'none') {
-		const priceChoices = pricing.spoken.filter((price) => isUsablePrice(price, line.qty));
-		if (priceChoices.length > 1) return flagged({ ...line, priceChoices }, 'unclear_price');
-		const hasRivals = priceChoices.length === 0 && isInBook(mention) && !entryOf(mention.match);
-		return flagged({ ...line, priceChoices }, hasRivals ? 'unclear_item' : failure);
-	}
-
-	const priced = { ...line, priceSource, unitPrice: pricing.spoken[0] ?? item?.price ?? null };
-	return sameNumber(drafted.qty, pricing.qty) && isUsableQty(drafted.qty) && !pricing.unsureQty
-		? priced
-		: flagged(priced, 'untraced_quantity');
+	const fragments = splitSource(text, source, book);
+	const fragmentByClaim = traceClaims(
+		candidates.map(({ claim }) => claim),
+		fragments,
+		text,
+	);
+	const passes = candidates
+		.map((result) => ({ result, fragment: fragmentByClaim.get(result.claim) }))
+		.map(({ result, fragment }) => ({ result, fragment, line: checkLine(result.claim, fragment, book) }))
+		.filter(({ line }) => !line.flagged);
+	const coversEveryPrice = fragments.every(
+		(fragment) => !isPriced(fragment.mention) || passes.some((pass) => pass.fragment === fragment),
+	);
+	if (passes.length < 2 || !coversEveryPrice) return;
+	for (const { result, fragment, line } of passes) Object.assign(result, { source: fragment, line });
 };
 
-/** The price guard: the same lines in order, each with a price that the text or the book gives it, or with a flag. */
+/** Returns the line of `result`, flagged as a repeat when it would pass against the source of another line. */
+const markRepeat = (result: Result, usedSources: readonly Source[], text: string, book: Book): CheckedLine => {
+	if (!isUnverified(result) || result.source?.mention.wanted) return result.line;
+	const line = checkLine(result.claim, traceClaims([result.claim], usedSources, text).get(result.claim), book);
+	return line.unitPrice === null ? result.line : flagLine(line, 'repeated_line');
+};
+
+/** The price guard: returns `lines` in order, each with a price that `text` or `priceBook` gives it, or with a flag. */
 export const checkDraft = (lines: readonly WireLine[], text: string, priceBook: readonly BookItem[]): CheckedLine[] => {
 	const book = readBook(priceBook);
-	const claims = lines.map((line) => claimOf({ ...line, description: tidied(line).description }, book));
-	const sources = traceClaims(claims, sourcesIn(text, book), text);
-	return claims.map((claim, index) => checkLine(claim.line, claim, sources[index], book));
+	const claims = lines.map((line) => readClaim({ ...line, description: sanitizeLine(line).description }, book));
+	const sources = findSources(text, book);
+	const sourceByClaim = traceClaims(claims, sources, text);
+	const results = claims.map((claim): Result => {
+		const source = sourceByClaim.get(claim);
+		return { claim, source, line: checkLine(claim, source, book) };
+	});
+	for (const source of sourceByClaim.values()) acceptSplit(results, source, text, book);
+	const usedSources = results.flatMap(({ source, line }) => (source && line.unitPrice !== null ? source : []));
+	return results.map((result) => markRepeat(result, usedSources, text, book));
 };

@@ -1,33 +1,58 @@
 import type { BookItem, WireLine } from '@/types/api';
+import { HOUR } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
-import { fitOf, hasOtherSize } from '../book/fit';
-import { entryOf } from '../book/match';
+import { fitOf, isContradicted } from '../book/fit';
+import { entryOf, isSpecialRate } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { isInBook, isTimed } from '../job/mention';
-import { sameNumber, type Claim, type Source } from './sources';
+import { pricingOf, type Pricing } from '../pricing';
+import { isSameNumber, type Claim } from './claims';
+import type { Source } from './sources';
 
-/** The words name no item, and the line names one: "unclog the sink" drafted as "Drain clearing". */
-const paraphrasedEntry = (claim: Claim, { mention }: Source, book: Book): Entry | null => {
-	const entry = entryOf(claim.match);
-	if (!entry || !claim.match.full || isInBook(mention) || mention.unpriced || isTimed(mention) !== claim.hourly)
-		return null;
+/**
+ * The item that `claim` names, where the speaker's words match no item and do not contradict this one: "the commode
+ * wobbles" drafted as "Toilet reset".
+ */
+const findParaphrasedEntry = ({ line, match }: Claim, { mention }: Source, book: Book): Entry | null => {
+	const describedEntry = match.full && !match.byDefault ? entryOf(match) : null;
+	const names = book.names.filter(({ entry }) =>
+		describedEntry ? entry === describedEntry : entry.item.name === line.item,
+	);
+	const entry = entryOf({ entries: names.map((name) => name.entry) });
+	if (!entry || (isInBook(mention) && !mention.match.byDefault)) return null;
+	if (isTimed(mention) !== (entry.unit === HOUR) || (entry.unit === HOUR && names.some(isSpecialRate))) return null;
+
 	const subject = subjectOf(mention.terms);
-	return book.names.some((name) => name.entry === entry && hasOtherSize(fitOf(subject, name))) ? null : entry;
+	const fits = names.map((name) => fitOf(subject, name));
+	const overlappingFits = fits.filter(({ said }) => said.length > 0);
+	if (overlappingFits.length > 0) return overlappingFits.every(isContradicted) ? null : entry;
+	return describedEntry && mention.wanted && !isTimed(mention) && !fits.some(isContradicted) ? entry : null;
 };
 
-/** The price book item that both a line and the words it came from are about. */
-export const itemOf = (claim: Claim, source: Source, book: Book): BookItem | null => {
+/** The pricing of `source`, with `entry` set only to an item that both the line and the speaker's words are about. */
+export const getClaimPricing = (claim: Claim, source: Source, book: Book): Pricing => {
 	const { mention, pricing } = source;
+	const { line, match } = claim;
 	if (pricing.spoken.length > 0)
-		return mention.match.full || mention.match.byDefault ? (pricing.entry?.item ?? null) : null;
-	if (!pricing.entry) return paraphrasedEntry(claim, source, book)?.item ?? null;
-	const namesAnother = claim.match.full && !claim.match.byDefault && !claim.match.entries.includes(pricing.entry);
-	return namesAnother && claim.line.description !== source.description ? null : pricing.entry.item;
+		return mention.match.full || mention.match.byDefault ? pricing : { ...pricing, entry: null };
+	if (line.description === source.description && (line.item ?? null) === (pricing.entry?.item.name ?? null))
+		return pricing;
+
+	const paraphrasedEntry = findParaphrasedEntry(claim, source, book);
+	if (paraphrasedEntry)
+		return pricingOf({ ...mention, match: { entries: [paraphrasedEntry], full: false, byDefault: false } });
+	const namesAnotherItem = match.full && !match.byDefault && !match.entries.some((entry) => entry === pricing.entry);
+	return namesAnotherItem && line.description !== source.description ? { ...pricing, entry: null } : pricing;
 };
 
-/** Where a price really comes from. A price that was said beats the book's. */
-export const priceSourceOf = (price: number, { pricing }: Source, item: BookItem | null): WireLine['priceSource'] => {
-	const [said, ...otherReadings] = pricing.spoken;
-	if (said !== undefined) return otherReadings.length === 0 && sameNumber(price, said) ? 'spoken' : 'none';
-	return item && sameNumber(price, item.price) ? 'book' : 'none';
+/** Where `price` really comes from. A spoken price beats the book's. */
+export const getPriceSource = (
+	price: number,
+	{ spoken }: Pricing,
+	item: BookItem | undefined,
+): WireLine['priceSource'] => {
+	const [spokenPrice, ...otherReadings] = spoken;
+	if (spokenPrice !== undefined)
+		return otherReadings.length === 0 && isSameNumber(price, spokenPrice) ? 'spoken' : 'none';
+	return item && isSameNumber(price, item.price) ? 'book' : 'none';
 };

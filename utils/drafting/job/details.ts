@@ -1,6 +1,6 @@
-import { hasRole, isAmount, isFigure, isNaming, type Term } from '@/utils/text/terms';
+import { hasRole, isAmount, isFigure, isNaming, isNoun, type Term } from '@/utils/text/terms';
 import { isInstalling } from '../book/fit';
-import { entryOf, matchBook } from '../book/match';
+import { entryOf, matchBook, matchLabor } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { restated } from './corrections';
 import {
@@ -39,11 +39,20 @@ const append = (job: Job, target: Mention, clause: Mention, terms: readonly Term
 };
 
 /** What "that" means: the last thing named, or past an aside, the work asked for in the same breath. */
-const topicOf = (job: Job): Mention | undefined => {
+const topicOf = (job: Job, clause: Mention): Mention | undefined => {
 	const [last, ...earlier] = recent(job);
 	if (!last || last.wanted) return last;
 	const asked = earlier.find(({ wanted }) => wanted);
+	const opensNewTopic =
+		last.sentence === clause.sentence &&
+		asked?.sentence !== last.sentence &&
+		hasRole(subjectOf(last.terms).core, 'thing') &&
+		!hasRole(last.terms, 'person', 'speaker') &&
+		!/^(it|they)('|$)/.test(last.terms[0]?.text ?? '');
+	if (opensNewTopic && (namesGoods(last) || earlier[0]?.sentence !== last.sentence)) return last;
 	if (asked && isOpen(asked) && asked.sentence >= last.sentence - 1) return asked;
+	// "It's a Grohe" describes the topic and does not replace it.
+	if (asked?.sentence === last.sentence && /^(it|they)('|$)/.test(last.terms[0]?.text ?? '')) return asked;
 	const named = [last, ...earlier.slice(0, 3)].find(
 		(mention) => mention.wanted || namesGoods(mention) || hasRole(mention.terms, 'labor', 'crew'),
 	);
@@ -60,7 +69,7 @@ const withNounsOf = (job: Job, earlier: Mention, clause: Mention): Term[] => [
 
 /** "Hook up the dishwasher, [2 hours]", "two guys, [three hours]". */
 const hours: Rule = (job, clause) => {
-	const last = topicOf(job);
+	const last = topicOf(job, clause);
 	if (!last || !isPlainLabor(clause) || !hasRole(clause.terms, 'duration', 'crew')) return false;
 	if (!isTimed(clause))
 		return (
@@ -79,15 +88,35 @@ const hours: Rule = (job, clause) => {
 	const saysLabor = hasRole(clause.terms, 'labor');
 	const isAdded = clause.opener.some(({ role, text }) => role === 'and' || text === 'plus' || text === 'also');
 	if (saysLabor || isAdded) return isOpen(last) && isTask(last) && !(saysLabor && isAdded) && append(job, last, clause);
+	const kind = entryOf(last.match)?.item.kind;
+	const isBilledApart =
+		kind === 'fee' ||
+		(kind === 'material' && last.match.full) ||
+		(kind === 'labor' && last.match.full && last.sentence !== clause.sentence);
 	const isJob = isTask(last)
-		? entryOf(last.match)?.item.kind !== 'fee'
+		? !isBilledApart
 		: !isInBook(last) && last.sentence === clause.sentence && amountsOf(last).length === 0;
 	return isJob && append(job, last, clause);
 };
 
 /** "A basket strainer, [that's $26]". */
 const price: Rule = (job, clause) => {
-	const target = topicOf(job);
+	const target = topicOf(job, clause);
+	// "Build pergola, $3,400 labor".
+	const pricesItsLabor =
+		target &&
+		isOpen(target) &&
+		isTask(target) &&
+		isPlainLabor(clause) &&
+		!isTimed(clause) &&
+		target.sentence === clause.sentence;
+	if (pricesItsLabor && hasRole(clause.terms, 'price'))
+		return append(
+			job,
+			target,
+			clause,
+			clause.terms.filter(({ role }) => role !== 'labor'),
+		);
 	if (!target || !namesNothing(clause) || !isPriced(clause) || (isTimed(clause) && !isPlainLabor(target))) return false;
 	const figure = clause.terms.findIndex(isFigure);
 	const namesPlace =
@@ -101,7 +130,7 @@ const price: Rule = (job, clause) => {
 			append(job, target, clause)
 		);
 	if (hasRole(clause.terms, 'usually')) return true;
-	if (amountsOf(clause).length > 0 && amountsOf(target).length > 0 && clause.terms.some(isNaming)) return false;
+	if (amountsOf(clause).length > 0 && clause.terms.some(isNaming)) return false;
 
 	// "Forty each, so 320" adds up what was said. It is no new price.
 	const isSum = pricesOf(target).some(({ unit }) => unit) && pricesOf(clause).every(({ unit }) => !unit);
@@ -120,12 +149,12 @@ const price: Rule = (job, clause) => {
 /** "Windows, [I counted 16]", "two in the kitchen and [one in the bath]", "carpet shampoo, [three rooms]". */
 const amount: Rule = (job, clause) => {
 	const [added] = amountsOf(clause);
-	const target = topicOf(job);
+	const target = topicOf(job, clause);
 	if (!target || !added || added.role === 'duration') return false;
 	const countsItsUnit =
 		added.unit !== null &&
 		target.match.entries.some(({ unit }) => unit === added.unit) &&
-		subjectOf(clause.terms).core.length <= 1;
+		subjectOf(clause.terms).core.every(({ key, role }) => key === added.unit || role === 'place');
 	const countsPlaces = hasRole(subjectOf(clause.terms).core, 'place') && added.role === 'count' && added.unit !== null;
 	if (
 		(countsItsUnit ? clause.match.full : isInBook(clause)) ||
@@ -138,6 +167,7 @@ const amount: Rule = (job, clause) => {
 		return false;
 
 	const own = amountsOf(target).find(({ role }) => role === added.role);
+	if (isPriced(target) && isPriced(clause)) return false;
 	if (!own) return append(job, target, clause);
 	if (hasRole(clause.terms, 'size', 'quality')) {
 		revise(job, clause, clause, withNounsOf(job, target, clause));
@@ -145,21 +175,26 @@ const amount: Rule = (job, clause) => {
 	}
 	const isFurther =
 		/more|another|extra/.test(clause.terms.map(({ text }) => text).join()) ||
-		(hasRole(clause.terms, 'place') && hasRole(target.terms, 'place'));
-	if (!isFurther && hasRole(clause.terms, 'place', 'preposition', 'talk', 'fault')) return true;
+		(clause.terms.some(({ role, key }) => role === 'place' && key !== added.unit) && hasRole(target.terms, 'place'));
+	const isAside =
+		hasRole(clause.terms, 'place', 'preposition', 'talk', 'fault') ||
+		hasRole(clause.terms.slice(clause.terms.indexOf(added)), 'link');
+	if (!isFurther && !countsItsUnit && isAside) return true;
 	const value = added.value + (isFurther ? own.value : 0);
 	revise(
 		job,
 		target,
 		clause,
-		target.terms.map((term) => (term === own ? { ...own, value, from: added.from } : term)),
+		target.terms.map((term) =>
+			term === own ? { ...own, value, from: added.from, unit: countsItsUnit ? added.unit : own.unit } : term,
+		),
 	);
 	return true;
 };
 
 /** "Standard clean, [four bedroom]", "windows, [interior only]". */
 const variety: Rule = (job, clause) => {
-	const target = topicOf(job);
+	const target = topicOf(job, clause);
 	if (
 		!target ||
 		!clause.terms.some((term) => isNaming(term) || isAmount(term)) ||
@@ -173,7 +208,7 @@ const variety: Rule = (job, clause) => {
 	const entry = entryOf(together);
 	const settles =
 		entry !== null &&
-		together.full &&
+		(together.full || (!isInBook(target) && !isInBook(clause) && amountsOf(clause)[0]?.unit === entry.unit)) &&
 		entry !== entryOf(target.match) &&
 		!(hasRole(clause.terms, 'count') && hasRole(target.terms, 'count'));
 	const isNear = target.wanted
@@ -184,7 +219,7 @@ const variety: Rule = (job, clause) => {
 
 /** "The flapper's shot, [so replace it]", "she wants a heater [plus the install]", "[needs a new one]". */
 const verb: Rule = (job, clause) => {
-	const target = topicOf(job);
+	const target = topicOf(job, clause);
 	const { core, actions } = subjectOf(clause.terms);
 	const asksForOne =
 		hasRole(clause.terms, 'pronoun') &&
@@ -205,7 +240,12 @@ const verb: Rule = (job, clause) => {
 	if (
 		!target.wanted ||
 		(isOpen(target) && !isTask(target) && !hasRole(clause.opener, 'and')) ||
-		(clause.opener.length === 0 && !isPriced(target) && !isTask(target) && clause.mood === 'order')
+		(clause.opener.length === 0 &&
+			!isPriced(target) &&
+			!target.unpriced &&
+			!isTimed(clause) &&
+			!isTask(target) &&
+			clause.mood === 'order')
 	) {
 		if (nouns.length === 0 || (actions.length === 0 && !hasRole(nouns, 'thing'))) return false;
 		revise(job, target, clause, [...amountsOf(target), ...terms]);
@@ -213,9 +253,14 @@ const verb: Rule = (job, clause) => {
 		return true;
 	}
 	const isOwnLine = isPriced(clause) || isTimed(clause);
-	if (actions.some(isInstalling) && !isTask(target) && (isOwnLine || entryOf(together) !== entryOf(target.match))) {
-		revise(job, clause, clause, terms);
-		if (entryOf(together) === entryOf(target.match)) clause.match = { ...together, entries: [] };
+	const installation = matchLabor(terms, job.book);
+	if (
+		actions.some(isInstalling) &&
+		!isTask(target) &&
+		(isOwnLine || (installation.entries.length > 0 && entryOf(installation) !== entryOf(target.match)))
+	) {
+		revise(job, clause, clause, isOwnLine || clause.terms.some(isAmount) ? terms : [...amountsOf(target), ...terms]);
+		if (!isTimed(clause)) clause.match = installation;
 		return false;
 	}
 	return (
@@ -227,7 +272,7 @@ const verb: Rule = (job, clause) => {
 
 /** "Five bags, [maybe six]" says the amount again, and "four hours for me, [four for my helper]" borrows its unit. */
 const echo: Rule = (job, clause) => {
-	const target = topicOf(job);
+	const target = topicOf(job, clause);
 	const [bare] = pricesOf(clause);
 	const amount = target && amountsOf(target).at(-1);
 	if (!target || !amount || bare?.role !== 'bare' || /\.\d\d/.test(bare.text) || amountsOf(clause).length > 0)
@@ -250,7 +295,48 @@ const echo: Rule = (job, clause) => {
 	return true;
 };
 
-const RULES = [echo, hours, price, variety, amount, verb];
+/** "Two hours to move the furniture [and planters]": a second object of the same verb or preposition. */
+const applySecondObject: Rule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	const isJoined = clause.opener.length === 1 && clause.opener[0]?.text === 'and';
+	if (
+		!previous?.wanted ||
+		!isJoined ||
+		isInBook(clause) ||
+		!clause.terms.every((term) => isNoun(term) || term.role === 'the')
+	)
+		return false;
+	if (
+		!isNoun(previous.terms.at(-1)) ||
+		!(hasRole(previous.terms, 'preposition') || (isTask(previous) && !isInBook(previous)))
+	)
+		return false;
+	previous.terms = [...previous.terms, ...clause.opener, ...clause.terms];
+	previous.end = clause.end;
+	return true;
+};
+
+/** "Replace both fans and put [a timer on each]": the clause takes the count of the mention before it. */
+const inheritCount: Rule = (job, clause) => {
+	const isDistributed = clause.terms.some(
+		(term, index) => term.role === 'each' && /^(on|for|in|with)$/.test(clause.terms[index - 1]?.text ?? ''),
+	);
+	const count = recent(job)
+		.slice(0, 2)
+		.flatMap(amountsOf)
+		.find(({ role }) => role === 'count');
+	if (
+		isDistributed &&
+		count &&
+		amountsOf(clause).length === 0 &&
+		hasRole(clause.terms, 'a') &&
+		hasRole(clause.terms, 'thing')
+	)
+		revise(job, clause, clause, [{ ...count, unit: null }, ...clause.terms]);
+	return false;
+};
+
+const RULES = [inheritCount, applySecondObject, echo, hours, price, variety, amount, verb];
 
 /** Joins a clause that names nothing of its own to the mention that it goes on about. False when it stands alone. */
 export const applyDetail = (job: Job, clause: Mention): boolean => RULES.some((rule) => rule(job, clause));

@@ -4,10 +4,11 @@ import { scanTerms } from '@/utils/text/scan';
 import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
-import { markBookUnits, markSaidNames } from '../book/saidNames';
+import { markBookUnits, markBookWords, markSaidNames } from '../book/saidNames';
 import { correctSpelling } from '../book/spelling';
 import { applyCorrection } from './corrections';
 import { applyDetail } from './details';
+import { dropRepetitions } from './duplicates';
 import { isPriced, namesGoods, type Job, type Mention } from './mention';
 import { applyRestatement, dropHeadings, lendMeasures, mergeLumps, settleTwins } from './merges';
 import { moodOf } from './mood';
@@ -21,7 +22,10 @@ export const readTerms = (text: string, book: Book): Term[] =>
 	settleRoles(
 		markSaidNames(
 			markBookUnits(
-				scanTerms(text, (word) => correctSpelling(word, book)),
+				markBookWords(
+					scanTerms(text, (word) => correctSpelling(word, book)),
+					book,
+				),
 				book,
 			),
 			book,
@@ -103,6 +107,7 @@ export const readJob = (text: string, book: Book): Mention[] => {
 		clauses.filter(({ wanted, mood }) => !wanted && mood !== 'refusal'),
 	);
 	lendMeasures(job);
+	dropRepetitions(job);
 	dropHeadings(job);
-	return job.mentions.filter(({ mood, wanted }) => wanted || (mood !== 'refusal' && mood !== 'supplied'));
+	return job.mentions;
 };

@@ -25,7 +25,10 @@ const hasPrice = (terms: readonly Term[]): boolean => hasRole(terms, 'price', 'b
 
 const isUnpriced = (terms: readonly Term[]): boolean =>
 	!hasPrice(terms) &&
-	(hasRole(terms, 'unpriced') || (hasRole(terms, 'cost') && hasRole(terms, 'not', 'unsure', 'want', 'action')));
+	(hasRole(terms, 'unpriced') ||
+		(hasRole(terms, 'cost') &&
+			hasRole(terms, 'not', 'unsure', 'want', 'action') &&
+			(hasRole(terms, 'speaker', 'thing') || !hasRole(terms, 'person'))));
 
 /** "Not" takes work back, unless it only says what is wrong: "it's not draining". */
 const isRefusal = (terms: readonly Term[]): boolean => {
@@ -67,7 +70,7 @@ const isHearsay = (terms: readonly Term[]): boolean => {
 
 /** True when someone else does the work: "they'll move the furniture", "her son's going to do that". */
 const isDoneByOthers = (terms: readonly Term[]): boolean => {
-	const personIndex = terms.findIndex(({ role }) => role === 'person');
+	const personIndex = terms.findIndex(({ role, text }) => role === 'person' || text === "they're");
 	const verbIndex = terms.findIndex(({ role, text }) => role === 'action' || DOING_VERBS.has(text));
 	if (
 		personIndex < 0 ||

@@ -1,9 +1,42 @@
+import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
+import { WHOLE_THINGS } from '../book/fit';
 import { isKnownWord } from '@/utils/text/lexicon';
 import { hasRole } from '@/utils/text/terms';
 import { subjectOf } from '../book/subject';
 import { amountsOf, namesGoods, isInBook, isPriced, isTimed, type Mention } from './mention';
 
 const isFee = ({ match }: Mention): boolean => match.full && match.entries.every(({ item }) => item.kind === 'fee');
+
+/** A noun phrase in parentheses, or one that only ends a remark: "the granules are all in [the gutters]". */
+const isNote = ({ opener, terms, sentence }: Mention, previous: Mention | undefined): boolean =>
+	opener.at(-1)?.text === '(' ||
+	(opener.length === 0 &&
+		previous?.wanted === false &&
+		previous.mood === 'remark' &&
+		previous.sentence === sentence &&
+		terms[0]?.role === 'the');
+
+/** A noun phrase that opens a sentence only to say what follows is about: "[Main room], I'm counting ten lights". */
+const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
+	const { terms, sentence } = mention;
+	if (
+		!next ||
+		previous?.sentence === sentence ||
+		terms.some(({ role, text }) => role === 'a' || role === 'action' || text === 'new')
+	)
+		return false;
+	if (next.sentence === sentence)
+		return (
+			next.opener.length === 1 && next.opener[0]?.text === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person')
+		);
+	const { head } = subjectOf(terms);
+	return (
+		!previous &&
+		next.opener[0]?.text === '.' &&
+		!isInBook(mention) &&
+		(hasRole(terms, 'place') || WHOLE_THINGS.has(head?.key ?? ''))
+	);
+};
 
 /** Whether a clause that names something asks for it, or only talks about it. */
 export const isWanted = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
@@ -22,7 +55,9 @@ export const isWanted = (mention: Mention, previous: Mention | undefined, next: 
 		case 'unpriced':
 			return namesWork || isTimed(mention) || isPriced(mention);
 		case 'list': {
-			if (isInBook(mention) || isPriced(mention) || isTimed(mention)) return true;
+			if (match.full || isPriced(mention) || isTimed(mention)) return true;
+			if (amounts.length === 0 && (isNote(mention, previous) || isTopic(mention, previous, next))) return false;
+			if (isInBook(mention)) return true;
 			const continuesTalk =
 				previous?.wanted === false &&
 				previous.sentence === mention.sentence &&
@@ -46,6 +81,9 @@ export const isWanted = (mention: Mention, previous: Mention | undefined, next: 
 			);
 		default:
 			return (
+				(match.full &&
+					terms.some(({ text }) => WEAK_REQUEST_VERBS.has(text)) &&
+					!hasRole(terms, 'person', 'fault', 'existing', 'not', 'preposition')) ||
 				(isPriced(mention) && namesWork) ||
 				(isTimed(mention) &&
 					(hasRole(terms, 'labor', 'action') || (namesGoods(mention) && !hasRole(terms, 'talk', 'fault')))) ||

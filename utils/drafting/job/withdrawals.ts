@@ -3,7 +3,7 @@ import { entryOf } from '../book/match';
 import { isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
 import { antecedentOf } from './references';
 
-const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place');
+const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place', 'quality');
 
 /** What a clause is about: the work that it names, or with "that" and the like, whatever came last. */
 const targetOf = (job: Job, clause: Mention): Mention | undefined =>

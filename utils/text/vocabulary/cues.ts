@@ -26,14 +26,16 @@ export const CUES = {
 		take that off, take it off, take off the, hold off, holding off, can wait, next time, next year, next visit,
 		next spring, next season, another day, another time, down the road, maybe later, declined, passed on, pass on, said no,
 		turned down, decided against, not needed, not necessary, not required, not included, not this time, not today,
-		not now, not yet, included, under warranty, covered, reuse, reusing, keep the, keeping the, stays, can stay`,
+		not now, not yet, included, under warranty, covered, reuse, reusing, keep the, keeping the, stays, can stay,
+		by owner, by the owner, by homeowner, by customer, by others, by gc, is on her, is on him, is on them, are on her,
+		are on him, are on them, gratis, complimentary, at no charge, omit, exclude, excluded, excluding, scrap`,
 	supplied: `
 		bought, buying, purchased, ordered, supplied, supplying, provided, providing, provides, furnished, picked up,
 		already has, already have, already got, her own, his own, their own, she has, he has, they have, customer has,
 		cust has, owner has, client has, customer supplies, cust supplies, owner supplies, she supplies, he supplies,
 		they supply, will supply, to supply, on hand`,
 	hearsay: `
-		quoted, quoted at, a quote, bid, wanted, paid, pays, paying, charged, was asking, budget, deposit, down payment, owes,
+		quoted, quoted at, a quote, bid, wanted, paid, pays, paying, charged, was asking, was charging, were charging, budget, deposit, down payment, owes,
 		owe, discount, coupon, rebate, knock off, other guy, other guys, another guy, last guy, other company,
 		another company, other outfit, another outfit, other plumber, another plumber, competitor, somebody else, someone else,
 		last time, last year, keep it under, stay under, spend`,
@@ -42,14 +44,16 @@ export const CUES = {
 	unpriced: `
 		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, fill it in, fill that in,
 		fill in later, price it, price that, price those, price them, price out, price later, to be determined, to be priced,
-		get back to, call around`,
+		get back to, call around, leave the price, leave the price open, leave the price blank, leave it blank, leave that blank, leave it open, leave that open,
+		leave blank, what to charge, price to follow, price to come, to be confirmed`,
 	unsure:
 		'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
 	cost: 'price, prices, priced, pricing, cost, costs, runs, go for, goes for, going for, how much, quote, a number',
 	each: 'each, ea, apiece, a piece, a pop, per each, per unit, each one',
 	lump: `
 		flat, flat rate, flat fee, flat price, total, in total, lump, lump sum, all in, all told, for all, for the lot,
-		for the pair, for the set, for the job, for the day, out the door`,
+		for the pair, for the set, for the job, for the day, out the door, for the whole set, for the whole lot, for the bunch,
+		parts and labor, parts & labor, labor and parts, labor and material, material and labor, materials and labor`,
 	together: `
 		for both, for the two, for everything, for all that, for all of that, for all of it, for the whole thing,
 		the whole thing, whole thing, the whole job, whole job, altogether, all together, combined, as a package`,

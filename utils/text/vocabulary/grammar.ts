@@ -15,8 +15,8 @@ export const GRAMMAR = {
 	preposition: `
 		in, on, at, @, for, of, to, with, w /, from, by, under, over, behind, around, along, near, into, onto, through, thru,
 		across, above, below, between, beside, next to, past, against, underneath, off of, out of, after, before, during,
-		as, than, per, toward, towards, in front of, on top of`,
-	particle: 'up, out, down, off, away, together, /',
+		as, than, per, throughout, within, beneath, beyond, upon, via, alongside, among, due to, because of, toward, towards, in front of, on top of`,
+	particle: 'up, ups, out, outs, down, off, offs, away, together, /',
 	speaker: "i, we, me, us, myself, i'm, we're, i am, we are, i'd, we'd, i've, we've",
 	person: `
 		he, she, they, you, him, who, he's, she's, you're, she'd, he'd, they'd, they've, she'll, he'll, they'll, somebody,
@@ -41,6 +41,7 @@ export const GRAMMAR = {
 		on top, on there, on it, in there, on this one, on this job, for this one, for this job, for now, whew, boy, gosh,
 		usual, as usual, book price, regular price, usual price, normal price, standard price, book rate, from the book,
 		out of the book, will, would, should, might, may, could, can, worth, done, stuff, etc, whole, entire, way,
+		everywhere, anywhere, somewhere, forever, nonstop, anyways, indeed, perhaps, kinda, sorta, lol, btw, fyi, pls, plz,
 		no problem, no big deal, no rush, not bad, while i'm in there, while i'm there, while i'm here, while i'm at it,
 		while we're at it, while we're there, might as well, that's it, that's all, that's everything, can't forget that`,
 } as const;

@@ -38,3 +38,6 @@ export const SMALL_TALK = `
 	avenue lane address phone cell lockbox keys code repeat referral referred asap cash venmo zelle net due cool high low
 	tall wide away alone anymore anyhow either every last least less plenty twelfth fifteenth twentieth
 `;
+
+/** Words that say a thing needs no work: "the panel's fine". */
+export const APPROVAL_WORDS = wordSet('fine good great decent perfect');

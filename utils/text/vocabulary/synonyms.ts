@@ -3,7 +3,8 @@
  * use any of them. A trade's phrase that should find a price book item goes here.
  */
 export const SYNONYMS: Readonly<Record<string, string>> = {
-	install: 'put in, putting in, put up, putting up, put it in, put them in, put that in, put those in',
+	install:
+		'put in, putting in, put up, putting up, put it in, put them in, put that in, put those in, put them on, put them up, put it up',
 	replace: 'swap, swap out, swapping out, swapped out, change, change out, changing out, switch out, r & r',
 	remove: `
 		rip, rip out, ripping out, tear, tear out, tearing out, tore out, tear down, tear off, tearoff, take out, taking out,
@@ -15,7 +16,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	haul: 'haul away, haul off, hauling away, hauling off, hauled away, hauled off, haulaway, take away, cart off',
 	demo: 'demolish, demolition',
 	assemble: 'put together, putting together, assembly',
-	snake: 'auger, unclog, unstop, cable the, rod out',
+	snake: 'auger, unclog, unstop, cable the, cabled the, rod out',
 	prune: 'shear, cut back',
 	paint: 'repaint',
 	caulk: 'recaulk, re caulk',

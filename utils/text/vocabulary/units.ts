@@ -75,6 +75,7 @@ export const UNIT_SUFFIXES: ReadonlyMap<string, Unit> = new Map<string, Unit>([
 	['w', { name: 'watt', sort: 'size' }],
 	['p', { name: 'pole', sort: 'size' }],
 	['in', { name: 'inch', sort: 'size' }],
+	['#', { name: 'lb', sort: 'measure' }],
 	...plain('other', 'st nd rd th s').map((unit): [string, Unit] => [unit.name, unit]),
 ]);
 
@@ -94,3 +95,9 @@ export const METERED_UNITS: readonly string[] = [
 	'lb',
 	'square',
 ];
+
+/** Ways to say that two people work, with no number in them. */
+export const CREWS_OF_TWO = `
+	me and another guy, me and one other guy, me and one guy, me and a guy, me and my guy, me and my partner,
+	me and one other person, me and another cleaner, me and one other cleaner, my partner and i, me plus one
+`;

@@ -47,7 +47,7 @@ export const IMPLIED_OBJECTS: Readonly<Record<string, string>> = {
 
 /** Names for a worker's time. */
 export const LABOR_WORDS = `
-	labor, time, hourly, work, hours, hrs, hour, hr, journeyman, technician, tech, plumber, electrician, painter, handyman,
+	labor, time, my rate, our rate, hourly, work, hours, hrs, hour, hr, journeyman, technician, tech, plumber, electrician, painter, handyman,
 	carpenter, mechanic, installer, roofer, crew
 `;
 
@@ -65,4 +65,9 @@ export const FEE_WORDS = wordSet(`
 /** Verbs that stand for any work: "her son will handle that". */
 export const DOING_VERBS: ReadonlySet<string> = new Set(
 	phraseList('do, doing, handle, handling, take care of, taking care of, tackle'),
+);
+
+/** Everyday verbs that request work only when a price book item is their object: "use the green products". */
+export const WEAK_REQUEST_VERBS = wordSet(
+	'use uses ran bring bringing brought give gave giving sell start take taking book',
 );
