@@ -1,7 +1,7 @@
 import { isFigure, type Figure, type Term } from './terms';
 import { HOUR } from './units';
 
-const isDuration = (term: Term | undefined): term is Figure =>
+const isDuration = (term: Term | undefined): term is Figure & { role: 'duration' } =>
 	isFigure(term) && term.role === 'duration' && term.unit === HOUR;
 const isInMinutes = ({ text }: Figure): boolean => /min/.test(text);
 

@@ -1,3 +1,5 @@
+import { wordSet } from './lists';
+
 /** What is wrong with a thing. Saying so describes the job and does not yet order anything. */
 export const FAULTS = `
 	bad broken broke busted cracked dead died shot toast fried blown blew burnt burned failed failing leak leaks leaking
