@@ -30,24 +30,25 @@ export const followsOn = (words: readonly Word[], index: number): boolean => {
 	return runsOn(word) || word.gap === '' || (/^\. ?$/.test(word.gap) && inFull(before) !== before.key);
 };
 
-/** Where the house number before the street name at `name` starts, or `name` if there is none. */
-export const startOfHouseNumber = (words: readonly Word[], name: number): number => {
-	if (!runsOn(wordAt(words, name))) return name;
-	const last = wordAt(words, name - 1);
-	const hasSuffix = last.key === '1/2' || (/^[a-z]$/.test(last.key) && /^-?$/.test(last.gap));
-	const written = hasSuffix ? name - 2 : name - 1;
-	const number = wordAt(words, written);
+/** The index at which the house number before the street name at `nameIndex` starts, or `nameIndex` if there is none. */
+export const findNumberStart = (words: readonly Word[], nameIndex: number): number => {
+	if (!runsOn(wordAt(words, nameIndex))) return nameIndex;
+	const before = wordAt(words, nameIndex - 1);
+	const hasSuffix = before.key === '1/2' || (/^[a-z]$/.test(before.key) && /^-?$/.test(before.gap));
+	const numberIndex = hasSuffix ? nameIndex - 2 : nameIndex - 1;
+	const number = wordAt(words, numberIndex);
 	if (isDigits(number)) {
-		if (/[$£€]$/.test(number.gap)) return name;
-		return number.gap === '-' && isDigits(wordAt(words, written - 1)) ? written - 1 : written;
+		if (/[$£€]$/.test(number.gap)) return nameIndex;
+		return number.gap === '-' && isDigits(wordAt(words, numberIndex - 1)) ? numberIndex - 1 : numberIndex;
 	}
-	let first = name;
-	while (first > name - MOST_NUMBER_WORDS && runsOn(wordAt(words, first))) {
-		const { key, sense } = wordAt(words, first - 1);
-		if (/^\d/.test(key) || (sense !== 'number' && !ZERO_WORDS.has(key))) break;
-		first--;
+	let index = nameIndex;
+	while (index > nameIndex - MOST_NUMBER_WORDS && runsOn(wordAt(words, index))) {
+		const { key, sense } = wordAt(words, index - 1);
+		const joinsHundreds = key === 'and' && index < nameIndex && wordAt(words, index - 2).key === 'hundred';
+		if (/^\d/.test(key) || (sense !== 'number' && !ZERO_WORDS.has(key) && !joinsHundreds)) break;
+		index--;
 	}
-	return first;
+	return index;
 };
 
 const goesOn = (word: Word): boolean => /^\.?,? ?#?$/.test(word.gap);

@@ -2,7 +2,7 @@ import { isAlike } from '../likeness';
 import { digitsOf, findDigitRuns } from '../phones/digitRuns';
 import { DIRECTIONS, LOCATIVE_PREPOSITIONS, ORDINALS, STATES, UNIT_WORDS } from '../vocabulary/places';
 import { cover, isDigits, runsOn, wordAt, type Finding, type Word } from '../words';
-import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, startOfHouseNumber } from './parts';
+import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, findNumberStart } from './parts';
 
 export interface SavedAddress {
 	parts: readonly Word[];
@@ -52,8 +52,8 @@ const matchFrom = (words: readonly Word[], first: number, parts: readonly Word[]
  * The index at which `houseNumber` starts before the street name at `nameIndex`, or `nameIndex` if it is absent.
  * Comparing digits keeps a price that was said just before it.
  */
-const findHouseNumberStart = (words: readonly Word[], nameIndex: number, houseNumber: string): number => {
-	for (let index = startOfHouseNumber(words, nameIndex); index < nameIndex; index++) {
+const findSavedNumberStart = (words: readonly Word[], nameIndex: number, houseNumber: string): number => {
+	for (let index = findNumberStart(words, nameIndex); index < nameIndex; index++) {
 		const digits = digitsOf(findDigitRuns(words.slice(index, nameIndex)).flat());
 		// "Four hundred twelve" yields the digits 40012, so zeros are ignored in a spoken number.
 		const isSpokenMatch =
@@ -71,7 +71,10 @@ const refersToPlace = (
 	houseNumber: string | null,
 ): boolean => {
 	const names = matched.filter(isName);
-	if (names.length === 0) return false;
+	if (names.length === 0)
+		return (
+			matched.length > 1 && DIRECTIONS.has(inFull(wordAt(matched, 0))) && isOrdinalEnding(wordAt(words, index + 2))
+		);
 	if (names.some(({ sense }) => sense === 'unknown') || matched.some(isStreetType)) return true;
 	const [word, after] = [wordAt(words, index), wordAt(words, nextIndex)];
 	const hasPreposition = runsOn(word) && LOCATIVE_PREPOSITIONS.has(wordAt(words, index - 1).key);
@@ -92,7 +95,7 @@ const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): F
 		if (chosen ? !canStartMatch(word) : word.key !== house.key) continue;
 		const [matched, nextIndex] = matchFrom(words, index, parts);
 		if (matched.length < (chosen ? 1 : 2)) continue;
-		const startIndex = findHouseNumberStart(words, index, house.key);
+		const startIndex = findSavedNumberStart(words, index, house.key);
 		const hasNumber = startIndex < index || (matched[0] === house && isDigits(house));
 		const isPlace = refersToPlace(words, [index, nextIndex], matched, hasNumber ? house.key : null);
 		const isWhole = matched.length > 2 || (matched.length === 2 && parts.length === 2);

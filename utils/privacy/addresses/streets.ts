@@ -1,3 +1,4 @@
+import { hasNameShape } from '../names/shapes';
 import {
 	ADDRESS_LEADS,
 	DIRECTIONS,
@@ -6,12 +7,13 @@ import {
 	NUMBERED_PLACES,
 	ORDINALS,
 	PLACE_LEADS,
+	RARE_STREET_TYPES,
 	STREET_NAME_WORDS,
 	STREET_TYPES,
 	UNIT_WORDS,
 } from '../vocabulary/places';
 import { cover, endsPhrase, isDigits, isInTradePhrase, runsOn, wordAt, type Finding, type Word } from '../words';
-import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, pastUnit, startOfHouseNumber } from './parts';
+import { followsOn, inFull, isOrdinalEnding, isStreetType, pastAddress, pastUnit, findNumberStart } from './parts';
 
 const MOST_NAME_WORDS = 4;
 
@@ -19,11 +21,11 @@ const MOST_NAME_WORDS = 4;
 type Street = [first: number, next: number];
 type StreetReader = (words: readonly Word[], index: number) => Street | null;
 
-const isProper = (word: Word): boolean =>
+const isStreetName = (word: Word): boolean =>
 	word.capital ||
 	word.sense === 'unknown' ||
 	word.sense === 'number' ||
-	[STREET_NAME_WORDS, ORDINALS, DIRECTIONS].some((list) => list.has(inFull(word)));
+	[STREET_NAME_WORDS, RARE_STREET_TYPES, ORDINALS, DIRECTIONS].some((list) => list.has(inFull(word)));
 
 /** Walks back from a street type over the words that `fits` takes for its name. */
 const startOfName = (words: readonly Word[], type: number, fits: (word: Word) => boolean): number => {
@@ -48,12 +50,12 @@ const endingInType: StreetReader = (words, index) => {
 	if (!type.capital && isInTradePhrase(words, index)) return null;
 
 	const name = startOfName(words, index, () => true);
-	const first = startOfHouseNumber(words, name);
+	const first = findNumberStart(words, name);
 	if (first < name && name < index) {
 		const nameWords = words.slice(name, index);
 		const signs = [
-			nameWords.every(isProper),
-			nameWords.every((word) => word.sense !== 'job' || isProper(word)),
+			nameWords.every(isStreetName),
+			nameWords.every((word) => word.sense !== 'job' || isStreetName(word)),
 			endsPhrase(words, first - 1, PLACE_LEADS),
 			type.capital || type.key !== inFull(type),
 		];
@@ -61,7 +63,7 @@ const endingInType: StreetReader = (words, index) => {
 	}
 
 	const bare = startOfName(words, index, (word) =>
-		type.capital ? word.capital || word.key.length <= 2 : isProper(word),
+		type.capital ? word.capital || word.key.length <= 2 : isStreetName(word),
 	);
 	const isLed = ['on', 'off'].includes(wordAt(words, bare - 1).key);
 	const isNamed = words.slice(bare, index).some(({ sense }) => sense !== 'job');
@@ -69,19 +71,23 @@ const endingInType: StreetReader = (words, index) => {
 	return bare < index && signs.filter(Boolean).length >= 2 ? [bare, index + 1] : null;
 };
 
-/** "1520 Calle Serena", and after words that lead to an address, "418 Juniper". */
-const withoutEnding: StreetReader = (words, index) => {
-	const word = wordAt(words, index);
+/** A street with no type after it: "1520 Calle Serena", "2214 N Kedzie", "lives at 418 Juniper". */
+const readUntypedStreet: StreetReader = (words, index) => {
+	const [word, after] = [wordAt(words, index), wordAt(words, index + 1)];
 	if (wordAt(words, index - 1).sense !== 'number' || ['number', 'measure', 'brand'].includes(word.sense)) return null;
-	const first = startOfHouseNumber(words, index);
-	if (first === index) return null;
-	const startsWithType = LEADING_STREET_TYPES.has(word.key) && wordAt(words, index + 1).sense === 'unknown';
-	const hasDirection = DIRECTIONS.has(inFull(word)) && wordAt(words, index + 1).capital && followsOn(words, index + 1);
+	const startIndex = findNumberStart(words, index);
+	if (startIndex === index) return null;
+
+	const isDirection = DIRECTIONS.has(inFull(word));
+	const startsWithType = LEADING_STREET_TYPES.has(word.key) && after.sense === 'unknown';
+	// In typed shorthand, "w" means "with".
+	const isNameAfterDirection = after.capital || (word.key !== 'w' && hasNameShape(after));
+	const startsWithDirection = isDirection && isNameAfterDirection && followsOn(words, index + 1);
 	const leads = word.capital && word.sense === 'unknown' ? PLACE_LEADS : ADDRESS_LEADS;
-	if (!startsWithType && !hasDirection && !(isProper(word) && endsPhrase(words, first - 1, leads))) return null;
-	const after = wordAt(words, index + 1);
-	const hasTwoWords = startsWithType || DIRECTIONS.has(inFull(word)) || (after.capital && runsOn(after));
-	return [first, hasTwoWords ? index + 2 : index + 1];
+	const hasLead = isStreetName(word) && endsPhrase(words, startIndex - 1, leads);
+	if (!startsWithType && !startsWithDirection && !hasLead) return null;
+	const hasTwoWords = startsWithType || isDirection || (after.capital && runsOn(after));
+	return [startIndex, hasTwoWords ? index + 2 : index + 1];
 };
 
 /** A number and a name with capitals are an address if a unit or a ZIP code follows: "268 Barton Forge, Apt 2". */
@@ -99,7 +105,7 @@ const beforeUnitOrZip: StreetReader = (words, index) => {
 		.slice(next, pastAddress(words, next))
 		.some(({ key }, offset) => offset > 0 && /^\d{5}$/.test(key));
 	const hasUnit = pastUnit(words, next) > next && /^(?:apartment|suite)$/.test(inFull(wordAt(words, next)));
-	return next > index && (hasZip || hasUnit) ? [startOfHouseNumber(words, index), next] : null;
+	return next > index && (hasZip || hasUnit) ? [findNumberStart(words, index), next] : null;
 };
 
 /** "PO Box 12", "4410 County Road 9". */
@@ -112,7 +118,7 @@ const numbered: StreetReader = (words, index) => {
 	const after = wordAt(words, index + 2);
 	const goesOn = !isDigits(number) && after.sense === 'number' && runsOn(after);
 	const name = hasTwoWords || /^(?:state|us|old)$/.test(wordAt(words, index - 1).key) ? index - 1 : index;
-	return [startOfHouseNumber(words, name), goesOn ? index + 3 : index + 2];
+	return [findNumberStart(words, name), goesOn ? index + 3 : index + 2];
 };
 
 /** "Apt 4" or "unit 2B" with no street before it. "Unit 250" alone may be a price. */
@@ -131,7 +137,7 @@ const readIntersection: StreetReader = (words, index) => {
 	if (wordAt(words, index - 1).key !== 'of' || !/^(?:corner|intersection)$/.test(wordAt(words, index - 2).key))
 		return null;
 	const skipStreet = (startIndex: number): number => {
-		if (!isProper(wordAt(words, startIndex))) return startIndex;
+		if (!isStreetName(wordAt(words, startIndex))) return startIndex;
 		const typeIndex = isOrdinalEnding(wordAt(words, startIndex + 1)) ? startIndex + 2 : startIndex + 1;
 		return isStreetType(wordAt(words, typeIndex)) ? typeIndex + 1 : typeIndex;
 	};
@@ -150,7 +156,7 @@ export const findStreets = (words: readonly Word[]): Finding[] =>
 			numbered(words, at) ??
 			endingInType(words, at) ??
 			beforeUnitOrZip(words, at) ??
-			withoutEnding(words, at) ??
+			readUntypedStreet(words, at) ??
 			apartment(words, at);
 		return street ? cover('address', words, street[0], pastAddress(words, street[1])) : [];
 	});

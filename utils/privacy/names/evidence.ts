@@ -1,5 +1,6 @@
 import { DEGREE_WORDS, DETERMINERS, MONTHS, THING_LEADS, VERB_LEADS } from '../vocabulary/everyday';
 import {
+	AMBIGUOUS_TITLES,
 	HOUSEHOLD_WORDS,
 	INTRODUCTIONS,
 	PERSON_VERBS,
@@ -10,6 +11,7 @@ import {
 	WEAK_VERBS,
 } from '../vocabulary/people';
 import { endsPhrase, isInTradePhrase, isServiceCall, runsOn, wordAt, type Word } from '../words';
+import { hasNameShape, isCommonSurname, isGivenName, isInitial } from './shapes';
 
 /** `prose` capitalizes every name, `loose` text may not, and a price book `label` may capitalize any word. */
 export type TextStyle = 'prose' | 'loose' | 'label';
@@ -34,28 +36,28 @@ interface Context {
 	isFirstWord: boolean;
 	isPossessive: boolean;
 	isIntroduced: boolean;
-	followsBrand: boolean;
+	followsInitial: boolean;
+	/** The previous word marks a product name: "a Kohler", "Benjamin Moore Regal". */
+	isProductName: boolean;
 }
 
 const isWork = ({ sense }: Word): boolean => sense === 'job' || sense === 'measure' || sense === 'brand';
-
-const isUnlisted = ({ sense, key }: Word): boolean => sense === 'unknown' && key.length > 3;
 
 const precedesHousehold = ({ after }: Context): boolean =>
 	HOUSEHOLD_WORDS.has(after.key) || PREMISES_WORDS.has(after.key);
 
 /** A capital letter that no sentence start, heading, date or brand accounts for. */
 const hasUnexplainedCapital = (context: Context): boolean => {
-	const { word, after, style, isChosenName, isFirstWord, isIntroduced, followsBrand } = context;
-	if (!word.capital || style === 'label' || followsBrand) return false;
+	const { word, after, style, isChosenName, isFirstWord, isIntroduced, isProductName } = context;
+	if (!word.capital || style === 'label' || isProductName) return false;
 	if ((word.sense === 'brand' || word.sense === 'calendar') && (!isChosenName || isWork(after))) return false;
 	return isIntroduced || !(isFirstWord || /[.!?\n]/.test(word.gap) || (after.capital && isWork(after)));
 };
 
-const hasNameLikeNeighbor = ({ word, before, after }: Context): boolean =>
-	word.sense === 'unknown'
-		? isUnlisted(before) || isUnlisted(after)
-		: word.capital && after.capital && isUnlisted(after);
+const hasNameLikeNeighbor = ({ word, before, after }: Context): boolean => {
+	const isNameLike = (neighbor: Word): boolean => hasNameShape(neighbor) && neighbor.capital === word.capital;
+	return word.sense === 'unknown' ? isNameLike(before) || isNameLike(after) : word.capital && isNameLike(after);
+};
 
 /** Tells "Rose's fence" from the contractions in "the gate's only 36 inches" and "dryer's running". */
 const ownsNextWord = ({ word, after, isPossessive, isChosenName }: Context): boolean =>
@@ -71,16 +73,25 @@ const isDateOrStore = ({ word, before, isChosenName }: Context): boolean =>
 const isCounted = ({ word, before, after }: Context): boolean =>
 	before.sense === 'number' && (isWork(after) || word.key.endsWith('s') || word.sense === 'measure');
 
-const followsDeterminer = (context: Context): boolean =>
-	DETERMINERS.has(context.before.key) && !context.before.possessive && !precedesHousehold(context);
+/** "The Hendersons" and "the Brown house" are the exceptions. */
+const followsDeterminer = (context: Context): boolean => {
+	const { word, before } = context;
+	const isFamily = before.key === 'the' && word.sense === 'unknown' && word.key.endsWith('s');
+	return DETERMINERS.has(before.key) && !before.possessive && !isFamily && !precedesHousehold(context);
+};
 
 /** Each feature that applies adds its weight: positive for a person, negative for a thing. */
 const FEATURES: readonly [weight: number, applies: (context: Context) => boolean][] = [
+	[6, ({ followsInitial }) => followsInitial],
 	[5, ({ after }) => PERSON_VERBS.has(after.key)],
 	[4, ({ after }) => HOUSEHOLD_WORDS.has(after.key)],
 	[3, ({ isIntroduced }) => isIntroduced],
 	[3, hasUnexplainedCapital],
 	[3, (context) => context.isChosenName && !context.before.possessive && hasUnexplainedCapital(context)],
+	[
+		3,
+		({ word, after }) => isGivenName(word.key) && (hasNameShape(after) || (isCommonSurname(after) && !isWork(after))),
+	],
 	[2, ownsNextWord],
 	[2, hasNameLikeNeighbor],
 	[2, ({ after }) => PREMISES_WORDS.has(after.key) || WEAK_VERBS.has(after.key)],
@@ -110,6 +121,10 @@ const followsOne = (words: readonly Word[], index: number, titles: ReadonlySet<s
 export const hasTitle = (words: readonly Word[], index: number): boolean =>
 	followsOne(words, index, TITLES) && !wordAt(words, index).gap.startsWith(',');
 
+/** A title, or a word that is one only before a name: "Dr", "Miss". */
+export const hasHonorific = (words: readonly Word[], index: number): boolean =>
+	hasTitle(words, index) || followsOne(words, index, AMBIGUOUS_TITLES);
+
 /** "estimate for X", "her husband X", "the tenant is X". */
 const hasIntroduction = (words: readonly Word[], index: number): boolean => {
 	if (followsOne(words, index, ROLES)) return !wordAt(words, index - 1).possessive;
@@ -135,7 +150,10 @@ export const scoreContext = (words: readonly Word[], candidate: Candidate, style
 		isFirstWord: index === 0,
 		isPossessive: wordAt(words, nextIndex - 1).possessive,
 		isIntroduced: hasIntroduction(words, index),
-		followsBrand: before.capital && (before.sense === 'brand' || isInTradePhrase(words, index - 1)),
+		followsInitial: word.capital && /^\. ?$/.test(word.gap) && isInitial(wordAt(words, index - 1)),
+		isProductName:
+			/^(?:a|an|new)$/.test(before.key) ||
+			(before.capital && (before.sense === 'brand' || isInTradePhrase(words, index - 1))),
 	};
 	return FEATURES.reduce((sum, [weight, applies]) => (applies(context) ? sum + weight : sum), 0);
 };

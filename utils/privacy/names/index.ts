@@ -1,22 +1,34 @@
-import { cover, wordAt, type Finding, type Word } from '../words';
+import { DETERMINERS } from '../vocabulary/everyday';
+import { cover, runsOn, wordAt, type Finding, type Word } from '../words';
 import { matchChosenName, type PartMatch } from './chosen';
-import { hasTitle, type TextStyle } from './evidence';
+import { hasHonorific, type TextStyle } from './evidence';
 import { continuesName, isLinked, startsNextName } from './neighbors';
-import { isGivenName, scoreName } from './odds';
+import { scoreName } from './odds';
 import { findFullNames, type SavedNames } from './saved';
+import { isGivenName } from './shapes';
 
 /** For each word of the text, the placeholder that replaces it, if any. */
 type Labels = ('customer' | 'name' | null)[];
 type Matches = readonly (PartMatch | null)[];
 
-/** A score from which a mention counts as certain. */
-const CERTAIN_SCORE = 5;
-
-/** The score that a word needs once it has had a certain mention: in "Mrs. Wood, wood 140" the second is lumber. */
-const REPEAT_THRESHOLD = 1;
+/**
+ * The score that a word must exceed when the same word scores higher elsewhere in the text: in "Mrs. Wood, wood 140"
+ * the second is lumber.
+ */
+const getRepeatThreshold = ({ sense }: Word): number => (sense === 'everyday' ? 2 : 1);
 
 const isInOrder = (earlier?: PartMatch | null, later?: PartMatch | null): boolean =>
 	!!earlier && !!later && earlier.part < later.part;
+
+/** A job word that only resembles the name and continues as a job phrase: "seal the driveway" after Drew Sealy's "Drew". */
+const startsJobPhrase = (words: readonly Word[], index: number, match?: PartMatch | null): boolean => {
+	const [word, after] = [wordAt(words, index), wordAt(words, index + 1)];
+	if (match?.how === 'exact' || match?.length !== 1 || word.sense !== 'job' || word.capital || word.possessive)
+		return false;
+	const continuesPhrase =
+		runsOn(after) && (after.sense === 'job' || after.sense === 'number' || DETERMINERS.has(after.key));
+	return continuesPhrase || match.how === 'distant';
+};
 
 /** Two inexact parts of the chosen name in a row confirm each other: "lee night" for Leigh Knight. */
 const startsMisheardName = (words: readonly Word[], matches: Matches, index: number): boolean => {
@@ -24,6 +36,7 @@ const startsMisheardName = (words: readonly Word[], matches: Matches, index: num
 	const nextIndex = index + (match?.length ?? 1);
 	if (!isInOrder(match, matches[nextIndex]) || !isLinked(words, nextIndex)) return false;
 	if (match?.how === 'distant' || matches[nextIndex]?.how === 'distant') return false;
+	if (startsJobPhrase(words, nextIndex, matches[nextIndex])) return false;
 	const senses = [index, nextIndex].map((wordIndex) => wordAt(words, wordIndex).sense);
 	return !senses.includes('grammar') && senses.some((sense) => sense === 'unknown' || sense === 'everyday');
 };
@@ -35,13 +48,18 @@ const labelNames = (words: readonly Word[], matches: Matches, names: SavedNames,
 	for (const index of words.keys())
 		for (const parts of findFullNames(words, index, names, style === 'label')) {
 			labels.fill(parts === names.chosen ? 'customer' : 'name', index, index + parts.length);
-			scores.fill(CERTAIN_SCORE, index, index + parts.length);
+			scores.fill(Infinity, index, index + parts.length);
 		}
 
-	const certainKeys = new Set(words.filter((_, index) => (scores[index] ?? 0) >= CERTAIN_SCORE).map(({ key }) => key));
+	const bestScores = new Map<string, number>();
 	for (const [index, score] of scores.entries()) {
-		const match = matches[index];
-		const threshold = certainKeys.has(wordAt(words, index).key) ? REPEAT_THRESHOLD : 0;
+		const { key } = wordAt(words, index);
+		bestScores.set(key, Math.max(score, bestScores.get(key) ?? score));
+	}
+
+	for (const [index, score] of scores.entries()) {
+		const [word, match] = [wordAt(words, index), matches[index]];
+		const threshold = score === bestScores.get(word.key) ? 0 : getRepeatThreshold(word);
 		if (!labels[index] && (score > threshold || startsMisheardName(words, matches, index)))
 			labels.fill(match ? 'customer' : 'name', index, index + (match?.length ?? 1));
 	}
@@ -76,7 +94,8 @@ const extendNamesForward = (
 		nameLength = label ? nameLength + 1 : 0;
 		if (!label || labels[index] || !isLinked(words, index)) continue;
 		const isComplete = lastPart > 0 && matches[index - 1]?.part === lastPart;
-		if (isInOrder(matches[index - 1], matches[index])) labels.fill(label, index, index + (matches[index]?.length ?? 1));
+		if (isInOrder(matches[index - 1], matches[index]) && !startsJobPhrase(words, index, matches[index]))
+			labels.fill(label, index, index + (matches[index]?.length ?? 1));
 		else if (!isComplete && continuesName(words, index, nameLength, style)) labels[index] = label;
 	}
 };
@@ -89,7 +108,7 @@ export const findNames = (words: readonly Word[], names: SavedNames, style: Text
 	extendNamesForward(words, matches, labels, names, style);
 	return labels.flatMap((kind, index) => {
 		if (!kind) return [];
-		const { start, end } = cover(kind, words, hasTitle(words, index) ? index - 1 : index, index + 1);
+		const { start, end } = cover(kind, words, hasHonorific(words, index) ? index - 1 : index, index + 1);
 		return { kind, start, end: wordAt(words, index).possessive ? end - "'s".length : end };
 	});
 };

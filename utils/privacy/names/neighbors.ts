@@ -1,16 +1,7 @@
 import { NAME_FILLERS, PERSON_VERBS, SURNAME_PREFIXES } from '../vocabulary/people';
 import { isInTradePhrase, runsOn, wordAt, type Word } from '../words';
 import { hasTitle, type TextStyle } from './evidence';
-import { isCommonSurname, isGivenName } from './odds';
-
-/** Suffixes of English words that the vocabulary lacks, and that names rarely have. */
-const ENGLISH_SUFFIX_PATTERN = /(?:ing|ed|tion|ment|able|ful|ous|ized?|izer|ator)s?$/;
-
-const isInitial = ({ key, sense }: Word): boolean => /^[a-z]$/.test(key) && sense !== 'grammar';
-
-/** An unlisted word that is neither shorthand ("txv") nor derived from an English word ("sealcoating"). */
-const hasNameShape = ({ key, sense }: Word): boolean =>
-	sense === 'unknown' && key.length > 3 && /[^b-df-hj-np-tv-xz]/.test(key) && !ENGLISH_SUFFIX_PATTERN.test(key);
+import { hasNameShape, isCommonSurname, isGivenName, isInitial } from './shapes';
 
 /** Whether the word at `index` could be one name with the word before: "Dana Lee", "D. Lee", but not "Dana's Lee". */
 export const isLinked = (words: readonly Word[], index: number): boolean => {
@@ -22,7 +13,7 @@ export const isLinked = (words: readonly Word[], index: number): boolean => {
 /** Whether the word at `index` is the given name, initial or prefix of the name that follows it. */
 export const startsNextName = (words: readonly Word[], index: number, nextIsGivenName: boolean): boolean => {
 	const word = wordAt(words, index);
-	if (SURNAME_PREFIXES.has(word.key) || (isInitial(word) && (word.gap !== '' || index === 0))) return true;
+	if (SURNAME_PREFIXES.has(word.key) || isInitial(word)) return true;
 	if (nextIsGivenName) return false;
 	if (isGivenName(word.key)) return word.capital || word.sense !== 'grammar';
 	return hasNameShape(word) || (word.sense === 'unknown' && word.capital);

@@ -1,11 +1,10 @@
 import type { Sense } from '../lexicon';
-import { GIVEN_NAMES, NAME_FORMS } from '../vocabulary/givenNames';
-import { NAME_FILLERS, PERSON_VERBS, ROLES } from '../vocabulary/people';
-import { SURNAME_PATTERN, SURNAMES } from '../vocabulary/surnames';
+import { BUSINESS_WORDS, NAME_FILLERS, PERSON_VERBS, ROLES } from '../vocabulary/people';
 import { isInTradePhrase, wordAt, type Word } from '../words';
 import type { PartMatch } from './chosen';
 import { hasTitle, scoreContext, type TextStyle } from './evidence';
 import { singulars, type SavedNames } from './saved';
+import { isCommonSurname, isGivenName } from './shapes';
 
 /** Why a word might be a name: it matches the chosen customer, another customer, a list of common names, or nothing. */
 type Source = PartMatch['how'] | 'other' | 'given' | 'surname' | 'none';
@@ -39,13 +38,6 @@ const WORD_CLASSES: Record<Sense, WordClass> = {
 	number: 'grammar',
 };
 
-export const isGivenName = (key: string): boolean => GIVEN_NAMES.has(key) || NAME_FORMS.has(key);
-
-export const isCommonSurname = ({ key, sense }: Word): boolean =>
-	sense === 'unknown'
-		? [key, ...singulars(key)].some((form) => SURNAMES.has(form) || SURNAME_PATTERN.test(form))
-		: SURNAMES.has(key);
-
 const getSource = (word: Word, { otherParts }: SavedNames): Source => {
 	if (isGivenName(word.key)) return 'given';
 	const forms = word.sense === 'unknown' ? [word.key, ...singulars(word.key)] : [word.key];
@@ -60,9 +52,9 @@ const getWordClass = (pieces: readonly Word[]): WordClass => {
 	return 'work';
 };
 
-/** Numbers, initials, particles and roles identify nobody unless they adjoin a name. */
+/** Numbers, initials, particles, roles and generic words identify nobody unless they adjoin a name. */
 const isFiller = ({ key, sense }: Word): boolean =>
-	sense === 'number' || /^[a-z]$/.test(key) || NAME_FILLERS.has(key) || ROLES.has(key);
+	sense === 'number' || /^[a-z]$/.test(key) || [NAME_FILLERS, ROLES, BUSINESS_WORDS].some((list) => list.has(key));
 
 /** Positive if the word at `index` starts a name. `match` is its match against the chosen customer's name. */
 export const scoreName = (

@@ -1,5 +1,6 @@
 import type { Span } from '@/utils/text/tokens';
 import { SMALL_NUMBERS, ZERO_WORDS } from '@/utils/text/vocabulary/numberWords';
+import { PHONE_FILLERS } from '../vocabulary/contact';
 import { runsOn, wordAt, type Word } from '../words';
 
 /** Digits that were written or said in one breath: `555`, "five", "thirty four", "double oh". */
@@ -54,19 +55,19 @@ const groupsAt = (words: readonly Word[], first: number): DigitGroup[] => {
 
 const SEPARATOR = /^(?:[^\S\n]|[-‐-―.()/]|, ){1,4}$/;
 
-/** The stretches of the text that hold nothing but digits, written or spoken, and what may part a phone number's. */
+/** The sequences of digit groups, written or spoken, that only phone number separators interrupt. */
 export const findDigitRuns = (words: readonly Word[]): DigitGroup[][] => {
 	const runs: DigitGroup[][] = [];
 	let run: DigitGroup[] | null = null;
-	for (let at = 0; at < words.length;) {
-		const { key, sense } = wordAt(words, at);
-		const groups = sense === 'number' || ZERO_WORDS.has(key) || REPEATS.has(key) ? groupsAt(words, at) : [];
-		if (groups.length === 0 && key !== 'dash') run = null;
+	for (let index = 0; index < words.length;) {
+		const { key, sense } = wordAt(words, index);
+		const groups = sense === 'number' || ZERO_WORDS.has(key) || REPEATS.has(key) ? groupsAt(words, index) : [];
+		if (groups.length === 0 && !PHONE_FILLERS.has(key)) run = null;
 		for (const group of groups) {
 			if (!run || !SEPARATOR.test(group.gap)) runs.push((run = []));
 			run.push(group);
 		}
-		at = groups[0]?.next ?? at + 1;
+		index = groups[0]?.next ?? index + 1;
 	}
 	return runs;
 };

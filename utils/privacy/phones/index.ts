@@ -2,7 +2,7 @@ import { CODE_LEADS, EXTENSION_WORDS, PHONE_LEADS } from '../vocabulary/contact'
 import { isDigits, isServiceCall, runsOn, wordAt, type Finding, type Word } from '../words';
 import { digitsOf, findDigitRuns, type DigitGroup } from './digitRuns';
 import { isSaved, type SavedPhones } from './saved';
-import { isDigitByDigit, isHomePhone, isOtherPhone, isUnmistakable } from './shapes';
+import { isDigitByDigit, isDomesticPhone, isOtherPhone, isUnmistakable } from './shapes';
 
 const FEWEST_DIGITS = 6;
 const MOST_DIGITS = 16;
@@ -62,9 +62,12 @@ const startsWithPrice = (words: readonly Word[], groups: readonly DigitGroup[], 
 	);
 };
 
-const endsWithQuantity = (words: readonly Word[], last: DigitGroup | undefined): boolean => {
-	const after = wordAt(words, last?.next ?? -1);
-	return after.sense === 'measure' && runsOn(after) && (last?.digits.length ?? 0) < 4;
+/** A unit follows `lastGroup`, which is too short for a phone number's ending or stands apart as in "1680 sq ft". */
+const endsWithQuantity = (words: readonly Word[], lastGroup: DigitGroup | undefined, announced: boolean): boolean => {
+	const after = wordAt(words, lastGroup?.next ?? -1);
+	if (!lastGroup || after.sense !== 'measure' || !runsOn(after)) return false;
+	const standsApart = /^[1-9]\d{3}$/.test(lastGroup.digits) && lastGroup.gap === ' ' && !announced;
+	return lastGroup.digits.length < 4 || standsApart;
 };
 
 const matchPhone = (
@@ -87,17 +90,17 @@ const matchPhone = (
 		(groups) =>
 			!(lead === 'code' && groups.length === 1) &&
 			!isTied(run, first + groups.length) &&
-			!endsWithQuantity(words, groups.at(-1)) &&
+			!endsWithQuantity(words, groups.at(-1), announced) &&
 			!startsWithPrice(words, groups, saved),
 	);
-	const home = candidates.find((groups) => isHomePhone(groups, announced));
+	const domestic = candidates.find((groups) => isDomesticPhone(groups, announced));
 	const other = candidates.find((groups) => isOtherPhone(groups, announced));
-	if (!home || !other) return home ?? other;
+	if (!domestic || !other) return domestic ?? other;
 
 	// The longer reading wins unless what it adds may be the next line's quantity or price.
 	const isForeign = head.digits.startsWith('0') || (head.gap.endsWith('+') && !head.digits.startsWith('1'));
 	const endsClause = !runsOn(wordAt(words, other.at(-1)?.next ?? -1));
-	return isForeign || endsClause || (isDigitByDigit(other) && other.length > home.length + 1) ? other : home;
+	return isForeign || endsClause || (isDigitByDigit(other) && other.length > domestic.length + 1) ? other : domestic;
 };
 
 /** The offset at which an extension that starts at word `index` ends, or null: "x63", "extension twelve". */

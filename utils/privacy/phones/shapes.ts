@@ -34,10 +34,17 @@ const isSpokenPhone = (groups: Groups, announced: boolean): boolean => {
 	return starts.has(length - 4) && (announced || digitsOf(oneByOne).length >= 3);
 };
 
-/** Whether the groups, all of them, are a North American number, with or without its area code and leading 1. */
-export const isHomePhone = (groups: Groups, announced: boolean): boolean =>
-	/^(?:1?\d{3})?\d{7}$/.test(digitsOf(groups)) &&
-	(isWrittenPhone(groups, announced) || isSpokenPhone(groups, announced));
+/** In "five twenty, five five five ...", the area code 520 and the next digit are read as 5 and 25: nine digits in all. */
+const hasRoundAreaCode = (groups: Groups): boolean =>
+	digitsOf(groups).length === 9 &&
+	groups.every(({ spoken }) => spoken) &&
+	/^\d,? [2-9][1-9],? \d,? \d\b/.test(asWritten(groups));
+
+/** Whether `groups` are a North American number, with or without its area code and leading 1. */
+export const isDomesticPhone = (groups: Groups, announced: boolean): boolean =>
+	hasRoundAreaCode(groups) ||
+	(/^(?:1?\d{3})?\d{7}$/.test(digitsOf(groups)) &&
+		(isWrittenPhone(groups, announced) || isSpokenPhone(groups, announced)));
 
 /** Nothing but a phone number is written `614-555-0143`, whatever stands around it. */
 export const isUnmistakable = (groups: Groups): boolean => /^\d{3}[-.)]+ ?\d{3}[-.]\d{4}$/.test(asWritten(groups));

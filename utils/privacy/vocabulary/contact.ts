@@ -27,3 +27,6 @@ export const EMAIL_SIGNS = wordSet('dash dot hyphen period underscore');
 export const MAIL_HOSTS = wordSet('aol comcast gmail hotmail icloud msn outlook protonmail sbcglobal yahoo ymail');
 
 export const DOMAIN_ENDINGS = wordSet('au biz ca co com de edu fr gov info io mil mx net org uk us');
+
+/** These may interrupt a spoken phone number. */
+export const PHONE_FILLERS = wordSet('dash er uh um');

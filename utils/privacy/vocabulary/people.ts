@@ -3,6 +3,9 @@ import { wordSet } from '@/utils/text/vocabulary/lists';
 /** Whatever follows one of these is a name. */
 export const TITLES = wordSet('misses missus mister miz mr mrs ms mx');
 
+/** These are titles only when a name follows, and are then removed with it. */
+export const AMBIGUOUS_TITLES = wordSet('doctor dr miss');
+
 /** A name often follows one of these: "Dr. Stone", "her husband Mark". */
 export const ROLES = wordSet(`
 	attn aunt boyfriend brother captain client coach cousin cust customer dad daughter doc doctor dr father friend
@@ -41,4 +44,11 @@ export const SURNAME_PREFIXES = wordSet('mac mc o');
 /** Parts of a saved name that point to nobody by themselves. */
 export const NAME_FILLERS = wordSet(`
 	and co corp da de del della den der di du el ii iii inc jr la le llc ltd mac mc of sr st the von
+`);
+
+/** Generic words in the saved name of a business or household. They are removed only as a part of that name. */
+export const BUSINESS_WORDS = wordSet(`
+	apartments association auto bakery bar builders building cafe center clinic club company condo condos construction
+	dental diner estate family farm farms grill group hoa homes hotel inn management market motel office pizza
+	properties property realty rentals restaurant salon school service services shop storage store studio
 `);

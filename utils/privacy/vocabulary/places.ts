@@ -34,12 +34,13 @@ export const UNIT_WORDS = wordSet('apartment building lot number suite unit');
 
 /** Plain words that streets are often named with. */
 export const STREET_NAME_WORDS = wordSet(`
-	apple ash bay beach bear beech birch bridge broad brook canal canyon cedar center central cherry chestnut church
-	cliff club college country county creek cypress deer division dogwood eagle elm farm ferry forest fox front garden
-	glen grand green grove harbor hemlock hickory high hill holly indian island ivy juniper king lake laurel liberty
-	lilac locust magnolia main maple market meadow mill mount mountain myrtle oak ocean old olive orange orchard palm
-	park peach pearl pine pleasant pond poplar post prairie queen railroad ranch redwood ridge river rose saint school
-	shady shore spring spruce state station summer sunset union valley view vine walnut water willow
+	apple ash bay beach bear beech birch brick bridge broad brook canal canyon cedar center central cherry chestnut
+	church cliff club college copper country county creek cypress deer division dogwood eagle elm farm ferry field
+	forest fox front garden gate glen grand granite green grove harbor hemlock hickory high hill holly indian iron
+	island ivy juniper king lake laurel lawn liberty lilac locust magnolia main maple market meadow mill mount mountain
+	myrtle oak ocean old olive orange orchard palm park peach pearl pine pleasant pond poplar post prairie queen
+	railroad ranch redwood ridge river rock rose saint school shady shore slate spring spruce state station stone summer
+	sunset union valley view vine wall walnut water well willow wood
 `);
 
 /** An address often follows one of these. `_` joins two words. */
