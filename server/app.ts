@@ -3,7 +3,7 @@ import { Hono, type Handler } from 'hono';
 import { API_LIMITS } from '@/types/api';
 import { errorKind, fail, type Failure, type Result } from './failures';
 import { admit } from './http/admit';
-import { atMost } from './http/body';
+import { limitBodySize } from './http/body';
 import { refuse, type BackendEnv, type Call } from './http/context';
 import { deadline } from './http/deadline';
 import { requestLog } from './http/requestLog';
@@ -39,10 +39,10 @@ export const createBackend = (parts: BackendParts): Hono<BackendEnv> => {
 	return new Hono<BackendEnv>()
 		.use(requestLog(parts.logger))
 		.get('/health', answer(health))
-		.post('/draft', timed, admitted, atMost(DRAFT_BYTES), answer(draft))
-		.post('/transcribe', timed, admitted, atMost(API_LIMITS.audioBytes), answer(transcribe))
-		.post('/reminder', timed, admitted, atMost(SMALL_BODY_BYTES), answer(reminder))
-		.post('/entitlement', timed, admitted, atMost(SMALL_BODY_BYTES), answer(entitlement))
+		.post('/draft', timed, admitted, limitBodySize(DRAFT_BYTES), answer(draft))
+		.post('/transcribe', timed, admitted, limitBodySize(API_LIMITS.audioBytes), answer(transcribe))
+		.post('/reminder', timed, admitted, limitBodySize(SMALL_BODY_BYTES), answer(reminder))
+		.post('/entitlement', timed, admitted, limitBodySize(SMALL_BODY_BYTES), answer(entitlement))
 		.notFound((call) => refuse(call, fail('not_found')))
 		.onError((error, call) => refuse(call, failureOf(error)));
 };

@@ -24,6 +24,16 @@ export const atMost = (bytes: number): MiddlewareHandler<BackendEnv> =>
 		onError: (call) => refuse(call, { ...fail('too_large'), message: `The body may hold ${bytes} bytes at most.` }),
 	});
 
+/** Responds with 413 when the request body exceeds `maxBytes`. */
+export const limitBodySize = (maxBytes: number): MiddlewareHandler<BackendEnv> => {
+	const enforceLimit = atMost(maxBytes);
+	return (call, next) => {
+		// Hono's bodyLimit converts the body to a web stream, which disables the Node adapter's faster direct read.
+		const isWithinLimit = Number(call.req.header('Content-Length') ?? Infinity) <= maxBytes;
+		return isWithinLimit ? next() : enforceLimit(call, next);
+	};
+};
+
 export const readJson = async <Body>(call: Call, schema: z.ZodType<Body>): Promise<Result<Body>> => {
 	if (mediaTypeOf(call) !== 'application/json') {
 		return { ...fail('unsupported_type'), message: 'Send the body as application/json.' };
