@@ -7,7 +7,7 @@ interface DetailRowProps {
 }
 
 export const DetailRow = ({ label, value }: DetailRowProps): ReactNode => (
-	<Split accessible>
+	<Split role='group' aria-label={label}>
 		<Text look='caption'>{label}</Text>
 		<Text look='label'>{value}</Text>
 	</Split>

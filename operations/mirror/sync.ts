@@ -47,6 +47,8 @@ const pushChanges = async (mirror: Mirror): Promise<void> => {
 };
 
 const pullChanges = async (mirror: Mirror): Promise<void> => {
+	// A phone restored from a device backup has its database, but not its settings.
+	await completeOnboardingIfRestored(mirror);
 	const skippedFiles = await readNewFiles(mirror, async (restoreProgress) => {
 		if (!mirrorStore.getState().firstRestoreDone) syncStatusStore.setState({ restoreProgress });
 		await completeOnboardingIfRestored(mirror);
