@@ -1,5 +1,6 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
+import { wordGroups } from './vocabulary/groups';
 
 /**
  * `close` is a long word with nearly the same spelling, which is rarely a coincidence. `alike` is a likely typo or
@@ -12,6 +13,13 @@ const MAX_NAME_LENGTH = 30;
 
 /** Shorthand such as "vlv" or "yds" has no vowel. */
 const SHORTHAND_PATTERN = /^y?[b-df-hj-np-tv-xz]+$/;
+
+/** Letters that can spell the same initial sound. */
+const INITIAL_SOUNDS = wordGroups('a/e/i/o/u/y/h c/k/q c/s/x/z g/j/h/y f/p/v/b v/w d/t k/n/m n/w/r');
+
+/** A cheap filter that runs for every word of a text, before any distance is computed. */
+export const sharesInitialSound = (first: string, second: string): boolean =>
+	first.charAt(0) === second.charAt(0) || !!INITIAL_SOUNDS.get(first.charAt(0))?.includes(second.charAt(0));
 
 const sortLetters = (word: string): string => [...word].sort().join('');
 
@@ -28,6 +36,7 @@ export const getLikeness = (said: string, saved: string): Likeness | null => {
 	const shorter = Math.min(said.length, saved.length);
 	const longer = Math.max(said.length, saved.length);
 	if (shorter < 2 || longer > Math.min(2 * shorter, MAX_NAME_LENGTH)) return null;
+	if (!sharesInitialSound(said, saved) && !said.endsWith(saved.slice(-3))) return null;
 	const editCount = distance(said, saved);
 	if (editCount > Math.ceil(longer * 0.6) || SHORTHAND_PATTERN.test(said)) return null;
 	const isLong = longer >= MIN_LONG_NAME_LENGTH;

@@ -1,4 +1,5 @@
 import type { Details } from './customers';
+import { EMAIL_SIGNS } from './vocabulary/contact';
 import { cover, readWords, wordAt, type Finding, type Word } from './words';
 
 const KINDS = ['email', 'phone', 'address'] as const;
@@ -6,25 +7,45 @@ const KINDS = ['email', 'phone', 'address'] as const;
 /** A shorter detail, such as "n/a" or "12", is a filler in the customer form and may be a job word or a price. */
 const MIN_DETAIL_LENGTH = 5;
 
-/** A saved contact detail as word keys. */
-export interface VerbatimDetail {
+/** A saved contact detail, reduced to its letters and digits. */
+interface VerbatimDetail {
 	kind: Finding['kind'];
-	keys: string[];
+	characters: string;
 }
 
 /** The details of `customer` that cannot be confused with the job, unlike the address "Back lot" or "12 Oak". */
 export const readVerbatimDetails = (customer: Details | null): VerbatimDetail[] =>
 	KINDS.flatMap((kind) => {
 		const words = readWords(customer?.[kind] ?? '');
-		const keys = words.map(({ key }) => key);
+		const characters = words.map(({ key }) => key).join('');
 		const isJobPhrase = words.length <= 2 && words.some(({ sense }) => sense === 'job');
-		return keys.join('').length < MIN_DETAIL_LENGTH || isJobPhrase ? [] : { kind, keys };
+		return characters.length < MIN_DETAIL_LENGTH || isJobPhrase ? [] : { kind, characters };
 	});
 
-/** Every occurrence of `details`, in any letter case or punctuation. This covers formats that no pattern knows. */
-export const findVerbatimDetails = (words: readonly Word[], details: readonly VerbatimDetail[]): Finding[] =>
-	details.flatMap(({ kind, keys }) =>
-		[...words.keys()]
-			.filter((index) => keys.every((key, offset) => wordAt(words, index + offset).key === key))
-			.map((index) => cover(kind, words, index, index + keys.length)),
-	);
+/** The index after the words from `startIndex` that spell `detail`, or null. A spoken "at" or "dot" is skipped. */
+const findDetailEnd = (
+	words: readonly Word[],
+	startIndex: number,
+	{ kind, characters }: VerbatimDetail,
+): number | null => {
+	let offset = 0;
+	for (let index = startIndex; index < words.length; index++) {
+		const { key } = wordAt(words, index);
+		const isSpokenSign = kind === 'email' && offset > 0 && (key === 'at' || EMAIL_SIGNS.has(key));
+		if (characters.startsWith(key, offset)) offset += key.length;
+		else if (!isSpokenSign) return null;
+		if (offset === characters.length) return index + 1;
+	}
+	return null;
+};
+
+/** Every occurrence of `details`, in any letter case, spacing or punctuation. This covers formats that no pattern knows. */
+export const findVerbatimDetails = (words: readonly Word[], details: readonly VerbatimDetail[]): Finding[] => {
+	const findings: Finding[] = [];
+	for (const detail of details)
+		for (let index = 0; index < words.length; index++) {
+			const endIndex = findDetailEnd(words, index, detail);
+			if (endIndex !== null) findings.push(cover(detail.kind, words, index, endIndex));
+		}
+	return findings;
+};

@@ -1,3 +1,4 @@
+import { SMALL_NUMBERS } from '@/utils/text/vocabulary/numberWords';
 import { isAlike } from '../likeness';
 import { digitsOf, findDigitRuns } from '../phones/digitRuns';
 import { DIRECTIONS, LOCATIVE_PREPOSITIONS, ORDINALS, STATES, UNIT_WORDS } from '../vocabulary/places';
@@ -12,7 +13,8 @@ export interface SavedAddress {
 
 const ORDINAL_DIGITS = new Map([...ORDINALS].map((ordinal, index) => [ordinal, `${index + 1}`]));
 
-const spellingOf = (word: Word): string => ORDINAL_DIGITS.get(word.key) ?? inFull(word);
+/** One spelling for `St` and `street`, and for `5` and `fifth`. */
+const getCanonicalSpelling = (word: Word): string => ORDINAL_DIGITS.get(word.key) ?? inFull(word);
 
 /** A word that names the street or the town, unlike `12`, `North` or `Apt`. */
 const isName = (part: Word): boolean =>
@@ -25,8 +27,10 @@ const isName = (part: Word): boolean =>
 const getMatchLength = (words: readonly Word[], index: number, part: Word): number => {
 	const word = wordAt(words, index);
 	const after = wordAt(words, index + 1);
-	if (spellingOf(word) === spellingOf(part)) return isOrdinalEnding(after) ? 2 : 1;
-	if (part.sense === 'number') return 0;
+	if (getCanonicalSpelling(word) === getCanonicalSpelling(part)) return isOrdinalEnding(after) ? 2 : 1;
+	if (SMALL_NUMBERS.get(part.key)?.toString() === word.key) return 1;
+	const compoundOrdinal = (SMALL_NUMBERS.get(word.key) ?? NaN) + Number(ORDINAL_DIGITS.get(after.key));
+	if (part.sense === 'number') return compoundOrdinal === Number(part.key) ? 2 : 0;
 	if (word.key + after.key === part.key) return 2;
 	return word.sense === 'unknown' && word.key.length > 4 && isAlike(word.key, part.key) ? 1 : 0;
 };
@@ -71,10 +75,12 @@ const refersToPlace = (
 	houseNumber: string | null,
 ): boolean => {
 	const names = matched.filter(isName);
-	if (names.length === 0)
+	if (names.length === 0) {
+		const hasOrdinal = words.slice(index, nextIndex).some((word) => isOrdinalEnding(word) || ORDINALS.has(word.key));
 		return (
-			matched.length > 1 && DIRECTIONS.has(inFull(wordAt(matched, 0))) && isOrdinalEnding(wordAt(words, index + 2))
+			hasOrdinal && matched.length > 1 && matched.some((part) => DIRECTIONS.has(inFull(part)) || isStreetType(part))
 		);
+	}
 	if (names.some(({ sense }) => sense === 'unknown') || matched.some(isStreetType)) return true;
 	const [word, after] = [wordAt(words, index), wordAt(words, nextIndex)];
 	const hasPreposition = runsOn(word) && LOCATIVE_PREPOSITIONS.has(wordAt(words, index - 1).key);
@@ -87,9 +93,11 @@ const refersToPlace = (
 const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): Finding[] => {
 	const findings: Finding[] = [];
 	const house = wordAt(parts, 0);
-	const spellings = new Set(parts.map(spellingOf));
+	const spellings = new Set(parts.map(getCanonicalSpelling));
 	const canStartMatch = (word: Word): boolean =>
-		word.sense === 'unknown' || spellings.has(spellingOf(word)) || parts.some(({ key }) => key.startsWith(word.key));
+		word.sense === 'unknown' ||
+		spellings.has(getCanonicalSpelling(word)) ||
+		parts.some(({ key }) => key.startsWith(word.key));
 	for (let index = 0; index < words.length; index++) {
 		const word = wordAt(words, index);
 		if (chosen ? !canStartMatch(word) : word.key !== house.key) continue;
@@ -99,7 +107,7 @@ const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): F
 		const hasNumber = startIndex < index || (matched[0] === house && isDigits(house));
 		const isPlace = refersToPlace(words, [index, nextIndex], matched, hasNumber ? house.key : null);
 		const isWhole = matched.length > 2 || (matched.length === 2 && parts.length === 2);
-		const isUnit = matched.length > 1 && UNIT_WORDS.has(inFull(word));
+		const isUnit = matched.length > 1 && UNIT_WORDS.has(inFull(word)) && wordAt(words, nextIndex).sense !== 'measure';
 		const isZip = matched[0] !== house && /^\d{5}$/.test(word.key);
 		if (!isPlace && !isWhole && !isUnit && !isZip) continue;
 		findings.push(cover('address', words, startIndex, pastAddress(words, nextIndex)));

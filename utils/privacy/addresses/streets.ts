@@ -41,43 +41,49 @@ const startOfName = (words: readonly Word[], type: number, fits: (word: Word) =>
 	return first;
 };
 
-/** "418 Juniper Street", "on Elm Ave". The plainer the street type, the more the rest must look like an address. */
-const endingInType: StreetReader = (words, index) => {
+/** "418 Juniper Street", "on Elm Ave". The more ambiguous the street type, the more other evidence is required. */
+const readTypedStreet: StreetReader = (words, index) => {
 	const type = wordAt(words, index);
 	if (!isStreetType(type) || isOrdinalEnding(type) || wordAt(words, index - 1).possessive) return null;
-	const isSure = STREET_TYPES.has(inFull(type));
-	const isLoose = LOOSE_STREET_TYPES.has(inFull(type));
 	if (!type.capital && isInTradePhrase(words, index)) return null;
+	const isUnambiguous = STREET_TYPES.has(inFull(type));
+	const isCommon = isUnambiguous || LOOSE_STREET_TYPES.has(inFull(type));
 
-	const name = startOfName(words, index, () => true);
-	const first = findNumberStart(words, name);
-	if (first < name && name < index) {
-		const nameWords = words.slice(name, index);
-		const signs = [
+	const nameStart = startOfName(words, index, () => true);
+	const numberStart = findNumberStart(words, nameStart);
+	if (numberStart < nameStart && nameStart < index) {
+		const nameWords = words.slice(nameStart, index);
+		const evidence = [
 			nameWords.every(isStreetName),
 			nameWords.every((word) => word.sense !== 'job' || isStreetName(word)),
-			endsPhrase(words, first - 1, PLACE_LEADS),
+			endsPhrase(words, numberStart - 1, PLACE_LEADS),
 			type.capital || type.key !== inFull(type),
 		];
-		if (signs.filter(Boolean).length >= (isSure ? 1 : isLoose ? 2 : 3)) return [first, index + 1];
+		const after = wordAt(words, index + 1);
+		// "5 Emerald Green arborvitae"
+		const isCountedProduct = wordAt(words, numberStart).key.length <= 2 && after.sense === 'job' && runsOn(after);
+		const rareTypeMinimum = isCountedProduct ? 4 : 3;
+		const minimum = isUnambiguous ? 1 : isCommon ? 2 : rareTypeMinimum;
+		if (evidence.filter(Boolean).length >= minimum) return [numberStart, index + 1];
 	}
 
-	const bare = startOfName(words, index, (word) =>
+	const startIndex = startOfName(words, index, (word) =>
 		type.capital ? word.capital || word.key.length <= 2 : isStreetName(word),
 	);
-	const isLed = ['on', 'off'].includes(wordAt(words, bare - 1).key);
-	const isNamed = words.slice(bare, index).some(({ sense }) => sense !== 'job');
-	const signs = [isSure, isSure || isLoose, type.capital && isNamed, isLed];
-	return bare < index && signs.filter(Boolean).length >= 2 ? [bare, index + 1] : null;
+	const hasPreposition = ['on', 'off'].includes(wordAt(words, startIndex - 1).key);
+	const hasProperName = type.capital && words.slice(startIndex, index).some(({ sense }) => sense !== 'job');
+	const evidence = [isUnambiguous, isCommon, hasProperName, hasPreposition];
+	return startIndex < index && evidence.filter(Boolean).length >= 2 ? [startIndex, index + 1] : null;
 };
 
 /** A street with no type after it: "1520 Calle Serena", "2214 N Kedzie", "lives at 418 Juniper". */
 const readUntypedStreet: StreetReader = (words, index) => {
-	const [word, after] = [wordAt(words, index), wordAt(words, index + 1)];
+	const word = wordAt(words, index);
 	if (wordAt(words, index - 1).sense !== 'number' || ['number', 'measure', 'brand'].includes(word.sense)) return null;
 	const startIndex = findNumberStart(words, index);
 	if (startIndex === index) return null;
 
+	const after = wordAt(words, index + 1);
 	const isDirection = DIRECTIONS.has(inFull(word));
 	const startsWithType = LEADING_STREET_TYPES.has(word.key) && after.sense === 'unknown';
 	// In typed shorthand, "w" means "with".
@@ -91,7 +97,7 @@ const readUntypedStreet: StreetReader = (words, index) => {
 };
 
 /** A number and a name with capitals are an address if a unit or a ZIP code follows: "268 Barton Forge, Apt 2". */
-const beforeUnitOrZip: StreetReader = (words, index) => {
+const readStreetBeforeUnitOrZip: StreetReader = (words, index) => {
 	if (!wordAt(words, index).capital || !isDigits(wordAt(words, index - 1))) return null;
 	let next = index;
 	while (
@@ -109,7 +115,7 @@ const beforeUnitOrZip: StreetReader = (words, index) => {
 };
 
 /** "PO Box 12", "4410 County Road 9". */
-const numbered: StreetReader = (words, index) => {
+const readNumberedPlace: StreetReader = (words, index) => {
 	const number = wordAt(words, index + 1);
 	if (number.sense !== 'number' || !followsOn(words, index + 1)) return null;
 	const place = inFull(wordAt(words, index));
@@ -122,7 +128,7 @@ const numbered: StreetReader = (words, index) => {
 };
 
 /** "Apt 4" or "unit 2B" with no street before it. "Unit 250" alone may be a price. */
-const apartment: StreetReader = (words, index) => {
+const readApartment: StreetReader = (words, index) => {
 	const isDwelling =
 		wordAt(words, index).key === 'apt' ||
 		(UNIT_WORDS.has(inFull(wordAt(words, index))) &&
@@ -148,15 +154,19 @@ const readIntersection: StreetReader = (words, index) => {
 	return firstEnd > index && isJoined && secondEnd > secondStart ? [index, secondEnd] : null;
 };
 
-/** Street addresses that are known by their shape alone. */
-export const findStreets = (words: readonly Word[]): Finding[] =>
-	words.flatMap((_, at) => {
+/** Street addresses that are recognized by their shape alone. */
+export const findStreets = (words: readonly Word[]): Finding[] => {
+	const findings: Finding[] = [];
+	words.forEach((word, index) => {
+		if (word.sense === 'grammar' && !word.capital) return;
 		const street =
-			readIntersection(words, at) ??
-			numbered(words, at) ??
-			endingInType(words, at) ??
-			beforeUnitOrZip(words, at) ??
-			readUntypedStreet(words, at) ??
-			apartment(words, at);
-		return street ? cover('address', words, street[0], pastAddress(words, street[1])) : [];
+			readIntersection(words, index) ??
+			readNumberedPlace(words, index) ??
+			readTypedStreet(words, index) ??
+			readStreetBeforeUnitOrZip(words, index) ??
+			readUntypedStreet(words, index) ??
+			readApartment(words, index);
+		if (street) findings.push(cover('address', words, street[0], pastAddress(words, street[1])));
 	});
+	return findings;
+};

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { getLikeness, isAlike, type Likeness } from '../likeness';
+import { getLikeness, isAlike, sharesInitialSound, type Likeness } from '../likeness';
 import { NAME_FORMS } from '../vocabulary/givenNames';
 import { runsOn, wordAt, type Word } from '../words';
 import { singulars } from './saved';
@@ -40,11 +40,22 @@ const holdsPart = (key: string, saved: string, part: number, parts: readonly str
 
 const matchExactly: Matcher = (words, index, parts) => {
 	const { key } = wordAt(words, index);
-	for (const [part, saved] of parts.entries()) {
-		const length = holdsPart(key, saved, part, parts) ? 1 : lengthInPieces(words, index, saved);
-		if (length > 0) return { how: 'exact', part, length };
-	}
-	return null;
+	const getLength = (saved: string, part: number): number => {
+		if (holdsPart(key, saved, part, parts)) return 1;
+		return saved.startsWith(key) ? lengthInPieces(words, index, saved) : 0;
+	};
+	const part = parts.findIndex(getLength);
+	return part < 0 ? null : { how: 'exact', part, length: getLength(parts[part] ?? '', part) };
+};
+
+const VARIANT_RANKS = { distant: 1, alike: 2, close: 3, plural: 4, exact: 5 };
+
+const rateVariant = (key: string, saved: string): PartMatch['how'] | null => {
+	const singularForms = singulars(key);
+	if (singularForms.includes(saved)) return 'plural';
+	if (NAME_FORMS.get(key)?.includes(saved)) return 'close';
+	const singular = singularForms[0];
+	return (singular && !saved.endsWith('s') ? getLikeness(singular, saved) : null) ?? getLikeness(key, saved);
 };
 
 /** A plural, a nickname, a typo or a transcription in one word. */
@@ -52,21 +63,18 @@ const matchVariant: Matcher = (words, index, parts) => {
 	const { key, sense, gap } = wordAt(words, index);
 	const isInsideCode = gap === '' && index > 0;
 	if (isInsideCode || sense === 'number' || (sense === 'grammar' && !NAME_FORMS.has(key))) return null;
-	const singularForms = singulars(key);
-	const ratings = parts.map((saved): (PartMatch['how'] | null)[] => {
-		if (singularForms.includes(saved)) return ['plural'];
-		if (NAME_FORMS.get(key)?.includes(saved)) return ['close'];
-		return [key, ...singularForms].map((form) => getLikeness(form, saved));
-	});
-	for (const how of ['plural', 'close', 'alike', 'distant'] as const) {
-		const part = ratings.findIndex((rating) => rating.includes(how));
-		if (part >= 0) return { how, part, length: 1 };
-	}
-	return null;
+	return parts.reduce<PartMatch | null>((best, saved, part) => {
+		const how = rateVariant(key, saved);
+		return how && (!best || VARIANT_RANKS[how] > VARIANT_RANKS[best.how]) ? { how, part, length: 1 } : best;
+	}, null);
 };
 
 /** A long name that a speech recognizer split and respelled: "vander hoven" for Vanderhoeven. */
 const matchSplitVariant: Matcher = (words, index, parts) => {
+	const { key: firstKey } = wordAt(words, index);
+	const isCandidate = (saved: string): boolean =>
+		saved.length >= MIN_SPLIT_NAME_LENGTH && saved.length > firstKey.length && sharesInitialSound(firstKey, saved);
+	if (!parts.some(isCandidate)) return null;
 	for (const length of [2, 3]) {
 		const pieces = words.slice(index, index + length);
 		if (pieces.length < length || !pieces.slice(1).every(runsOn)) return null;
@@ -74,14 +82,12 @@ const matchSplitVariant: Matcher = (words, index, parts) => {
 		const keys = pieces.map(({ key }) => key);
 		const joined = keys.join('');
 		const part = parts.findIndex((saved) => {
-			if (saved.length < MIN_SPLIT_NAME_LENGTH || !isAlike(joined, saved)) return false;
+			if (!isCandidate(saved)) return false;
 			const editCount = distance(joined, saved);
+			if (editCount > saved.length * MAX_SPLIT_EDIT_RATIO || !isAlike(joined, saved)) return false;
 			// Both outer pieces must improve the match, or a neighbor of the name would be removed with it.
 			const shorterForms = [keys.slice(1).join(''), keys.slice(0, -1).join('')];
-			return (
-				editCount <= saved.length * MAX_SPLIT_EDIT_RATIO &&
-				shorterForms.every((form) => distance(form, saved) > editCount)
-			);
+			return shorterForms.every((form) => distance(form, saved) > editCount);
 		});
 		if (part >= 0) return { how: 'alike', part, length };
 	}

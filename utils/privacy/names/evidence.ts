@@ -75,8 +75,9 @@ const isCounted = ({ word, before, after }: Context): boolean =>
 
 /** "The Hendersons" and "the Brown house" are the exceptions. */
 const followsDeterminer = (context: Context): boolean => {
-	const { word, before } = context;
-	const isFamily = before.key === 'the' && word.sense === 'unknown' && word.key.endsWith('s');
+	const { word, before, isChosenName } = context;
+	const isFamily =
+		before.key === 'the' && word.key.endsWith('s') && (isChosenName ? !isWork(word) : word.sense === 'unknown');
 	return DETERMINERS.has(before.key) && !before.possessive && !isFamily && !precedesHousehold(context);
 };
 
@@ -89,7 +90,7 @@ const FEATURES: readonly [weight: number, applies: (context: Context) => boolean
 	[3, hasUnexplainedCapital],
 	[3, (context) => context.isChosenName && !context.before.possessive && hasUnexplainedCapital(context)],
 	[
-		3,
+		4,
 		({ word, after }) => isGivenName(word.key) && (hasNameShape(after) || (isCommonSurname(after) && !isWork(after))),
 	],
 	[2, ownsNextWord],
@@ -100,6 +101,7 @@ const FEATURES: readonly [weight: number, applies: (context: Context) => boolean
 	[1, ({ before }) => WEAK_LEADS.has(before.key)],
 	[-1, ({ predicate }) => predicate.sense === 'number'],
 	[-1, ({ predicate }) => predicate.gap.endsWith('$')],
+	[-1, ({ word, after }) => word.sense === 'job' && after.sense === 'unknown' && !after.capital],
 	[-2, ({ after, predicate }) => after.key === 'is' && isWork(predicate)],
 	[-2, ({ word, style }) => style === 'prose' && !word.capital],
 	[-2, (context) => !context.isPossessive && isWork(context.after) && !precedesHousehold(context)],

@@ -1,4 +1,5 @@
 import { DETERMINERS } from '../vocabulary/everyday';
+import { NAME_HOMOGRAPHS } from '../vocabulary/givenNames';
 import { cover, runsOn, wordAt, type Finding, type Word } from '../words';
 import { matchChosenName, type PartMatch } from './chosen';
 import { hasHonorific, type TextStyle } from './evidence';
@@ -12,10 +13,13 @@ type Labels = ('customer' | 'name' | null)[];
 type Matches = readonly (PartMatch | null)[];
 
 /**
- * The score that a word must exceed when the same word scores higher elsewhere in the text: in "Mrs. Wood, wood 140"
- * the second is lumber.
+ * The score that a word must exceed when the same person is named more clearly elsewhere in the text. In "Mrs. Wood,
+ * wood 140" the second is lumber, but a word with no other meaning is a name everywhere.
  */
-const getRepeatThreshold = ({ sense }: Word): number => (sense === 'everyday' ? 2 : 1);
+const getRepeatThreshold = ({ key, sense }: Word): number => {
+	if (sense === 'everyday' || NAME_HOMOGRAPHS.has(key)) return 2;
+	return sense === 'unknown' ? -Infinity : 1;
+};
 
 const isInOrder = (earlier?: PartMatch | null, later?: PartMatch | null): boolean =>
 	!!earlier && !!later && earlier.part < later.part;
@@ -45,24 +49,32 @@ const startsMisheardName = (words: readonly Word[], matches: Matches, index: num
 const labelNames = (words: readonly Word[], matches: Matches, names: SavedNames, style: TextStyle): Labels => {
 	const labels: Labels = words.map(() => null);
 	const scores = matches.map((match, index) => scoreName(words, index, match, names, style));
-	for (const index of words.keys())
+	words.forEach(({ key }, index) => {
+		if (!names.whole.has(key)) return;
 		for (const parts of findFullNames(words, index, names, style === 'label')) {
 			labels.fill(parts === names.chosen ? 'customer' : 'name', index, index + parts.length);
 			scores.fill(Infinity, index, index + parts.length);
 		}
+	});
 
 	const bestScores = new Map<string, number>();
-	for (const [index, score] of scores.entries()) {
+	let bestChosenScore = 0;
+	scores.forEach((score, index) => {
+		if (score <= 0) return;
 		const { key } = wordAt(words, index);
-		bestScores.set(key, Math.max(score, bestScores.get(key) ?? score));
-	}
+		bestScores.set(key, Math.max(score, bestScores.get(key) ?? 0));
+		if (matches[index]) bestChosenScore = Math.max(score, bestChosenScore);
+	});
 
-	for (const [index, score] of scores.entries()) {
-		const [word, match] = [wordAt(words, index), matches[index]];
-		const threshold = score === bestScores.get(word.key) ? 0 : getRepeatThreshold(word);
-		if (!labels[index] && (score > threshold || startsMisheardName(words, matches, index)))
+	scores.forEach((score, index) => {
+		const word = wordAt(words, index);
+		const match = matches[index];
+		if (labels[index] || (score === -Infinity && !match)) return;
+		const bestScore = match && word.sense === 'everyday' ? bestChosenScore : (bestScores.get(word.key) ?? 0);
+		const threshold = bestScore > Math.max(0, score) ? getRepeatThreshold(word) : 0;
+		if (score > threshold || startsMisheardName(words, matches, index))
 			labels.fill(match ? 'customer' : 'name', index, index + (match?.length ?? 1));
-	}
+	});
 	return labels;
 };
 

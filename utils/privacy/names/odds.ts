@@ -1,4 +1,5 @@
 import type { Sense } from '../lexicon';
+import { NAME_HOMOGRAPHS } from '../vocabulary/givenNames';
 import { BUSINESS_WORDS, NAME_FILLERS, PERSON_VERBS, ROLES } from '../vocabulary/people';
 import { isInTradePhrase, wordAt, type Word } from '../words';
 import type { PartMatch } from './chosen';
@@ -17,12 +18,12 @@ const NEVER = -Infinity;
 /** The score before context is added, by source and by what else the word can mean. */
 const PRIOR_SCORES: Record<Source, Record<WordClass, number>> = {
 	exact: { unknown: ALWAYS, everyday: 2.5, work: 0.5, grammar: -1.5 },
-	plural: { unknown: ALWAYS, everyday: 2.5, work: -0.5, grammar: NEVER },
+	plural: { unknown: ALWAYS, everyday: 1.5, work: -0.5, grammar: NEVER },
 	close: { unknown: 4.5, everyday: -2.5, work: -2.5, grammar: -3.5 },
 	alike: { unknown: 1.5, everyday: -2.5, work: -2.5, grammar: -3.5 },
 	distant: { unknown: -0.5, everyday: -4.5, work: -4.5, grammar: NEVER },
 	other: { unknown: 2.5, everyday: -2.5, work: -3.5, grammar: -5.5 },
-	given: { unknown: 2.5, everyday: -2.5, work: -2.5, grammar: -3.5 },
+	given: { unknown: 2.5, everyday: -2.5, work: -2.5, grammar: -4.5 },
 	surname: { unknown: 1.5, everyday: -3.5, work: -4.5, grammar: NEVER },
 	none: { unknown: -4.5, everyday: -5.5, work: -7.5, grammar: NEVER },
 };
@@ -65,15 +66,18 @@ export const scoreName = (
 	style: TextStyle,
 ): number => {
 	const word = wordAt(words, index);
+	const source = getSource(word, names);
+	const isTitled = hasTitle(words, index);
+	if (!match && source === 'none' && word.sense !== 'unknown' && !word.capital && !isTitled) return NEVER;
+
 	const length = match?.length ?? 1;
-	const wordClass = getWordClass(words.slice(index, index + length));
-	if (hasTitle(words, index)) {
+	const isHomograph = !!match && NAME_HOMOGRAPHS.has(word.key) && word.sense === 'unknown';
+	const wordClass = isHomograph ? 'everyday' : getWordClass(words.slice(index, index + length));
+	if (isTitled) {
 		const canBeName = !!match || word.capital || (wordClass !== 'grammar' && !PERSON_VERBS.has(word.key));
 		return canBeName ? ALWAYS : NEVER;
 	}
 
-	const source = getSource(word, names);
-	if (!match && source === 'none' && wordClass !== 'unknown' && !word.capital) return NEVER;
 	const isJoinedInitials = match?.how === 'exact' && names.chosen[match.part] !== word.key;
 	if (length === 1 && isFiller(word) && !isJoinedInitials) return NEVER;
 	if (style === 'label' && wordClass !== 'unknown' && !word.possessive) return NEVER;
@@ -81,5 +85,5 @@ export const scoreName = (
 
 	const prior = Math.max(PRIOR_SCORES[source][wordClass], match ? PRIOR_SCORES[match.how][wordClass] : NEVER);
 	const isChosenName = match?.how === 'exact' || match?.how === 'plural';
-	return prior + scoreContext(words, { index, length, isChosenName }, style);
+	return prior === NEVER ? NEVER : prior + scoreContext(words, { index, length, isChosenName }, style);
 };

@@ -45,3 +45,9 @@ export const GIVEN_NAMES = wordSet(`
 	stacey stacy stella stuart sylvia tamara tammy tanya tara tasha thelma tiffany tina todd tonya tracy travis trevor
 	troy tyler tyrone vanessa vera veronica victor vivian wanda warren wayne wei wendy wesley yolanda yvonne zoe
 `);
+
+/** Usually names, but occasionally job words: "brad nails", "herb garden". */
+export const NAME_HOMOGRAPHS = wordSet(`
+	aspen barb basil brad cam chuck coral crystal dahlia ebony gene ginger heath herb jade jimmy lance marsh matt misty
+	nick poppy rosemary ruby scarlet sienna spike tuck
+`);

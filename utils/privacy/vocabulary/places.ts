@@ -44,7 +44,7 @@ export const STREET_NAME_WORDS = wordSet(`
 `);
 
 /** An address often follows one of these. `_` joins two words. */
-export const PLACE_LEADS = wordSet('addr address address_is at location on');
+export const PLACE_LEADS = wordSet('addr address address_is at location on site_is');
 
 /** After these a number and a name are an address, with no "Street" or "Road". */
 export const ADDRESS_LEADS = wordSet(`
