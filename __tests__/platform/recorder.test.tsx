@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { createUseRecorder } from '@/platform/recorder/createUseRecorder';
 import { MicrophoneProvider } from '@/platform/recorder/MicrophoneProvider';
@@ -13,6 +14,8 @@ jest.mock('expo-audio', () => ({
 	setAudioModeAsync: jest.fn(async () => {}),
 	setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
+
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
 /** Behaves as AudioRecorder.swift and AudioRecorder.kt do: the report follows the stop. */
 const fakeMicrophone = () => {
@@ -57,6 +60,7 @@ const stop = () => Promise.all([recorder.stop(), pass(50)]);
 
 beforeEach(() => {
 	jest.useFakeTimers();
+	jest.clearAllTimers();
 	jest.clearAllMocks();
 	microphone = fakeMicrophone();
 	moveApp = fakeAppState();
@@ -107,6 +111,16 @@ test('pulling down the notifications does not stop it', async () => {
 	moveApp('inactive');
 	await pass(2000);
 	expect(microphone.isRecording).toBe(true);
+});
+
+test('disables auto-lock only while recording', async () => {
+	await recorder.start(180);
+	await pass(60_000);
+	expect(activateKeepAwakeAsync).toHaveBeenCalledWith('recording');
+	expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+	await stop();
+	expect(deactivateKeepAwake).toHaveBeenCalledWith('recording');
 });
 
 test('a double tap starts one recording', async () => {

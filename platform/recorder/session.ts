@@ -11,6 +11,7 @@ import {
 import { AppState } from 'react-native';
 import type { RecorderEvents } from '@/services/recorder';
 import { within } from '../promises';
+import { keepAwakeUntil } from './keepAwake';
 
 /** Mono AAC in m4a, 1.4 MB for three minutes. The low-quality preset would give 3gp on Android, which speech servers refuse. */
 export const SPEECH_RECORDING: RecordingOptions = {
@@ -21,7 +22,7 @@ export const SPEECH_RECORDING: RecordingOptions = {
 };
 
 const POLL_MS = 100;
-const REPORT_PATIENCE_MS = 1000;
+const FINAL_STATUS_TIMEOUT_MS = 1000;
 
 export interface Session {
 	stop(): void;
@@ -52,7 +53,7 @@ const openMicrophone = async (recorder: AudioRecorder) => {
 	}
 };
 
-/** Records until `stop`, the time limit, a call or the app's leaving the screen. Rejects when it cannot start. */
+/** Records until `stop`, `maxSeconds`, an audio interruption or backgrounding. Rejects if recording cannot start. */
 export const startSession = async (
 	recorder: AudioRecorder,
 	maxSeconds: number,
@@ -60,32 +61,39 @@ export const startSession = async (
 ): Promise<Session> => {
 	await openMicrophone(recorder);
 
-	let stop = () => {};
-	const stopped = new Promise<void>((resolve) => (stop = resolve));
+	let requestStop = () => {};
+	const stopRequested = new Promise<void>((resolve) => (requestStop = resolve));
 
-	let report: (status: RecordingStatus) => void;
-	const reported = new Promise<RecordingStatus>((resolve) => (report = resolve));
-	const statuses = recorder.addListener('recordingStatusUpdate', (status) => status.isFinished && report(status));
+	let resolveFinalStatus: (status: RecordingStatus) => void;
+	const finalStatus = new Promise<RecordingStatus>((resolve) => (resolveFinalStatus = resolve));
+	const statusSubscription = recorder.addListener('recordingStatusUpdate', (status) => {
+		if (status.isFinished) resolveFinalStatus(status);
+	});
 
-	// A call or backgrounding pauses the recorder with no event and may resume it later. Stopping keeps what was said.
-	const appStates = AppState.addEventListener('change', (state) => state === 'background' && stop());
-	const poll = setInterval(() => {
-		if (!recorder.isRecording) return stop();
+	// An interruption or backgrounding pauses the recorder without an event. Stopping it finalizes the file.
+	const appStateSubscription = AppState.addEventListener('change', (state) => {
+		if (state === 'background') requestStop();
+	});
+	const pollInterval = setInterval(() => {
+		if (!recorder.isRecording) return requestStop();
 		const { durationMillis, metering } = recorder.getStatus();
 		const seconds = Math.min(durationMillis / 1000, maxSeconds);
 		onProgress(seconds, metering ?? null);
-		if (seconds === maxSeconds) stop();
+		if (seconds === maxSeconds) requestStop();
 	}, POLL_MS);
 
-	const finish = async () => {
-		clearInterval(poll);
-		appStates.remove();
+	const finalizeRecording = async () => {
+		clearInterval(pollInterval);
+		appStateSubscription.remove();
 		await releaseMicrophone(recorder);
-		// Only the report tells of a broken file, but iOS may send none after a call.
-		const status = await within(REPORT_PATIENCE_MS, reported);
-		statuses.remove();
+		// Only the final status reveals a corrupt file, but iOS may not emit one after an interruption.
+		const status = await within(FINAL_STATUS_TIMEOUT_MS, finalStatus);
+		statusSubscription.remove();
 		return status ? status.url : recorder.uri;
 	};
 
-	return { stop, file: Promise.race([stopped, reported]).then(finish) };
+	const file = Promise.race([stopRequested, finalStatus]).then(finalizeRecording);
+	// Recording continues if the system denies the wake lock.
+	keepAwakeUntil(file).catch(() => {});
+	return { stop: requestStop, file };
 };
