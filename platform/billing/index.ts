@@ -1,15 +1,9 @@
 import Constants from 'expo-constants';
-import {
-	deepLinkToSubscriptions,
-	ErrorCode,
-	initConnection,
-	purchaseUpdatedListener,
-	restorePurchases,
-} from 'expo-iap';
+import { deepLinkToSubscriptions, ErrorCode, purchaseUpdatedListener, restorePurchases } from 'expo-iap';
 import type { Billing, PurchaseFailure } from '@/services/billing';
 import { PRO_PRODUCT_IDS } from '@/types/api';
-import { onceSuccessful } from '../promises';
 import { checkOut } from './checkout';
+import { createStoreConnection } from './connection';
 import { fetchOffers } from './plans';
 import { currentPurchase, finishVerified, isPaid, type PaidPurchase } from './purchases';
 
@@ -19,89 +13,84 @@ const FAILURES: Partial<Record<ErrorCode, PurchaseFailure>> = {
 	[ErrorCode.Pending]: 'pending',
 };
 
-const codeOf = (error: unknown) => (error as { code?: ErrorCode }).code ?? ErrorCode.Unknown;
+const getErrorCode = (error: unknown) => (error as { code?: ErrorCode }).code ?? ErrorCode.Unknown;
 
-const buy = (planId: string) =>
+const purchasePlan = (planId: string) =>
 	checkOut(planId).catch((error: unknown) => {
-		if (codeOf(error) === ErrorCode.AlreadyOwned) return currentPurchase();
+		if (getErrorCode(error) === ErrorCode.AlreadyOwned) return currentPurchase();
 		throw error;
 	});
 
+const syncPurchases = () =>
+	restorePurchases().catch((error: unknown) => {
+		// If the user cancels Apple's sign-in prompt, the locally cached transactions are still valid.
+		if (getErrorCode(error) !== ErrorCode.UserCancelled) throw error;
+	});
+
 export const createStoreBilling = (): Billing => {
+	const connection = createStoreConnection();
 	const listeners = new Set<() => void>();
-	/** The purchases behind the receipts given out, which `finish` needs. */
-	const givenOut = new Map<string, PaidPurchase>();
-	let planAtCheckout: string | null = null;
+	/** `finish` receives a receipt, but `finishTransaction` requires the whole purchase. */
+	const purchasesByReceipt = new Map<string, PaidPurchase>();
+	let checkoutPlanId: string | null = null;
 
-	// Before connecting, since that is when the store sends what it could not deliver earlier.
+	// Registered before connecting, because the store emits undelivered purchases as the connection opens.
 	purchaseUpdatedListener((purchase) => {
-		if (isPaid(purchase) && purchase.productId !== planAtCheckout) listeners.forEach((listener) => listener());
+		if (isPaid(purchase) && purchase.productId !== checkoutPlanId) listeners.forEach((listener) => listener());
 	});
 
-	const connect = onceSuccessful(async () => {
-		if (!(await initConnection())) throw new Error('The store is not available.');
-	});
-
-	const receiptOf = (purchase: PaidPurchase) => {
-		givenOut.set(purchase.purchaseToken, purchase);
+	/** Stores `purchase` for `finish` and returns its receipt. */
+	const trackPurchase = (purchase: PaidPurchase) => {
+		purchasesByReceipt.set(purchase.purchaseToken, purchase);
 		return purchase.purchaseToken;
 	};
 
-	const currentReceipt = async () => {
-		await connect();
-		const purchase = await currentPurchase();
-		return purchase && receiptOf(purchase);
+	const getCurrentReceipt = async () => {
+		const purchase = await connection.run(currentPurchase);
+		return purchase && trackPurchase(purchase);
 	};
 
 	return {
-		currentReceipt,
+		currentReceipt: getCurrentReceipt,
 
-		getPlans: async () => {
-			await connect();
-			return (await fetchOffers()).map(({ plan }) => plan);
-		},
+		getPlans: async () => (await connection.run(fetchOffers)).map(({ plan }) => plan),
 
 		purchase: async (planId) => {
-			await connect();
-			planAtCheckout = planId;
+			checkoutPlanId = planId;
 			try {
-				const purchase = await buy(planId);
+				const purchase = await connection.run(() => purchasePlan(planId));
 				if (purchase?.purchaseState === 'pending') return { ok: false, reason: 'pending' };
-				return isPaid(purchase) ? { ok: true, value: receiptOf(purchase) } : { ok: false, reason: 'failed' };
+				return isPaid(purchase) ? { ok: true, value: trackPurchase(purchase) } : { ok: false, reason: 'failed' };
 			} catch (error) {
-				return { ok: false, reason: FAILURES[codeOf(error)] ?? 'failed' };
+				return { ok: false, reason: FAILURES[getErrorCode(error)] ?? 'failed' };
 			} finally {
-				planAtCheckout = null;
+				checkoutPlanId = null;
 			}
 		},
 
 		restore: async () => {
-			await connect();
-			await restorePurchases().catch((error: unknown) => {
-				// Backing out of Apple's sign-in leaves what the phone already knows.
-				if (codeOf(error) !== ErrorCode.UserCancelled) throw error;
-			});
-			return currentReceipt();
+			await connection.run(syncPurchases);
+			return getCurrentReceipt();
 		},
 
 		finish: async (receipt) => {
-			const purchase = givenOut.get(receipt);
-			if (purchase) await finishVerified(purchase);
-			givenOut.delete(receipt);
+			const purchase = purchasesByReceipt.get(receipt);
+			if (purchase) await connection.run(() => finishVerified(purchase));
+			purchasesByReceipt.delete(receipt);
 		},
 
 		onReceipt: (listener) => {
 			listeners.add(listener);
-			// If the store is down now, the next call connects.
-			connect().catch(() => {});
+			// If this attempt fails, the next operation opens the connection.
+			connection.open().catch(() => {});
 			return () => listeners.delete(listener);
 		},
 
 		manage: async () => {
-			await connect();
+			const purchase = await connection.run(currentPurchase);
 			await deepLinkToSubscriptions({
 				packageNameAndroid: Constants.expoConfig?.android?.package,
-				skuAndroid: (await currentPurchase())?.productId ?? PRO_PRODUCT_IDS.year,
+				skuAndroid: purchase?.productId ?? PRO_PRODUCT_IDS.year,
 			});
 		},
 	};

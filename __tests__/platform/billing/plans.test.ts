@@ -28,7 +28,7 @@ test("shows the store's own names, billed prices and trial", async () => {
 test('rejects while the store is down, and connects once it is back', async () => {
 	const billing = createStoreBilling();
 	store.initConnection.mockResolvedValueOnce(false);
-	await expect(billing.getPlans()).rejects.toThrow('not available');
+	await expect(billing.getPlans()).rejects.toThrow('store billing is unavailable');
 	expect(await billing.getPlans()).toHaveLength(2);
 	await billing.getPlans();
 	expect(store.initConnection).toHaveBeenCalledTimes(2);
