@@ -16,7 +16,11 @@ export const ContactSummary = ({ contact }: ContactSummaryProps): ReactNode => (
 		<IconTile name='person' />
 		<View className={YIELDS}>
 			<Text look='strong'>{contact.name}</Text>
-			{contactLine(contact) !== '' && <Text look='caption'>{contactLine(contact)}</Text>}
+			{[contact.address, contact.phone || contact.email].filter(Boolean).map((detail, index) => (
+				<Text key={index} look='caption'>
+					{detail}
+				</Text>
+			))}
 		</View>
 	</>
 );

@@ -4,6 +4,7 @@ import { Badge, Card, cn, Icon, Split, Tap, Text, YIELDS, type IconName } from '
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { LineItem } from '@/types/document';
 import type { FlagReason } from '@/types/draft';
+import { formatQuantity } from '@/utils/documents/labels';
 import { isCreditLine } from '@/utils/documents/lines';
 import { needsAttention } from '@/utils/documents/standing';
 import { lineCents } from '@/utils/money';
@@ -11,7 +12,7 @@ import { FlagActions } from './FlagActions';
 import type { EditorSectionProps } from './sheetTypes';
 
 const FLAG_MESSAGES: Record<FlagReason, string> = {
-	no_price: 'No price in your price book or your words',
+	no_price: 'Not in your price book',
 	unverified_price: 'The suggested price was not yours, so it was removed',
 	unclear_price: 'The price can be read more than one way',
 	unclear_item: 'More than one price book item fits',
@@ -41,7 +42,7 @@ export const LineCard = memo(function LineCard({ line, currency, isEditable, onO
 	const format = useFormat();
 	const isFlagged = needsAttention(line);
 	const source = describePriceSource(line);
-	const quantity = `${format.number(line.qty)} ${line.unit}`.trim();
+	const quantity = formatQuantity(line, format.locale);
 
 	return (
 		<Card

@@ -5,7 +5,7 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 const group = cva('flex-row flex-wrap', {
-	variants: { variant: { switcher: 'rounded-lg bg-field', chips: 'gap-x-2' } },
+	variants: { variant: { switcher: 'rounded-lg bg-field', chips: 'gap-x-1.5' } },
 });
 
 const target = cva('max-w-full', {
@@ -14,7 +14,7 @@ const target = cva('max-w-full', {
 
 const face = cva('grow items-center justify-center', {
 	variants: {
-		variant: { switcher: 'rounded-md px-2', chips: 'rounded-full border px-3.5' },
+		variant: { switcher: 'rounded-md px-2', chips: 'rounded-full border px-3' },
 		chosen: { true: 'border-ink bg-ink', false: 'border-outline' },
 	},
 });

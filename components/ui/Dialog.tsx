@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { SHADOWS } from '@/context/tokens';
 import type { Pending, Question } from '@/hooks/ui/useOpenPrompts';
 import { Button } from './Button';
-import { KeyboardFrame } from './KeyboardFrame';
+import { FOCUSABLE_SCROLL_VIEW, KeyboardFrame } from './KeyboardFrame';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { Wrap } from './Split';
@@ -18,7 +18,7 @@ export const Dialog = ({ about: { title, message, yes, no, destructive }, answer
 				onAccessibilityEscape={() => answer(false)}
 				style={SHADOWS.floating}
 				className='w-full max-w-dialog shrink gap-4 rounded-2xl bg-page p-5'>
-				<ScrollView className='grow-0' contentContainerClassName='gap-2'>
+				<ScrollView {...FOCUSABLE_SCROLL_VIEW} className='grow-0' contentContainerClassName='gap-2'>
 					<Text role='heading' look='title'>
 						{title}
 					</Text>

@@ -9,6 +9,9 @@ export const KEYBOARD_SCROLLING = {
 	keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
 } satisfies ScrollViewProps;
 
+/** In a browser, a scroll view without focusable content must itself take focus to be scrolled by keyboard. */
+export const FOCUSABLE_SCROLL_VIEW: ScrollViewProps = Platform.OS === 'web' ? { tabIndex: 0 } : {};
+
 interface KeyboardFrameProps {
 	className?: string;
 	children: ReactNode;

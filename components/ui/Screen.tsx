@@ -6,7 +6,7 @@ import { SHADOWS } from '@/context/tokens';
 import { cn, COLUMN } from './cn';
 import { Footer } from './Footer';
 import { Icon } from './Icon';
-import { KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
+import { FOCUSABLE_SCROLL_VIEW, KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -46,7 +46,10 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 		{fixed ? (
 			<View className='flex-1'>{children}</View>
 		) : (
-			<ScrollView {...KEYBOARD_SCROLLING} contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>
+			<ScrollView
+				{...KEYBOARD_SCROLLING}
+				{...FOCUSABLE_SCROLL_VIEW}
+				contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>
 				{children}
 			</ScrollView>
 		)}

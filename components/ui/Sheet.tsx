@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
-import { KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
+import { FOCUSABLE_SCROLL_VIEW, KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { Text } from './Text';
@@ -49,7 +49,11 @@ const SheetBody = ({ title, onClose, footer, children }: SheetProps): ReactNode 
 						</GestureDetector>
 						<IconButton icon='close' label='Close' onPress={onClose} />
 					</View>
-					<ScrollView {...KEYBOARD_SCROLLING} className='grow-0' contentContainerClassName='gap-3 px-4 py-1'>
+					<ScrollView
+						{...KEYBOARD_SCROLLING}
+						{...FOCUSABLE_SCROLL_VIEW}
+						className='grow-0'
+						contentContainerClassName='gap-3 px-4 py-1'>
 						{children}
 					</ScrollView>
 					<Footer>{footer}</Footer>

@@ -1,7 +1,7 @@
 import type { FullDocument, LineItem } from '@/types/document';
 import { LINE_KINDS } from '@/types/lineKind';
-import { KIND_HEADINGS } from '@/utils/documents/labels';
-import { lineCents, moneyText, numberText } from '@/utils/money';
+import { formatQuantity, KIND_HEADINGS } from '@/utils/documents/labels';
+import { lineCents, moneyText } from '@/utils/money';
 import { fitsInOnePiece, markup, type Markup } from './markup';
 
 type Cells = Record<'position' | 'description' | 'qty' | 'price' | 'amount', string>;
@@ -17,7 +17,7 @@ const COLUMN_TITLES: Cells = {
 const cellsOf = (line: LineItem, index: number, currency: string, locale: string): Cells => ({
 	position: String(index + 1),
 	description: line.description.trim(),
-	qty: `${numberText(line.qty, locale)} ${/^(each|ea\.?)$/i.test(line.unit) ? '' : line.unit}`.trim(),
+	qty: formatQuantity(line, locale),
 	price: line.unitPriceCents === null ? '' : moneyText(line.unitPriceCents, currency, locale),
 	amount: line.unitPriceCents === null ? 'Price needed' : moneyText(lineCents(line), currency, locale),
 });

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/types/basics';
-import type { DocumentSummary, DocumentType, JobDocument, PaymentMethod } from '@/types/document';
+import type { DocumentSummary, DocumentType, JobDocument, LineItem, PaymentMethod } from '@/types/document';
 import type { LineKind } from '@/types/lineKind';
 import { shortDate } from '@/utils/dates';
 import { moneyText, numberText } from '@/utils/money';
@@ -35,3 +35,7 @@ export const dueOrPaidLabel = ({ status, dueDate, paidDate }: DocumentSummary, n
 	if (paidDate) return `paid ${shortDate(paidDate, near)}`;
 	return status === 'unpaid' && dueDate ? `due ${shortDate(dueDate, near)}` : null;
 };
+
+/** Formats a quantity with its unit, such as "2 hr". The unit "each" is omitted. */
+export const formatQuantity = ({ qty, unit }: Pick<LineItem, 'qty' | 'unit'>, locale: string): string =>
+	`${numberText(qty, locale)} ${/^(each|ea\.?)$/i.test(unit) ? '' : unit}`.trim();

@@ -50,6 +50,7 @@ const visitEmptyScreens = async (app: AppDriver, inspect: InspectScreen) => {
 	await app.tap('Close');
 	await app.openTab('Home');
 	await app.tap('New manually');
+	await expect(app.getTotal()).toBeVisible();
 	await inspect('empty-editor');
 };
 
@@ -72,6 +73,7 @@ const visitListScreens = async (app: AppDriver, inspect: InspectScreen) => {
 	});
 	await inspect('import');
 	await app.tap('Preview');
+	await expect(app.getButton('Import 2 prices')).toBeVisible();
 	await inspect('import-preview');
 	await app.tap('Back', 'Back');
 	await app.openTab('Customers');
@@ -124,6 +126,7 @@ const visitEstimateScreens = async (app: AppDriver, inspect: InspectScreen) => {
 	await inspect('preview');
 	await app.tap('Back');
 	await app.runEditorAction('Get signature');
+	await expect(app.getButton('Approve')).toBeVisible();
 	await inspect('approval-dialog');
 	await app.tap('Approve');
 	await drawSignature(app);
