@@ -1,4 +1,4 @@
-import { hasRole, isAmount, isNaming, roleTest, type Term } from '@/utils/text/terms';
+import { hasRole, isAmount, isFigure, isNaming, roleTest, type Term } from '@/utils/text/terms';
 import { entryOf } from './book/match';
 import { subjectOf } from './book/subject';
 import { isPlainLabor, isTimed, type Mention } from './job/mention';
@@ -9,6 +9,15 @@ const LONGEST_DESCRIPTION = 120;
 
 const joinsWords = roleTest('preposition', 'particle', 'and', 'existing', 'fault');
 const endsDescription = roleTest('link', 'talk', 'speaker', 'person', 'unpriced', 'cost', 'stop', 'joiner');
+
+const getLetters = (text: string): string => text.normalize('NFKD').toLowerCase().replace(/\P{L}/gu, '');
+
+/** The term as it was written, unless it was expanded from an abbreviation or a misspelling, or holds a pronoun. */
+const getDisplayText = (text: string, term: Term): string => {
+	const written = text.slice(term.start, term.end);
+	if (term.role === 'action' && / (it|them|that|those) /.test(term.text)) return term.text.replace(/ \w+/, '');
+	return isFigure(term) || getLetters(written) === getLetters(term.text) ? written : term.text;
+};
 
 /** The speaker's own words for a thing, without the talk and the figures around them. */
 const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string => {
@@ -36,8 +45,9 @@ const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string
 	return shown
 		.map((term, at) => {
 			const gap = text.slice(shown[at - 1]?.end ?? term.start, term.start);
-			const isAttached = at === 0 || term.text === ',' || (gap === '' && shown[at - 1]?.end === term.start);
-			return (isAttached ? '' : gap === '-' ? gap : ' ') + text.slice(term.start, term.end);
+			const isAttached =
+				at === 0 || term.text === ',' || (gap === '' && shown[at - 1]?.end === term.start && term.start < term.end);
+			return (isAttached ? '' : gap === '-' ? gap : ' ') + getDisplayText(text, term);
 		})
 		.join('');
 };

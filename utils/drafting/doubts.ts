@@ -36,7 +36,11 @@ const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
 	return kind === 'material' && !/s\b|set|pair|kit|job|lot/i.test([name, unit, ...aliases].join(' '));
 };
 
-const DOUBTS = [hasNoSubject, hasImplausiblePrice, hasUnusedAmount, hasUncountedPlural];
+/** "A new one would be nine grand". */
+const isHypothetical: Doubt = ({ mood, terms }, { price }) =>
+	price !== null && mood === 'remark' && hasRole(terms, 'pronoun') && terms.some(({ text }) => text === 'would be');
+
+const DOUBTS = [hasNoSubject, hasImplausiblePrice, hasUnusedAmount, hasUncountedPlural, isHypothetical];
 
 /** True when the reading of `mention` is too weak for the drafter to price it. The guard still accepts a model that agrees with it. */
 export const isDoubtful: Doubt = (mention, pricing) => DOUBTS.some((hasDoubt) => hasDoubt(mention, pricing));

@@ -1,9 +1,9 @@
 import { hasRole, isPlural, type Figure } from '@/utils/text/terms';
-import { EACH, unitNamed } from '@/utils/text/units';
+import { DAY, EACH, unitNamed } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
 import { WHOLE_THINGS } from './book/fit';
-import { entryOf } from './book/match';
+import { entryOf, isHalfDayRate } from './book/match';
 import { subjectOf } from './book/subject';
 import { amountsOf, isTask, pricesOf, type Mention } from './job/mention';
 
@@ -25,6 +25,8 @@ export interface Pricing {
 /** From this many on, "four fifty each" is as likely 4.50 as 450. */
 const MANY = 5;
 
+const MAX_BARE_COUNT = 30;
+
 export const getRatio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
 
 /** "Blinds 6" is a count and "wax ring 15" a price, by how the number compares with the book's price. */
@@ -36,11 +38,17 @@ const isBareAmount = (figure: Figure, mention: Mention): boolean => {
 	if (!entry || amountsOf(mention).length > 0) return false;
 	if (entry.unit !== EACH)
 		return getRatio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
-	return figure.value < Math.min(entry.item.price / 3, 30) && subjectOf(mention.terms).core.some(isPlural);
+	const { name, kind, price } = entry.item;
+	if (figure.value > MAX_BARE_COUNT || !subjectOf(mention.terms).core.some(isPlural)) return false;
+	// "Supplies" and "Gutters" are sold as a whole, and "Blinds" at 8.00 by the piece.
+	const isSoldAsWhole = /s\b/i.test(name) && (kind !== 'labor' || price > MAX_BARE_COUNT / 2);
+	return figure.value < price / 3 || !isSoldAsWhole;
 };
 
 const fitsUnit = (amount: Figure, unit: string): boolean =>
-	amount.unit === unit || amount.role === 'bare' || (amount.role === 'count' && !METERED_UNITS.includes(unit));
+	amount.unit === unit ||
+	amount.role === 'bare' ||
+	(amount.role === 'count' && (!METERED_UNITS.includes(unit) || (amount.unit === null && /^\d/.test(amount.text))));
 
 /** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
 const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
@@ -82,9 +90,11 @@ const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lum
 	if (hasRole(terms, 'lump', 'together')) return 'lump';
 	if (/^(at|@)$/.test(lead?.text ?? '') || (lead === amount && amount.role === 'count')) return 'each';
 	if (lead?.text === 'for' || terms.indexOf(price) < terms.indexOf(amount)) return 'lump';
-	const usual = match.entries[0]?.item.price;
+	const [entry] = match.entries;
+	if (entry && amount.role === 'measure' && amount.unit !== entry.unit && entry.item.kind !== 'material') return 'lump';
+	const usual = entry?.item.price;
 	if (usual) return getRatio(price.value, usual) < getRatio(price.value, usual * amount.value) ? 'each' : 'lump';
-	if (price.value < amount.value / 2) return 'each';
+	if (price.value < amount.value / 2 && price.value < MAX_BARE_COUNT) return 'each';
 	return lead?.role === 'link' ||
 		isTask(mention) ||
 		(amount.role !== 'count' &&
@@ -94,11 +104,14 @@ const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lum
 		: null;
 };
 
-/** Converts "a pair of springs" to a count of 2 where the price is for one spring. */
-const convertAmount = (amount: Figure, unit: string | null, entry: Entry | null): Figure =>
-	amount.unit === 'pair' && unit === EACH && !/pair|set|s$/i.test(entry?.item.name ?? '')
+/** Converts `amount` to what the price is for: "a pair of springs" is 2 springs, and "half a day" is 1 half day. */
+const convertAmount = (amount: Figure, unit: string | null, entry: Entry | null): Figure => {
+	if (amount.unit === DAY && entry && isHalfDayRate(entry)) return { ...amount, value: amount.value * 2 };
+	const isPricedSingly = unit === EACH && !/pair|set|s$/i.test(entry?.item.name ?? '');
+	return amount.unit === 'pair' && isPricedSingly
 		? { ...amount, role: 'count', value: amount.value * 2, unit: null }
 		: amount;
+};
 
 const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
 	const crew =
@@ -109,7 +122,16 @@ const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
 export const pricingOf = (mention: Mention): Pricing => {
 	const bareAmounts = pricesOf(mention).filter((figure) => isBareAmount(figure, mention));
 	const amounts = [...amountsOf(mention), ...bareAmounts];
-	const prices = pricesOf(mention).filter((figure) => !bareAmounts.includes(figure));
+	const isInItemName = ({ role, value }: Figure): boolean =>
+		role === 'bare' &&
+		!mention.match.full &&
+		mention.match.entries.some(({ item }) => item.name.match(/\d+/g)?.includes(String(value)));
+	const candidates = pricesOf(mention).filter((figure) => !bareAmounts.includes(figure) && !isInItemName(figure));
+	// In "2 @ 14 = 28" the last number is a total.
+	const prices = candidates.filter(
+		({ value }, index) =>
+			!candidates.slice(0, index).some((rate) => amounts.some((amount) => amount.value * rate.value === value)),
+	);
 	const price = prices.at(-1);
 	const entry = entryOf(mention.match);
 	const unit = price?.unit ?? entry?.unit ?? null;

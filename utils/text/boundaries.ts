@@ -106,6 +106,14 @@ const newAmount: Rule = (gap) => {
 			(term.role === 'duration' && !said.some((other) => isFigure(other) && other.unit === term.unit)))
 	)
 		return true;
+	if (
+		gap.runOn &&
+		hasRole(said, 'talk', 'other') &&
+		!hasRole(said, 'action', 'want') &&
+		last.role !== 'talk' &&
+		!last.name
+	)
+		return true;
 	if (last.role === 'action' && said.length === 1 && term.role === 'count' && !nextNoun(gap.after)?.name) return false;
 	return (
 		hasRole(said, term.role) ||
@@ -128,7 +136,10 @@ const newPrice: Rule = ({ said, last, term, after: [next, ...rest], runOn }) => 
 };
 
 /** "… tailpiece nine | supply line", "… the drain is slow | flapper" */
-const newThing: Rule = ({ said, last, term, runOn }) => {
+const newThing: Rule = ({ said, last, term, after, runOn }) => {
+	const isSubject =
+		term.role === 'thing' && after.find((other) => !isNoun(other))?.role === 'link' && after.some(isPrice);
+	if (last.role === 'duration' && isSubject) return true;
 	if (!isNaming(term) || term.role === 'action' || !namesWork(said)) return false;
 	if (endsThought(last)) return term.role !== 'labor' || runOn;
 	const followsAmount = isAmount(last) && last.role !== 'count' && said.some(isNoun) && !leadsOn(said.at(-2));
@@ -146,7 +157,7 @@ const newName: Rule = (gap) => {
 	const { said, last, term, after, runOn } = gap;
 	if (term.text === 'with' || term.text === 'w /')
 		return namesWork(said) && (nextNoun(after)?.name !== undefined || isAmount(after[0]));
-	if (!runOn || leadsOn(last) || !isNaming(term)) return false;
+	if (!runOn || leadsOn(last) || !isNaming(term) || (!term.name && term.key === last.name?.unit)) return false;
 	if (!term.name)
 		return (
 			last.name?.complete === true &&

@@ -1,7 +1,19 @@
-import { hasRole, isArticle, isBreak, isModifier, isNoun, isPlural, roleTest, type Figure, type Term } from './terms';
+import {
+	hasRole,
+	isAmount,
+	isArticle,
+	isBreak,
+	isModifier,
+	isNaming,
+	isNoun,
+	isPlural,
+	roleTest,
+	type Figure,
+	type Term,
+} from './terms';
 import { EACH } from './units';
 import { wordSet } from './vocabulary/lists';
-import { CALENDAR_WORDS, COUNT_WORDS } from './vocabulary/numberWords';
+import { CALENDAR_WORDS, COUNT_WORDS, NUMBERED_LOCATIONS } from './vocabulary/numberWords';
 
 /** The terms on either side of a figure, nearest first, fillers aside. */
 interface Around {
@@ -11,6 +23,8 @@ interface Around {
 
 const STREET_WORDS = wordSet('street st avenue ave road rd lane ln drive dr court ct boulevard blvd circle terrace');
 const HAVING_WORDS = wordSet("there's has have got need needs wants all");
+/** Between two nouns, a number this large prices the first and does not count the second. */
+const MIN_UNLIKELY_COUNT = 60;
 const leadsPrice = roleTest('link', 'cost', 'hearsay', 'usually', 'lump', 'together');
 const endsPrice = roleTest('lump', 'together');
 const precedesTime = roleTest('other', 'talk', 'particle', 'link', 'person', 'speaker');
@@ -44,6 +58,15 @@ const isDateOrTime = (figure: Figure, { before: [last, earlier], after }: Around
 	return isYear || isTimeOfDay || followsDate || (!!lead && CALENDAR_WORDS.has(lead.text));
 };
 
+/** "Moen 1225 cartridge", "K-3999", "unit 12". */
+const isModelNumber = (figure: Figure, { before: [last, earlier], after: [next] }: Around): boolean => {
+	if (!last || !Number.isInteger(figure.value)) return false;
+	const followsBrand = last.role === 'neutral' && !/new|fresh|misc|matching|assorted/.test(last.text);
+	if (followsBrand) return (next !== undefined && isNoun(next) && !isPlural(next)) || isPriceLike(next);
+	if (NUMBERED_LOCATIONS.has(last.text)) return !isNaming(earlier) && !isArticle(earlier);
+	return last.role === 'thing' && last.text.length === 1 && /^\d/.test(figure.text);
+};
+
 const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	const [last] = around.before;
 	const [next, afterNext] = around.after;
@@ -58,10 +81,15 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 		next?.role === 'bare' && figure.value < next.value && phraseAfter(around.after.slice(1)).some(isPlural);
 	if (precedesRating && !isNoun(last)) return { role: 'count' };
 	if (next?.role === 'each') return { role: 'price', unit: EACH };
+	if (last?.text === 'x' && (isAmount(around.before[1]) || /\.\d\d$/.test(figure.text)))
+		return { role: 'price', unit: EACH };
+	if ((next?.role === 'talk' || next?.role === 'person') && isPlural(next) && !isNoun(last) && !leadsPrice(last))
+		return { role: 'other' };
 	if (next?.text === 'times' && hasRole(around.before, 'talk', 'fault', 'link')) return { role: 'other' };
 	if (COUNT_WORDS.has(last?.text ?? '') || next?.text === 'x' || next?.text === 'times') return { role: 'count' };
 	if (last?.end === figure.start && isNoun(last)) return { role: 'size' };
 	if (next?.start === figure.end && isNoun(next)) return { role: 'size' };
+	if (isModelNumber(figure, around)) return { role: 'size' };
 	if (around.after.slice(1, 3).some(({ text }) => STREET_WORDS.has(text)) && isNoun(next)) return { role: 'other' };
 	if ((!countsPlural || last?.role === 'a') && isDateOrTime(figure, around)) return { role: 'other' };
 	if (next?.text === 'for' && isPriceLike(afterNext) && !isNoun(around.after[2])) return { role: 'count' };
@@ -75,12 +103,22 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	// With no pause to go by, "tailpiece nine supply line" is a price, and "tailpiece nine supply lines" a count.
 	const mayEndThing =
 		isNoun(last) || last?.role === 'action' || leadsPrice(last) || /^(at|@|for)$/.test(last?.text ?? '');
-	const agrees = figure.value === 1 || (countsPlural && figure.asCents === null);
+	const startsNextStatement = /^(are|were|come to|came to|run)$/.test(around.after[phrase.length]?.text ?? '');
+	const isCountable =
+		figure.asCents === null &&
+		!(
+			mayEndThing &&
+			isNoun(around.before[isNoun(last) ? 0 : 1]) &&
+			(startsNextStatement || figure.value >= MIN_UNLIKELY_COUNT)
+		);
+	const agrees = figure.value === 1 || (countsPlural && isCountable);
 	if (phrase.length > 0 && Number.isInteger(figure.value) && (agrees || !mayEndThing))
 		return { role: 'count', unit: noun?.key };
 
 	if (last?.text === 'for all') return { role: 'other' };
-	if (HAVING_WORDS.has(last?.text ?? '') || figure.value === 1) return { role: 'count' };
+	if (last?.text === 'to' && /^(set|up|down)$/.test(around.before[1]?.text ?? '')) return { role: 'other' };
+	const isSubject = /^(are|were|need|have)$/.test(next?.text ?? '') && !mayEndThing;
+	if (HAVING_WORDS.has(last?.text ?? '') || figure.value === 1 || isSubject) return { role: 'count' };
 	const isPlaced = next?.role === 'preposition' && !/^(for|to|with)$/.test(next.text) && figure.value <= 20;
 	if (isPlaced && (!last || isBreak(last) || afterNext?.role === 'price' || /^(at|@)$/.test(next.text)))
 		return { role: 'count' };
@@ -99,11 +137,17 @@ export const figureIn = (figure: Figure, around: Around): Figure => {
 		const { role = 'bare', unit = null } = bareFigureIn(figure, around);
 		return { ...figure, role, unit };
 	}
-	if (figure.role === 'price' && next?.role === 'each') return { ...figure, unit: figure.unit ?? EACH };
+	if (figure.role === 'price' && (next?.role === 'each' || next?.text === 'times' || next?.text === 'x'))
+		return { ...figure, unit: figure.unit ?? EACH };
 	if (figure.role === 'price' && /^(off|down)$/.test(next?.text ?? '')) return { ...figure, role: 'other' };
 	if (figure.role === 'price') return figure;
+	// "Both the furnace and the AC" counts neither.
+	if (figure.text === 'both' && next?.role === 'the' && !phraseAfter(around.after.slice(1)).some(isPlural))
+		return { ...figure, role: 'other' };
+	if (figure.role === 'measure' && next?.text === 'from' && !isNoun(around.before[0]))
+		return { ...figure, role: 'other' };
 	if (
-		/^(ago|old|away|late|early|tall|high|wide|deep|thick)$/.test(next?.text ?? '') &&
+		/^(ago|old|away|drive|ride|late|early|tall|high|wide|deep|thick)$/.test(next?.text ?? '') &&
 		!next?.name &&
 		figure.role !== 'count'
 	)

@@ -5,7 +5,7 @@ import type { Figure, FigureRole } from './terms';
 import { textAt, type Token } from './tokens';
 import { EACH, HOUR, unitAt } from './units';
 import { phraseList, wordSet } from './vocabulary/lists';
-import { GAUGED_WORDS, LABEL_WORDS } from './vocabulary/numberWords';
+import { GAUGED_WORDS, LABEL_WORDS, SMALL_NUMBERS } from './vocabulary/numberWords';
 import { CREWS_OF_TWO } from './vocabulary/units';
 
 /** A figure that runs up to, but not including, the token `next`. */
@@ -18,6 +18,8 @@ export interface NumberedTokens {
 }
 
 const CREWS = phraseTable(phraseList(CREWS_OF_TWO).map((phrase) => [phrase, 2] as const));
+/** `2x12` is a board, and `2 x 45` is two at a price of 45. */
+const MAX_LUMBER_SIZE = 12;
 const ARTICLES = wordSet('a an');
 const BEFORE_UNIT = wordSet('a an of more extra additional solid good');
 const RANGE_WORDS = wordSet('to or -');
@@ -32,7 +34,17 @@ const readDimensions = ({ tokens, numbers }: NumberedTokens, first: SaidNumber):
 	while (textAt(tokens, next) === 'x' || textAt(tokens, next) === 'by') {
 		const side = numbers.get(next + 1);
 		const isSpaced = textAt(tokens, next) === 'x' && !tokens[next + 1]?.joined;
+		const pluralSide = SMALL_NUMBERS.get(textAt(tokens, next + 1).replace(/(?<=x)es$|s$/, ''));
+		if (!side && pluralSide) return { role: 'size', value: NaN, key: [...sides, pluralSide].join('x'), next: next + 2 };
 		if (!side || side.money) break;
+		const isPrice =
+			sides.length === 1 &&
+			textAt(tokens, next) === 'x' &&
+			side.value > Math.max(first.value * 4, MAX_LUMBER_SIZE) &&
+			textAt(tokens, side.next) !== 'x' &&
+			!unitAt(tokens, side.next) &&
+			(isSpaced || tokens[side.next]?.kind !== 'word');
+		if (isPrice) break;
 		if (isSpaced && (!Number.isInteger(side.value) || unitAt(tokens, side.next)?.meaning.sort === 'size')) break;
 		sides.push(side.value);
 		next = side.next;
@@ -121,6 +133,7 @@ const readUnnumbered = ({ tokens, numbers }: NumberedTokens, at: number): Found 
 	if (numbers.has(start)) return null;
 	if (word === 'couple' || (word === 'both' && textAt(tokens, start + 1) !== 'sides'))
 		return withUnit(tokens, { role: 'count', value: 2, next: start + 1 });
+	if (word === 'twice') return { role: 'count', value: 2, next: start + 1 };
 	if (word === 'few' || word === 'several')
 		return withUnit(tokens, { role: 'count', value: 3, from: 2, next: start + 1 });
 

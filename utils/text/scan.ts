@@ -2,6 +2,7 @@ import { mergeDurations } from './durations';
 import { figureAt } from './figures';
 import { isKnownWord, senseAt } from './lexicon';
 import { findNumbers } from './numbers';
+import { removeSelfRepairs } from './selfRepairs';
 import type { Term } from './terms';
 import { textAt, tokenize, type Token } from './tokens';
 import { unitAt } from './units';
@@ -17,6 +18,11 @@ const isListMarker = (tokens: readonly Token[], index: number): boolean =>
 	/^\d\d?$/.test(textAt(tokens, index)) &&
 	/^[.)]$/.test(textAt(tokens, index + 1));
 
+/** Matches the "bed" of "3 bed 2 bath". */
+const isShortForBedroom = (tokens: readonly Token[], index: number): boolean =>
+	textAt(tokens, index) === 'bed' &&
+	tokens.slice(index + 1, index + 4).some(({ text }) => /^(baths?|ba|house|home|condo|apartment|apt)$/.test(text));
+
 /** Removes the punctuation that carries no meaning, and rewrites the punctuation that stands for something else. */
 const normalizeMark = (token: Token, index: number, tokens: readonly Token[]): Token[] => {
 	const [before, after] = [tokens[index - 1], tokens[index + 1]];
@@ -29,9 +35,16 @@ const normalizeMark = (token: Token, index: number, tokens: readonly Token[]): T
 };
 
 /** Expands an abbreviation, and splits the "'s" of "the tank's" into a token of its own. */
-const normalizeWord = (token: Token): Token[] => {
+const normalizeWord = (token: Token, index: number, tokens: readonly Token[]): Token[] => {
+	if (isShortForBedroom(tokens, index)) return [{ ...token, text: 'bedroom' }];
 	const expansion = ABBREVIATIONS.get(token.text);
-	if (expansion) return [{ ...token, text: expansion }];
+	if (expansion)
+		return expansion.split(' ').map((text, index) => ({
+			...token,
+			text,
+			start: index === 0 ? token.start : token.end,
+			joined: index === 0 && token.joined,
+		}));
 	if (!token.text.endsWith("'s") || isKnownWord(token.text)) return [token];
 	const splitOffset = token.end - 2;
 	return [
@@ -43,7 +56,7 @@ const normalizeWord = (token: Token): Token[] => {
 const normalizeTokens = (tokens: readonly Token[]): Token[] =>
 	tokens.flatMap((token, index) => {
 		if (token.kind === 'mark') return normalizeMark(token, index, tokens);
-		if (token.kind === 'word') return normalizeWord(token);
+		if (token.kind === 'word') return normalizeWord(token, index, tokens);
 		return isListMarker(tokens, index) ? [] : token;
 	});
 
@@ -77,5 +90,5 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 			index = next;
 		}
 	}
-	return mergeDurations(terms);
+	return mergeDurations(removeSelfRepairs(terms));
 };

@@ -6,6 +6,7 @@ import { UNIT_SUFFIXES, UNITS, WHOLE_UNITS, type Unit } from './vocabulary/units
 
 export const EACH = 'each';
 export const HOUR = 'hr';
+export const DAY = 'day';
 
 const spellingsOf = ({ name, said }: Unit): string[] =>
 	[name, ...(said ? phraseList(said) : [])].flatMap((word) =>

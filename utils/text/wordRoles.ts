@@ -54,7 +54,7 @@ const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
 
 /** The role of a word where it stands. */
 export const wordRoleIn = (word: Word, around: Around): WordRole => {
-	const { before, after } = around;
+	const { before, after, afterNext } = around;
 	if (word.name && (word.name === before?.name || word.name === after?.name)) return word.role;
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
 	if (word.name) return word.role;
@@ -73,11 +73,13 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 		(!before || isBreak(before) || before.role === 'want' || before.role === 'speaker')
 	)
 		return 'action';
-	if (word.role === 'thing' && !isKnownWord(word.text)) return roleOfUnknown(word, around);
+	if (word.role === 'thing' && word.text !== 'number' && !isKnownWord(word.text)) return roleOfUnknown(word, around);
+
+	if (word.role === 'person' && after?.text === "'s" && (isNoun(afterNext) || isModifier(afterNext))) return 'the';
 
 	switch (word.text) {
 		case "'s":
-			return isNoun(after) && isKnownWord(after?.text ?? '') ? 'filler' : 'link';
+			return before?.role === 'the' || (isNoun(after) && isKnownWord(after?.text ?? '')) ? 'filler' : 'link';
 		case 'no':
 			return after?.role === 'pause' || isChange(after) || isChange(before) || isFigure(after) ? 'correction' : 'not';
 		case 'that':
@@ -87,6 +89,14 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 			return isNoun(after) || isModifier(after) ? 'the' : 'pronoun';
 		case 'her':
 			return isNoun(after) || isModifier(after) ? 'the' : 'person';
+		case 'number':
+			return after?.role === 'size' ? 'filler' : word.role;
+		case 'was':
+		case 'were':
+			return isNoun(before) && isFigure(after) && after.role !== 'other' ? 'link' : word.role;
+		case 'put':
+		case 'did':
+			return before?.role === 'person' ? 'talk' : word.role;
 		case 'charge':
 			return isNoun(before) || before?.role === 'action' ? 'thing' : 'want';
 		default:

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@/utils/text/boundaries';
 import { isEverydayWord, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
-import { isFigure, isNaming, type Term } from '@/utils/text/terms';
+import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { FIXTURES, UPGRADES } from '@/utils/text/vocabulary/goods';
 import { phraseList, wordSet } from '@/utils/text/vocabulary/lists';
@@ -71,7 +71,7 @@ const extrasOf = ({ subject, used }: Fit): Term[] =>
 	);
 
 /** "A 50 gallon heater" is not "Heater 40 gal". */
-const hasOtherSize = ({ unsaid, subject, used, name }: Fit): boolean =>
+export const hasOtherSize = ({ unsaid, subject, used, name }: Fit): boolean =>
 	unsaid.some((part) =>
 		subject.terms.some(
 			(term) =>
@@ -119,8 +119,11 @@ const saysTooLittle = ({ said, unsaid, name, sameUnit, subject, used }: Fit): bo
 			({ size, role }) => Number.isNaN(size?.high) || ((role === 'quality' || role === 'size') && sameUnit),
 		);
 	const head = name.parts.findLast(({ role }) => role === 'noun');
-	if (!head || said.includes(head) || sameUnit) return false;
-	if (said.length === 1 && telling.every(({ text }) => isEverydayWord(text))) return true;
+	if (hasPart(unsaid, 'noun') && [...used].every(({ role }) => role === 'place')) return true;
+	if (!head || said.includes(head) || sameUnit || (explainsEveryWord && said.at(-1) === name.parts.at(-1)))
+		return false;
+	if (said.length === 1 && !hasRole(subject.terms, 'a', 'count') && telling.every(({ text }) => isEverydayWord(text)))
+		return true;
 	return telling.every(
 		({ key }) =>
 			WHOLE_THINGS.has(key) ||
@@ -141,6 +144,12 @@ const isOtherWork = ({ name, subject, used, unsaid, said }: Fit): boolean => {
 			(verbs.length > 0 && !verbs.includes('install'))
 		);
 	if (hasPart(said, 'action')) return false;
+	if (
+		unsaid.some(({ key }) => key === keyOf('replace')) &&
+		subject.terms.some(({ text }) => /^add(ing)?$/.test(text)) &&
+		hasRole(subject.terms, 'preposition')
+	)
+		return true;
 
 	const meant = unsaid.filter(({ role }) => role === 'action').map(familyOf);
 	if (meant.length === 0)

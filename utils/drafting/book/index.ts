@@ -1,7 +1,7 @@
 import type { BookItem } from '@/types/api';
 import { isAmount, isFigure, type Term } from '@/utils/text/terms';
-import { EACH, HOUR, readUnit } from '@/utils/text/units';
-import { BROAD, compoundsOf, readName, type Part } from './names';
+import { DAY, EACH, HOUR, readUnit } from '@/utils/text/units';
+import { BROAD, compoundsOf, expandAlternatives, readName, type Part } from './names';
 
 export interface Entry {
 	item: BookItem;
@@ -21,11 +21,15 @@ export interface Name {
 export interface Book {
 	names: Name[];
 	hourly: Name[];
+	daily: Entry[];
 	byKey: ReadonlyMap<string, Name[]>;
 	/** Every word of the names, aliases and units, in lower case. */
 	words: ReadonlySet<string>;
 	units: ReadonlySet<string>;
 }
+
+/** These items are sold by time, whatever their unit says. */
+const DAY_RATE_NAME = /\b((half|full|1\/2)[ -]day|day rate)\b/i;
 
 const sizeKey = (value: number, unit: string | null): string => `${value} ${unit ?? ''}`;
 
@@ -51,10 +55,13 @@ export const readBook = (items: readonly BookItem[]): Book => {
 	const units = new Map<string, string>();
 	const byKey = new Map<string, Name[]>();
 	const names = items.flatMap((item) => {
-		const partLists = [item.name, ...item.aliases].map((label) => readName(label, item.kind));
+		const partLists = [item.name, ...item.aliases]
+			.flatMap(expandAlternatives)
+			.map((label) => readName(label, item.kind));
 		const keys = new Set(partLists.flat().map(({ key }) => key));
-		const entry = { item, unit: units.get(item.unit) ?? readUnit(item.unit), keys };
-		units.set(item.unit, entry.unit);
+		const unit = units.get(item.unit) ?? readUnit(item.unit);
+		units.set(item.unit, unit);
+		const entry = { item, unit: DAY_RATE_NAME.test(item.name) ? DAY : unit, keys };
 		return partLists.map((parts) => ({ entry, parts }));
 	});
 	for (const name of names)
@@ -68,6 +75,7 @@ export const readBook = (items: readonly BookItem[]): Book => {
 		names,
 		byKey,
 		hourly: names.filter(({ entry }) => entry.unit === HOUR),
+		daily: [...new Set(names.map(({ entry }) => entry).filter(({ unit }) => unit === DAY))],
 		words: new Set(
 			labels
 				.join(' ')

@@ -1,10 +1,10 @@
 import { keySet } from '@/utils/text/lexicon';
 import { isFigure, type Term } from '@/utils/text/terms';
-import { HOUR } from '@/utils/text/units';
+import { DAY, HOUR } from '@/utils/text/units';
 import { phraseList } from '@/utils/text/vocabulary/lists';
 import { LABOR_WORDS, SPECIAL_RATES } from '@/utils/text/vocabulary/work';
 import { namesNear, type Book, type Entry, type Name } from '.';
-import { fitOf, isSound, scoreOf, type Fit } from './fit';
+import { fitOf, hasOtherSize, isSound, scoreOf, type Fit } from './fit';
 import { BROAD, type Part } from './names';
 import { subjectOf, type Subject } from './subject';
 
@@ -21,6 +21,8 @@ const PLAIN_LABOR = keySet([...phraseList(LABOR_WORDS), 'standard', 'general', '
 const SPECIAL = keySet(SPECIAL_RATES);
 
 export const isSpecialRate = ({ parts }: Name): boolean => parts.some(({ key }) => SPECIAL.has(key));
+
+export const isHalfDayRate = ({ item }: Entry): boolean => /half|1\/2/i.test(`${item.name} ${item.unit}`);
 
 const sameName = (one: Entry, other: Entry): boolean =>
 	one.item.name.trim().toLowerCase() === other.item.name.trim().toLowerCase();
@@ -84,14 +86,46 @@ const matchHours = (subject: Subject, book: Book): Match => {
 	);
 };
 
+/** The labor item that is sold by the day, or by the half day when `dayCount` is 0.5. */
+const matchDays = (dayCount: number, book: Book): Match => {
+	const rates = book.daily.filter(({ item }) => item.kind === 'labor');
+	const halfDayRates = rates.filter(isHalfDayRate);
+	const entries =
+		dayCount === 0.5 && halfDayRates.length > 0 ? halfDayRates : rates.filter((entry) => !isHalfDayRate(entry));
+	return { entries, full: true, byDefault: true };
+};
+
 /** The price book items that some words mean. */
 export const matchBook = (terms: readonly Term[], book: Book, hourly = false): Match => {
 	const subject = subjectOf(terms);
-	const fits = [...namesNear(terms, book)].map((name) => fitOf(subject, name)).filter(isSound);
-	const best = topScoring(fits, scoreOf);
+	const fits = [...namesNear(terms, book)].map((name) => fitOf(subject, name));
+	// "A 75 gallon heater" is goods in a size that the book lacks, and not the book's "Heater install".
+	const isUnlistedGoods =
+		subject.actions.length === 0 &&
+		fits.some(
+			(fit) =>
+				fit.name.entry.item.kind === 'material' &&
+				hasOtherSize(fit) &&
+				subject.head !== undefined &&
+				fit.used.has(subject.head),
+		);
+	const best = topScoring(
+		fits.filter((fit) => isSound(fit) && !(isUnlistedGoods && fit.unsaid.some(({ role }) => role === 'action'))),
+		scoreOf,
+	);
 	const isTimed = terms.some((term) => isFigure(term) && term.unit === HOUR && term.role !== 'size');
 	const isBareLabor =
 		best.length === 0 && subject.core.length > 0 && subject.core.every(({ role }) => role === 'labor');
+	const days = terms.filter(isFigure).find(({ role, unit }) => role === 'duration' && unit === DAY);
+	if (
+		days &&
+		!isTimed &&
+		!best.some(({ sameUnit }) => sameUnit) &&
+		(subject.actions.length > 0 || !subject.head || best.length > 0)
+	) {
+		const dayRate = matchDays(days.value, book);
+		if (dayRate.entries.length > 0) return dayRate;
+	}
 	return hourly || isTimed || isBareLabor ? matchHours(subject, book) : matchOf(best);
 };
 

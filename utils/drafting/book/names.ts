@@ -12,7 +12,7 @@ export interface Part {
 	role: 'noun' | 'quality' | 'action' | 'size' | 'note' | 'minor';
 	text: string;
 	key: string;
-	/** The keys that it makes when run together with the word before or after: "top soil" is "topsoil". */
+	/** Other keys that say it: "topsoil" for either word of "top soil", and `2x4` for `2x4x8`. */
 	compounds: string[];
 	size?: { low: number; high: number; unit: string | null };
 }
@@ -49,6 +49,12 @@ export const compoundsOf = (term: Term, before: Term | undefined, after: Term | 
 	...(after ? [term.text + after.key] : []),
 ];
 
+const ALTERNATIVES = /\b([a-z]{2,})(?: ?\/ ?| or )([a-z]{2,})\b/i;
+
+/** Returns `label`, and one variant for each side of "Attic/crawl surcharge" or "Hang picture or mirror". */
+export const expandAlternatives = (label: string): string[] =>
+	ALTERNATIVES.test(label) ? [label, label.replace(ALTERNATIVES, '$1'), label.replace(ALTERNATIVES, '$2')] : [label];
+
 /** Reads one name or alias of an item. */
 export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 	const terms = scanTerms(written);
@@ -77,7 +83,15 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 		const [before, after] = [terms[at - 1], terms[at + 1]];
 		const size = isFigure(term) ? sizeOf(term, [before, after]) : undefined;
 		const role = term.role === 'place' && isFigure(before) && !before.unit ? 'minor' : roleOf(term, at);
-		return [{ role, text: term.text, key: term.key, compounds: compoundsOf(term, before, after), size }];
+		return [
+			{
+				role,
+				text: term.text,
+				key: term.key,
+				compounds: [...compoundsOf(term, before, after), ...(/^\d+x\d+(?=x)/.exec(term.key) ?? [])],
+				size,
+			},
+		];
 	});
 
 	// In "Replace switch" and "Pipe 3/4" the minor word is all that there is.

@@ -75,7 +75,8 @@ export const applyCorrection = (job: Job, clause: Mention, outright: boolean): b
 		const before = target.terms;
 		revise(job, target, clause, restated(before, clause.terms));
 		const meant = entryOf(clause.match);
-		if (names && meant && clause.match.full && !isTimed(target) && entryOf(target.match) !== meant)
+		const addsWords = namingKeys(clause.terms).some((key) => !namingKeys(before).includes(key));
+		if (addsWords && meant && clause.match.full && !isTimed(target) && entryOf(target.match) !== meant)
 			replace(job, target, clause, before);
 		return true;
 	}

@@ -1,10 +1,11 @@
-import { hasRole, isAmount, isFigure, isNaming, isNoun, type Term } from '@/utils/text/terms';
+import { hasRole, isAmount, isFigure, isNaming, isNoun, isPlural, type Term } from '@/utils/text/terms';
 import { isInstalling } from '../book/fit';
 import { entryOf, matchBook, matchLabor } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { restated } from './corrections';
 import {
 	amountsOf,
+	isAdditional,
 	namesGoods,
 	isInBook,
 	isOpen,
@@ -23,6 +24,8 @@ import {
 type Rule = (job: Job, clause: Mention) => boolean;
 
 const namesNothing = ({ terms }: Mention): boolean => !hasRole(subjectOf(terms).core, 'thing', 'action', 'labor');
+
+const isReason = ({ opener }: Mention): boolean => opener.some(({ text }) => /^(since|because|cause)$/.test(text));
 
 /** A pause keeps what is added out of the words that name the mention. */
 const continued = ({ terms, end }: Mention, added: readonly Term[]): Term[] => [
@@ -76,7 +79,13 @@ const hours: Rule = (job, clause) => {
 			isTimed(last) && !hasRole(last.terms, 'crew') && last.sentence === clause.sentence && append(job, last, clause)
 		);
 	if (isTimed(last)) {
-		if (amountsOf(last).every(({ from }) => from === null) && !clause.terms.some(({ text }) => text === 'call it'))
+		if (
+			amountsOf(last).every(({ from }) => from === null) &&
+			!clause.terms.some(
+				({ text }) =>
+					/^call (it|that)$|say$/.test(text) && (last.sentence === clause.sentence || !hasRole(clause.terms, 'labor')),
+			)
+		)
 			return false;
 		revise(job, last, clause, restated(last.terms, clause.terms));
 		return true;
@@ -93,9 +102,12 @@ const hours: Rule = (job, clause) => {
 		kind === 'fee' ||
 		(kind === 'material' && last.match.full) ||
 		(kind === 'labor' && last.match.full && last.sentence !== clause.sentence);
+	const [, beforeLast] = recent(job);
+	const isSecondObject =
+		beforeLast !== undefined && isOpen(beforeLast) && isTask(beforeLast) && hasRole(last.opener, 'and');
 	const isJob = isTask(last)
 		? !isBilledApart
-		: !isInBook(last) && last.sentence === clause.sentence && amountsOf(last).length === 0;
+		: !isInBook(last) && last.sentence === clause.sentence && (amountsOf(last).length === 0 || isSecondObject);
 	return isJob && append(job, last, clause);
 };
 
@@ -118,6 +130,8 @@ const price: Rule = (job, clause) => {
 			clause.terms.filter(({ role }) => role !== 'labor'),
 		);
 	if (!target || !namesNothing(clause) || !isPriced(clause) || (isTimed(clause) && !isPlainLabor(target))) return false;
+	// "They charge 50 for that" is somebody else's fee, and not the price of work from an earlier sentence.
+	if (clause.terms[0]?.role === 'person' && target.sentence !== clause.sentence && target.match.full) return false;
 	const figure = clause.terms.findIndex(isFigure);
 	const namesPlace =
 		hasRole(clause.terms.slice(0, figure), 'place') ||
@@ -138,7 +152,7 @@ const price: Rule = (job, clause) => {
 	const isChange =
 		hasRole(target.terms, 'usually') ||
 		hasRole(clause.terms, 'want', 'link') ||
-		clause.opener.some(({ text }) => text === 'but');
+		clause.opener.some(({ text }) => text === 'but' || text === 'so');
 	if (isSum && !hasRole(clause.terms, 'want')) return true;
 	if (hasRole(clause.terms, 'lump', 'together') && !hasRole(clause.terms, 'want')) return true;
 	if (!isChange) return append(job, target, clause);
@@ -149,7 +163,10 @@ const price: Rule = (job, clause) => {
 /** "Windows, [I counted 16]", "two in the kitchen and [one in the bath]", "carpet shampoo, [three rooms]". */
 const amount: Rule = (job, clause) => {
 	const [added] = amountsOf(clause);
-	const target = topicOf(job, clause);
+	const isSoldByIt = ({ wanted, match }: Mention): boolean =>
+		wanted && match.entries.some(({ unit }) => unit === added?.unit);
+	const topic = topicOf(job, clause);
+	const target = (topic && !topic.wanted && !isInBook(topic) && recent(job).slice(0, 3).find(isSoldByIt)) || topic;
 	if (!target || !added || added.role === 'duration') return false;
 	const countsItsUnit =
 		added.unit !== null &&
@@ -174,12 +191,19 @@ const amount: Rule = (job, clause) => {
 		return false;
 	}
 	const isFurther =
-		/more|another|extra/.test(clause.terms.map(({ text }) => text).join()) ||
+		isAdditional(clause) ||
 		(clause.terms.some(({ role, key }) => role === 'place' && key !== added.unit) && hasRole(target.terms, 'place'));
 	const isAside =
+		isReason(clause) ||
 		hasRole(clause.terms, 'place', 'preposition', 'talk', 'fault') ||
 		hasRole(clause.terms.slice(clause.terms.indexOf(added)), 'link');
-	if (!isFurther && !countsItsUnit && isAside) return true;
+	// "There are eight, but only three are bad".
+	const isSubset =
+		target.mood !== 'order' &&
+		target.mood !== 'list' &&
+		clause.terms[0] === added &&
+		hasRole(clause.terms, 'fault', 'want');
+	if (!isFurther && !countsItsUnit && !isSubset && isAside) return true;
 	const value = added.value + (isFurther ? own.value : 0);
 	revise(
 		job,
@@ -248,6 +272,7 @@ const verb: Rule = (job, clause) => {
 			clause.mood === 'order')
 	) {
 		if (nouns.length === 0 || (actions.length === 0 && !hasRole(nouns, 'thing'))) return false;
+		if (clause.sentence - target.sentence > 1 || (isInBook(clause) && together.entries.length === 0)) return false;
 		revise(job, target, clause, [...amountsOf(target), ...terms]);
 		target.wanted = true;
 		return true;
@@ -257,7 +282,9 @@ const verb: Rule = (job, clause) => {
 	if (
 		actions.some(isInstalling) &&
 		!isTask(target) &&
-		(isOwnLine || (installation.entries.length > 0 && entryOf(installation) !== entryOf(target.match)))
+		(isOwnLine ||
+			(installation.entries.length > 0 &&
+				(entryOf(installation) !== entryOf(target.match) || (isPriced(target) && !target.match.full))))
 	) {
 		revise(job, clause, clause, isOwnLine || clause.terms.some(isAmount) ? terms : [...amountsOf(target), ...terms]);
 		if (!isTimed(clause)) clause.match = installation;
@@ -319,7 +346,7 @@ const applySecondObject: Rule = (job, clause) => {
 /** "Replace both fans and put [a timer on each]": the clause takes the count of the mention before it. */
 const inheritCount: Rule = (job, clause) => {
 	const isDistributed = clause.terms.some(
-		(term, index) => term.role === 'each' && /^(on|for|in|with)$/.test(clause.terms[index - 1]?.text ?? ''),
+		(term, index) => term.role === 'each' && /^(on|for|in|with|they|)$/.test(clause.terms[index - 1]?.text ?? ''),
 	);
 	const count = recent(job)
 		.slice(0, 2)
@@ -336,7 +363,33 @@ const inheritCount: Rule = (job, clause) => {
 	return false;
 };
 
-const RULES = [inheritCount, applySecondObject, echo, hours, price, variety, amount, verb];
+/** "$685 [including materials]": what a spoken price includes gives no line. */
+const applyInclusion: Rule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	const isInclusion = clause.terms.slice(0, 2).some(({ text }) => /^(includ(es|ing)|covers)$/.test(text));
+	return (
+		isInclusion &&
+		previous !== undefined &&
+		isPriced(previous) &&
+		!isPriced(clause) &&
+		!hasRole(clause.terms, 'speaker')
+	);
+};
+
+/** "The valve drips and the tank is waterlogged, [so replace both]". */
+const applyToBoth: Rule = (job, clause) => {
+	const pair = recent(job).slice(0, 2);
+	const isSingular = (mention: Mention): boolean =>
+		namesGoods(mention) && !subjectOf(mention.terms).core.some(isPlural);
+	const refersToBoth =
+		clause.terms.some(({ text }) => text === 'both') && !hasRole(clause.terms, 'thing', 'place') && !isPriced(clause);
+	if (!refersToBoth || isTimed(clause) || clause.mood !== 'order' || pair.length < 2 || !pair.every(isSingular))
+		return false;
+	for (const mention of pair) mention.wanted = true;
+	return true;
+};
+
+const RULES = [applyInclusion, applyToBoth, inheritCount, applySecondObject, echo, hours, price, variety, amount, verb];
 
 /** Joins a clause that names nothing of its own to the mention that it goes on about. False when it stands alone. */
 export const applyDetail = (job: Job, clause: Mention): boolean => RULES.some((rule) => rule(job, clause));

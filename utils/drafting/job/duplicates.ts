@@ -1,6 +1,6 @@
 import { hasRole } from '@/utils/text/terms';
 import { entryOf } from '../book/match';
-import { amountsOf, isPriced, isTimed, type Job, type Mention } from './mention';
+import { amountsOf, isAdditional, isPriced, isTimed, type Job, type Mention } from './mention';
 
 /** The number of later mentions that are compared with each mention, which keeps the pass linear. */
 const WINDOW_SIZE = 30;
@@ -12,12 +12,7 @@ const isRepetition = (earlier: Mention, later: Mention, between: readonly Mentio
 	const entry = entryOf(later.match);
 	if (!later.wanted || !entry || !earlier.match.entries.includes(entry)) return false;
 	if (isPriced(later) && !later.match.full) return false;
-	if (
-		isPriced(earlier) ||
-		isTimed(earlier) ||
-		later.terms.some(({ role, text }) => role === 'more' || /^(another|second)$/.test(text))
-	)
-		return false;
+	if (isPriced(earlier) || isTimed(earlier) || isAdditional(later)) return false;
 	if (describesProblem(earlier) || !entryOf(earlier.match))
 		return amountsOf(earlier).length === 0 || describesProblem(earlier);
 

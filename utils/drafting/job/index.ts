@@ -7,11 +7,12 @@ import { matchBook } from '../book/match';
 import { markBookUnits, markBookWords, markSaidNames } from '../book/saidNames';
 import { correctSpelling } from '../book/spelling';
 import { applyCorrection } from './corrections';
+import { splitCrews } from './crews';
 import { applyDetail } from './details';
 import { dropRepetitions } from './duplicates';
 import { isPriced, namesGoods, type Job, type Mention } from './mention';
 import { applyRestatement, dropHeadings, lendMeasures, mergeLumps, settleTwins } from './merges';
-import { moodOf } from './mood';
+import { isContingent, moodOf } from './mood';
 import { isWanted } from './wanted';
 import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 
@@ -32,9 +33,9 @@ export const readTerms = (text: string, book: Book): Term[] =>
 		),
 	);
 
-const mentionOf = (clause: Clause, next: Clause | undefined, book: Book): Mention => {
+const mentionOf = (clause: Clause, previous: Clause | undefined, next: Clause | undefined, book: Book): Mention => {
 	const { terms } = clause;
-	const mood = moodOf(clause, next);
+	const mood = isContingent(clause, previous) ? 'hearsay' : moodOf(clause, next);
 	const span = { start: terms[0]?.start ?? 0, end: terms.at(-1)?.end ?? 0 };
 	return { ...clause, ...span, mood, match: matchBook(terms, book), wanted: false, unpriced: mood === 'unpriced' };
 };
@@ -93,7 +94,9 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], at: number, claus
 
 /** Everything that a job description speaks of, in order, each with its last word on amount and price. */
 export const readJob = (text: string, book: Book): Mention[] => {
-	const clauses = splitClauses(readTerms(text, book)).map((clause, at, all) => mentionOf(clause, all[at + 1], book));
+	const clauses = splitClauses(readTerms(text, book)).map((clause, at, all) =>
+		mentionOf(clause, all[at - 1], all[at + 1], book),
+	);
 	const job: Job = { book, mentions: [] };
 	clauses.forEach((clause, at) => {
 		clause.wanted = isWanted(clause, clauses[at - 1], clauses[at + 1]);
@@ -109,5 +112,6 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	lendMeasures(job);
 	dropRepetitions(job);
 	dropHeadings(job);
+	splitCrews(job);
 	return job.mentions;
 };

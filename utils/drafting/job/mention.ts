@@ -39,6 +39,10 @@ export const isTimed = (mention: Mention): boolean => hasRole(mention.terms, 'du
 export const isInBook = ({ match }: Mention): boolean => match.entries.length > 0;
 export const isTask = ({ terms }: Mention): boolean => subjectOf(terms).actions.length > 0;
 
+/** "Two more hours", "another wax ring". */
+export const isAdditional = ({ terms }: Mention): boolean =>
+	terms.some(({ text, name }) => !name && /\b(more|another|extra|additional|second)\b/.test(text));
+
 /** It names something that could be sold, and not just "the lake". */
 export const namesGoods = ({ terms }: Mention): boolean =>
 	subjectOf(terms).core.some(

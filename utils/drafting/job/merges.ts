@@ -1,9 +1,11 @@
 import { hasRole, isAmount, isArticle, isFigure, isNaming, isPlural } from '@/utils/text/terms';
+import { HOUR } from '@/utils/text/units';
 import { entryOf, matchBook } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { restated } from './corrections';
 import {
 	amountsOf,
+	isAdditional,
 	isInBook,
 	isOpen,
 	isPlainLabor,
@@ -22,7 +24,7 @@ import { antecedentOf } from './references';
 export const applyRestatement = (job: Job, clause: Mention): boolean => {
 	const earlier = antecedentOf(job, clause);
 	if (!earlier || (isTimed(clause) !== isTimed(earlier) && !isPlainLabor(clause))) return false;
-	const isFurther = hasRole(clause.terms, 'a', 'more') && clause.terms[0]?.role !== 'the';
+	const isFurther = (hasRole(clause.terms, 'a') || isAdditional(clause)) && clause.terms[0]?.role !== 'the';
 	const isOtherWork = isTask(earlier) !== isTask(clause) && entryOf(clause.match) !== entryOf(earlier.match);
 	const isItsMaterial =
 		isTask(earlier) &&
@@ -72,13 +74,26 @@ const isJoinedTo = (first: Mention, second: Mention, inList: boolean): boolean =
 	const verbsOnly = first.terms.at(-1)?.role === 'action' && !hasRole(first.terms, 'thing', 'place');
 	if (verbsOnly && second.terms[0]?.role === 'action' && (!isInBook(first) || isPriced(second))) return true;
 	if (
+		entryOf(first.match)?.unit === HOUR &&
+		isTask(first) &&
+		isTimed(second) &&
+		second.match.byDefault &&
+		!isTask(second) &&
+		!isPlainLabor(second)
+	)
+		return true;
+	if (
 		first.match.full ||
 		(isInBook(second) && !isPriced(second) && !isTimed(second)) ||
 		(isPlainLabor(second) && isTimed(second))
 	)
 		return false;
 	if (isInBook(first) && !isPriced(second) && !isTimed(second)) return false;
-	if (pricesOf(second).some(({ unit }) => unit) || isFigure(second.terms[0])) return false;
+	if (
+		pricesOf(second).some(({ unit }) => unit) ||
+		(isFigure(second.terms[0]) && !(isTask(first) && second.terms[0].role === 'count' && isTimed(second)))
+	)
+		return false;
 	if (isTask(first))
 		return isTask(second)
 			? second.terms[0]?.role === 'action' && !isInBook(first)

@@ -91,6 +91,14 @@ const isDoneByOthers = (terms: readonly Term[]): boolean => {
 	return isFuture || isOngoing || terms.some(({ text }) => /^(him|her|them)sel/.test(text));
 };
 
+/** True for work that waits on a future fault: "if it backs up again [we'll do the camera]". */
+export const isContingent = ({ terms, opener, sentence }: Clause, previous: Clause | undefined): boolean =>
+	previous?.sentence === sentence &&
+	previous.opener.at(-1)?.text === 'if' &&
+	(hasRole(previous.terms, 'fault', 'not') || !hasRole(previous.terms, 'person', 'speaker')) &&
+	!opener.some(({ text }) => text === 'but' || text === 'so') &&
+	terms.some(({ text }) => /'(ll|d)$| will$/.test(text));
+
 export const moodOf = ({ terms }: Clause, next: Clause | undefined): Mood => {
 	if (isHearsay(terms)) return 'hearsay';
 	if (isUnpriced(terms)) return 'unpriced';

@@ -1,11 +1,37 @@
+import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
+import { EACH } from '@/utils/text/units';
+import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
 import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
 import { WHOLE_THINGS } from '../book/fit';
 import { isKnownWord } from '@/utils/text/lexicon';
-import { hasRole } from '@/utils/text/terms';
+import { hasRole, isFigure } from '@/utils/text/terms';
 import { subjectOf } from '../book/subject';
 import { amountsOf, namesGoods, isInBook, isPriced, isTimed, type Mention } from './mention';
 
 const isFee = ({ match }: Mention): boolean => match.full && match.entries.every(({ item }) => item.kind === 'fee');
+
+/** "The evaporator fan is seized". */
+const isFailedPart = ({ terms, match }: Mention): boolean => {
+	const { core, head } = subjectOf(terms);
+	const isPart =
+		match.full &&
+		match.entries.every(({ item, unit }) => item.kind === 'material' && unit === EACH) &&
+		(core.filter(({ name }) => name).length > 1 || !WHOLE_THINGS.has(head?.key ?? ''));
+	return (
+		isPart &&
+		match.entries.length === 1 &&
+		terms.some(({ text }) => TERMINAL_FAULTS.has(text)) &&
+		!hasRole(terms, 'not', 'person')
+	);
+};
+
+/** "Standard clean 3br every two weeks": a listed item, followed by words that say nothing against it. */
+const opensWithItem = ({ terms, match }: Mention): boolean =>
+	match.full &&
+	terms.filter(({ name }) => name).length > 1 &&
+	terms.find(({ role }) => role !== 'a')?.name !== undefined &&
+	!hasRole(terms, 'link', 'fault', 'existing', 'not') &&
+	!terms.some(({ text }) => APPROVAL_WORDS.has(text) || text === 'was');
 
 /** A noun phrase in parentheses, or one that only ends a remark: "the granules are all in [the gutters]". */
 const isNote = ({ opener, terms, sentence }: Mention, previous: Mention | undefined): boolean =>
@@ -48,7 +74,18 @@ export const isWanted = (mention: Mention, previous: Mention | undefined, next: 
 		isInBook(mention) || hasRole(core, 'thing', 'action') || (hasRole(core, 'place') && hasRole(terms, 'count'));
 	const introduces =
 		next?.sentence === mention.sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
-	if (hasRole(terms, 'price')) return true;
+	const isDatedTime =
+		terms[0]?.role === 'duration' &&
+		terms.slice(1).every(({ role, text }) => role === 'preposition' || role === 'the' || CALENDAR_WORDS.has(text));
+	if (hasRole(terms, 'price') || isFailedPart(mention) || isDatedTime) return true;
+	// "They're getting replaced" has a verb and nothing for it to act on.
+	if (
+		core.length === actions.length &&
+		!isInBook(mention) &&
+		!terms.some(isFigure) &&
+		hasRole(terms, 'link', 'person', 'pronoun')
+	)
+		return false;
 
 	switch (mood) {
 		case 'order':
@@ -81,6 +118,7 @@ export const isWanted = (mention: Mention, previous: Mention | undefined, next: 
 			);
 		default:
 			return (
+				opensWithItem(mention) ||
 				(match.full &&
 					terms.some(({ text }) => WEAK_REQUEST_VERBS.has(text)) &&
 					!hasRole(terms, 'person', 'fault', 'existing', 'not', 'preposition')) ||

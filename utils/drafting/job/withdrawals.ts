@@ -6,8 +6,14 @@ import { antecedentOf } from './references';
 const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place', 'quality');
 
 /** What a clause is about: the work that it names, or with "that" and the like, whatever came last. */
-const targetOf = (job: Job, clause: Mention): Mention | undefined =>
-	namesSomething(clause) ? antecedentOf(job, clause) : job.mentions.at(-1);
+const targetOf = (job: Job, clause: Mention): Mention | undefined => {
+	if (namesSomething(clause)) return antecedentOf(job, clause);
+	const last = job.mentions.at(-1);
+	if (!last || last.wanted || last.mood === 'refusal') return last;
+	// "The fridge is brand new, take that off" reaches the earlier line through the remark.
+	const requested = recent(job).find(({ wanted, sentence }) => wanted && sentence === clause.sentence);
+	return antecedentOf(job, last) ?? (hasRole(last.terms, 'thing', 'place') ? last : (requested ?? last));
+};
 
 /** "No trip charge", "scratch the dimmer", "leave that off". */
 export const applyRefusal = (job: Job, clause: Mention): void => {
@@ -28,6 +34,7 @@ export const applySupplied = (job: Job, clause: Mention): void => {
 	if (!target || isTask(target) || isTimed(target) || (entryOf(target.match)?.item.kind ?? 'material') !== 'material')
 		return;
 	const isOnlyHaving =
+		clause.opener.length > 0 &&
 		clause.terms.some(({ text }) => /^(s?he has|they have)$/.test(text)) &&
 		!clause.terms.some(isNaming) &&
 		!hasRole(clause.terms, 'pronoun');

@@ -1,5 +1,12 @@
 import { textAt, type Token } from '../tokens';
-import { CURRENCY_WORDS, POINTING_WORDS, SCALES, SIZE_WORDS, WORK_TIME_WORDS } from '../vocabulary/numberWords';
+import {
+	CURRENCY_WORDS,
+	INFIX_UNITS,
+	POINTING_WORDS,
+	SCALES,
+	SIZE_WORDS,
+	WORK_TIME_WORDS,
+} from '../vocabulary/numberWords';
 import { isArticle, readAddedFraction, readFraction, withFraction } from './fractions';
 import type { Reading } from './reading';
 import { pastAnd, readBelowHundred, readRemainder, withDecimals, withHundreds, withPair, wordAt } from './spelled';
@@ -39,7 +46,7 @@ const withScales = (tokens: readonly Token[], head: Reading, below = Infinity): 
 
 /** "Hour and a half", where the unit stands inside the number. */
 const withSplitTime = (tokens: readonly Token[], whole: Reading): Reading => {
-	const part = WORK_TIME_WORDS.has(textAt(tokens, whole.next)) && readAddedFraction(tokens, whole.next + 1);
+	const part = INFIX_UNITS.has(textAt(tokens, whole.next)) && readAddedFraction(tokens, whole.next + 1);
 	if (!part || !isArticle(textAt(tokens, whole.next + 2))) return whole;
 	const follower = wordAt(tokens, part.next);
 	return SIZE_WORDS.has(follower) || WORK_TIME_WORDS.has(follower)

@@ -49,6 +49,9 @@ const ABBREVIATIONS_BY_WORD: Readonly<Record<string, string>> = {
 	water: 'wtr',
 	window: 'wdw',
 	transformer: 'xfmr',
+	'water heater': 'wh, hwh, hwt',
+	'living room': 'lr',
+	including: 'incl',
 };
 
 export const ABBREVIATIONS: ReadonlyMap<string, string> = new Map(

@@ -3,7 +3,7 @@ export const CUES = {
 	want: `
 		need, needs, needed, want, wants, add, adds, adding, added, add on, add in, gets, get, getting, do, doing, did, i'll,
 		we'll, i will, we will, let's, going to, gonna, got to, gotta, have to, has to, figure, figuring, charge her,
-		charge him, charge them, charge for, charging, bill, billing, include, including, put, putting, put down,
+		charge him, charge them, charge for, charging, bill, billing, include, includes, including, put, putting, put down,
 		put me down for, throw in, throw on, toss in, tack on, start with, starting with, go with, going with, went with,
 		let's go, looking at, looking for, quote for, quoting, estimate for, invoice for, order, grab a, pick up, used, using,
 		requires, recommend, recommending, calls for, would like, she'd like, he'd like, they'd like, asked for, asked me to,
@@ -24,7 +24,7 @@ export const CUES = {
 		waive, waived, waiving, wave the, waving the, comp, comped, no charge, n / c, no cost, free, for free, freebie,
 		on the house, on me, leave off, leave out, leave that, leave it, leave those, leave them, leave the, leaving the,
 		take that off, take it off, take off the, hold off, holding off, can wait, next time, next year, next visit,
-		next spring, next season, another day, another time, down the road, maybe later, declined, passed on, pass on, said no,
+		next spring, next season, another day, another time, down the road, down the line, eventually, at some point, in the future, someday, another visit, separate job, separate quote, maybe later, declined, passed on, pass on, said no,
 		turned down, decided against, not needed, not necessary, not required, not included, not this time, not today,
 		not now, not yet, included, under warranty, covered, reuse, reusing, keep the, keeping the, stays, can stay,
 		by owner, by the owner, by homeowner, by customer, by others, by gc, is on her, is on him, is on them, are on her,
@@ -38,14 +38,14 @@ export const CUES = {
 		quoted, quoted at, a quote, bid, wanted, paid, pays, paying, charged, was asking, was charging, were charging, budget, deposit, down payment, owes,
 		owe, discount, coupon, rebate, knock off, other guy, other guys, another guy, last guy, other company,
 		another company, other outfit, another outfit, other plumber, another plumber, competitor, somebody else, someone else,
-		last time, last year, keep it under, stay under, spend`,
+		last time, last year, last month, last visit, last spring, last summer, last fall, last winter, previously, keep it under, stay under, spend`,
 	usually:
 		'usually, normally, ordinarily, typically, regularly, book says, list is, lists for, retails for, my cost, cost me',
 	unpriced: `
 		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, fill it in, fill that in,
 		fill in later, price it, price that, price those, price them, price out, price later, to be determined, to be priced,
 		get back to, call around, leave the price, leave the price open, leave the price blank, leave it blank, leave that blank, leave it open, leave that open,
-		leave blank, what to charge, price to follow, price to come, to be confirmed`,
+		leave blank, what to charge, price to follow, price to come, to be confirmed, might need, may need, possibly`,
 	unsure:
 		'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
 	cost: 'price, prices, priced, pricing, cost, costs, runs, go for, goes for, going for, how much, quote, a number',

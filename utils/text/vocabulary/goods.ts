@@ -27,7 +27,7 @@ export const PARTS = `
 	thinset, threshold, timer, track, transformer, trap, trash, tray, tread, trellis, tubing, underlayment, union, valve, vent,
 	wallpaper, wiring, lighting, plumbing, framing, decking, fencing, shelving, parking,
 	check valve, door sweep, door stop, angle stop, drip edge, drip line, drip pan, hard start, soft start, start kit, grab bar,
-	frost free, can light, line set, p trap, o ring, t & p, drop cloth, quarter round, quarter turn, winter cover, appliance,
+	frost free, line set, p trap, o ring, t & p, drop cloth, quarter round, quarter turn, winter cover, appliance,
 	water heater stand, leak search, leak detection, leak check, leak test, service call, house call, emergency call, day rate,
 	same day, after hours, move out, move in, shut off, clean up, add on, flush mount, turn over, start up, pick up fee
 `;

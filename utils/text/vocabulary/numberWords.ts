@@ -63,3 +63,9 @@ export const COUNT_WORDS = wordSet('x qty quantity times count counted counting'
 
 /** Before one of these, two numbers in a row are a gauge or a rating: "twelve two romex". */
 export const GAUGED_WORDS = wordSet('romex wire cable mc nm uf bx capacitor capacitors cap dual run mfd microfarad');
+
+/** A number after one of these, with no article before it, says which one: "unit 12", "zone 3". */
+export const NUMBERED_LOCATIONS = wordSet('unit zone lot room building circuit');
+
+/** Units that can stand inside their number: "a ton and a half". */
+export const INFIX_UNITS = wordSet('hour hours hr hrs day days ton yard pound gallon foot acre mile bag load');

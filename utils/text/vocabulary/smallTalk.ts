@@ -29,7 +29,7 @@ export const SMALL_TALK = `
 	reads read checked tested arrived headed heading wrapped learn bet swear afford happy glad nice sweet great good fine
 	decent perfect beautiful lovely friendly picky cheap expensive fancy easy simple quick tough tricky tight rough
 	terrible awful horrible ugly crazy nuts weird funny sick tired busy ready empty able worse worst better best enough
-	much many most lots bunch bit super quite real honestly almost already always ever sometimes often once twice soon
+	much many most lots bunch bit super quite real honestly almost already always ever sometimes often once soon
 	early late ago far how why whether else other others same different such own rest mess shape condition problem
 	problems issue issues trouble deal idea reason story news note notes list punch walkthrough estimate invoice
 	appointment job project place situation morning afternoon evening night tonight tomorrow yesterday noon day days
@@ -37,9 +37,15 @@ export const SMALL_TALK = `
 	thurs fri sun january february march april june july august september october november december jan feb aug sept oct
 	nov dec christmas thanksgiving easter holidays party wedding birthday vacation lunch coffee weather raining rained
 	windy sunny freezing dog dogs puppy cats raccoon raccoons squirrel squirrels traffic town city county street road
-	avenue lane address phone cell lockbox keys code repeat referral referred asap cash venmo zelle net due cool high low
-	tall wide away alone anymore anyhow either every last least less plenty twelfth fifteenth twentieth
+	avenue lane address phone cell lockbox keys code repeat referral referred warranty asap cash venmo zelle net due cool high low
+	tall wide away alone anymore anyhow either every last least less plenty fourth fifth sixth seventh eighth ninth
+	tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth thirtieth
 `;
 
 /** Words that say a thing needs no work: "the panel's fine". */
 export const APPROVAL_WORDS = wordSet('fine good great decent perfect');
+
+/** Faults that no repair puts right, so that naming a price book part with one of them requests that part. */
+export const TERMINAL_FAULTS = wordSet(
+	'bad broken broke busted cracked dead shot toast fried blown burnt burned failed seized snapped torn worn',
+);

@@ -12,6 +12,12 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	repair: 'fix',
 	hang: 'hung',
 	build: 'built',
+	rebuild: 'rebuilt',
+	sweep: 'swept',
+	dig: 'dug',
+	lay: 'laid',
+	redo: 'redid, redone',
+	'blow out': 'blew out, blown out, blowing out',
 	connect: 'hook up, hooking up, hooked up, hookup, hook it up',
 	haul: 'haul away, haul off, hauling away, hauling off, hauled away, hauled off, haulaway, take away, cart off',
 	demo: 'demolish, demolition',
@@ -45,8 +51,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 
 	interior: 'inside, indoor',
 	exterior: 'outside, outdoor',
-	'in and out':
-		'in & out, in / out, inside and out, inside & out, inside and outside, interior and exterior, both sides',
+	'in and out': `
+		in & out, in / out, inside and out, inside & out, inside and outside, interior and exterior, both sides,
+		in + out, inside + outside, inside & outside, inside / outside, interior & exterior, interior / exterior`,
 	gray: 'grey',
 	wifi: 'wi fi',
 
@@ -60,6 +67,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	outlet: 'receptacle, recep, recept',
 	gfci: 'gfi, ground fault, g f c i, g f i',
 	afci: 'arc fault',
+	recessed: 'recessed light, recessed can, can light, pot light, high hat, downlight, down light',
 	detector: 'alarm',
 	disposal: 'garbage disposal, disposer',
 	fridge: 'refrigerator',

@@ -38,7 +38,7 @@ export const UNITS: readonly Unit[] = [
 	{ name: 'mile', sort: 'measure', typical: 2, said: 'mi' },
 	{ name: 'acre', sort: 'measure', typical: 150 },
 	{ name: 'square', sort: 'measure', typical: 300, said: 'sq' },
-	{ name: 'gal', sort: 'measure', typical: 30, said: 'gallon, g' },
+	{ name: 'gal', sort: 'measure', typical: 30, said: 'gallon' },
 	{ name: 'qt', sort: 'measure', typical: 15, said: 'quart' },
 	{ name: 'liter', sort: 'measure', typical: 15, said: 'litre' },
 	{ name: 'lb', sort: 'measure', typical: 25, said: 'pound' },
@@ -76,6 +76,7 @@ export const UNIT_SUFFIXES: ReadonlyMap<string, Unit> = new Map<string, Unit>([
 	['p', { name: 'pole', sort: 'size' }],
 	['in', { name: 'inch', sort: 'size' }],
 	['#', { name: 'lb', sort: 'measure' }],
+	['g', { name: 'gal', sort: 'measure' }],
 	...plain('other', 'st nd rd th s').map((unit): [string, Unit] => [unit.name, unit]),
 ]);
 
@@ -99,5 +100,6 @@ export const METERED_UNITS: readonly string[] = [
 /** Ways to say that two people work, with no number in them. */
 export const CREWS_OF_TWO = `
 	me and another guy, me and one other guy, me and one guy, me and a guy, me and my guy, me and my partner,
-	me and one other person, me and another cleaner, me and one other cleaner, my partner and i, me plus one
+	me and one other person, me and another cleaner, me and one other cleaner, my partner and i, me plus one, me and my helper, me and the helper,
+	me and a helper, my helper and i, me and my apprentice, me and the apprentice, my apprentice and i
 `;
