@@ -33,8 +33,10 @@ const parseJson = (text: string): unknown => {
 	}
 };
 
-const failureOf = (status: number, body: unknown): ApiFailure => {
+const getFailureReason = ({ status, headers }: Response, body: unknown): ApiFailure => {
 	if (status >= 500) return 'unavailable';
+	// With Retry-After, the remaining quota is only leased by unfinished requests and may be released.
+	if (headers.has('Retry-After')) return 'refused';
 	return errorResponseSchema.safeParse(body).data?.error.code === QUOTA_SPENT ? 'quota' : 'refused';
 };
 
@@ -58,7 +60,7 @@ export const createApi = ({
 		try {
 			const response = await send(baseUrl + path, { ...(await request), signal: controller.signal });
 			const body = parseJson(await response.text());
-			if (!response.ok) return { ok: false, reason: failureOf(response.status, body) };
+			if (!response.ok) return { ok: false, reason: getFailureReason(response, body) };
 			const answer = schema.safeParse(body);
 			return answer.success ? { ok: true, value: answer.data } : { ok: false, reason: 'invalid' };
 		} catch {

@@ -65,6 +65,8 @@ export interface Lease {
 export interface Meter {
 	/** Null when the counted and the held uses have reached the limit. */
 	reserve(allowance: Allowance, leaseMs: number): Promise<Lease | null>;
+	/** Returns the committed count, excluding leases. */
+	getUsedCount(allowance: Allowance): Promise<number>;
 	/** Counts one use at once. False at the limit. */
 	spend(allowance: Allowance): Promise<boolean>;
 	/** Takes one counted use off again. */

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { createApi } from '@/platform/api';
 import { buildServer, runServer } from '@/test/server/builtServer';
 import { sendJson, until } from '@/test/server/loopback';
 import { answering, completion, MODEL_LINE, type Reply } from '@/test/server/model';
-import { FACTS, newPhone, tally, verdictOf } from '@/test/server/phone';
+import { FACTS, JOB, newPhone, tally, verdictOf } from '@/test/server/phone';
 import { withSurroundings } from '@/test/server/withSurroundings';
 
 const running: Awaited<ReturnType<typeof runServer>>[] = [];
@@ -66,6 +67,33 @@ it('counts nothing for an instance that dies mid-request, once its leases run ou
 	const liveLeases = () => world.database.query('select from counters where now() < any(leases)');
 	await until(async () => (await liveLeases()).length === 0);
 	expect(await tally(4, () => newPhone(survivor.url, install).draft())).toEqual({ 200: 3, '403 quota_spent': 1 });
+});
+
+describe("the app's client, with two drafts used", () => {
+	const createClient = async (baseUrl: string, installId: string) => {
+		await tally(2, () => newPhone(baseUrl, { 'X-Install-Id': installId }).draft());
+		return createApi({ baseUrl, installId: async () => installId, receipt: async () => null });
+	};
+
+	it('reports a spent quota after the third draft succeeds', async () => {
+		const client = await createClient((await instance()).url, randomUUID());
+		await client.draft(JOB);
+
+		expect(await client.draft(JOB)).toEqual({ ok: false, reason: 'quota' });
+	});
+
+	it('reports a retryable refusal while a killed instance holds the last lease', async () => {
+		const [killedServer, healthyServer] = await Promise.all([instance(), instance()]);
+		const phone = newPhone(killedServer.url);
+		const client = await createClient(healthyServer.url, phone.installId);
+		world.model.hold();
+		const interruptedDraft = Promise.allSettled([phone.draft()]);
+		await until(() => world.model.requests.length === 3);
+		await killedServer.end('SIGKILL');
+		await interruptedDraft;
+
+		expect(await client.draft(JOB)).toEqual({ ok: false, reason: 'refused' });
+	});
 });
 
 it('finishes the request in hand on SIGTERM, takes no other, and exits cleanly', async () => {

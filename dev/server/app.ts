@@ -17,7 +17,10 @@ export const createDevApp = (parts: BackendParts): Hono<DevEnv> => {
 	const allowHeaders = ['Content-Type', 'X-Install-Id', 'X-Receipt', STAND_IN_HEADER];
 
 	return new Hono<DevEnv>()
-		.use(guardAccess, cors({ origin: (loopbackOrigin) => loopbackOrigin, allowHeaders, maxAge: 600 }))
+		.use(
+			guardAccess,
+			cors({ origin: (loopbackOrigin) => loopbackOrigin, allowHeaders, exposeHeaders: ['Retry-After'], maxAge: 600 }),
+		)
 		.post('/dev/print', atMost(PRINT_BYTES), printRoute)
 		.route('/dev/icloud', createCloudFolderRoutes())
 		.route('/stand-in', standInRoutes)

@@ -3,12 +3,12 @@ import type { KnownReceipt, Meter, Records } from '@/server/parts';
 
 interface Counter {
 	used: number;
-	leases: { endsAt: number }[];
+	leases: { expiresAt: number }[];
 }
 
-const memoryMeter = (): Meter => {
+const createMemoryMeter = (): Meter => {
 	const counters = new Map<string, Counter>();
-	const counterOf = (key: string): Counter => {
+	const getCounter = (key: string): Counter => {
 		const counter = counters.get(key) ?? { used: 0, leases: [] };
 		counters.set(key, counter);
 		return counter;
@@ -16,27 +16,28 @@ const memoryMeter = (): Meter => {
 
 	return {
 		reserve: async ({ key, limit }, leaseMs) => {
-			const counter = counterOf(key);
-			const live = counter.leases.filter(({ endsAt }) => endsAt > Date.now());
-			if (counter.used + live.length >= limit) return null;
+			const counter = getCounter(key);
+			const activeLeases = counter.leases.filter(({ expiresAt }) => expiresAt > Date.now());
+			if (counter.used + activeLeases.length >= limit) return null;
 
-			const lease = { endsAt: Date.now() + leaseMs };
-			counter.leases = [...live, lease];
-			const end = async (count: number): Promise<number | null> => {
+			const lease = { expiresAt: Date.now() + leaseMs };
+			counter.leases = [...activeLeases, lease];
+			const settleLease = async (count: number): Promise<number | null> => {
 				if (!counter.leases.includes(lease)) return null;
 				counter.leases = counter.leases.filter((other) => other !== lease);
 				return (counter.used += count);
 			};
-			return { keep: () => end(1), giveBack: () => end(0) };
+			return { keep: () => settleLease(1), giveBack: () => settleLease(0) };
 		},
+		getUsedCount: async ({ key }) => getCounter(key).used,
 		spend: async ({ key, limit }) => {
-			const counter = counterOf(key);
+			const counter = getCounter(key);
 			if (counter.used >= limit) return false;
 			counter.used++;
 			return true;
 		},
 		refund: async ({ key }) => {
-			counterOf(key).used--;
+			getCounter(key).used--;
 		},
 	};
 };
@@ -45,7 +46,7 @@ const memoryMeter = (): Meter => {
 export const memoryRecords = (): Records => {
 	const receipts = new Map<string, KnownReceipt>();
 	return {
-		meter: memoryMeter(),
+		meter: createMemoryMeter(),
 		receipts: {
 			find: async (key) => receipts.get(key),
 			remember: async (key, receipt) => void receipts.set(key, receipt),

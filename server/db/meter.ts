@@ -14,7 +14,7 @@ const newLease = sql`clock_timestamp() + ${sql.placeholder('leaseMs')} * interva
 const liveLeases = sql`array(select ends from unnest(${counters.leases}) ends where ends > now())`;
 
 /** Each step is one statement on one row, so a limit holds across any number of instances with no transaction. */
-export const postgresMeter = (db: NodePgDatabase): Meter => {
+export const createPostgresMeter = (db: NodePgDatabase): Meter => {
 	const reserve = db
 		.insert(counters)
 		.values({ key, expiresAt, leases: sql`array[${newLease}]` })
@@ -36,6 +36,12 @@ export const postgresMeter = (db: NodePgDatabase): Meter => {
 		.returning({ used: counters.used })
 		.prepare('end_lease');
 
+	const selectUsed = db
+		.select({ used: counters.used })
+		.from(counters)
+		.where(eq(counters.key, key))
+		.prepare('select_used');
+
 	const spend = db
 		.insert(counters)
 		.values({ key, expiresAt, used: 1 })
@@ -54,13 +60,17 @@ export const postgresMeter = (db: NodePgDatabase): Meter => {
 
 	return {
 		reserve: async (allowance, leaseMs) => {
-			const [held] = await reserve.execute({ ...allowance, leaseMs });
-			if (!held) return null;
-			const end = async (count: number): Promise<number | null> => {
-				const [counter] = await endLease.execute({ key: allowance.key, lease: held.lease, count });
+			const [reservation] = await reserve.execute({ ...allowance, leaseMs });
+			if (!reservation) return null;
+			const settleLease = async (count: number): Promise<number | null> => {
+				const [counter] = await endLease.execute({ key: allowance.key, lease: reservation.lease, count });
 				return counter?.used ?? null;
 			};
-			return { keep: () => end(1), giveBack: () => end(0) };
+			return { keep: () => settleLease(1), giveBack: () => settleLease(0) };
+		},
+		getUsedCount: async (allowance) => {
+			const [counter] = await selectUsed.execute({ key: allowance.key });
+			return counter?.used ?? 0;
 		},
 		spend: async (allowance) => (await spend.execute({ ...allowance })).rowCount === 1,
 		refund: async (allowance) => {

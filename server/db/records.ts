@@ -6,7 +6,7 @@ import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { errorKind } from '../failures';
 import type { Records } from '../parts';
 import { SettingsError } from '../settings/read';
-import { postgresMeter } from './meter';
+import { createPostgresMeter } from './meter';
 import { migrateDatabase } from './migrate';
 import { postgresReceiptMemory } from './receiptMemory';
 import { rateLimits } from './schema';
@@ -40,7 +40,7 @@ export const openPostgresRecords = async (connectionString: string, logger: Logg
 	let ping: Promise<unknown> | null = null;
 
 	return {
-		meter: postgresMeter(db),
+		meter: createPostgresMeter(db),
 		receipts: postgresReceiptMemory(db),
 		rateLimiter: (options) =>
 			new RateLimiterPostgres({

@@ -30,8 +30,8 @@ const underCeilings = async <Answer>(
 	return result ?? fail('daily_ceiling');
 };
 
-/** Runs paid work within the caller's plan. It counts only an answer with something in it, for a caller still there. */
-export const metered = async <Answer extends { length: number }>(
+/** Runs `work` within the caller's quota. Usage is counted only for a non-empty result on a request that was not aborted. */
+export const runMetered = async <Answer extends { length: number }>(
 	parts: BackendParts,
 	call: Call,
 	use: Use,
@@ -46,8 +46,14 @@ export const metered = async <Answer extends { length: number }>(
 	const caller = { address, installId, subscription: subscription.value };
 	const allowance = planAllowance(policy, caller, use, now);
 	if (allowance.limit === 0) return fail('pro_only');
-	const lease = await records.meter.reserve(allowance, policy.deadlineMs * LEASE_PER_DEADLINE);
-	if (!lease) return fail(use === 'draft' ? QUOTA_SPENT : 'monthly_cap');
+	const leaseMs = policy.deadlineMs * LEASE_PER_DEADLINE;
+	const lease = await records.meter.reserve(allowance, leaseMs);
+	if (!lease) {
+		// Leased quota is released if its request fails. Retry-After tells the app not to record it as spent.
+		const isBlockedByLeases = (await records.meter.getUsedCount(allowance)) < allowance.limit;
+		if (isBlockedByLeases) call.header('Retry-After', String(Math.ceil(leaseMs / 1000)));
+		return fail(use === 'draft' ? QUOTA_SPENT : 'monthly_cap');
+	}
 
 	const result = await underCeilings(records.meter, dailyCeilings(policy, caller, now), () => work(signal)).catch(
 		async (error: unknown) => {
@@ -60,10 +66,10 @@ export const metered = async <Answer extends { length: number }>(
 		return result;
 	}
 
-	const counts = result.value.length > 0;
-	const used = await (counts ? lease.keep() : lease.giveBack());
-	if (used === null) return fail('upstream_timeout', 'lease ran out');
-	if (counts && signal.aborted) {
+	const isCounted = result.value.length > 0;
+	const used = await (isCounted ? lease.keep() : lease.giveBack());
+	if (used === null) return fail('upstream_timeout', 'lease expired');
+	if (isCounted && signal.aborted) {
 		await records.meter.refund(allowance);
 		return whyStopped(signal);
 	}
