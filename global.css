@@ -8,3 +8,9 @@ textarea,
 [role$='dialog'] {
 	outline: none;
 }
+
+/* Tailwind's base styles would otherwise override placeholderTextColor with a low-contrast gray. */
+input::placeholder,
+textarea::placeholder {
+	color: var(--soft);
+}

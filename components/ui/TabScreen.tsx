@@ -22,8 +22,8 @@ interface TabScreenProps {
 
 export const TabScreen = ({ title, action, main, fixed, children }: TabScreenProps): ReactNode => (
 	<Layer covered={!useIsFocused()} className='flex-1 bg-page' style={{ paddingTop: useSafeAreaInsets().top + 8 }}>
-		<View className={cn(COLUMN, 'min-h-13 flex-row items-center pr-2')}>
-			<Text role='heading' look='display' numberOfLines={2} className='flex-1'>
+		<View className={cn(COLUMN, 'min-h-13 flex-row flex-wrap items-center justify-end pr-2')}>
+			<Text role='heading' look='display' numberOfLines={2} className='shrink grow basis-[9rem]'>
 				{title}
 			</Text>
 			{action}

@@ -28,6 +28,7 @@ for (const { name: displayName, width, height, colorScheme, textScale } of DISPL
 			test(`${tourName} screens fit and are accessible`, async ({ app, page }) => {
 				await page.addInitScript(
 					(fontSize) => {
+						if (window !== window.top) return;
 						addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = fontSize));
 					},
 					`${16 * textScale}px`,

@@ -12,7 +12,7 @@ import { browserFiles, browserShareSheet } from './files';
 import { FramedPage } from './FramedPage';
 import { browserPrinter } from './printer';
 import { browserRecordings } from './recordings';
-import { openSqliteInOneTab } from './sqlite';
+import { openSqliteInOneTab, querySqlite } from './sqlite';
 
 const pickContact: Pickers['pickContact'] = async () => {
 	const { nextContact } = useDevStore.getState();
@@ -30,6 +30,7 @@ export const createBrowserServices = (): PhoneServices => {
 			dropTestSubscription,
 			tapNotice,
 			tapQuickAction,
+			querySqlite,
 		},
 	});
 

@@ -1,6 +1,7 @@
 import { onceSuccessful } from '@/platform/promises';
 import { openSqlite } from '@/platform/sqlite';
 import type { Services } from '@/services';
+import type { SqlConnection, SqlValue } from '@/services/sqlite';
 
 /** Longer than a page that is being reloaded keeps its lock. */
 const NOTICE_DELAY_MS = 500;
@@ -22,11 +23,17 @@ const holdLock = onceSuccessful(async () => {
 	notice.remove();
 });
 
+let activeConnection: SqlConnection | undefined;
+
 /** Only one tab can have the database's files open, so a second one waits its turn. */
 export const openSqliteInOneTab: Services['openSqlite'] = async () => {
 	await holdLock();
 	const connection = await openSqlite();
 	// With no shared memory, a browser gets the phone's write-ahead log only under an exclusive lock.
 	await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+	activeConnection = connection;
 	return connection;
 };
+
+/** Runs a statement on the open database, for browser flows and the console. */
+export const querySqlite = async (sql: string): Promise<SqlValue[][] | undefined> => activeConnection?.query(sql, []);

@@ -1,0 +1,131 @@
+import { pdfText } from '@/test/helpers/pdf';
+import { expect, test } from './support/fixtures';
+
+const JOB_TEXT = 'service call, 2 hours labor, faucet part 140';
+
+test('typed text goes through the real backend and ends in the downloaded PDF', async ({ app }) => {
+	await app.launch();
+	await app.addStarterPrices();
+	await app.tap('New');
+	await app.fill({ 'Customer name': 'Dana Lee', 'Job description': `${JOB_TEXT}, new shutoff valve` });
+	await app.tap('Draft with AI', 'Agree and send', /shutoff valve/i);
+	await app.fill({ 'Unit price': '18.5' });
+	await app.saveSheet();
+
+	const pdf = await app.exportPdf();
+	const text = await pdfText(pdf.bytes);
+	expect(pdf.name).toBe('Estimate EST-0001 Dana Lee.pdf');
+	expect(text).toContain('Labor 2 hr $95.00 $190.00');
+	expect(text).toMatch(/shutoff valve 1 \$18\.50/i);
+	expect(text).toContain('Total $437.50');
+});
+
+test('a successful draft lowers the counter', async ({ app }) => {
+	await app.launch();
+	await app.draftWithAi(JOB_TEXT);
+	await expect(app.getText('Check every amount')).toBeVisible();
+	await app.tap('Back', 'New');
+	await expect(app.getText('2 of 3 free AI drafts left')).toBeVisible();
+});
+
+for (const [standInSwitch, expectedMessage] of [
+	['server-error', 'The service is not available right now'],
+	['invalid-json', 'The answer could not be read'],
+	['refuse-429', 'The service is busy or turned this down'],
+	['refuse-403', 'The service is busy or turned this down'],
+]) {
+	test(`${standInSwitch} keeps the text, counts nothing and can be retried`, async ({ app }) => {
+		app.allowFailedRequests();
+		await app.launch({ dev: { backend: 'stand-in', standInSwitch } });
+		await app.draftWithAi(JOB_TEXT);
+
+		await expect(app.getText(expectedMessage)).toBeVisible();
+		await expect(app.getField('Job description')).toHaveValue(JOB_TEXT);
+		await expect(app.getText('3 of 3 free AI drafts left')).toBeVisible();
+		await expect(app.getButton('Create manually')).toBeEnabled();
+
+		await app.setDevState({ standInSwitch: 'normal' });
+		await app.tap('Retry Draft with AI');
+		await expect(app.getGroup('Faucet part')).toContainText('$140.00');
+	});
+}
+
+test('a slow draft offers the price book after 5 seconds and times out after 30', async ({ app, page }) => {
+	await page.clock.install();
+	await app.launch({ dev: { backend: 'stand-in', standInSwitch: 'slow' } });
+	const draftRequest = page.waitForRequest('**/draft');
+	await app.draftWithAi(JOB_TEXT);
+	await draftRequest;
+
+	await page.clock.fastForward(5000);
+	await expect(app.getButton('Draft from price book')).toBeVisible();
+	await page.clock.fastForward(25_000);
+	await expect(app.getText('No answer came in time')).toBeVisible();
+	await expect(app.getText('3 of 3 free AI drafts left')).toBeVisible();
+});
+
+test('offline, the price book drafter fills the editor and counts nothing', async ({ app, context }) => {
+	await app.launch();
+	await app.addStarterPrices();
+	app.allowFailedRequests();
+	await context.setOffline(true);
+	await app.draftWithAi(JOB_TEXT, { needsConsent: false });
+	await app.tap('Draft from price book');
+
+	await expect(app.getTotal()).toHaveText('Total $419.00');
+	await app.tap('Back', 'New');
+	await expect(app.getText('3 of 3 free AI drafts left')).toBeVisible();
+});
+
+test('prices that the model makes up are removed and flagged', async ({ app }) => {
+	await app.launch({ dev: { backend: 'stand-in', standInSwitch: 'made-up-prices' } });
+	await app.addStarterPrices();
+	await app.draftWithAi(JOB_TEXT);
+
+	await expect(app.getText('3 lines need a price')).toBeVisible();
+	await expect(app.getText('.75')).toHaveCount(0);
+});
+
+test('a flagged line takes the nearest price book item in one tap', async ({ app }) => {
+	await app.launch({ dev: { backend: 'stand-in', standInSwitch: 'made-up-prices' } });
+	await app.addStarterPrices();
+	await app.draftWithAi('2 hours labor');
+	await app.tap('Use Labor · $95.00 / hr');
+	await expect(app.getTotal()).toHaveText('Total $190.00');
+});
+
+test('an ambiguous spoken price offers both readings', async ({ app }) => {
+	await app.launch();
+	await app.draftWithAi('custom bracket twelve fifty');
+	await expect(app.getButton('Use $1,250.00')).toBeVisible();
+	await app.tap('Use $12.50');
+	await expect(app.getTotal()).toHaveText('Total $12.50');
+});
+
+test('more lines can be drafted into an open document', async ({ app }) => {
+	await app.launch();
+	await app.createDocument('Estimate');
+	await app.tap('Say more lines');
+	await app.fill({ 'Job description': 'oh, and a wax ring for 12 dollars' });
+	await app.tap('Draft with AI', 'Agree and send');
+
+	await expect(app.getGroup('Wax ring')).toContainText('$12.00');
+	await expect(app.getTotal()).toHaveText('Total $112.00');
+});
+
+test('nothing is uploaded when consent is declined', async ({ app }) => {
+	await app.launch();
+	await app.draftWithAi(JOB_TEXT, { needsConsent: false });
+	await app.tap('Not now');
+	await expect(app.getButton('Draft with AI')).toBeVisible();
+	expect((await app.getDevState()).requests).toEqual([]);
+});
+
+test('the job text survives a restart', async ({ app, page }) => {
+	await app.launch();
+	await app.tap('New');
+	await app.fill({ 'Job description': JOB_TEXT });
+	await page.goto('/');
+	await app.tap('New');
+	await expect(app.getField('Job description')).toHaveValue(JOB_TEXT);
+});

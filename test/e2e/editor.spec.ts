@@ -1,0 +1,144 @@
+import { pdfText } from '@/test/helpers/pdf';
+import { expect, test } from './support/fixtures';
+
+test('a document is edited and printed offline', async ({ app, page, context }) => {
+	await app.launch();
+	app.allowFailedRequests();
+	await context.setOffline(true);
+	await app.createDocument('Estimate', [{ description: 'Clear drain', quantity: '1,5', price: '12,99' }]);
+	await app.tap('Export PDF', 'Share PDF');
+	await expect(page.locator('#sayso-print')).toHaveAttribute('srcdoc', /Clear drain[^]*\$19\.49/);
+});
+
+test('sharing a draft offers Mark Sent', async ({ app }) => {
+	await app.launch();
+	await app.createDocument('Estimate');
+	await app.exportPdf();
+	await app.tap('Mark Sent');
+	await expect(app.getButton(/^Add customer/)).toContainText('Sent');
+});
+
+test('leaving an empty document discards it', async ({ app }) => {
+	await app.launch();
+	await app.tap('New manually');
+	await expect(app.getText('Add a line first')).toBeVisible();
+	await app.tap('Back');
+	await expect(app.getHeading('No estimates yet')).toBeVisible();
+});
+
+test('a new line is filled from a price book search', async ({ app }) => {
+	await app.launch();
+	await app.addStarterPrices();
+	await app.tap('New manually', 'Add material');
+	await app.fill({ Description: 'trip' });
+	await app.tap(/^Service call/);
+	await app.saveSheet('Save · $89.00');
+	await expect(app.getGroup('Service call')).toContainText('Price book');
+});
+
+test('an edited price leaves the price book unchanged by default', async ({ app }) => {
+	await app.launch();
+	await app.addStarterPrices();
+	await app.tap('New manually', 'Add labor', /^Labor/);
+	await app.fill({ 'Unit price': '105' });
+	await app.saveSheet();
+	await app.tap('Back');
+	await app.openTab('Price book');
+	await expect(app.getButton(/^Labor/)).toContainText('$95.00');
+});
+
+test('"Add to price book" saves the line as an item', async ({ app }) => {
+	await app.launch();
+	await app.tap('New manually', 'Add material');
+	await app.fill({ Description: 'Wax ring', 'Unit price': '$1,250.50' });
+	await app.toggleSwitch('Add to price book');
+	await app.saveSheet();
+	await app.tap('Back');
+	await app.openTab('Price book');
+	await expect(app.getButton(/^Wax ring/)).toContainText('$1,250.50');
+});
+
+test('an invalid quantity shows its error and keeps the typed text', async ({ app }) => {
+	await app.launch();
+	await app.tap('New manually', 'Add labor');
+	await app.fill({ Description: 'Patch wall', Quantity: 'lots' });
+	await app.tap('Save');
+	await expect(app.getText('Enter a number like 1.5.')).toBeVisible();
+	await app.tap('Close', 'Keep editing');
+	await expect(app.getField('Description')).toHaveValue('Patch wall');
+});
+
+test.describe('with two lines', () => {
+	test.beforeEach(async ({ app }) => {
+		await app.launch();
+		await app.createDocument(
+			'Estimate',
+			[
+				{ description: 'Prime', price: '100' },
+				{ description: 'Paint', quantity: '4', price: '50' },
+			],
+			'Dana Lee',
+		);
+	});
+
+	test('a line moves up', async ({ app }) => {
+		await app.tap(/^Paint/, 'Move up', 'Close');
+		const getTop = async (name: string) => (await app.getGroup(name).boundingBox())!.y;
+		await expect.poll(async () => (await getTop('Paint')) < (await getTop('Prime'))).toBe(true);
+	});
+
+	test('a line is removed after confirmation', async ({ app }) => {
+		await app.tap(/^Paint/, 'Remove');
+		await app.page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+		await expect(app.getTotal()).toHaveText('Total $100.00');
+	});
+
+	test('a credit lowers the total', async ({ app }) => {
+		await app.runEditorAction('Add credit');
+		await app.fill({ Description: 'Returned paint', 'Credit amount': '25' });
+		await app.saveSheet();
+		await expect(app.getTotal()).toHaveText('Total $275.00');
+	});
+
+	test('Duplicate opens a copy under the next number', async ({ app }) => {
+		await app.runEditorAction('Duplicate');
+		await expect(app.getHeading('EST-0002')).toBeVisible();
+		await expect(app.getTotal()).toHaveText('Total $300.00');
+	});
+
+	test('the PDF can hide quantities and rates', async ({ app, page }) => {
+		await app.tap('Export PDF');
+		await app.toggleSwitch('Hide quantities and rates');
+		await expect(page.getByRole('switch')).toBeChecked();
+		const text = await pdfText((await app.downloadFile(app.getButton('Share PDF'))).bytes);
+		expect(text).toContain('Paint $200.00');
+		expect(text).not.toContain('$50.00');
+	});
+
+	test('correcting the customer updates the document', async ({ app, page }) => {
+		await app.tap(/^Dana Lee/, 'Edit');
+		await app.fill({ Name: 'Dana Leigh' });
+		await app.tap('Save');
+		await expect(page.getByRole('dialog', { name: 'Customer and dates' })).toBeVisible();
+		await app.saveSheet();
+		await expect(app.getButton(/^Dana Leigh/)).toBeVisible();
+	});
+
+	test('deleting the customer keeps the document', async ({ app, page }) => {
+		await app.tap('Back');
+		await app.openTab('Customers');
+		await app.tap('Dana Lee', 'Edit', 'Delete');
+		await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+		await expect(app.getHeading('No customers yet')).toBeVisible();
+		await app.openTab('Home');
+		await expect(app.getButton(/^Dana Lee.*EST-0001/)).toBeVisible();
+	});
+
+	test('Home finds the document by a word from a line', async ({ app }) => {
+		await app.tap('Back', 'Search');
+		await app.fill({ 'Customer, number or line': 'plumb' });
+		await expect(app.getHeading('No matching estimates')).toBeVisible();
+		await app.fill({ 'Customer, number or line': 'PRIM' });
+		await expect(app.getButton(/EST-0001/)).toBeVisible();
+	});
+});

@@ -1,0 +1,77 @@
+import { pdfText } from '@/test/helpers/pdf';
+import { AppDriver } from './support/AppDriver';
+import { expect, test } from './support/fixtures';
+import { getMicrophoneOptions, writeToneWav } from './support/microphone';
+
+test.use(getMicrophoneOptions(writeToneWav(0.5)));
+
+const STAND_IN = { dev: { backend: 'stand-in' } };
+
+const stopAfterTwoSeconds = async (app: AppDriver) => {
+	await expect(app.page.getByRole('timer')).not.toContainText(/0:0[01]/);
+	await app.tap('Stop recording');
+};
+
+test('a spoken job for a new customer reaches the share sheet in at most 8 taps and one field', async ({
+	app,
+	page,
+}) => {
+	await app.launch(STAND_IN);
+	await app.addStarterPrices();
+	await page.goto('/');
+	await page.evaluate(`
+		window.tapCount = 0;
+		window.typedFields = new Set();
+		addEventListener('pointerdown', () => tapCount++, true);
+		addEventListener('input', ({ target }) => typedFields.add(target), true);
+	`);
+
+	await app.tap('New by voice');
+	await stopAfterTwoSeconds(app);
+	await app.tap('Agree and send');
+	await app.getField('Customer name').click();
+	await page.keyboard.type('Dana Lee');
+	await app.tap('Draft with AI', 'Export PDF');
+	const pdf = await app.downloadFile(app.getButton('Approve and share'));
+
+	expect(await pdfText(pdf.bytes)).toMatch(/Dana Lee.*Total \$419\.00/);
+	expect(await page.evaluate('[tapCount, typedFields.size]')).toEqual([7, 1]);
+});
+
+test('a recording made offline survives a restart and is transcribed later', async ({ app, page, context }) => {
+	await app.launch(STAND_IN);
+	app.allowFailedRequests();
+	await context.setOffline(true);
+	await app.tap('New by voice');
+	await stopAfterTwoSeconds(app);
+	await expect(app.getText('Needs connection')).toBeVisible();
+
+	await context.setOffline(false);
+	await page.goto('/');
+	await app.tap('New', 'Transcribe', 'Agree and send');
+	await expect(app.getField('Job description')).toHaveValue(/^service call/);
+});
+
+test('a recording stops by itself at three minutes', async ({ app, page }) => {
+	await page.clock.install();
+	await app.launch(STAND_IN);
+	await app.tap('New by voice');
+	await expect(page.getByRole('timer')).not.toContainText(/0:0[01]/);
+
+	await page.clock.fastForward('02:30');
+	await expect(app.getButton('Stop recording')).toBeVisible();
+	await page.clock.fastForward('00:30');
+	await expect(app.getButton('Agree and send')).toBeVisible();
+});
+
+test.describe('without microphone permission', () => {
+	test.use({ permissions: [] });
+
+	test('Capture explains the denial and keeps typing available', async ({ app }) => {
+		await app.launch(STAND_IN);
+		await app.tap('New by voice');
+		await expect(app.getText('The microphone is off for Sayso')).toBeVisible();
+		await expect(app.getButton('Open Settings')).toBeVisible();
+		await expect(app.getField('Job description')).toBeEditable();
+	});
+});
