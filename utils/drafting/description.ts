@@ -1,3 +1,4 @@
+import { DAY } from '@/utils/text/units';
 import { hasRole, isAmount, isFigure, isNaming, roleTest, type Term } from '@/utils/text/terms';
 import { entryOf } from './book/match';
 import { subjectOf } from './book/subject';
@@ -60,7 +61,8 @@ const wordingOf = (text: string, mention: Mention, pricing: Pricing): string => 
 	if (isTimed(mention) && match.byDefault) {
 		const job = ownWords(text, { ...mention, terms: terms.filter(({ role }) => role !== 'labor') }, pricing);
 		const isLabor = hasRole(terms, 'labor', 'action') || pricing.spoken.length === 0;
-		return isLabor ? `Labor: ${job}` : job;
+		const label = entryOf(match)?.unit === DAY ? name : 'Labor';
+		return isLabor ? `${label}: ${job}` : job;
 	}
 	const saysOnlyName = match.full && subjectOf(terms).core.every((term) => term.name ?? term.role !== 'thing');
 	const isItem = pricing.spoken.length > 0 ? saysOnlyName && !hasRole(terms, 'neutral') : pricing.entry !== null;

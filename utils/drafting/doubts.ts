@@ -33,7 +33,9 @@ const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
 	const { head } = subjectOf(terms);
 	if (amount || price || !entry || !head || !isPlural(head) || hasRole(terms, 'a')) return false;
 	const { name, aliases, kind, unit } = entry.item;
-	return kind === 'material' && !/s\b|set|pair|kit|job|lot/i.test([name, unit, ...aliases].join(' '));
+	// "Gutter cleaning" covers all the gutters, where "Paint door" is for one door.
+	const isPerPiece = kind === 'material' || name.toLowerCase().endsWith(head.text.replace(/e?s$/, ''));
+	return isPerPiece && !/s\b|set|pair|kit|job|lot/i.test([name, unit, ...aliases].join(' '));
 };
 
 /** "A new one would be nine grand". */

@@ -39,6 +39,7 @@ const isBareAmount = (figure: Figure, mention: Mention): boolean => {
 	if (entry.unit !== EACH)
 		return getRatio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
 	const { name, kind, price } = entry.item;
+	if (figure.value < MANY && figure.value < price / 10 && kind !== 'fee') return true;
 	if (figure.value > MAX_BARE_COUNT || !subjectOf(mention.terms).core.some(isPlural)) return false;
 	// "Supplies" and "Gutters" are sold as a whole, and "Blinds" at 8.00 by the piece.
 	const isSoldAsWhole = /s\b/i.test(name) && (kind !== 'labor' || price > MAX_BARE_COUNT / 2);
@@ -77,6 +78,9 @@ const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined)
 	if (typical) return [getRatio(value, typical) <= getRatio(asCents, typical) ? value : asCents];
 	const isLarge =
 		isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(subjectOf(mention.terms).head?.key ?? '');
+	// Prices that end in 99 or 95 are usually said with their cents.
+	if (!isLarge && value % 100 >= 95 && (value >= 1000 || value % 100 === 99))
+		return value >= 1000 ? [asCents] : [asCents, value];
 	if ((amount?.value ?? 1) >= MANY)
 		return isLarge && value < 1000 && (amount?.value ?? 1) < MANY * 2 ? [value] : [asCents, value];
 	return value < 1000 || (isLarge && !amount) ? [value] : [asCents, value];

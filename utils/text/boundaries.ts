@@ -99,6 +99,8 @@ const measuresWhatFollows = ({ said, term, after, runOn }: Gap): boolean => {
 const newAmount: Rule = (gap) => {
 	const { said, last, term } = gap;
 	if (term.role === 'crew') return namesWork(said) && !leadsOn(last);
+	const namesOtherGoods = term.role === 'measure' && gap.after[0]?.text === 'of' && gap.after[1]?.role === 'thing';
+	if (namesOtherGoods && last.role === 'link' && hasRole(said, 'thing') && !said.some(({ name }) => name)) return true;
 	if (!isAmount(term) || leadsOn(last) || awaitsObject(gap)) return false;
 	if (
 		endsThought(last) &&

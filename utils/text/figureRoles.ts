@@ -141,6 +141,8 @@ export const figureIn = (figure: Figure, around: Around): Figure => {
 		return { ...figure, unit: figure.unit ?? EACH };
 	if (figure.role === 'price' && /^(off|down)$/.test(next?.text ?? '')) return { ...figure, role: 'other' };
 	if (figure.role === 'price') return figure;
+	if (figure.text === 'twice' && !around.before.some(({ role, name }) => name ?? role === 'action'))
+		return { ...figure, role: 'other' };
 	// "Both the furnace and the AC" counts neither.
 	if (figure.text === 'both' && next?.role === 'the' && !phraseAfter(around.after.slice(1)).some(isPlural))
 		return { ...figure, role: 'other' };

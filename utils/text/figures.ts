@@ -4,7 +4,7 @@ import { phraseAt, phraseTable } from './phrases';
 import type { Figure, FigureRole } from './terms';
 import { textAt, type Token } from './tokens';
 import { EACH, HOUR, unitAt } from './units';
-import { phraseList, wordSet } from './vocabulary/lists';
+import { wordSet } from './vocabulary/lists';
 import { GAUGED_WORDS, LABEL_WORDS, SMALL_NUMBERS } from './vocabulary/numberWords';
 import { CREWS_OF_TWO } from './vocabulary/units';
 
@@ -17,7 +17,7 @@ export interface NumberedTokens {
 	numbers: ReadonlyMap<number, SaidNumber>;
 }
 
-const CREWS = phraseTable(phraseList(CREWS_OF_TWO).map((phrase) => [phrase, 2] as const));
+const CREWS = phraseTable(CREWS_OF_TWO.map((phrase) => [phrase, 2] as const));
 /** `2x12` is a board, and `2 x 45` is two at a price of 45. */
 const MAX_LUMBER_SIZE = 12;
 const ARTICLES = wordSet('a an');
@@ -58,7 +58,8 @@ const readGauge = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Foun
 	const second = numbers.get(GAUGE_JOINERS.has(textAt(tokens, first.next)) ? first.next + 1 : first.next);
 	if (!second || first.money || second.value < 2 || second.value > 10 || second.value >= first.value) return null;
 	const before = textAt(tokens, first.first - 1);
-	const isIntroduced = before === 'of' || ARTICLES.has(before) || GAUGED_WORDS.has(before);
+	const isHyphenated = textAt(tokens, first.next) === '-' && tokens[first.next]?.joined && tokens[second.first]?.joined;
+	const isIntroduced = isHyphenated || before === 'of' || ARTICLES.has(before) || GAUGED_WORDS.has(before);
 	const isGauge = GAUGED_WORDS.has(textAt(tokens, second.next)) || (isIntroduced && !unitAt(tokens, second.next));
 	return isGauge ? { role: 'size', value: NaN, key: `${first.value}/${second.value}`, next: second.next } : null;
 };

@@ -41,7 +41,7 @@ const abbreviates = (term: Term, part: Part): boolean =>
 	!isFigure(term) &&
 	isNaming(term) &&
 	Math.min(term.text.length, part.text.length) >= 3 &&
-	(part.text.startsWith(term.key) || term.text.startsWith(part.text)) &&
+	(part.text.startsWith(term.key) || (term.text.startsWith(part.text) && !term.text.includes(' '))) &&
 	!WHOLE_THINGS.has(term.key) &&
 	!WHOLE_THINGS.has(part.key);
 
@@ -93,7 +93,8 @@ const hasOtherHead = ({ subject: { head }, used, name, sameUnit, unsaid }: Fit):
 const isOtherSort = (fit: Fit): boolean => {
 	const { unsaid, subject, used, name, said } = fit;
 	const extras = extrasOf(fit);
-	if (extras.some(({ key }) => DEARER.has(key))) return true;
+	if ([...extras, ...(name.entry.item.kind === 'material' ? unsaid : [])].some(({ key }) => DEARER.has(key)))
+		return true;
 	if (said.some(({ size }) => Number.isNaN(size?.high)) && fit.sameUnit) return false;
 	if (extras.length > 0) return hasPart(unsaid, 'noun', 'quality');
 	const modifier = subject.core[subject.core.findIndex((term) => term === subject.head) - 1];

@@ -69,6 +69,7 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 		const isImplied = terms.some(({ key }) => IMPLYING_ACTIONS.get(term.key)?.has(key));
 		if (at > unitFrom || isImplied || CATEGORIES.has(term.key) || term.text === 'new' || term.role === 'existing')
 			return 'minor';
+		if (term.text === 'labor' && terms.some(({ role }) => role === 'action')) return 'minor';
 		if (at > notesFrom) return 'note';
 		if (isFigure(term)) return 'size';
 		if (term.text.length === 1 || term.text.startsWith('[')) return 'minor';

@@ -49,7 +49,7 @@ const topicOf = (job: Job, clause: Mention): Mention | undefined => {
 	const opensNewTopic =
 		last.sentence === clause.sentence &&
 		asked?.sentence !== last.sentence &&
-		hasRole(subjectOf(last.terms).core, 'thing') &&
+		hasRole(subjectOf(last.terms).core, 'thing', 'action') &&
 		!hasRole(last.terms, 'person', 'speaker') &&
 		!/^(it|they)('|$)/.test(last.terms[0]?.text ?? '');
 	if (opensNewTopic && (namesGoods(last) || earlier[0]?.sentence !== last.sentence)) return last;
@@ -238,7 +238,8 @@ const variety: Rule = (job, clause) => {
 	const isNear = target.wanted
 		? namesNothing(clause) || !target.match.full
 		: clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
-	return settles && isNear && append(job, target, clause, words);
+	const isOwnItem = entry === entryOf(clause.match) && entryOf(target.match) !== null && hasRole(clause.terms, 'thing');
+	return settles && isNear && !isOwnItem && append(job, target, clause, words);
 };
 
 /** "The flapper's shot, [so replace it]", "she wants a heater [plus the install]", "[needs a new one]". */
@@ -272,7 +273,8 @@ const verb: Rule = (job, clause) => {
 			clause.mood === 'order')
 	) {
 		if (nouns.length === 0 || (actions.length === 0 && !hasRole(nouns, 'thing'))) return false;
-		if (clause.sentence - target.sentence > 1 || (isInBook(clause) && together.entries.length === 0)) return false;
+		if (clause.sentence - target.sentence > 1 || (!target.wanted && isInBook(clause) && together.entries.length === 0))
+			return false;
 		revise(job, target, clause, [...amountsOf(target), ...terms]);
 		target.wanted = true;
 		return true;
@@ -383,13 +385,37 @@ const applyToBoth: Rule = (job, clause) => {
 		namesGoods(mention) && !subjectOf(mention.terms).core.some(isPlural);
 	const refersToBoth =
 		clause.terms.some(({ text }) => text === 'both') && !hasRole(clause.terms, 'thing', 'place') && !isPriced(clause);
-	if (!refersToBoth || isTimed(clause) || clause.mood !== 'order' || pair.length < 2 || !pair.every(isSingular))
+	if (!refersToBoth || isTimed(clause) || clause.mood === 'remark' || pair.length < 2 || !pair.every(isSingular))
 		return false;
 	for (const mention of pair) mention.wanted = true;
 	return true;
 };
 
-const RULES = [applyInclusion, applyToBoth, inheritCount, applySecondObject, echo, hours, price, variety, amount, verb];
+/** "Hung the chandelier and [two fixtures]": the clause takes the verb of the mention before it. */
+const inheritVerb: Rule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	if (!previous?.wanted || !hasRole(clause.opener, 'and') || clause.opener.length > 1) return false;
+	if (isTask(clause) || clause.match.full || isPriced(clause) || isTimed(clause) || !hasRole(clause.terms, 'thing'))
+		return false;
+	const terms = [...subjectOf(previous.terms).actions, ...clause.terms];
+	const match = matchLabor(terms, job.book);
+	if (match.full && entryOf(match) !== entryOf(previous.match)) revise(job, clause, clause, terms);
+	return false;
+};
+
+const RULES = [
+	applyInclusion,
+	applyToBoth,
+	inheritCount,
+	inheritVerb,
+	applySecondObject,
+	echo,
+	hours,
+	price,
+	variety,
+	amount,
+	verb,
+];
 
 /** Joins a clause that names nothing of its own to the mention that it goes on about. False when it stands alone. */
 export const applyDetail = (job: Job, clause: Mention): boolean => RULES.some((rule) => rule(job, clause));

@@ -16,6 +16,7 @@ const isRepetition = (earlier: Mention, later: Mention, between: readonly Mentio
 	if (describesProblem(earlier) || !entryOf(earlier.match))
 		return amountsOf(earlier).length === 0 || describesProblem(earlier);
 
+	if (!earlier.match.full && between.length === 0 && later.opener.some(({ text }) => text === 'so')) return true;
 	if (between.slice(-2).some(({ terms }) => hasRole(terms, 'correction', 'replacement'))) return true;
 	const [earlierAmount, laterAmount] = [amountsOf(earlier)[0], amountsOf(later)[0]];
 	const changesLocation = [...between, later].some(({ terms }) =>

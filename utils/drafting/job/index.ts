@@ -13,7 +13,7 @@ import { dropRepetitions } from './duplicates';
 import { isPriced, namesGoods, type Job, type Mention } from './mention';
 import { applyRestatement, dropHeadings, lendMeasures, mergeLumps, settleTwins } from './merges';
 import { isContingent, moodOf } from './mood';
-import { isWanted } from './wanted';
+import { isRequested } from './requests';
 import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 
 /** How many clauses after "no, wait" the correction itself may come. */
@@ -99,9 +99,9 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	);
 	const job: Job = { book, mentions: [] };
 	clauses.forEach((clause, at) => {
-		clause.wanted = isWanted(clause, clauses[at - 1], clauses[at + 1]);
+		clause.wanted = isRequested(clause, clauses[at - 1], clauses[at + 1]);
 		if (applyToEarlier(job, clauses, at, clause)) return;
-		clause.wanted = isWanted(clause, clauses[at - 1], clauses[at + 1]);
+		clause.wanted = isRequested(clause, clauses[at - 1], clauses[at + 1]);
 		if (clause.wanted || clause.terms.some(isNaming) || hasRole(clause.terms, 'crew')) job.mentions.push(clause);
 	});
 	mergeLumps(job);

@@ -97,7 +97,7 @@ const isJoinedTo = (first: Mention, second: Mention, inList: boolean): boolean =
 	if (isTask(first))
 		return isTask(second)
 			? second.terms[0]?.role === 'action' && !isInBook(first)
-			: !hasRole(second.terms, 'link', 'a');
+			: !hasRole(second.terms, 'link') && (isTimed(second) || !hasRole(second.terms, 'a'));
 	return !isArticle(second.terms[0]) && !isTask(second) && !first.terms.some(isAmount) && !hasRole(first.terms, 'a');
 };
 

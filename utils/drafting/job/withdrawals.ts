@@ -12,7 +12,8 @@ const targetOf = (job: Job, clause: Mention): Mention | undefined => {
 	if (!last || last.wanted || last.mood === 'refusal') return last;
 	// "The fridge is brand new, take that off" reaches the earlier line through the remark.
 	const requested = recent(job).find(({ wanted, sentence }) => wanted && sentence === clause.sentence);
-	return antecedentOf(job, last) ?? (hasRole(last.terms, 'thing', 'place') ? last : (requested ?? last));
+	const namesSubject = hasRole(last.terms, 'thing', 'place') && last.terms[0]?.role !== 'link';
+	return (namesSubject ? antecedentOf(job, last) : requested) ?? last;
 };
 
 /** "No trip charge", "scratch the dimmer", "leave that off". */

@@ -43,5 +43,7 @@ export const GRAMMAR = {
 		out of the book, will, would, should, might, may, could, can, worth, done, stuff, etc, whole, entire, way,
 		everywhere, anywhere, somewhere, forever, nonstop, anyways, indeed, perhaps, kinda, sorta, lol, btw, fyi, pls, plz,
 		no problem, no big deal, no rush, not bad, while i'm in there, while i'm there, while i'm here, while i'm at it,
-		while we're at it, while we're there, might as well, that's it, that's all, that's everything, can't forget that`,
+		while we're at it, while we're there, might as well, that's it, that's all, that's everything, that covers it, that should do it, that'll do it, that does it,
+		that's about it, to be honest, i'll be honest, in the meantime, and whatnot, and such, and so on, by the way, just in case,
+		to be safe, while i'm up there, while i was there, while i'm down there, while we're here, can't forget that`,
 } as const;

@@ -1,3 +1,5 @@
+import { wordSet } from './lists';
+
 export interface Unit {
 	name: string;
 	/**
@@ -97,9 +99,12 @@ export const METERED_UNITS: readonly string[] = [
 	'square',
 ];
 
+const COWORKERS = wordSet(
+	'guy person partner helper apprentice cleaner tech painter son daughter brother sister wife husband',
+);
+
 /** Ways to say that two people work, with no number in them. */
-export const CREWS_OF_TWO = `
-	me and another guy, me and one other guy, me and one guy, me and a guy, me and my guy, me and my partner,
-	me and one other person, me and another cleaner, me and one other cleaner, my partner and i, me plus one, me and my helper, me and the helper,
-	me and a helper, my helper and i, me and my apprentice, me and the apprentice, my apprentice and i
-`;
+export const CREWS_OF_TWO: readonly string[] = [...COWORKERS].flatMap((coworker) => [
+	`my ${coworker} and i`,
+	...['my', 'the', 'a', 'one', 'another', 'one other'].map((determiner) => `me and ${determiner} ${coworker}`),
+]);

@@ -1,0 +1,131 @@
+import { isKnownWord } from '@/utils/text/lexicon';
+import { hasRole, isFigure } from '@/utils/text/terms';
+import { EACH } from '@/utils/text/units';
+import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
+import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
+import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
+import { WHOLE_THINGS } from '../book/fit';
+import { subjectOf } from '../book/subject';
+import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mention } from './mention';
+
+const namesWork = (mention: Mention): boolean => {
+	const { core } = subjectOf(mention.terms);
+	return (
+		isInBook(mention) || hasRole(core, 'thing', 'action') || (hasRole(core, 'place') && hasRole(mention.terms, 'count'))
+	);
+};
+
+const saysNew = ({ terms }: Mention): boolean => subjectOf(terms).core.some(({ text }) => text === 'new');
+
+/** True when the clause holds the whole name of a task or a fee. */
+const saysCompleteName = ({ terms, match }: Mention): boolean => match.full && terms.some(({ name }) => name?.complete);
+
+/** "The evaporator fan is seized". */
+const isFailedPart = ({ terms, match }: Mention): boolean => {
+	const [entry, ...otherEntries] = match.entries;
+	if (!match.full || entry?.item.kind !== 'material' || entry.unit !== EACH || otherEntries.length > 0) return false;
+	const { core, head } = subjectOf(terms);
+	const isPart = core.filter(({ name }) => name).length > 1 || !WHOLE_THINGS.has(head?.key ?? '');
+	return isPart && terms.some(({ text }) => TERMINAL_FAULTS.has(text)) && !hasRole(terms, 'not', 'person');
+};
+
+/** A noun phrase in parentheses, or one that only ends a remark: "the granules are all in [the gutters]". */
+const isNote = ({ opener, terms, sentence }: Mention, previous: Mention | undefined): boolean => {
+	const continuesRemark = previous?.wanted === false && previous.mood === 'remark' && previous.sentence === sentence;
+	return opener.at(-1)?.text === '(' || (continuesRemark && opener.length === 0 && terms[0]?.role === 'the');
+};
+
+/** A noun phrase that opens a sentence only to say what follows is about: "[Main room], I'm counting ten lights". */
+const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
+	const { terms, sentence } = mention;
+	if (!next || previous?.sentence === sentence || hasRole(terms, 'a', 'action') || saysNew(mention)) return false;
+	const separator = next.opener.map(({ text }) => text).join('');
+	if (next.sentence === sentence) return separator === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person');
+	const namesSite = hasRole(terms, 'place') || WHOLE_THINGS.has(subjectOf(terms).head?.key ?? '');
+	return !previous && separator.startsWith('.') && !isInBook(mention) && namesSite;
+};
+
+const isRequestedOrder = (mention: Mention): boolean => {
+	if (isInBook(mention) || isTimed(mention) || isPriced(mention)) return true;
+	const hasEvidence =
+		namesGoods(mention) || isTask(mention) || saysNew(mention) || hasRole(mention.terms, 'a', 'count', 'measure');
+	return namesWork(mention) && (hasEvidence || mention.mood === 'unpriced');
+};
+
+const isRequestedListItem = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
+	const { terms, opener, sentence, match } = mention;
+	if (match.full || isPriced(mention) || isTimed(mention)) return true;
+	if (amountsOf(mention).length > 0) return namesWork(mention);
+	if (isNote(mention, previous) || isTopic(mention, previous, next) || !namesWork(mention)) return false;
+	if (isInBook(mention) || saysNew(mention)) return true;
+
+	const continuesTalk =
+		previous?.wanted === false && previous.sentence === sentence && opener.length === 1 && hasRole(opener, 'and');
+	const isHeading = next?.sentence === sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
+	return !continuesTalk && !isHeading && (namesGoods(mention) || isTask(mention) || hasRole(terms, 'a'));
+};
+
+const isRequestedReport = (mention: Mention): boolean => {
+	const { terms, match } = mention;
+	const hasAmount = amountsOf(mention).length > 0;
+	if (isPriced(mention) || isTimed(mention) || saysCompleteName(mention)) return true;
+	if (isInBook(mention)) return hasAmount || (match.full && !hasRole(terms, 'person'));
+	return (
+		(isTask(mention) && !hasRole(terms, 'talk')) ||
+		saysNew(mention) ||
+		(hasAmount && isKnownWord(subjectOf(terms).head?.text ?? ''))
+	);
+};
+
+/** True when the hours of a remark are work: "labor is three hours", but not "she waited three hours". */
+const isWorkTime = (mention: Mention): boolean => {
+	const { terms } = mention;
+	if (hasRole(terms, 'labor', 'action', 'crew')) return true;
+	const talk = terms.filter(
+		({ role, text }) => role === 'talk' && !CALENDAR_WORDS.has(text) && !/^(was|were|worked|stayed)$/.test(text),
+	);
+	if (talk.length > 0 || hasRole(terms, 'person', 'fault')) return false;
+	return terms[0]?.role === 'duration' || namesGoods(mention) || hasRole(terms, 'link', 'speaker');
+};
+
+/** True when a remark that names a price book item in full asks for that item. */
+const isRequestedItem = (mention: Mention): boolean => {
+	const { terms, match } = mention;
+	if (match.entries.every(({ item }) => item.kind === 'fee')) return true;
+	if (hasRole(terms, 'fault', 'existing', 'not')) return false;
+
+	const nameIndex = terms.findIndex(({ name }) => name);
+	const [lead, rest] = [terms.slice(0, Math.max(nameIndex, 0)), terms.slice(Math.max(nameIndex, 0))];
+	const predicate = rest.filter(({ name }) => !name).slice(0, 2);
+	if (predicate.some(({ text }) => APPROVAL_WORDS.has(text) || text === 'was') && !isTask(mention)) return false;
+	if (saysCompleteName(mention) && (isTask(mention) || !(hasRole(rest, 'link') || hasRole(lead, 'preposition'))))
+		return true;
+
+	// "Use the green products", "we'll try the leak sealant".
+	const isObjectOfVerb = hasRole(lead, 'want') || lead.some(({ text }) => WEAK_REQUEST_VERBS.has(text));
+	if (isObjectOfVerb) return !hasRole(lead, 'person', 'preposition');
+	// "Media filter every three months".
+	return lead.every(({ role }) => role === 'a') && rest.filter(({ name }) => name).length > 1 && !hasRole(rest, 'link');
+};
+
+const isRequestedRemark = (mention: Mention): boolean => {
+	if (isPriced(mention) && (namesWork(mention) || hasRole(subjectOf(mention.terms).core, 'labor', 'place')))
+		return true;
+	if (isTimed(mention)) return isWorkTime(mention) || (!mention.match.byDefault && saysCompleteName(mention));
+	return isInBook(mention) && (amountsOf(mention).length > 0 || (mention.match.full && isRequestedItem(mention)));
+};
+
+/** True when `mention` asks for work or goods, and false when it only talks about them. */
+export const isRequested = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
+	const { terms, mood } = mention;
+	if (hasRole(terms, 'price') || isFailedPart(mention)) return true;
+
+	// "They're getting replaced" has a verb and no object.
+	const lacksObject =
+		subjectOf(terms).core.every(({ role }) => role === 'action') && !isInBook(mention) && !terms.some(isFigure);
+	if (lacksObject && hasRole(terms, 'link', 'person', 'pronoun') && terms[0]?.role !== 'the') return false;
+
+	if (mood === 'order' || mood === 'unpriced') return isRequestedOrder(mention);
+	if (mood === 'list') return isRequestedListItem(mention, previous, next);
+	return mood === 'report' ? isRequestedReport(mention) : isRequestedRemark(mention);
+};
