@@ -1,16 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Contact } from '@/types/customer';
 import { redactJobText } from '@/utils/privacy';
+import { readCases } from './cases';
+import { scorePassRate, type Score } from './score';
 
-interface Score {
-	name: string;
-	value: number;
-	target: string;
-	met: boolean;
-}
-
-export interface RedactionCase {
+interface RedactionCase {
 	text: string;
 	customer?: Partial<Contact> | null;
 	otherCustomers?: Partial<Contact>[];
@@ -19,69 +12,60 @@ export interface RedactionCase {
 	mustStayUnchanged?: boolean;
 }
 
-interface Verdict {
-	sent: string;
+interface CaseResult {
+	redactedText: string;
 	leaked: string[];
 	lost: string[];
+	/** The saved details that the original text contains letter for letter. */
+	exactDetails: string[];
 }
 
-const readCases = (path: string): RedactionCase[] =>
-	existsSync(path)
-		? readFileSync(path, 'utf8')
-				.trim()
-				.split('\n')
-				.map((line) => JSON.parse(line))
-		: [];
+const TARGET_PERCENT = 95;
 
-const holdsWords = (text: string, words: string): boolean =>
-	new RegExp(`(?<![\\p{L}\\d])${words.trim().replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}(?![\\p{L}\\d])`, 'iu').test(text);
+/** Matches whole words, in any case. */
+const containsPhrase = (text: string, phrase: string): boolean =>
+	new RegExp(`(?<![\\p{L}\\d])${phrase.trim().replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}(?![\\p{L}\\d])`, 'iu').test(text);
 
-export const judgeRedaction = (sample: RedactionCase): Verdict => {
-	const { text, customer = null, otherCustomers = [], mustNotAppear = [], mustKeep = [] } = sample;
-	const sent = redactJobText(text, customer, otherCustomers).text;
+const runCase = (testCase: RedactionCase): CaseResult => {
+	const { text, customer = null, otherCustomers = [], mustNotAppear = [], mustKeep = [] } = testCase;
+	const redactedText = redactJobText(text, customer, otherCustomers).text;
 	return {
-		sent,
-		leaked: mustNotAppear.filter((words) => holdsWords(sent, words)),
-		lost: (sample.mustStayUnchanged ? [text] : mustKeep).filter((words) => !sent.includes(words)),
+		redactedText,
+		leaked: mustNotAppear.filter((phrase) => containsPhrase(redactedText, phrase)),
+		lost: (testCase.mustStayUnchanged ? [text] : mustKeep).filter((phrase) => !redactedText.includes(phrase)),
+		exactDetails: [customer, ...otherCustomers]
+			.flatMap((contact) => [contact?.name ?? '', contact?.phone ?? '', contact?.email ?? '', contact?.address ?? ''])
+			.filter((detail) => detail && containsPhrase(text, detail))
+			// `mustNotAppear` decides a detail that may also name the job: one word, or the "jack post" of Jack Post.
+			.filter((detail) => /\P{L}/u.test(detail) && !mustKeep.some((phrase) => containsPhrase(phrase, detail))),
 	};
 };
 
-const share = (name: string, results: boolean[], least: number): Score[] => {
-	if (results.length === 0) return [];
-	const value = (100 * results.filter(Boolean).length) / results.length;
-	return [{ name, value, target: least === 100 ? 'all' : `${least}% or more`, met: value >= least }];
+const scoreResults = (name: string, results: CaseResult[], getErrors: (result: CaseResult) => string[]): Score[] => {
+	const failures = results
+		.filter((result) => getErrors(result).length > 0)
+		.map((result) => `${JSON.stringify(getErrors(result))} in ${JSON.stringify(result.redactedText)}`);
+	return scorePassRate(name, failures, results.length, TARGET_PERCENT);
 };
 
-/** For each saved detail that the text holds letter for letter, whether it went. One word may also be a job word. */
-const exactDetailsGone = (sample: RedactionCase): boolean[] => {
-	const { sent } = judgeRedaction(sample);
-	return [sample.customer, ...(sample.otherCustomers ?? [])]
-		.flatMap((customer) => [customer?.name, customer?.phone, customer?.email, customer?.address])
-		.flatMap((detail) =>
-			detail && /\P{L}/u.test(detail) && holdsWords(sample.text, detail) ? !holdsWords(sent, detail) : [],
-		);
+const scoreExactDetails = (results: CaseResult[]): Score[] => {
+	const leakedDetails = results.flatMap(({ exactDetails, redactedText }) =>
+		exactDetails.filter((detail) => containsPhrase(redactedText, detail)),
+	);
+	const detailCount = results.flatMap(({ exactDetails }) => exactDetails).length;
+	return scorePassRate('Redaction: exact details removed', leakedDetails, detailCount, 100);
 };
 
-export const scoreRedaction = (folder: string): Score[] => {
-	const texts = readCases(join(folder, 'redaction.jsonl'));
-	const verdicts = texts.map(judgeRedaction);
-	const whollyRight = (file: string): boolean[] =>
-		readCases(join(folder, file))
-			.map(judgeRedaction)
-			.map(({ leaked, lost }) => leaked.length + lost.length === 0);
+/** Scores whichever of redaction.jsonl, phone-or-price.jsonl and contacts.jsonl are in `directory`. */
+export const scoreRedaction = (directory: string): Score[] => {
+	const runFile = (fileName: string): CaseResult[] => readCases<RedactionCase>(directory, fileName).map(runCase);
+	const getAllErrors = ({ leaked, lost }: CaseResult): string[] => [...leaked, ...lost];
+	const results = runFile('redaction.jsonl');
 	return [
-		...share(
-			'Redaction: texts with nothing leaked',
-			verdicts.map(({ leaked }) => leaked.length === 0),
-			95,
-		),
-		...share('Redaction: exact details removed', texts.flatMap(exactDetailsGone), 100),
-		...share(
-			'Redaction: texts with the job intact',
-			verdicts.map(({ lost }) => lost.length === 0),
-			95,
-		),
-		...share('Redaction: phones told from prices', whollyRight('phone-or-price.jsonl'), 95),
-		...share('Contacts removed', whollyRight('contacts.jsonl'), 95),
+		...scoreResults('Redaction: texts with nothing leaked', results, ({ leaked }) => leaked),
+		...scoreExactDetails(results),
+		...scoreResults('Redaction: texts with the job intact', results, ({ lost }) => lost),
+		...scoreResults('Redaction: phones told from prices', runFile('phone-or-price.jsonl'), getAllErrors),
+		...scoreResults('Contacts removed', runFile('contacts.jsonl'), getAllErrors),
 	];
 };

@@ -16,12 +16,16 @@ const redactTexts = (
 	customer: Details | null,
 	others: readonly Details[],
 ): Map<string, string> => {
-	const readings = [...new Set(texts)].map((text) => ({ text, words: readWords(text) }));
+	const readings = [...new Set(texts)].map((original) => {
+		// A combining accent can end a token, so text and saved details are both compared in composed form.
+		const text = original.normalize('NFC');
+		return { original, text, words: readWords(text) };
+	});
 	const { names, phones, email, addresses } = readCustomers(readings, customer, others);
 	const verbatimDetails = readVerbatimDetails(customer);
 	return new Map(
-		readings.map(({ text, words }) => [
-			text,
+		readings.map(({ original, text, words }) => [
+			original,
 			blankOut(text, [
 				...findEmails(text, words, email),
 				...findPhones(text, words, phones),

@@ -16,7 +16,7 @@ interface VerbatimDetail {
 /** The details of `customer` that cannot be confused with the job, unlike the address "Back lot" or "12 Oak". */
 export const readVerbatimDetails = (customer: Details | null): VerbatimDetail[] =>
 	KINDS.flatMap((kind) => {
-		const words = readWords(customer?.[kind] ?? '');
+		const words = readWords(customer?.[kind]?.normalize('NFC') ?? '');
 		const characters = words.map(({ key }) => key).join('');
 		const isJobPhrase = words.length <= 2 && words.some(({ sense }) => sense === 'job');
 		return characters.length < MIN_DETAIL_LENGTH || isJobPhrase ? [] : { kind, characters };

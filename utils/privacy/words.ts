@@ -49,7 +49,7 @@ export const readWords = (text: string): Word[] =>
 /** The keys of `readWords` alone. It runs for many saved customers, so plain words skip the tokenizer. */
 export const readKeys = (text: string): string[] =>
 	/[^\w &,.#-]|[,.]\d/.test(text)
-		? tokenize(text).flatMap((token) => (token.kind === 'mark' ? [] : keyOf(token.text)))
+		? tokenize(text.normalize('NFC')).flatMap((token) => (token.kind === 'mark' ? [] : keyOf(token.text)))
 		: (text.toLowerCase().match(/[a-z]+|\d+/g) ?? []);
 
 /** Stands past either end of the text, so that looking around a word needs no check. */

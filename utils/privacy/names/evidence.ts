@@ -127,6 +127,12 @@ export const hasTitle = (words: readonly Word[], index: number): boolean =>
 export const hasHonorific = (words: readonly Word[], index: number): boolean =>
 	hasTitle(words, index) || followsOne(words, index, AMBIGUOUS_TITLES);
 
+/** The word at `index` is the surname in "V. Hall". */
+export const hasLeadingInitial = (words: readonly Word[], index: number): boolean => {
+	const { capital, gap } = wordAt(words, index);
+	return capital && /^\. ?$/.test(gap) && isInitial(wordAt(words, index - 1));
+};
+
 /** "estimate for X", "her husband X", "the tenant is X". */
 const hasIntroduction = (words: readonly Word[], index: number): boolean => {
 	if (followsOne(words, index, ROLES)) return !wordAt(words, index - 1).possessive;
@@ -152,7 +158,7 @@ export const scoreContext = (words: readonly Word[], candidate: Candidate, style
 		isFirstWord: index === 0,
 		isPossessive: wordAt(words, nextIndex - 1).possessive,
 		isIntroduced: hasIntroduction(words, index),
-		followsInitial: word.capital && /^\. ?$/.test(word.gap) && isInitial(wordAt(words, index - 1)),
+		followsInitial: hasLeadingInitial(words, index),
 		isProductName:
 			/^(?:a|an|new)$/.test(before.key) ||
 			(before.capital && (before.sense === 'brand' || isInTradePhrase(words, index - 1))),

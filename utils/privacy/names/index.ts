@@ -2,7 +2,7 @@ import { DETERMINERS } from '../vocabulary/everyday';
 import { NAME_HOMOGRAPHS } from '../vocabulary/givenNames';
 import { cover, runsOn, wordAt, type Finding, type Word } from '../words';
 import { matchChosenName, type PartMatch } from './chosen';
-import { hasHonorific, type TextStyle } from './evidence';
+import { hasHonorific, hasLeadingInitial, type TextStyle } from './evidence';
 import { continuesName, isLinked, startsNextName } from './neighbors';
 import { scoreName } from './odds';
 import { findFullNames, type SavedNames } from './saved';
@@ -120,7 +120,8 @@ export const findNames = (words: readonly Word[], names: SavedNames, style: Text
 	extendNamesForward(words, matches, labels, names, style);
 	return labels.flatMap((kind, index) => {
 		if (!kind) return [];
-		const { start, end } = cover(kind, words, hasHonorific(words, index) ? index - 1 : index, index + 1);
+		const hasPrefix = hasHonorific(words, index) || hasLeadingInitial(words, index);
+		const { start, end } = cover(kind, words, hasPrefix ? index - 1 : index, index + 1);
 		return { kind, start, end: wordAt(words, index).possessive ? end - "'s".length : end };
 	});
 };

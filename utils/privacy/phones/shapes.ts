@@ -34,6 +34,9 @@ const isSpokenPhone = (groups: Groups, announced: boolean): boolean => {
 	return starts.has(length - 4) && (announced || digitsOf(oneByOne).length >= 3);
 };
 
+export const isDigitByDigit = (groups: Groups): boolean =>
+	groups.length >= 7 && groups.every(({ digits }) => digits.length === 1);
+
 /** In "five twenty, five five five ...", the area code 520 and the next digit are read as 5 and 25: nine digits in all. */
 const hasRoundAreaCode = (groups: Groups): boolean =>
 	digitsOf(groups).length === 9 &&
@@ -44,13 +47,10 @@ const hasRoundAreaCode = (groups: Groups): boolean =>
 export const isDomesticPhone = (groups: Groups, announced: boolean): boolean =>
 	hasRoundAreaCode(groups) ||
 	(/^(?:1?\d{3})?\d{7}$/.test(digitsOf(groups)) &&
-		(isWrittenPhone(groups, announced) || isSpokenPhone(groups, announced)));
+		(isDigitByDigit(groups) || isWrittenPhone(groups, announced) || isSpokenPhone(groups, announced)));
 
 /** Nothing but a phone number is written `614-555-0143`, whatever stands around it. */
 export const isUnmistakable = (groups: Groups): boolean => /^\d{3}[-.)]+ ?\d{3}[-.]\d{4}$/.test(asWritten(groups));
-
-export const isDigitByDigit = (groups: Groups): boolean =>
-	groups.length >= 7 && groups.every(({ digits }) => digits.length === 1);
 
 const DATE_OR_DECIMAL = /^(?:\d\d?([-./])\d\d?\1(?:\d\d){1,2}|\d{4}-\d\d-\d\d|\d+\.\d\d?)(?![-./\d])/;
 
