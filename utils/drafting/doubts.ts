@@ -1,4 +1,5 @@
 import { hasRole, isNaming, isPlural } from '@/utils/text/terms';
+import { EACH } from '@/utils/text/units';
 import { subjectOf } from './book/subject';
 import { amountsOf, isTimed, type Mention } from './job/mention';
 import { getRatio, type Pricing } from './pricing';
@@ -9,6 +10,9 @@ type Doubt = (mention: Mention, pricing: Pricing) => boolean;
 const MAX_PRICE_RATIO = 5;
 /** A whole number with no currency below this is more often a count than a price. */
 const MIN_BARE_PRICE = 5;
+/** More than this many of an item that costs more than `MAX_BULK_PRICE` is probably a misread price or rating. */
+const MAX_PLAUSIBLE_COUNT = 75;
+const MAX_BULK_PRICE = 20;
 
 /** "Showed up at 10". */
 const hasNoSubject: Doubt = (mention, { amount }) =>
@@ -22,11 +26,26 @@ const hasImplausiblePrice: Doubt = ({ match }, { price, spoken: [value] }) => {
 	return value < MIN_BARE_PRICE && /^(\d|[a-z]+)$/.test(price.text);
 };
 
-/** "Filter drier, seven pounds": a measure or duration that the line does not use belongs to something else. */
-const hasUnusedAmount: Doubt = (mention, { amount, price }) =>
+/** Hours that the line does not use belong to other work. */
+const hasUnusedDuration: Doubt = (mention, { amount, price }) =>
 	amountsOf(mention).some(
 		(other) => other.start !== amount?.start && other.role === 'duration' && (!price || amount !== null),
 	);
+
+/** "Two pop-ups" priced as one: a count that opens the phrase is the quantity. */
+const hasUnusedCount: Doubt = ({ terms }, { amount, price }) =>
+	!amount &&
+	!price &&
+	terms.find((term) => isNaming(term) || term.role === 'count')?.role === 'count' &&
+	!hasRole(subjectOf(terms).core.slice(0, 1), 'place');
+
+/** "240 circuits". */
+const hasImplausibleCount: Doubt = (_, { amount, price, entry }) =>
+	amount?.role === 'count' &&
+	!price &&
+	entry?.unit === EACH &&
+	amount.value > MAX_PLAUSIBLE_COUNT &&
+	entry.item.price > MAX_BULK_PRICE;
 
 /** "Wax rings", with no count. */
 const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
@@ -42,7 +61,15 @@ const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
 const isHypothetical: Doubt = ({ mood, terms }, { price }) =>
 	price !== null && mood === 'remark' && hasRole(terms, 'pronoun') && terms.some(({ text }) => text === 'would be');
 
-const DOUBTS = [hasNoSubject, hasImplausiblePrice, hasUnusedAmount, hasUncountedPlural, isHypothetical];
+const DOUBTS = [
+	hasNoSubject,
+	hasImplausiblePrice,
+	hasImplausibleCount,
+	hasUnusedDuration,
+	hasUnusedCount,
+	hasUncountedPlural,
+	isHypothetical,
+];
 
 /** True when the reading of `mention` is too weak for the drafter to price it. The guard still accepts a model that agrees with it. */
 export const isDoubtful: Doubt = (mention, pricing) => DOUBTS.some((hasDoubt) => hasDoubt(mention, pricing));

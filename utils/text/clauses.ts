@@ -49,7 +49,7 @@ export const splitClauses = (terms: readonly Term[]): Clause[] => {
 		}
 		const last = clause.terms.at(-1);
 		const after = terms.slice(at + 1, at + 1 + LOOK_AHEAD);
-		const isNew = last && startsClause({ said: clause.terms, last, term, after, runOn: runOns.has(term) });
+		const isNew = last && startsClause({ clause: clause.terms, last, term, after, runOn: runOns.has(term) });
 		if (isNew || clause.terms.length >= LONGEST_CLAUSE) close();
 		clause.terms.push(term);
 	});

@@ -1,8 +1,10 @@
+import { CATEGORIES } from './lexicon';
 import {
 	hasRole,
 	isAmount,
 	isArticle,
 	isBreak,
+	isFigure,
 	isModifier,
 	isNaming,
 	isNoun,
@@ -37,8 +39,17 @@ const phraseAfter = (after: readonly Term[]): Term[] => {
 		const hasNoun = phrase.some(isNoun);
 		const describes =
 			!hasNoun && (isModifier(term) || term.role === 'measure' || (term.role === 'bare' && term.value % 1 > 0));
-		const isNominal = term.role === 'action' && (phrase.length > 0 || isPlural(term) || term.name !== undefined);
-		if (!describes && !isNoun(term) && !isNominal && !(hasNoun && term.text === '/')) break;
+		const isNominal =
+			term.role === 'action' &&
+			(phrase.length > 0 || isPlural(term) || term.name !== undefined || CATEGORIES.has(after[1]?.key ?? ''));
+		if (
+			!describes &&
+			!isNoun(term) &&
+			!isNominal &&
+			!(term.role === 'particle' && isPlural(term)) &&
+			!(hasNoun && term.text === '/')
+		)
+			break;
 		phrase.push(term);
 		if (!describes && isPlural(term)) break;
 	}
@@ -55,7 +66,12 @@ const isDateOrTime = (figure: Figure, { before: [last, earlier], after }: Around
 		last?.text === 'at' &&
 		after.slice(0, 3).some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
 	const followsDate = fitsClock && last?.text === 'at' && precedesTime(earlier) && !/\./.test(figure.text);
-	return isYear || isTimeOfDay || followsDate || (!!lead && CALENDAR_WORDS.has(lead.text));
+	return (
+		isYear ||
+		isTimeOfDay ||
+		followsDate ||
+		(!!lead && CALENDAR_WORDS.has(lead.text) && (lead.role !== 'place' || (figure.value <= 12 && !isNoun(after[0]))))
+	);
 };
 
 /** "Moen 1225 cartridge", "K-3999", "unit 12". */
@@ -71,15 +87,15 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	const [last] = around.before;
 	const [next, afterNext] = around.after;
 	const phrase = phraseAfter(around.after);
-	const noun = phrase.findLast((term) => !isModifier(term));
-	const countsPlural = noun !== undefined && isPlural(noun);
+	const noun = phrase.findLast((term) => !isModifier(term) && term.role !== 'particle');
+	const countsPlural = phrase.some((term) => !isModifier(term) && !isFigure(term) && isPlural(term));
 
 	if (last?.text === 'of' && around.before[1]?.role === 'measure') return { role: 'size' };
 	// In "two 240 circuits" the first number counts and the second is a rating.
-	if (last?.role === 'count' && countsPlural && !isNoun(around.before[1])) return { role: 'size' };
+	if (last?.role === 'count' && countsPlural && (!isNoun(around.before[1]) || figure.name)) return { role: 'size' };
 	const precedesRating =
 		next?.role === 'bare' && figure.value < next.value && phraseAfter(around.after.slice(1)).some(isPlural);
-	if (precedesRating && !isNoun(last)) return { role: 'count' };
+	if (precedesRating && (!isNoun(last) || next.name)) return { role: 'count' };
 	if (next?.role === 'each') return { role: 'price', unit: EACH };
 	if (last?.text === 'x' && (isAmount(around.before[1]) || /\.\d\d$/.test(figure.text)))
 		return { role: 'price', unit: EACH };
@@ -102,7 +118,10 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 
 	// With no pause to go by, "tailpiece nine supply line" is a price, and "tailpiece nine supply lines" a count.
 	const mayEndThing =
-		isNoun(last) || last?.role === 'action' || leadsPrice(last) || /^(at|@|for)$/.test(last?.text ?? '');
+		(isNoun(last) && !(last?.role === 'place' && next?.name && figure.value < 20)) ||
+		last?.role === 'action' ||
+		leadsPrice(last) ||
+		/^(at|@|for)$/.test(last?.text ?? '');
 	const startsNextStatement = /^(are|were|come to|came to|run)$/.test(around.after[phrase.length]?.text ?? '');
 	const isCountable =
 		figure.asCents === null &&
@@ -112,7 +131,11 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 			(startsNextStatement || figure.value >= MIN_UNLIKELY_COUNT)
 		);
 	const agrees = figure.value === 1 || (countsPlural && isCountable);
-	if (phrase.length > 0 && Number.isInteger(figure.value) && (agrees || !mayEndThing))
+	if (
+		phrase.length > 0 &&
+		Number.isInteger(figure.value) &&
+		(agrees || (!mayEndThing && (countsPlural || figure.value < MIN_UNLIKELY_COUNT)))
+	)
 		return { role: 'count', unit: noun?.key };
 
 	if (last?.text === 'for all') return { role: 'other' };

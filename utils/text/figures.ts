@@ -69,7 +69,7 @@ const readRate = (tokens: readonly Token[], at: number): { unit: string; next: n
 	const word = textAt(tokens, at);
 	const noun = tokens[at + 1];
 	const isArticle = ARTICLES.has(word) && !tokens[at]?.joined;
-	if (!isArticle && word !== 'per' && word !== '/') return null;
+	if ((!isArticle && word !== 'per' && word !== '/') || unitAt(tokens, at)) return null;
 	if (noun?.kind !== 'word') return word === 'per' ? { unit: EACH, next: at + 1 } : null;
 
 	const unit = unitAt(tokens, at + 1);
@@ -80,7 +80,9 @@ const readRate = (tokens: readonly Token[], at: number): { unit: string; next: n
 	}
 	const { role, key, next } = senseAt(tokens, noun, at + 1);
 	if (role === 'each') return { unit: EACH, next };
-	const wasCounted = tokens.slice(Math.max(0, at - RECENT_TOKENS), at).some(({ text }) => text === `${noun.text}s`);
+	const wasCounted = tokens
+		.slice(Math.max(0, at - RECENT_TOKENS), at)
+		.some(({ text }) => text.endsWith(`${noun.text}s`));
 	const endsPhrase = tokens[next]?.kind === 'mark' && role !== 'filler';
 	return !isArticle || wasCounted || endsPhrase ? { unit: key, next } : null;
 };

@@ -23,6 +23,8 @@ export const keyOf = (phrase: string): string => stemmer(phrase.replaceAll(' ', 
 
 export const keySet = (phrases: Iterable<string>): ReadonlySet<string> => new Set([...phrases].map(keyOf));
 
+export const CATEGORIES = keySet(wordSet(CATEGORY_NOUNS));
+
 const entries = (role: WordRole, phrases: Iterable<string>): Entry[] =>
 	[...phrases].map((phrase) => [phrase, { role, key: keyOf(phrase) }]);
 

@@ -1,5 +1,4 @@
-import { CATEGORIES } from '@/utils/text/boundaries';
-import { isEverydayWord, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
+import { CATEGORIES, isEverydayWord, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
 import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { FIXTURES, UPGRADES } from '@/utils/text/vocabulary/goods';

@@ -1,6 +1,5 @@
 import type { BookItem } from '@/types/api';
-import { CATEGORIES } from '@/utils/text/boundaries';
-import { isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
+import { CATEGORIES, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
 import { scanTerms } from '@/utils/text/scan';
 import { isFigure, roleTest, type Figure, type Term } from '@/utils/text/terms';
 import { wordSet } from '@/utils/text/vocabulary/lists';

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@/utils/text/boundaries';
+import { CATEGORIES } from '@/utils/text/lexicon';
 import { isFigure, isModifier, isNaming, isNoun, type Term } from '@/utils/text/terms';
 
 /** What some words are about. In "replace the brass valve under the sink", the core ends at "valve", its head. */

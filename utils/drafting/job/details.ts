@@ -57,7 +57,7 @@ const topicOf = (job: Job, clause: Mention): Mention | undefined => {
 	// "It's a Grohe" describes the topic and does not replace it.
 	if (asked?.sentence === last.sentence && /^(it|they)('|$)/.test(last.terms[0]?.text ?? '')) return asked;
 	const named = [last, ...earlier.slice(0, 3)].find(
-		(mention) => mention.wanted || namesGoods(mention) || hasRole(mention.terms, 'labor', 'crew'),
+		(mention) => mention.wanted || namesGoods(mention) || hasRole(mention.terms, 'labor', 'crew', 'action'),
 	);
 	return named && (named.sentence === last.sentence || !isPriced(named)) ? named : last;
 };
@@ -107,7 +107,10 @@ const hours: Rule = (job, clause) => {
 		beforeLast !== undefined && isOpen(beforeLast) && isTask(beforeLast) && hasRole(last.opener, 'and');
 	const isJob = isTask(last)
 		? !isBilledApart
-		: !isInBook(last) && last.sentence === clause.sentence && (amountsOf(last).length === 0 || isSecondObject);
+		: (last.wanted || !hasRole(last.terms, 'link')) &&
+			!isInBook(last) &&
+			last.sentence === clause.sentence &&
+			(amountsOf(last).length === 0 || isSecondObject);
 	return isJob && append(job, last, clause);
 };
 

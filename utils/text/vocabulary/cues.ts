@@ -2,7 +2,7 @@
 export const CUES = {
 	want: `
 		need, needs, needed, want, wants, add, adds, adding, added, add on, add in, gets, get, getting, do, doing, did, i'll,
-		we'll, i will, we will, let's, going to, gonna, got to, gotta, have to, has to, figure, figuring, charge her,
+		we'll, i will, we will, let's, going to, gonna, got to, gotta, have to, has to, had to, ended up, figure, figuring, charge her,
 		charge him, charge them, charge for, charging, bill, billing, include, includes, including, put, putting, put down,
 		put me down for, throw in, throw on, toss in, tack on, start with, starting with, go with, going with, went with,
 		let's go, looking at, looking for, quote for, quoting, estimate for, invoice for, order, grab a, pick up, used, using,
