@@ -2,18 +2,20 @@ import type { Contact } from '@/types/customer';
 import { cellAt, firstFilled, type Row } from './rows';
 import { columnsNamed } from './table';
 
+export const CUSTOMERS_HEADER = ['Name', 'Phone', 'Email', 'Address'];
+
 export const CONTACT_HEADERS = {
-	name: [/^((customer|client)(s|(display|full)?name)?|(display)?names?)$/, /^(fullname|contact(name)?)$/],
+	name: [/^((customer|client)(s|(display|full)?name)?|(display|your)?names?)$/, /^(fullname|contact(name)?)$/],
 	first: [/^(customer|client|contact)?(first|given|fore)(name)?$/],
 	middle: [/^(middle|additional)name$/],
 	last: [/^(customer|client|contact)?(last(name)?|(family|sur)name)$/],
 	company: [/^(company|business|organi[sz]ation1?)(name)?$/],
 	phone: [
-		/^(main|primary|customer|client|contact)?((tele)?phone|tel)1?(numbers?|no|value)?$|^contactnumber$/,
+		/^(main|primary|your|customer|client|contact)?((tele)?phone|tel)1?(numbers?|no|value)?$|^contactnumber$/,
 		/^(mobile|cell)(phone)?(numbers?|no)?$/,
 		/^((home|work|business|office|other|alt)(phone|number)|phone\d)(numbers?|value)?$/,
 	],
-	email: [/^(main|primary|customer|client|contact|home|work)?email\d?(s|address(es)?|value)?$/],
+	email: [/^(main|primary|your|customer|client|contact|home|work)?email\d?(s|address(es)?|value)?$/],
 	address: [/^(billing|service|street|home)?address$/],
 };
 
@@ -31,7 +33,7 @@ const ADDRESS_PREFIXES = [
 const ADDRESS_PARTS = {
 	whole: [/^(formatted|fulladdress)$/],
 	street: [/^((address)?street|(street)?address)(line)?\d?$|^[2-5]$/, /^(apt|suite|extendedaddress|pobox)$/],
-	city: [/^(address)?(city|town|suburb|citytown)$/],
+	city: [/^(address)?(city|town|suburb|citytown|citystate(zip)?)$/],
 	state: [/^(address)?(state|province|region){1,2}$/],
 	zip: [/^(address)?(zip|postal|zippostal|post)(code)?$/],
 	country: [/^(address)?country(region)?$/],
@@ -43,13 +45,17 @@ const joined = (parts: readonly string[], separator: string): string => parts.fi
 const firstValue = (row: Row, columns: readonly number[]): string =>
 	firstFilled(row, columns).split(/ ?:::/, 1)[0] ?? '';
 
-const addressReader = (labels: readonly string[], prefix: RegExp): ((row: Row) => string)[] => {
+/** A spreadsheet drops the leading zero that every ZIP code of these states has. */
+const restoreZipCode = (zip: string, state: string): string =>
+	/^\d{4}$/.test(zip) && /^(CT|MA|ME|NH|NJ|RI|VT)$/i.test(state) ? `0${zip}` : zip;
+
+const createAddressReader = (labels: readonly string[], prefix: RegExp): ((row: Row) => string)[] => {
 	const own = labels.map((label) => (prefix.test(label) ? label.replace(prefix, '') : ''));
 	const [whole = [], street = [], ...places] = Object.values(ADDRESS_PARTS).map((part) => columnsNamed(own, part));
 	const read = (row: Row) => {
 		const [city = '', state = '', zip = '', country = ''] = places.map((columns) => firstValue(row, columns));
 		const lines = street.map((column) => firstValue(row, [column]));
-		const fromParts = joined([...lines, city, joined([state, zip], ' ')], ', ');
+		const fromParts = joined([...lines, city, joined([state, restoreZipCode(zip, state)], ' ')], ', ');
 		return firstValue(row, whole) || (fromParts && joined([fromParts, country], ', '));
 	};
 	return [whole, street, ...places].flat().length > 0 ? [read] : [];
@@ -65,7 +71,7 @@ export const readerByHeader = (labels: readonly string[]): ((row: Row) => Contac
 	if ([whole, first, last, company].flat().length === 0) return null;
 
 	const [phone, email] = [named('phone'), named('email')];
-	const addresses = ADDRESS_PREFIXES.flatMap((prefix) => addressReader(labels, prefix));
+	const addresses = ADDRESS_PREFIXES.flatMap((prefix) => createAddressReader(labels, prefix));
 
 	/** A column such as "Phone Numbers" holds a list, perhaps labeled: `Phone: 555-0100 Mobile: 555-0101`. */
 	const detail = (row: Row, columns: number[]) => {

@@ -1,7 +1,7 @@
 import type { Contact } from '@/types/customer';
 import { LIMITS } from '@/types/limits';
 import { isEmailCell, isPhoneCell, isStreetCell, readerByLook } from './contactCells';
-import { CONTACT_HEADERS, readerByHeader } from './contactColumns';
+import { CONTACT_HEADERS, CUSTOMERS_HEADER, readerByHeader } from './contactColumns';
 import {
 	accept,
 	oneLine,
@@ -27,18 +27,23 @@ const CUSTOMERS: ListShape = {
 /** A report ends with a total, or the time that it was made. */
 const FOOTER = /^total$|\d{4}.{0,4} \d\d?:\d\d/i;
 
-const checked = ({ name, phone, email, address }: Contact): Read<Contact> => {
+/** What a spreadsheet leaves of a phone number that it evaluated: `1.2E+10`, or `-655` and `#ERROR!` for `+1-555-0101`. */
+const CORRUPTED_PHONE_PATTERN = /^(\d([.,]\d+)?E\+\d+|-\d{3,5}|#[A-Z]+[!?])$/i;
+
+const isFooter = ({ name, phone, email, address }: Contact): boolean =>
+	!(phone || email || address) && FOOTER.test(name);
+
+const validateContact = ({ name, phone, email, address }: Contact): Read<Contact> => {
 	const detail = phone || email || address;
-	const fault =
+	const errorMessage =
 		(!name && `${detail ? quoted(detail) : 'This row'} has no name.`) ||
-		(!detail && FOOTER.test(name) && `${quoted(name)} looks like the end of a report, not a customer.`) ||
-		(/^\d([.,]\d+)?E\+\d+$/i.test(phone) &&
-			`The spreadsheet cut the phone number of ${quoted(name)} down to ${phone}. Format that column as text and save again.`) ||
+		(CORRUPTED_PHONE_PATTERN.test(phone) &&
+			`The spreadsheet turned the phone number of ${quoted(name)} into ${phone}. Format that column as text, retype the number and save again.`) ||
 		tooLong('name', name, LIMITS.nameChars) ||
 		tooLong('phone number', phone, LIMITS.nameChars) ||
 		tooLong('email', email, LIMITS.nameChars) ||
 		tooLong('address', address, LIMITS.addressChars);
-	return fault ? refuse(fault) : accept({ name: oneLine(name), phone, email, address });
+	return errorMessage ? refuse(errorMessage) : accept({ name: oneLine(name), phone, email, address });
 };
 
 const rowReader = (table: Table): ((row: Row) => Read<Contact>) | null => {
@@ -59,9 +64,14 @@ export const readCustomerList = (text: string): ImportReading<Contact> => {
 	const read = rowReader(table.value);
 	if (!read) return refuseFile('No column of names was found. Head the column with your customers’ names “Name”.');
 
-	const readRow = (row: Row) => {
+	// An export has no footer, so every row of it is a customer.
+	const isExport = table.value.header?.cells.join() === CUSTOMERS_HEADER.join();
+	const readRow = (row: Row): Read<Contact> => {
 		const contact = read(row);
-		return contact.ok ? checked(contact.value) : contact;
+		if (!contact.ok) return contact;
+		return !isExport && isFooter(contact.value)
+			? refuse(`${quoted(contact.value.name)} looks like the end of a report, not a customer.`)
+			: validateContact(contact.value);
 	};
 	return readRows(table.value.rows, readRow, 'There are no customers in this list.');
 };

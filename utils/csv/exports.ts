@@ -5,6 +5,7 @@ import type { PriceItemFields } from '@/types/priceItem';
 import { KIND_LABELS, PAYMENT_METHOD_LABELS } from '@/utils/documents/labels';
 import { toUnits } from '@/utils/money';
 import { guardFormula, joinList } from './cellText';
+import { CUSTOMERS_HEADER } from './contactColumns';
 import { PRICE_BOOK_HEADER } from './priceColumns';
 
 /** Every string is guarded as text. A number has to be marked as one, so that its minus is left alone. */
@@ -37,7 +38,7 @@ export const priceBookCsv = (items: readonly PriceItemFields[]): string =>
 
 export const customersCsv = (customers: readonly Contact[]): string =>
 	csvOf(
-		['Name', 'Phone', 'Email', 'Address'],
+		CUSTOMERS_HEADER,
 		customers.map(({ name, phone, email, address }) => [name, phone, email, address]),
 	);
 

@@ -19,7 +19,7 @@ const OTHER_UNIT =
 export const isUnitWord = (cell: string): boolean => TIME_UNIT.test(cell) || OTHER_UNIT.test(cell);
 
 const FEE_NAME =
-	/\b(fees?|(sur)?charge|service call|call.?out|trip|travel|mileage|permits?|disposal|delivery|dispatch|diagnostic)\b/i;
+	/\b(fees?|(sur)?charge|service call|call.?out|trip|travel|mileage|permits?|(?<!garbage |hp )disposal(?! (install|replace|repair))|delivery|dispatch|diagnostic)\b/i;
 const LABOR_NAME =
 	/\b(labou?r|hourly|overtime|helper|apprentice|install(ation)?|replace|repair(?! kit)|remov(e|al)|clean(ing|up)?|painting|mowing|inspection|tune.?up|service)\b|\w replacement$/i;
 

@@ -7,15 +7,18 @@ const WITH_UNIT = /^(.*\d[^/]*?)(?:\/|\bper |(?=\b(?:each|ea)$)) ?(\p{L}[\p{L}\d
 /** No price is written this long, and a note need not be searched for one. */
 const LONGEST_PRICE = 60;
 
-/** Takes the unit off `$95/hr` and `4.50 per foot`, and makes a minus of an accountant's `(50.00)`. */
-export const priceParts = (cell: string): { amount: string; unit: string } => {
+/** The accounting format of Excel and Google Sheets writes zero as `$ -` or `- €`. */
+const ACCOUNTING_ZERO_PATTERN = /^(?:\p{Sc}\s*-|-\s*\p{Sc})$/u;
+
+/** Splits the unit off `$95/hr` and `4.50 per foot`, and converts the accounting forms `(50.00)` and `$ -`. */
+export const splitPriceCell = (cell: string): { amount: string; unit: string } => {
 	if (cell.length > LONGEST_PRICE || cell.includes('%')) return { amount: '', unit: '' };
 	const [, amount = cell, unit = ''] = WITH_UNIT.exec(cell) ?? [];
-	return { amount: amount.replace(/\((.*)\)/, '-$1'), unit };
+	return { amount: amount.replace(ACCOUNTING_ZERO_PATTERN, '0').replace(/\((.*)\)/, '-$1'), unit };
 };
 
 export const isAmount = (cell: string): boolean =>
-	/\d/.test(cell) && readDecimal(priceParts(cell).amount, '.') !== null;
+	/\d/.test(cell) && readDecimal(splitPriceCell(cell).amount, '.') !== null;
 
 export const currencySigns = (column: readonly string[]): string[] => {
 	const signs = new Set<string>();
@@ -67,7 +70,7 @@ const centsOf = (value: number, cell: string): Read<number> => {
 export const priceReader = (column: readonly string[], hints: Hints): ((cell: string) => Read<number>) => {
 	const [proven, contradicted] = provenSeparators(column);
 	return (cell) => {
-		const { amount } = priceParts(cell);
+		const { amount } = splitPriceCell(cell);
 		const withPoint = readDecimal(amount, '.');
 		if (withPoint === null) return refuse(`${quoted(cell)} isn’t a price. Use one amount, like 95.00.`);
 

@@ -14,8 +14,9 @@ const HEADERS = {
 	price: [
 		/^(sales?|sell|selling|customer|client)(unit)?(price|rate|pricerate)$/,
 		/^(unit)?prices?(per(unit|item)|each|unit|rate)?$/,
-		/^(unit|hourly|flat|standard|billing)?rates?(perunit|perhour)?$/,
-		/^(?!.*(purchas|cost|buy|wholesale|supplier|vendor|total|list$|book|type|source|includes)).*price|^(retail|sell)$/,
+		/^(flat|fixed|job)(rate|price|rateprice)$/,
+		/^(unit|hourly|standard|billing)?rates?(perunit|perhour)?$/,
+		/^(?!.*(purchas|cost|buy|wholesale|supplier|vendor|total|list$|book|type|source|includes|code|level|increase|change|date|forprice)).*price|^(retail|sell)$/,
 		/^(charge|fee|bid)s?$/,
 		/^((unit|item)cost|costper(unit|item)|costeach)$/,
 		/^amount$/,
@@ -63,8 +64,23 @@ type CellTest = (cell: string) => boolean;
 
 const mostly = (cells: readonly string[] = [], test: CellTest): boolean => cells.filter(test).length * 2 > cells.length;
 
-const namedPriceColumns = ({ labels }: Table): number[] =>
-	HEADERS.price.map((pattern) => columnsNamed(labels, [pattern])).find((columns) => columns.length > 0) ?? [];
+/** The columns with the most specific price header. A labor or parts price competes with a total beside it. */
+const getNamedPriceColumns = ({ labels }: Table): number[] => {
+	const columns =
+		HEADERS.price.map((pattern) => columnsNamed(labels, [pattern])).find(({ length }) => length > 0) ?? [];
+	const mayBeLineTotal = labels[columns[0] ?? -1] === 'amount' && columnsNamed(labels, [/^(qty|quantity)$/]).length > 0;
+	if (mayBeLineTotal) return [];
+	const isComponent = columns.some((column) => /^(labou?r|material|part)/.test(labels[column] ?? ''));
+	return isComponent ? [...columns, ...columnsNamed(labels, [/^total/])] : columns;
+};
+
+/** Whether the header reads name, price, name, price. One list's names would be given the other's prices. */
+const hasSideBySideLists = ({ labels }: Table): boolean => {
+	const nameColumns = columnsNamed(labels, HEADERS.name.slice(0, 2));
+	const priceColumns = columnsNamed(labels, HEADERS.price);
+	const firstPrice = Math.min(...priceColumns.filter((column) => column > Math.min(...nameColumns)));
+	return nameColumns.some((column) => column > firstPrice && column < Math.max(...priceColumns));
+};
 
 /** The columns that hold amounts or, among several, those written with a currency sign. */
 const amountColumns = (table: Table, samples: string[][]): number[] => {
@@ -96,18 +112,21 @@ export const mayHoldNumbers = ({ labels }: Table, column: number): boolean => {
 
 const findPriceColumn = (table: Table, samples: string[][]): Read<number> => {
 	const { header } = table;
-	const named = namedPriceColumns(table);
-	const [column, rival] = named.length > 0 ? named : amountColumns(table, samples);
+	const named = getNamedPriceColumns(table);
+	const [column, secondColumn] = named.length > 0 ? named : amountColumns(table, samples);
 
 	if (column === undefined) {
 		return refuse(
 			'No column of prices was found. Put names in one column and prices in another, headed Name and Price.',
 		);
 	}
-	if (rival === undefined) return accept(column);
+	if (header && /\bcents\b/i.test(cellAt(header, column).replaceAll('_', ' '))) {
+		return refuse(`The prices under ${quoted(cellAt(header, column))} are in cents. Write them like 95.00.`);
+	}
+	if (secondColumn === undefined) return accept(column);
 	return refuse(
 		header
-			? `Both ${quoted(cellAt(header, column))} and ${quoted(cellAt(header, rival))} could be the price. Head only the one you charge “Price”.`
+			? `Both ${quoted(cellAt(header, column))} and ${quoted(cellAt(header, secondColumn))} could be the price. Head only the one you charge “Price”.`
 			: 'More than one column could be the price. Add a first row that names the columns, such as Name, Cost, Price.',
 	);
 };
@@ -120,6 +139,7 @@ const isKindWord = (cell: string): boolean => statedKind(cell) !== undefined || 
 /** Goes by the header, and by what the cells hold where there is none or it has names of its own. */
 export const findPriceColumns = (table: Table): Read<PriceColumns> => {
 	if (table.header?.cells.join() === PRICE_BOOK_HEADER.join()) return accept(EXPORTED);
+	if (hasSideBySideLists(table)) return refuse('This sheet has two lists side by side. Put one under the other.');
 
 	const samples = sampleColumns(table);
 	const price = findPriceColumn(table, samples);

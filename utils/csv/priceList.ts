@@ -3,7 +3,7 @@ import type { PriceItemFields } from '@/types/priceItem';
 import type { DecimalSeparator } from '@/utils/money';
 import { splitList } from './cellText';
 import { guessKind, isServiceWord, statedKind } from './kinds';
-import { currencySigns, isAmount, priceParts, priceReader } from './priceCell';
+import { currencySigns, isAmount, priceReader, splitPriceCell } from './priceCell';
 import { findPriceColumns, mayHoldNumbers, PRICE_LIST, type PriceColumns } from './priceColumns';
 import {
 	accept,
@@ -40,7 +40,7 @@ const splitPrice = (row: Row, column: number, table: Table): string | false => {
 
 const readItem = (row: Row, columns: PriceColumns, unitPriceCents: number, section: string): Read<ListedPrice> => {
 	const name = oneLine(cellAt(row, columns.name));
-	const unit = oneLine(cellAt(row, columns.unit)) || priceParts(cellAt(row, columns.price)).unit;
+	const unit = oneLine(cellAt(row, columns.unit)) || splitPriceCell(cellAt(row, columns.price)).unit;
 	const aliases = splitList(cellAt(row, columns.aliases));
 	const kindCell = cellAt(row, columns.kind);
 	const fault =

@@ -84,18 +84,57 @@ const findDelimiter = (text: string, shape: ListShape): string => {
 	return best?.delimiter ?? comma;
 };
 
-const withoutTitles = (rows: Row[], { title }: ListShape): Row[] => {
-	const start = rows.findIndex((row) => filledCells(row).length > 1 || !title.test(row.cells.join('')));
-	return rows.slice(Math.max(0, start));
+/** Numbers writes its default table and sheet names above the cells. */
+const TABLE_NAME_PATTERN = /^(table|sheet) ?\d+(:|$)/i;
+
+const YEAR_PATTERN = /^20[2-9]\d$/;
+
+/** One cell with a title, optionally followed by a year that must not be read as a price. */
+const isTitle = (row: Row, { title }: ListShape): boolean => {
+	const [firstCell = '', ...otherCells] = filledCells(row);
+	return (
+		(title.test(firstCell) || TABLE_NAME_PATTERN.test(firstCell)) && otherCells.every((cell) => YEAR_PATTERN.test(cell))
+	);
 };
 
-/** What looks like an entry above the header is kept, to be reported. A repeat of the header is dropped. */
-const withoutHeader = (rows: Row[], header: Row, { isEntry, title }: ListShape): Row[] =>
-	rows.filter(({ number, cells }) =>
-		number < header.number
-			? isEntry(cells) && !title.test(cells.join(' '))
-			: cells.some((cell, column) => cell !== header.cells[column]),
+const removeTitles = (rows: Row[], shape: ListShape): Row[] => {
+	const startIndex = rows.findIndex((row) => !isTitle(row, shape));
+	return rows.slice(Math.max(0, startIndex));
+};
+
+/** Stricter than the search for the first header, since an entry's kind and unit ("Fee", "job") are header names too. */
+const isLaterHeader = (row: Row, shape: ListShape): boolean =>
+	!row.cells.some((cell) => /[\d@]/.test(cell)) &&
+	knownHeaders({ ...row, cells: filledCells(row).slice(0, 1) }, shape) > 0 &&
+	knownHeaders(row, shape) > 1;
+
+/** Whether each field that both headers name is in the same column. */
+const hasSameLayout = (first: Row, second: Row, { headers }: ListShape): boolean =>
+	Object.values(headers).every((patterns) => {
+		const [firstColumn, secondColumn] = [first, second].map(
+			({ cells }) => columnsNamed(cells.map(labelOf), patterns)[0],
+		);
+		return firstColumn === undefined || secondColumn === undefined || firstColumn === secondColumn;
+	});
+
+/** The rows without headers and titles. A row above `header` that looks like an entry is kept, to be reported. */
+const removeHeaders = (rows: Row[], header: Row, shape: ListShape): Read<Row[]> => {
+	const conflictingHeader = rows.find(
+		(row) => row.number > header.number && isLaterHeader(row, shape) && !hasSameLayout(header, row, shape),
 	);
+	if (conflictingHeader) {
+		return refuse(
+			`Row ${conflictingHeader.number} starts a second table with different columns. Import one table at a time.`,
+		);
+	}
+	return accept(
+		rows.filter((row) =>
+			row.number < header.number
+				? shape.isEntry(row.cells) && !shape.title.test(row.cells.join(' '))
+				: row.cells.some((cell, column) => cell !== header.cells[column]),
+		),
+	);
+};
 
 /** Excel's way of naming the separator. It does not show the line as a row. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;,|]*\n/i;
@@ -121,12 +160,10 @@ export const readTable = (text: string, shape: ListShape): Read<Table> => {
 	}
 
 	const header = findHeader(rows, shape);
-	return accept({
-		delimiter,
-		header,
-		labels: header?.cells.map(labelOf) ?? [],
-		rows: header ? withoutHeader(rows, header, shape) : withoutTitles(rows, shape),
-	});
+	const entries = header ? removeHeaders(rows, header, shape) : accept(removeTitles(rows, shape));
+	return entries.ok
+		? accept({ delimiter, header, labels: header?.cells.map(labelOf) ?? [], rows: entries.value })
+		: entries;
 };
 
 /** Why a row's cells cannot be matched to the header's, if so. Empty extra cells count only if it `looksShifted`. */

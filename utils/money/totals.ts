@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import type { PortionType } from '@/types/document';
 
 interface PricedLine {

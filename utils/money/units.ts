@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 /** Whole currency units, as people and the wire give them, to cents. */
 export const toCents = (units: number): number => new Big(units).times(100).round(0, Big.roundHalfUp).toNumber() + 0;

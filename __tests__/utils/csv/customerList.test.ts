@@ -79,3 +79,14 @@ it('keeps the lines of an address', () => {
 	);
 	expect(items[0].address).toBe('14 Alder Court\nSpringfield');
 });
+
+it('does not import a Numbers table name as a customer', () => {
+	expect(readCustomerList('Table 1\r\nDana Lee,555-0100').items.map(({ name }) => name)).toEqual(['Dana Lee']);
+});
+
+it.each([
+	['a ZIP code that lost its leading zero', 'Name,Street,City,State,Zip\nDana Lee,14 Alder,Salem,MA,1970'],
+	['city, state and ZIP code in one column', 'Name,Street,City/State/Zip\nDana Lee,14 Alder,"Salem, MA 01970"'],
+])('reads an address with %s', (_, text) => {
+	expect(readCustomerList(text).items[0].address).toBe('14 Alder, Salem, MA 01970');
+});

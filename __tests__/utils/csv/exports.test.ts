@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { aDocument, aLine, aPayment, DANA } from '@/test/helpers/records';
 import { LIMITS } from '@/types/limits';

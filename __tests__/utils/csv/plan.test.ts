@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DANA } from '@/test/helpers/records';
 import { LINE_KINDS } from '@/types/lineKind';
 import { planCustomerImport, planPriceImport, readCustomerList, readPriceList } from '@/utils/csv';

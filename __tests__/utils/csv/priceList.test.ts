@@ -33,6 +33,8 @@ it.each([
 	['a web page’s no-break spaces', CLEAN.replaceAll(' ', '\u00a0')],
 	['no header', withoutHeader(CLEAN)],
 	['a title and no header', `Price list 2027\n\n${withoutHeader(SEMICOLONS)}`],
+	['a title with its year in the next cell', `Price list,,,2027\n${withoutHeader(CLEAN)}`],
+	['a Numbers table name and no header', `Table 1\r\n${withoutHeader(CLEAN)}`],
 	['a spreadsheet’s rounding noise', CLEAN.replace('95.5', '95.50000000000001')],
 ])('reads the same items from %s', (_, text) => {
 	expect(readPriceList(text)).toEqual({ items: ITEMS, problems: [] });
@@ -64,6 +66,12 @@ it.each([
 	['Item,Price,Cost\nFaucet,140,110', 'Faucet', 14000],
 	['Item,Price,Warranty days\nFaucet,140,90', 'Faucet', 14000],
 	['Item,Cost price,Tax rate,Retail price\nFaucet,110,8,140', 'Faucet', 14000],
+	['Item,Price code,Amount\nFaucet,3,140', 'Faucet', 14000],
+	['Task,Hours,Hourly rate,Flat price\nFaucet,2,70,140', 'Faucet', 14000],
+	['Item,Price\nEstimate, $-   ', 'Estimate', 0],
+	['Item;Price\nEstimate; -   € ', 'Estimate', 0],
+	['Item,Price\nHeater,"$\t1,250.00"', 'Heater', 125000],
+	['Item;Price\nBoiler;5\u202f323,54\u00a0€', 'Boiler', 532354],
 	['Item,Qty,Rate,Amount\nFaucet,2,140,280', 'Faucet', 14000],
 ])('finds the name and price in %j', (text, name, unitPriceCents) => {
 	expect(read(text)).toMatchObject([{ name, unitPriceCents }]);
@@ -127,4 +135,8 @@ it.each([
 		{ name: 'Drain cleaning', kind: 'labor', unitPriceCents: 15000 },
 		{ name: 'Faucet', kind: 'material', unitPriceCents: 14000 },
 	]);
+});
+
+it('tells a garbage disposal from a disposal fee', () => {
+	expect(read('Garbage disposal,245\nDebris disposal,40').map(({ kind }) => kind)).toEqual(['material', 'fee']);
 });

@@ -31,6 +31,11 @@ it.each([
 	['Faucet\t1\t\nValve\t1\t\nPipe\t1\t40', 'More than one column'],
 	['Boiler,5323,54', 'More than one column'],
 	['Item,Price 2026,Price 2027\nFaucet,130,140', '“Price 2026” and “Price 2027”'],
+	['Item,Price,\nSnake,150,\n,,\nItem,Cost,Price\nValve,$12.00,$38.00', 'Row 4 starts a second table'],
+	['Service,Rate,,Part,Price\nSnake,150,,Valve,38', 'side by side'],
+	['Job,Labor price,Material cost,Total price\nToilet,150,200,350', '“Labor price” and “Total price”'],
+	['Item,Qty,Each,Amount\nFaucet,2,140,280', '“Each” and “Amount”'],
+	['Name,Price (cents)\nFaucet,14000', 'in cents'],
 	['Faucet\t$140\nValve\t€38', 'currenc'],
 ])('does not guess at %j', (text, words) => {
 	expect(readPriceList(text)).toEqual({ items: [], problems: [problem(null, words)] });
@@ -83,6 +88,12 @@ it.each(['Heater,$1,250.00', 'Faucet,140\nValve,38\nHeater,1,250.00', 'Name,Pric
 	},
 );
 
+it('does not take an unpriced row for a second header', () => {
+	expect(readPriceList('Name,Kind,Unit,Price\nValve,Material,each,38\nTrip,Fee,job,').problems).toEqual([
+		problem(3, 'has no price'),
+	]);
+});
+
 it('reports an item above the header', () => {
 	expect(readPriceList('Faucet,140\nName,Price\nValve,38').problems).toEqual([problem(1, 'above the header')]);
 });
@@ -90,6 +101,9 @@ it('reports an item above the header', () => {
 it.each([
 	['Name,Phone\n,555-0100', 2, '“555-0100” has no name'],
 	['Name,Phone\nDana Lee,1.21756E+10', 2, 'Format that column as text'],
+	['Name,Phone\nDana Lee,-655', 2, 'Format that column as text'],
+	['Name,Phone\nDana Lee,#ERROR!', 2, 'Format that column as text'],
+	['Name,Phone\nDana Lee,555-0100\nPhone,Name\n555-0101,Al Roy', null, 'Row 3 starts a second table'],
 	['Name,Address\nDana Lee,14 Alder Court,Springfield', 2, 'more cells than the header'],
 	['Name,Address,Phone\nDana Lee,14 Alder Court,Springfield,', 2, 'more cells than the header'],
 	[`Name,Address\nDana Lee,${'a'.repeat(301)}`, 2, 'longer than 300'],

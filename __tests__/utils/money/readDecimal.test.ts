@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fieldText, moneyText, readDecimal, toCents } from '@/utils/money';
 
 describe.each(['.', ','])('readDecimal on a phone whose decimal separator is "%s"', (local) => {

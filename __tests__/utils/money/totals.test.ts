@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LIMITS } from '@/types/limits';
 import { lineCents, moneyText, portionCents, priceDocument, readDecimal, sumCents, toCents } from '@/utils/money';
 import reported from './reportedTotals.json';
