@@ -13,11 +13,14 @@ interface VerbatimDetail {
 	characters: string;
 }
 
+/** A number's key may hold a separator, as `.5` does. */
+const getCharacters = ({ key, sense }: Word): string => (sense === 'number' ? key.replace(/[.,:/]/g, '') : key);
+
 /** The details of `customer` that cannot be confused with the job, unlike the address "Back lot" or "12 Oak". */
 export const readVerbatimDetails = (customer: Details | null): VerbatimDetail[] =>
 	KINDS.flatMap((kind) => {
 		const words = readWords(customer?.[kind]?.normalize('NFC') ?? '');
-		const characters = words.map(({ key }) => key).join('');
+		const characters = words.map(getCharacters).join('');
 		const isJobPhrase = words.length <= 2 && words.some(({ sense }) => sense === 'job');
 		return characters.length < MIN_DETAIL_LENGTH || isJobPhrase ? [] : { kind, characters };
 	});
@@ -30,7 +33,7 @@ const findDetailEnd = (
 ): number | null => {
 	let offset = 0;
 	for (let index = startIndex; index < words.length; index++) {
-		const { key } = wordAt(words, index);
+		const key = getCharacters(wordAt(words, index));
 		const isSpokenSign = kind === 'email' && offset > 0 && (key === 'at' || EMAIL_SIGNS.has(key));
 		if (characters.startsWith(key, offset)) offset += key.length;
 		else if (!isSpokenSign) return null;
