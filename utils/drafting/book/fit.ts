@@ -36,6 +36,7 @@ const hasPart = (parts: readonly Part[], ...roles: Part['role'][]): boolean =>
 
 /** "45/5 cap", or "evaporator coil" for "Evap coil". */
 const abbreviates = (term: Term, part: Part): boolean =>
+	term.text[0] === part.text[0] &&
 	!part.size &&
 	!isFigure(term) &&
 	isNaming(term) &&
@@ -46,19 +47,31 @@ const abbreviates = (term: Term, part: Part): boolean =>
 
 export const fitOf = (subject: Subject, name: Name): Fit => {
 	const { terms } = subject;
+	const { parts, entry } = name;
 	const used = new Set<Term>();
-	const saidBy = (says: (term: Term, at: number) => boolean): boolean =>
-		terms.filter(says).map((term) => used.add(term)).length > 0;
-	const exactly = name.parts.filter((part) => saidBy((_, at) => saysPart(terms, at, part)));
-	const said = name.parts.filter(
-		(part) => exactly.includes(part) || saidBy((term) => !used.has(term) && abbreviates(term, part)),
+	/** Adds the terms that satisfy `isMatch` to `used`, and returns whether there were any. */
+	const collectTerms = (isMatch: (term: Term, index: number) => boolean): boolean => {
+		const matches = terms.filter(isMatch);
+		for (const term of matches) used.add(term);
+		return matches.length > 0;
+	};
+
+	const exactParts = parts.filter((part) => collectTerms((_, index) => saysPart(terms, index, part)));
+	const said = parts.filter(
+		(part) => exactParts.includes(part) || collectTerms((term) => abbreviates(term, part) && !used.has(term)),
 	);
-	const unsaid = name.parts.filter((part) => part.role !== 'minor' && !said.includes(part));
-	const { unit, keys } = name.entry;
+	const unsaid = parts.filter((part) => part.role !== 'minor' && !said.includes(part));
 	// A word of one alias may be said together with another alias: "descale the tankless".
-	if (said.length > 0)
-		saidBy((term) => !isFigure(term) && term.role !== 'action' && isNaming(term) && keys.has(term.key));
-	const sameUnit = unit !== EACH && terms.some((term) => isFigure(term) && term.role !== 'size' && term.unit === unit);
+	if (said.length > 0 && entry.parts.length > parts.length)
+		collectTerms(
+			(term) =>
+				entry.parts.some(({ key }) => key === term.key) &&
+				isNaming(term) &&
+				term.role !== 'action' &&
+				term.role !== 'size',
+		);
+	const sameUnit =
+		entry.unit !== EACH && terms.some((term) => isFigure(term) && term.role !== 'size' && term.unit === entry.unit);
 	return { name, subject, said, unsaid, used, sameUnit };
 };
 

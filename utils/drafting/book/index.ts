@@ -1,4 +1,6 @@
 import type { BookItem } from '@/types/api';
+import type { LineKind } from '@/types/lineKind';
+import { memoize } from '@/utils/text/memoize';
 import { isAmount, isFigure, type Term } from '@/utils/text/terms';
 import { DAY, EACH, HOUR, readUnit } from '@/utils/text/units';
 import { BROAD, compoundsOf, expandAlternatives, readName, type Part } from './names';
@@ -7,14 +9,14 @@ export interface Entry {
 	item: BookItem;
 	/** In the form that figures carry. */
 	unit: string;
-	/** The keys of every word of its name and aliases. */
-	keys: ReadonlySet<string>;
+	/** The parts of its name and of all its aliases. */
+	parts: Part[];
 }
 
 /** The name of an item, or one of its aliases. */
 export interface Name {
 	entry: Entry;
-	parts: Part[];
+	parts: readonly Part[];
 }
 
 /** A price book, read and indexed. */
@@ -32,68 +34,96 @@ export interface Book {
 const DAY_RATE_NAME = /\b((half|full|1\/2)[ -]day|day rate)\b/i;
 
 const sizeKey = (value: number, unit: string | null): string => `${value} ${unit ?? ''}`;
+const getWords = (label: string): string[] => label.toLowerCase().match(/[a-z]+/g) ?? [];
 
-/** What leads to a name. "Install" leads to too many, unless it is the whole name. */
-const keysOf = (parts: readonly Part[]): string[] => {
-	const telling = parts.filter(({ role, key }) => role === 'noun' || (role === 'action' && !BROAD.has(key)));
-	const codes = parts.filter(
-		({ size, role, text }) => Number.isNaN(size?.high) || (role === 'minor' && text.endsWith('s')),
-	);
-	return (telling.length > 0 ? [...telling, ...codes] : parts).flatMap(({ key, compounds, size }) =>
+/** The index keys of a name. A broad verb such as "install" is a key only when it is the whole name. */
+const getIndexKeys = (parts: readonly Part[]): string[] => {
+	const isSpecific = ({ role, key }: Part): boolean => role === 'noun' || (role === 'action' && !BROAD.has(key));
+	const isIndexed = (part: Part): boolean =>
+		isSpecific(part) ||
+		part.role === 'quality' ||
+		Number.isNaN(part.size?.high) ||
+		(part.role === 'minor' && part.text.endsWith('s'));
+	return (parts.some(isSpecific) ? parts.filter(isIndexed) : parts).flatMap(({ key, compounds, size }) =>
 		size && !Number.isNaN(size.high) ? [sizeKey(size.high, size.unit), sizeKey(size.high, null)] : [key, ...compounds],
 	);
 };
 
-/** Keys for the words that identify a name only together with another word, or with an amount in its unit. */
-const getSecondaryKeys = ({ parts, entry }: Name): string[] =>
-	parts.flatMap(({ role, key, size }) => {
-		if (role === 'quality') return key;
-		return entry.unit !== EACH && (size || role === 'action') ? `${size?.high ?? key} per ${entry.unit}` : [];
-	});
+/** Index keys for the parts that identify a name only with an amount in its unit: "tear out 148 ft". */
+const getUnitKeys = ({ parts, entry: { unit } }: Name): string[] =>
+	unit === EACH
+		? []
+		: parts.flatMap(({ role, key, size }) => (size || role === 'action' ? `${size?.high ?? key} per ${unit}` : []));
+
+interface Label {
+	parts: readonly Part[];
+	keys: readonly string[];
+	words: readonly string[];
+}
+
+/** Memoized, because one draft reads the same book to narrow it, to draft and to guard. */
+const createLabelParser = (kind: LineKind): ((label: string) => Label[]) =>
+	memoize((label) =>
+		expandAlternatives(label).map((variant) => {
+			const parts = readName(variant, kind);
+			return { parts, keys: getIndexKeys(parts), words: getWords(variant) };
+		}),
+	);
+
+const LABEL_PARSERS = {
+	labor: createLabelParser('labor'),
+	material: createLabelParser('material'),
+	fee: createLabelParser('fee'),
+};
+const parseUnit = memoize((label) => ({ unit: readUnit(label), words: getWords(label) }));
 
 export const readBook = (items: readonly BookItem[]): Book => {
-	const units = new Map<string, string>();
+	const names: Name[] = [];
 	const byKey = new Map<string, Name[]>();
-	const names = items.flatMap((item) => {
-		const partLists = [item.name, ...item.aliases]
-			.flatMap(expandAlternatives)
-			.map((label) => readName(label, item.kind));
-		const keys = new Set(partLists.flat().map(({ key }) => key));
-		const unit = units.get(item.unit) ?? readUnit(item.unit);
-		units.set(item.unit, unit);
-		const entry = { item, unit: DAY_RATE_NAME.test(item.name) ? DAY : unit, keys };
-		return partLists.map((parts) => ({ entry, parts }));
-	});
-	for (const name of names)
-		for (const key of [...keysOf(name.parts), ...getSecondaryKeys(name)]) {
-			const sharing = byKey.get(key);
-			if (sharing) sharing.push(name);
+	const words = new Set<string>();
+	const indexName = (name: Name, keys: readonly string[]): void => {
+		for (const key of keys) {
+			const indexedNames = byKey.get(key);
+			if (indexedNames) indexedNames.push(name);
 			else byKey.set(key, [name]);
 		}
-	const labels = items.flatMap(({ name, aliases, unit }) => [name, unit, ...aliases]);
+	};
+
+	const entries = items.map((item) => {
+		const parsedUnit = parseUnit(item.unit);
+		const entry: Entry = { item, unit: DAY_RATE_NAME.test(item.name) ? DAY : parsedUnit.unit, parts: [] };
+		for (const word of parsedUnit.words) words.add(word);
+		for (const text of [item.name, ...item.aliases])
+			for (const label of LABEL_PARSERS[item.kind](text)) {
+				const name = { entry, parts: label.parts };
+				names.push(name);
+				entry.parts.push(...label.parts);
+				indexName(name, label.keys);
+				indexName(name, getUnitKeys(name));
+				for (const word of label.words) words.add(word);
+			}
+		return entry;
+	});
 	return {
 		names,
 		byKey,
+		words,
 		hourly: names.filter(({ entry }) => entry.unit === HOUR),
-		daily: [...new Set(names.map(({ entry }) => entry).filter(({ unit }) => unit === DAY))],
-		words: new Set(
-			labels
-				.join(' ')
-				.toLowerCase()
-				.match(/[a-z]+/g),
-		),
-		units: new Set(units.values()),
+		daily: entries.filter(({ unit }) => unit === DAY),
+		units: new Set(entries.map(({ unit }) => unit)),
 	};
 };
 
-/** The names that share a telling word with the terms. */
+/** The names that share an index key with `terms`. */
 export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
-	const near = new Set<Name>();
+	const candidates = new Set<Name>();
 	const amountUnit = terms.filter(isFigure).find(isAmount)?.unit;
-	terms.forEach((term, at) => {
-		const others = isFigure(term) ? [sizeKey(term.value, term.unit)] : compoundsOf(term, undefined, terms[at + 1]);
-		if (amountUnit) others.push(`${isFigure(term) ? term.value : term.key} per ${amountUnit}`);
-		for (const key of [term.key, ...others]) book.byKey.get(key)?.forEach((name) => near.add(name));
+	terms.forEach((term, index) => {
+		const otherKeys = isFigure(term)
+			? [sizeKey(term.value, term.unit)]
+			: compoundsOf(term, undefined, terms[index + 1]);
+		if (amountUnit) otherKeys.push(`${isFigure(term) ? term.value : term.key} per ${amountUnit}`);
+		for (const key of [term.key, ...otherKeys]) book.byKey.get(key)?.forEach((name) => candidates.add(name));
 	});
-	return near;
+	return candidates;
 };

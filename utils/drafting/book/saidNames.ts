@@ -1,4 +1,15 @@
-import { hasRole, isFigure, isNaming, isNoun, isPlural, roleTest, type SaidName, type Term } from '@/utils/text/terms';
+import {
+	hasRole,
+	isArticle,
+	isBreak,
+	isFigure,
+	isNaming,
+	isNoun,
+	isPlural,
+	roleTest,
+	type SaidName,
+	type Term,
+} from '@/utils/text/terms';
 import { namesNear, type Book, type Name } from '.';
 import { saysPart } from './covering';
 import type { Part } from './names';
@@ -54,7 +65,7 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 	const terms = [...scanned];
 	for (let at = 0; at < terms.length;) {
 		let [best, longest]: [Name | undefined, number] = [undefined, 0];
-		for (const name of namesNear(terms.slice(at, at + 3), book)) {
+		for (const name of isBreak(terms[at]) || isArticle(terms[at]) ? [] : namesNear(terms.slice(at, at + 3), book)) {
 			const length = name.parts.some((part) => saysPart(terms, at, part)) ? lengthSaid(terms, at, name) : 0;
 			if (length > longest) [best, longest] = [name, length];
 		}

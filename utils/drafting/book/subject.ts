@@ -12,7 +12,7 @@ export interface Subject {
 const staysInCore = (term: Term): boolean =>
 	isNaming(term) || isModifier(term) || isFigure(term) || term.name !== undefined || term.text === '/';
 
-export const subjectOf = (terms: readonly Term[]): Subject => {
+const findSubject = (terms: readonly Term[]): Subject => {
 	const firstThing = terms.findIndex(({ role }) => role === 'thing');
 	const firstNoun = terms.findIndex(isNoun);
 	// "A standard clean on the townhouse" is about the clean.
@@ -34,4 +34,13 @@ export const subjectOf = (terms: readonly Term[]): Subject => {
 				? actions
 				: terms.filter((term, at) => term.role === 'action' && !/^(a|the)$/.test(terms[at + 1]?.role ?? '')),
 	};
+};
+
+const subjectCache = new WeakMap<readonly Term[], Subject>();
+
+/** The subject of `terms`, cached by array. Callers replace a term array and never mutate it. */
+export const subjectOf = (terms: readonly Term[]): Subject => {
+	const subject = subjectCache.get(terms) ?? findSubject(terms);
+	subjectCache.set(terms, subject);
+	return subject;
 };

@@ -1,7 +1,7 @@
 import type { WireLine } from '@/types/api';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { HOUR, readUnit } from '@/utils/text/units';
-import type { Book } from '../book';
+import type { Book, Entry } from '../book';
 import { entryOf, matchBook, type Match } from '../book/match';
 import { BROAD } from '../book/names';
 import { readTerms } from '../job';
@@ -73,20 +73,42 @@ const scoreAgreement = ({ line, hourly }: Claim, { mention, pricing }: Source): 
 	);
 };
 
+/** A claim and a source have a similarity above zero only if they share one of these keys. */
+const getLookupKeys = (description: string, words: WordWeights, match: Match, hourly: boolean): (string | Entry)[] => [
+	description,
+	...words.keys(),
+	...(match.byDefault ? [] : match.entries),
+	...(hourly ? [HOUR] : []),
+];
+
 /** Assigns each claim the source that it is about. The best pairs are assigned first, and no source is used twice. */
 export const traceClaims = (claims: readonly Claim[], sources: readonly Source[], text: string): Map<Claim, Source> => {
 	const lowerCaseText = text.toLowerCase();
 	const candidates = sources.map((source) => ({ source, words: weighWords(source.mention.terms) }));
+	const candidatesByKey = new Map<string | Entry, typeof candidates>();
+	for (const candidate of candidates) {
+		const { mention, description } = candidate.source;
+		for (const key of getLookupKeys(description, candidate.words, mention.match, isTimed(mention))) {
+			if (!candidatesByKey.has(key)) candidatesByKey.set(key, []);
+			candidatesByKey.get(key)?.push(candidate);
+		}
+	}
 
 	const pairs = claims.flatMap((claim) => {
 		const quote = claim.line.quote?.trim().toLowerCase() ?? '';
 		const quoteStart = quote ? lowerCaseText.indexOf(quote) : -1;
-		return candidates.flatMap(({ source, words }) => {
-			const { start, end, wanted } = source.mention;
-			const isQuoted = quoteStart >= 0 && quoteStart < end && quoteStart + quote.length > start;
-			const similarity = scoreSimilarity(claim, source, words);
-			if (similarity === 0 && !(isQuoted && wanted)) return [];
-			return { claim, source, score: similarity + scoreAgreement(claim, source) + (isQuoted ? 0.1 : 0) };
+		const quoted = candidates.filter(
+			({ source: { mention } }) =>
+				mention.wanted && quoteStart >= 0 && quoteStart < mention.end && quoteStart + quote.length > mention.start,
+		);
+		const similar = getLookupKeys(claim.line.description, claim.words, claim.match, claim.hourly).flatMap(
+			(key) => candidatesByKey.get(key) ?? [],
+		);
+		return [...new Set([...similar, ...quoted])].map((candidate) => {
+			const { source, words } = candidate;
+			const score =
+				scoreSimilarity(claim, source, words) + scoreAgreement(claim, source) + (quoted.includes(candidate) ? 0.1 : 0);
+			return { claim, source, score };
 		});
 	});
 

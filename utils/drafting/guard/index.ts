@@ -55,7 +55,7 @@ export const checkDraft = (lines: readonly WireLine[], text: string, priceBook: 
 		const source = sourceByClaim.get(claim);
 		return { claim, source, line: checkLine(claim, source, book) };
 	});
-	for (const source of sourceByClaim.values()) acceptSplit(results, source, text, book);
+	if (results.some(isUnverified)) for (const source of sourceByClaim.values()) acceptSplit(results, source, text, book);
 	const usedSources = results.flatMap(({ source, line }) => (source && line.unitPrice !== null ? source : []));
 	return results.map((result) => markRepeat(result, usedSources, text, book));
 };

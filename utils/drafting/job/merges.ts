@@ -1,6 +1,8 @@
 import { hasRole, isAmount, isArticle, isFigure, isNaming, isPlural } from '@/utils/text/terms';
 import { HOUR } from '@/utils/text/units';
-import { entryOf, matchBook } from '../book/match';
+import type { Entry } from '../book';
+import { saysPart } from '../book/covering';
+import { entryOf } from '../book/match';
 import { subjectOf } from '../book/subject';
 import { restated } from './corrections';
 import {
@@ -171,19 +173,19 @@ export const lendMeasures = (job: Job): void => {
 	}
 };
 
-/** Tells twins apart by what was said in passing: "it's a two story house … clean the gutters". */
-export const settleTwins = (job: Job, asides: readonly Mention[]): void => {
-	const hints = asides
+/** Chooses between items that differ in size by a size in `remarks`: "it's a two story house … clean the gutters". */
+export const settleTwins = (job: Job, remarks: readonly Mention[]): void => {
+	const sizes = remarks
+		.filter(({ terms }) => !hasRole(terms, 'existing'))
 		.flatMap(({ terms }) =>
-			hasRole(terms, 'existing')
-				? []
-				: terms.filter((term) => isFigure(term) && (term.role === 'size' || term.role === 'count') && term.unit),
+			terms.filter((term) => isFigure(term) && (term.role === 'size' || term.role === 'count') && term.unit),
 		)
 		.slice(0, NEIGHBORS);
+	const hasSaidSize = ({ parts }: Entry): boolean =>
+		parts.some((part) => part.size?.unit && sizes.some((_, index) => saysPart(sizes, index, part)));
 	for (const mention of job.mentions) {
 		if (!mention.wanted || mention.match.entries.length < 2) continue;
-		const hinted = hints.flatMap((hint) => entryOf(matchBook([...mention.terms, hint], job.book)) ?? []);
-		const entries = mention.match.entries.filter((entry) => hinted.includes(entry));
+		const entries = mention.match.entries.filter(hasSaidSize);
 		if (entries.length === 1) mention.match = { ...mention.match, entries };
 	}
 };
