@@ -13,6 +13,9 @@ export const isSizeLike = (term: Term, { size }: Part): boolean => {
 		: term.role === 'count' && !unitNamed(term.unit);
 };
 
+const formsCompound = (first: Term | undefined, second: Term | undefined, key: string): boolean =>
+	!!first && !!second?.key && key.length === first.text.length + second.key.length && key === first.text + second.key;
+
 /** Whether the term at an index says a part of a name. */
 export const saysPart = (terms: readonly Term[], at: number, part: Part): boolean => {
 	const term = terms[at];
@@ -22,8 +25,5 @@ export const saysPart = (terms: readonly Term[], at: number, part: Part): boolea
 		return isFigure(term) && isSizeLike(term, part) && term.value >= size.low && term.value <= size.high;
 	if (term.key === key || part.compounds.includes(term.key)) return true;
 
-	const [before, after] = [terms[at - 1], terms[at + 1]];
-	const makesKey = (first?: Term, second?: Term): boolean =>
-		!!first && !!second?.key && key.length === first.text.length + second.key.length && key === first.text + second.key;
-	return makesKey(before, term) || makesKey(term, after);
+	return formsCompound(at > 0 ? terms[at - 1] : undefined, term, key) || formsCompound(term, terms[at + 1], key);
 };

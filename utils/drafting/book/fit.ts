@@ -45,25 +45,32 @@ const abbreviates = (term: Term, part: Part): boolean =>
 	!WHOLE_THINGS.has(term.key) &&
 	!WHOLE_THINGS.has(part.key);
 
+/** Adds the `terms` that satisfy `isMatch` to `used`, and returns whether there were any. */
+const collectTerms = (
+	terms: readonly Term[],
+	used: Set<Term>,
+	isMatch: (term: Term, index: number) => boolean,
+): boolean => {
+	if (!terms.some(isMatch)) return false;
+	for (const term of terms.filter(isMatch)) used.add(term);
+	return true;
+};
+
 export const fitOf = (subject: Subject, name: Name): Fit => {
 	const { terms } = subject;
 	const { parts, entry } = name;
 	const used = new Set<Term>();
-	/** Adds the terms that satisfy `isMatch` to `used`, and returns whether there were any. */
-	const collectTerms = (isMatch: (term: Term, index: number) => boolean): boolean => {
-		const matches = terms.filter(isMatch);
-		for (const term of matches) used.add(term);
-		return matches.length > 0;
-	};
-
-	const exactParts = parts.filter((part) => collectTerms((_, index) => saysPart(terms, index, part)));
+	const exactParts = parts.filter((part) => collectTerms(terms, used, (_, index) => saysPart(terms, index, part)));
 	const said = parts.filter(
-		(part) => exactParts.includes(part) || collectTerms((term) => abbreviates(term, part) && !used.has(term)),
+		(part) =>
+			exactParts.includes(part) || collectTerms(terms, used, (term) => abbreviates(term, part) && !used.has(term)),
 	);
 	const unsaid = parts.filter((part) => part.role !== 'minor' && !said.includes(part));
 	// A word of one alias may be said together with another alias: "descale the tankless".
 	if (said.length > 0 && entry.parts.length > parts.length)
 		collectTerms(
+			terms,
+			used,
 			(term) =>
 				entry.parts.some(({ key }) => key === term.key) &&
 				isNaming(term) &&

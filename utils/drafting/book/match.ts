@@ -30,7 +30,8 @@ const sameName = (one: Entry, other: Entry): boolean =>
 /** The one item that a match means. Several count as one when they cost the same and share a name. */
 export const entryOf = ({ entries }: Pick<Match, 'entries'>): Entry | null => {
 	const [first] = entries;
-	return first && entries.every((entry) => entry.item.price === first.item.price && sameName(entry, first))
+	return first &&
+		entries.every((entry) => entry === first || (entry.item.price === first.item.price && sameName(entry, first)))
 		? first
 		: null;
 };
@@ -98,6 +99,9 @@ const matchDays = (dayCount: number, book: Book): Match => {
 /** The price book items that some words mean. */
 export const matchBook = (terms: readonly Term[], book: Book, hourly = false): Match => {
 	const subject = subjectOf(terms);
+	if (hourly || terms.some((term) => isFigure(term) && term.unit === HOUR && term.role !== 'size'))
+		return matchHours(subject, book);
+
 	const fits = [...namesNear(terms, book)].map((name) => fitOf(subject, name));
 	// "A 75 gallon heater" is goods in a size that the book lacks, and not the book's "Heater install".
 	const isUnlistedGoods =
@@ -113,20 +117,19 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 		fits.filter((fit) => isSound(fit) && !(isUnlistedGoods && fit.unsaid.some(({ role }) => role === 'action'))),
 		scoreOf,
 	);
-	const isTimed = terms.some((term) => isFigure(term) && term.unit === HOUR && term.role !== 'size');
+
 	const isBareLabor =
 		best.length === 0 && subject.core.length > 0 && subject.core.every(({ role }) => role === 'labor');
 	const days = terms.filter(isFigure).find(({ role, unit }) => role === 'duration' && unit === DAY);
 	if (
 		days &&
-		!isTimed &&
 		!best.some(({ sameUnit }) => sameUnit) &&
 		(subject.actions.length > 0 || !subject.head || best.length > 0)
 	) {
 		const dayRate = matchDays(days.value, book);
 		if (dayRate.entries.length > 0) return dayRate;
 	}
-	return hourly || isTimed || isBareLabor ? matchHours(subject, book) : matchOf(best);
+	return isBareLabor ? matchHours(subject, book) : matchOf(best);
 };
 
 /** The labor items that `terms` mean: "toilet" with "install" is the installation, not the toilet. */

@@ -222,27 +222,20 @@ const amount: Rule = (job, clause) => {
 /** "Standard clean, [four bedroom]", "windows, [interior only]". */
 const variety: Rule = (job, clause) => {
 	const target = topicOf(job, clause);
-	if (
-		!target ||
-		!clause.terms.some((term) => isNaming(term) || isAmount(term)) ||
-		clause.match.full ||
-		isPriced(clause) ||
-		isTimed(clause)
-	)
-		return false;
 	const words = clause.terms.filter((term) => isNaming(term) || isAmount(term));
-	const together = matchBook(continued(target, words), job.book);
-	const entry = entryOf(together);
-	const settles =
-		entry !== null &&
-		(together.full || (!isInBook(target) && !isInBook(clause) && amountsOf(clause)[0]?.unit === entry.unit)) &&
-		entry !== entryOf(target.match) &&
-		!(hasRole(clause.terms, 'count') && hasRole(target.terms, 'count'));
-	const isNear = target.wanted
+	if (!target || words.length === 0 || clause.match.full || isPriced(clause) || isTimed(clause)) return false;
+	if (hasRole(clause.terms, 'count') && hasRole(target.terms, 'count')) return false;
+	const canQualify = target.wanted
 		? namesNothing(clause) || !target.match.full
 		: clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
+	if (!canQualify) return false;
+
+	const match = matchBook(continued(target, words), job.book);
+	const entry = entryOf(match);
+	if (!entry || entry === entryOf(target.match)) return false;
+	const isSettled = match.full || (!isInBook(target) && !isInBook(clause) && amountsOf(clause)[0]?.unit === entry.unit);
 	const isOwnItem = entry === entryOf(clause.match) && entryOf(target.match) !== null && hasRole(clause.terms, 'thing');
-	return settles && isNear && !isOwnItem && append(job, target, clause, words);
+	return isSettled && !isOwnItem && append(job, target, clause, words);
 };
 
 /** "The flapper's shot, [so replace it]", "she wants a heater [plus the install]", "[needs a new one]". */

@@ -4,19 +4,14 @@ import { BROAD } from '../book/names';
 import { subjectOf } from '../book/subject';
 import { isPlainLabor, isTimed, namingKeys, recent, type Job, type Mention } from './mention';
 
-/** Whether a later clause names nothing but an earlier mention: "the pump" after "a Zoeller sump pump". */
-export const refersTo = (later: Mention, earlier: Mention): boolean => {
-	const [entry, earlierEntry] = [entryOf(later.match), entryOf(earlier.match)];
-	if (entry && entry === earlierEntry && !later.match.byDefault) return true;
-	const { core } = subjectOf(later.terms);
-	const keys = namingKeys(core);
-	const earlierKeys = namingKeys(earlier.terms);
-	const sizesAgree = core.filter(isFigure).every((size) => earlier.terms.some(({ text }) => text === size.text));
-	const earlierHead = subjectOf(earlier.terms).head;
-	const namesItsCore = keys.some((key) => !BROAD.has(key) && namingKeys(subjectOf(earlier.terms).core).includes(key));
-	return (
-		sizesAgree && (namesItsCore || !earlierHead) && keys.length > 0 && keys.every((key) => earlierKeys.includes(key))
-	);
+/** True when `later` names nothing that `earlier` does not: "the pump" after "a Zoeller sump pump". */
+const refersTo = (later: Mention, laterKeys: readonly string[], earlier: Mention): boolean => {
+	if (!laterKeys.every((key) => earlier.terms.some((term) => term.key === key))) return false;
+	const { core, head } = subjectOf(earlier.terms);
+	const sizesAgree = subjectOf(later.terms)
+		.core.filter(isFigure)
+		.every((size) => earlier.terms.some(({ text }) => text === size.text));
+	return sizesAgree && (!head || laterKeys.some((key) => !BROAD.has(key) && namingKeys(core).includes(key)));
 };
 
 /** The work that a clause speaks of again, if any. */
@@ -25,8 +20,7 @@ export const antecedentOf = (job: Job, later: Mention): Mention | undefined => {
 	const entry = entryOf(later.match);
 	if (isPlainLabor(later))
 		return wanted.find((mention) => isPlainLabor(mention) || (isTimed(mention) && mention.match.byDefault));
-	return (
-		wanted.find((mention) => entry && !later.match.byDefault && entryOf(mention.match) === entry) ??
-		wanted.find((mention) => refersTo(later, mention))
-	);
+	const sameItem = entry && !later.match.byDefault ? wanted.find(({ match }) => entryOf(match) === entry) : undefined;
+	const keys = namingKeys(subjectOf(later.terms).core);
+	return sameItem ?? (keys.length > 0 ? wanted.find((mention) => refersTo(later, keys, mention)) : undefined);
 };
