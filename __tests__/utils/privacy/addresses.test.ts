@@ -4,6 +4,7 @@ describe('the chosen customer’s address', () => {
 	it.each([
 		['2209 North Caldwell Avenue, Apt 4B', '2209 N Caldwell Ave apt 4B, fan 90', '[ADDRESS], fan 90'],
 		['56 Winterberry Lane', 'the house on winter berry', 'the house on [ADDRESS]'],
+		['7 Maple St', 'over on maple, fan 90', 'over on [ADDRESS], fan 90'],
 		['105 Copper Creek Dr', 'one hundred and five copper creek drive', '[ADDRESS]'],
 		['1818 NE 65th St', 'eighteen eighteen northeast sixty fifth', '[ADDRESS]'],
 		['48 Pinehurst Drive', 'fan ninety forty eight pinehurst drive', 'fan ninety [ADDRESS]'],
@@ -17,6 +18,7 @@ describe('the chosen customer’s address', () => {
 		['20 Second Way', 'membrane at twenty two hundred'],
 		['100 Center Dr, Bath', '3 bedrooms, 1 bath'],
 		['15 Birch Ln, Unit 3', 'outdoor unit, 3 ton'],
+		['24 Front Circle', 'five yews in front'],
 		['9 Cedar Road', 'starting the 3rd'],
 	])('%j does not match the job in %j', (address, text) => {
 		expect(redactJobText(text, { address }).text).toBe(text);

@@ -26,6 +26,8 @@ describe('the chosen customer', () => {
 		['Lucy Kohler', 'Ms. Kohler picked a Kohler toilet', '[CUSTOMER] picked a Kohler toilet'],
 		['Dawn Fawcett', 'mrs faucet needs a new faucet', '[CUSTOMER] needs a new faucet'],
 		['Drew Sealy', 'for drew seal the driveway', 'for [CUSTOMER] seal the driveway'],
+		['Skip Ball', 'Skip the trip charge for Skip.', 'Skip the trip charge for [CUSTOMER].'],
+		['Al Roy Sr', 'al roy senior, senior discount', '[CUSTOMER], senior discount'],
 		['Rose Bush', 'Rose Bush wants a rose bush', '[CUSTOMER] wants a rose bush'],
 		['A1 Self Storage', 'A1 Self Storage, storage shelf 80', '[CUSTOMER], storage shelf 80'],
 	])('%s is told apart from the job word in %j', (name, text, expected) => {

@@ -87,7 +87,10 @@ const refersToPlace = (
 	// "12 oak treads" are not at 12 Oak Street.
 	const describesWork = after.sense === 'job' && runsOn(after);
 	if (houseNumber !== null) return hasPreposition || houseNumber.length > 2 || !describesWork;
-	return hasPreposition && (word.capital || !describesWork || names.length > 1 || names[0]?.sense === 'everyday');
+	// "over on maple" is the street, but "crack on wall" is not Wall Street.
+	const isStreetIdiom = /^(?:over|out)$/.test(wordAt(words, index - 2).key);
+	const isJobWord = names.length === 1 && names[0]?.sense === 'job' && (describesWork || !isStreetIdiom);
+	return hasPreposition && (word.capital || !isJobWord);
 };
 
 const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): Finding[] => {

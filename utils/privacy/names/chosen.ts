@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { getLikeness, isAlike, sharesInitialSound, type Likeness } from '../likeness';
-import { NAME_FORMS } from '../vocabulary/givenNames';
+import { NAME_ABBREVIATIONS, NAME_FORMS } from '../vocabulary/givenNames';
 import { runsOn, wordAt, type Word } from '../words';
 import { singulars } from './saved';
 
@@ -54,6 +54,7 @@ const rateVariant = (key: string, saved: string): PartMatch['how'] | null => {
 	const singularForms = singulars(key);
 	if (singularForms.includes(saved)) return 'plural';
 	if (NAME_FORMS.get(key)?.includes(saved)) return 'close';
+	if (NAME_ABBREVIATIONS.get(key)?.includes(saved)) return 'distant';
 	const singular = singularForms[0];
 	return (singular && !saved.endsWith('s') ? getLikeness(singular, saved) : null) ?? getLikeness(key, saved);
 };

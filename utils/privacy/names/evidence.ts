@@ -17,7 +17,7 @@ import { hasNameShape, isCommonSurname, isGivenName, isInitial } from './shapes'
 export type TextStyle = 'prose' | 'loose' | 'label';
 
 /** A possible name: `length` words from `index`. */
-export interface Candidate {
+interface Candidate {
 	index: number;
 	length: number;
 	/** The words are a part of the chosen customer's name, or its plural. */
@@ -73,6 +73,10 @@ const isDateOrStore = ({ word, before, isChosenName }: Context): boolean =>
 const isCounted = ({ word, before, after }: Context): boolean =>
 	before.sense === 'number' && (isWork(after) || word.key.endsWith('s') || word.sense === 'measure');
 
+/** A clause that starts like "Skip the trip charge". */
+const isImperative = ({ word, before, after, isPossessive }: Context): boolean =>
+	before.key === '' && after.key === 'the' && word.sense !== 'unknown' && !isPossessive;
+
 /** "The Hendersons" and "the Brown house" are the exceptions. */
 const followsDeterminer = (context: Context): boolean => {
 	const { word, before, isChosenName } = context;
@@ -106,6 +110,7 @@ const FEATURES: readonly [weight: number, applies: (context: Context) => boolean
 	[-2, ({ word, style }) => style === 'prose' && !word.capital],
 	[-2, (context) => !context.isPossessive && isWork(context.after) && !precedesHousehold(context)],
 	[-2, ({ after, isPossessive }) => !isPossessive && DETERMINERS.has(after.key)],
+	[-2, isImperative],
 	[-2, ({ before }) => isWork(before)],
 	[-2, isCounted],
 	[-3, ({ before, isIntroduced }) => before.possessive && before.sense !== 'grammar' && !isIntroduced],

@@ -11,15 +11,18 @@ export const NAME_FORMS = wordGroups(`
 	elizabeth/liz/beth/betty/betsy/libby eugene/gene francis/francisco/frank/paco frederick/fred/freddie
 	gabriel/gabriela/gabe/gabby gerald/jerry/gerry gregory/greg guadalupe/lupe harold/harry/hal henry/hank jacob/jake
 	jacqueline/jackie james/jim/jimmy/jamie jeffrey/geoffrey/jeff/geoff jennifer/jen/jenny jessica/jess john/jack/johnny
-	jonathan/jon joseph/joe/joey joshua/josh jr/junior judith/judy kenneth/ken/kenny kimberly/kim lawrence/larry
+	jonathan/jon joseph/joe/joey joshua/josh judith/judy kenneth/ken/kenny kimberly/kim lawrence/larry
 	leonard/len/lenny/leo louis/lou margaret/maggie/meg/peggy/marge matthew/matt melissa/missy/mel
 	michael/mike/mikey/mick nathaniel/nathan/nate nicholas/nick nicole/nikki pamela/pam patricia/patrick/pat/patty/trish
 	peter/pete philip/phillip/phil raymond/ray rebecca/becky/becca richard/rich/rick/ricky/dick
 	robert/rob/bob/bobby/robbie ronald/ron/ronnie russell/russ samuel/samantha/sam/sammy sandra/sandy sean/shawn/shaun
-	siobhan/shivon sr/senior st/saint stanley/stan stephanie/steph stephen/steven/steve susan/suzanne/sue/susie
+	siobhan/shivon stanley/stan stephanie/steph stephen/steven/steve susan/suzanne/sue/susie
 	terrence/teresa/theresa/terry theodore/theo/ted/teddy thomas/tom/tommy timothy/tim valerie/val victoria/vicky/tori
 	vincent/vince/vinny virginia/ginny walter/walt/wally william/will/bill/billy/willie/liam zachary/zach/zack
 `);
+
+/** Parts of a name that are saved abbreviated and spoken in full. */
+export const NAME_ABBREVIATIONS = wordGroups('jr/junior sr/senior st/saint');
 
 /** Other common given names, by which people who are not saved are noticed. */
 export const GIVEN_NAMES = wordSet(`
