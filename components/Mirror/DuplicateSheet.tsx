@@ -11,7 +11,8 @@ import type { Clash } from '@/types/mirror';
 
 const INSTRUCTIONS: Record<Clash['kind'], string> = {
 	number: 'Give the next free number to one that your customer has not seen yet, or delete one you do not need.',
-	conversion: 'Delete the one your customer has not seen. Any payment on it moves to the one you keep.',
+	conversion:
+		'Delete the one your customer has not seen. Any payment on it moves to the one you keep. If they have seen both, open one and void it.',
 };
 
 const DELETE_WARNINGS: Record<Clash['kind'], string> = {

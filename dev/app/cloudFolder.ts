@@ -2,7 +2,7 @@ import type { CloudFolder } from '@/services/cloudFolder';
 import { useDevStore } from './store';
 
 /** The client of the dev server's iCloud stand-in. It is signed out while `cloudAccount` in the dev store is null. */
-export const createDevCloudFolder = (serverUrl: string): CloudFolder => {
+const createDevCloudFolder = (serverUrl: string): CloudFolder => {
 	const sendRequest = async (method: string, path: string, body?: string): Promise<Response> => {
 		const account = encodeURIComponent(useDevStore.getState().cloudAccount ?? '');
 		const response = await fetch(`${serverUrl}/dev/icloud/${account}${path}`, { method, body });

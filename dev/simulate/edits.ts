@@ -74,8 +74,8 @@ const updateLine = async (context: EditContext, changes: Partial<LineFields>): P
 };
 
 export const EDITS = {
-	createInvoice: (context) => createDocument(context, 'invoice'),
-	createEstimate: (context) => createDocument(context, 'estimate'),
+	startInvoice: (context) => createDocument(context, 'invoice'),
+	startEstimate: (context) => createDocument(context, 'estimate'),
 	createAcceptedEstimate: async (context) =>
 		stepEstimate(context.tx, await createDocument(context, 'estimate'), 'accept'),
 	deleteDocument: (context) => removeDocument(context.tx, pickId(context, 'documents')),
@@ -116,7 +116,7 @@ export const EDITS = {
 		const customer = requireTarget(await readCustomer(context.tx, pickId(context, 'customers')));
 		await changeCustomer(context.tx, customer.id, { ...customer, name: `Customer ${context.serial}` });
 	},
-	deleteCustomer: (context) => removeCustomer(context.tx, pickId(context, 'customers')),
+	removeCustomer: (context) => removeCustomer(context.tx, pickId(context, 'customers')),
 	addPriceItem: ({ tx, serial }) =>
 		addPriceItems(tx, [{ name: 'Labor', kind: 'labor', unit: 'hr', unitPriceCents: serial, aliases: ['work'] }]),
 	setItemPrice: (context) =>

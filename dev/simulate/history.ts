@@ -50,7 +50,7 @@ class History {
 	async runSteps(): Promise<void> {
 		const firstDevice = await this.addDevice();
 		await this.applyEdit(firstDevice, 'createAcceptedEstimate', EDITS.createAcceptedEstimate);
-		await this.applyEdit(firstDevice, 'createInvoice', EDITS.createInvoice);
+		await this.applyEdit(firstDevice, 'startInvoice', EDITS.startInvoice);
 		while (this.devices.length < DEVICE_COUNT) await this.addDevice();
 		for (const device of this.devices) await this.transferAndSync(device);
 

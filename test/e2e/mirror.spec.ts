@@ -12,7 +12,7 @@ const syncNow = async (app) => {
 	await app.openTab('Invoices');
 };
 
-const createInvoice = async (app, customerName, price) => {
+const addRepairInvoice = async (app, customerName, price) => {
 	await app.createDocument('Invoice', [{ description: 'Repair', price }], customerName);
 	await app.tap('Back');
 };
@@ -28,7 +28,7 @@ test('work done on either of two phones appears on the other', async ({ app, cre
 	const tablet = await createPhone();
 	await app.launch({ path });
 	await tablet.launch({ path });
-	await createInvoice(app, 'Dana Lee', '100');
+	await addRepairInvoice(app, 'Dana Lee', '100');
 	await syncNow(app);
 
 	await syncNow(tablet);
@@ -67,9 +67,9 @@ test('a number that two offline phones issued is shown, and can be renumbered', 
 	const tablet = await createPhone();
 	await tablet.launch({ path });
 	await toggleSync(tablet);
-	await createInvoice(tablet, 'Marcus Webb', '250');
+	await addRepairInvoice(tablet, 'Marcus Webb', '250');
 	await app.launch({ path });
-	await createInvoice(app, 'Dana Lee', '100');
+	await addRepairInvoice(app, 'Dana Lee', '100');
 	await syncNow(app);
 	await toggleSync(tablet);
 
@@ -85,7 +85,7 @@ test('a number that two offline phones issued is shown, and can be renumbered', 
 test('erasing the iCloud copy pauses the other phone and deletes no records', async ({ app, createPhone }) => {
 	const path = createAccountPath();
 	await app.launch({ path });
-	await createInvoice(app, 'Dana Lee', '100');
+	await addRepairInvoice(app, 'Dana Lee', '100');
 	await syncNow(app);
 	const tablet = await createPhone();
 	await tablet.launch({ path });

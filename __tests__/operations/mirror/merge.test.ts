@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { changeDetails } from '@/db/documents/edit';
 import { saveLine } from '@/db/documents/lines';
 import { recordPayment } from '@/db/documents/payments';
