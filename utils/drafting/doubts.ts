@@ -39,13 +39,11 @@ const hasUnusedCount: Doubt = ({ terms }, { amount, price }) =>
 	terms.find((term) => isNaming(term) || term.role === 'count')?.role === 'count' &&
 	!hasRole(subjectOf(terms).core.slice(0, 1), 'place');
 
-/** "240 circuits". */
+/** "240 circuits", or a price run together with a count: "one fifty two cords". */
 const hasImplausibleCount: Doubt = (_, { amount, price, entry }) =>
 	amount?.role === 'count' &&
-	!price &&
-	entry?.unit === EACH &&
-	amount.value > MAX_PLAUSIBLE_COUNT &&
-	entry.item.price > MAX_BULK_PRICE;
+	(amount.asCents !== null ||
+		(!price && entry?.unit === EACH && amount.value > MAX_PLAUSIBLE_COUNT && entry.item.price > MAX_BULK_PRICE));
 
 /** "Wax rings", with no count. */
 const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {

@@ -1,5 +1,6 @@
 import type { BookItem } from '@/types/api';
 import { scanTerms } from '@/utils/text/scan';
+import { isFigure } from '@/utils/text/terms';
 import { HOUR } from '@/utils/text/units';
 import { readJob } from './job';
 import { namesNear, readBook, type Book } from './book';
@@ -12,9 +13,10 @@ const MOST_ITEMS_SENT = 150;
 const rankItems = (text: string, book: Book): BookItem[] => {
 	const terms = scanTerms(text, (word) => correctSpelling(word, book));
 	const keys = new Set(terms.map(({ key }) => key));
+	const figures = terms.filter(isFigure);
 	const scored = [...namesNear(terms, book)].map(({ entry, parts }) => {
 		const said = parts.filter((part) =>
-			part.size ? terms.some((_, at) => saysPart(terms, at, part)) : keys.has(part.key),
+			part.size ? figures.some((_, index) => saysPart(figures, index, part)) : keys.has(part.key),
 		);
 		return { item: entry.item, score: said.length / parts.length + said.length / 100 };
 	});

@@ -113,7 +113,12 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	if (/\/|half|quarter|eighth/.test(figure.text) && (phrase.length > 0 || figure.value < 2)) return { role: 'size' };
 	if (isArticle(last) && last?.text !== 'another' && !countsPlural)
 		return { role: 'size', unit: next?.role === 'place' ? next.key : null };
-	if (next?.role === 'place' && !countsPlural && figure.value > 1 && figure.value < 8)
+	if (
+		next?.role === 'place' &&
+		!countsPlural &&
+		(figure.value > 1 || (figure.name && figure.name !== last?.name)) &&
+		figure.value < 8
+	)
 		return { role: 'size', unit: next.key };
 
 	// With no pause to go by, "tailpiece nine supply line" is a price, and "tailpiece nine supply lines" a count.

@@ -1,3 +1,4 @@
+import { joinAcronyms } from './acronyms';
 import { mergeDurations } from './durations';
 import { figureAt } from './figures';
 import { isKnownWord, senseAt } from './lexicon';
@@ -65,7 +66,7 @@ const normalizeTokens = (tokens: readonly Token[]): Token[] =>
  * `correctWord` is applied to every word that is neither a unit nor part of a number.
  */
 export const scanTerms = (text: string, correctWord = (word: string): string => word): Term[] => {
-	const writtenTokens = normalizeTokens(tokenize(text));
+	const writtenTokens = normalizeTokens(joinAcronyms(tokenize(text)));
 	const numbers = new Map(findNumbers(writtenTokens).map((number) => [number.first, number]));
 	let numberEnd = 0;
 	const tokens = writtenTokens.map((token, index) => {

@@ -1,4 +1,4 @@
-import { isKnownWord, keySet } from './lexicon';
+import { isEverydayWord, isKnownWord, keySet } from './lexicon';
 import {
 	isArticle,
 	isBreak,
@@ -11,6 +11,7 @@ import {
 	type Word,
 	type WordRole,
 } from './terms';
+import { ATTRIBUTIVE_WORDS } from './vocabulary/smallTalk';
 import { ACTIONS_OR_THINGS } from './vocabulary/work';
 
 /** The terms on either side of a word, fillers aside. */
@@ -24,6 +25,7 @@ const TWO_WAY = keySet(ACTIONS_OR_THINGS);
 const leadsVerb = roleTest('speaker', 'person', 'link', 'pronoun', 'not');
 const startsObject = roleTest('a', 'the', 'pronoun', 'particle');
 const isChange = roleTest('correction', 'replacement');
+const precedesNounPhrase = roleTest('a', 'the', 'action', 'neutral');
 
 /** "Paint the fence" and "to paint", but not "two gallons of paint" or "trim plate". */
 const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean => {
@@ -52,6 +54,12 @@ const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
 	return (followsSubject && !before.text.endsWith("'ll")) || isPredicate ? 'talk' : 'thing';
 };
 
+/** True for an everyday word that is part of the name of goods: "a dog door", "hang Christmas lights". */
+const describesNoun = (word: Word, { before, after }: Around): boolean =>
+	after?.role === 'thing' &&
+	!/(ed|ing|[^a]s)$|^(other|same|last|own)$/.test(word.text) &&
+	(precedesNounPhrase(before) || ((!before || isBreak(before)) && ATTRIBUTIVE_WORDS.has(word.text)));
+
 /** The role of a word where it stands. */
 export const wordRoleIn = (word: Word, around: Around): WordRole => {
 	const { before, after, afterNext } = around;
@@ -65,6 +73,9 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 		!isArticle(after) &&
 		!isFigure(after)
 	)
+		return 'talk';
+	if (word.role === 'talk' && describesNoun(word, around)) return 'quality';
+	if (word.role === 'thing' && word.text.endsWith('ed') && leadsVerb(before) && isEverydayWord(word.text))
 		return 'talk';
 	if (
 		word.role === 'thing' &&
@@ -89,6 +100,10 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 			return isNoun(after) || isModifier(after) ? 'the' : 'pronoun';
 		case 'her':
 			return isNoun(after) || isModifier(after) ? 'the' : 'person';
+		case 'its':
+			return before?.role === 'preposition' || before?.role === 'particle' || before?.role === 'action'
+				? 'the'
+				: word.role;
 		case 'number':
 			return after?.role === 'size' ? 'filler' : word.role;
 		case 'was':

@@ -34,6 +34,9 @@ export interface Book {
 const DAY_RATE_NAME = /\b((half|full|1\/2)[ -]day|day rate)\b/i;
 
 const sizeKey = (value: number, unit: string | null): string => `${value} ${unit ?? ''}`;
+/** Keeps four letters of a word, so that "base" and "baseboard" share a key. */
+const getUnitKey = (wordOrSize: string | number, unit: string): string =>
+	`${String(wordOrSize).slice(0, 4)} per ${unit}`;
 const getWords = (label: string): string[] => label.toLowerCase().match(/[a-z]+/g) ?? [];
 
 /** The index keys of a name. A broad verb such as "install" is a key only when it is the whole name. */
@@ -51,9 +54,7 @@ const getIndexKeys = (parts: readonly Part[]): string[] => {
 
 /** Index keys for the parts that identify a name only with an amount in its unit: "tear out 148 ft". */
 const getUnitKeys = ({ parts, entry: { unit } }: Name): string[] =>
-	unit === EACH
-		? []
-		: parts.flatMap(({ role, key, size }) => (size || role === 'action' ? `${size?.high ?? key} per ${unit}` : []));
+	unit === EACH ? [] : parts.map(({ key, size }) => getUnitKey(size?.high ?? key, unit));
 
 interface Label {
 	parts: readonly Part[];
@@ -122,7 +123,7 @@ export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
 		const otherKeys = isFigure(term)
 			? [sizeKey(term.value, term.unit)]
 			: compoundsOf(term, undefined, terms[index + 1]);
-		if (amountUnit) otherKeys.push(`${isFigure(term) ? term.value : term.key} per ${amountUnit}`);
+		if (amountUnit) otherKeys.push(getUnitKey(isFigure(term) ? term.value : term.key, amountUnit));
 		for (const key of [term.key, ...otherKeys]) book.byKey.get(key)?.forEach((name) => candidates.add(name));
 	});
 	return candidates;

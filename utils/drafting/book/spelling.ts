@@ -4,8 +4,7 @@ import { isEverydayWord, isKnownWord, keyOf } from '@/utils/text/lexicon';
 import type { Book } from '.';
 
 const MIN_MISSPELLING_LENGTH = 5;
-const MIN_PREFIX_LENGTH = 4;
-const MIN_CONTRACTION_LENGTH = 3;
+const MIN_ABBREVIATION_LENGTH = 3;
 
 const sortLetters = (word: string): string => [...word].sort().join('');
 const removeVowels = (word: string): string => word.replace(/(?<=.)[aeiou]/g, '').replace(/(.)\1/g, '$1');
@@ -23,9 +22,8 @@ const isMisspelling = (word: string, bookWord: string): boolean => {
 
 /** True for a prefix ("evap") or a contraction without vowels ("fncng"). */
 const isAbbreviation = (word: string, bookWord: string): boolean =>
-	bookWord.startsWith(word)
-		? word.length >= MIN_PREFIX_LENGTH && !isKnownWord(bookWord.slice(word.length))
-		: word.length >= MIN_CONTRACTION_LENGTH && word === removeVowels(bookWord);
+	word.length >= MIN_ABBREVIATION_LENGTH &&
+	(bookWord.startsWith(word) ? !isKnownWord(bookWord.slice(word.length)) : word === removeVowels(bookWord));
 
 /** Returns the word of `book` that an unknown `word` misspells or abbreviates, or else `word` itself. */
 export const correctSpelling = (word: string, book: Book): string => {

@@ -1,4 +1,4 @@
-import { hasRole, isNaming, type Term } from '@/utils/text/terms';
+import { hasRole, isArticle, isNaming, type Term } from '@/utils/text/terms';
 import { APPROVAL_WORDS } from '@/utils/text/vocabulary/smallTalk';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
@@ -50,8 +50,16 @@ export const splitSource = (text: string, { mention }: Source, book: Book): Sour
 	const groups: Term[][] = [[]];
 	mention.terms.forEach((term, index) => {
 		const previousName = mention.terms[index - 1]?.name;
-		const isSeparator = term.role === 'pause' || term.role === 'and';
-		if (isSeparator || (previousName && previousName !== term.name && term.role === 'thing')) groups.push([]);
+		const isSeparator =
+			term.role === 'pause' ||
+			term.role === 'and' ||
+			(term.role === 'preposition' && term.text !== 'of' && isArticle(mention.terms[index + 1]));
+		if (
+			isSeparator ||
+			(term.role === 'duration' && index > 0 && !hasRole(mention.terms, 'crew')) ||
+			(previousName && previousName !== term.name && term.role === 'thing')
+		)
+			groups.push([]);
 		if (!isSeparator) groups.at(-1)?.push(term);
 	});
 

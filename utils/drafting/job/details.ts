@@ -100,7 +100,7 @@ const hours: Rule = (job, clause) => {
 	const kind = entryOf(last.match)?.item.kind;
 	const isBilledApart =
 		kind === 'fee' ||
-		(kind === 'material' && last.match.full) ||
+		(kind === 'material' && (last.match.full || hasRole(last.terms, 'a', 'count'))) ||
 		(kind === 'labor' && last.match.full && last.sentence !== clause.sentence);
 	const [, beforeLast] = recent(job);
 	const isSecondObject =
@@ -165,7 +165,7 @@ const price: Rule = (job, clause) => {
 
 /** "Windows, [I counted 16]", "two in the kitchen and [one in the bath]", "carpet shampoo, [three rooms]". */
 const amount: Rule = (job, clause) => {
-	const [added] = amountsOf(clause);
+	const added = amountsOf(clause).find(({ role }) => role === 'measure') ?? amountsOf(clause)[0];
 	const isSoldByIt = ({ wanted, match }: Mention): boolean =>
 		wanted && match.entries.some(({ unit }) => unit === added?.unit);
 	const topic = topicOf(job, clause);
@@ -390,7 +390,9 @@ const applyToBoth: Rule = (job, clause) => {
 /** "Hung the chandelier and [two fixtures]": the clause takes the verb of the mention before it. */
 const inheritVerb: Rule = (job, clause) => {
 	const previous = job.mentions.at(-1);
-	if (!previous?.wanted || !hasRole(clause.opener, 'and') || clause.opener.length > 1) return false;
+	if (!previous?.wanted || previous.sentence !== clause.sentence || hasRole(clause.opener, 'joiner')) return false;
+	if (!hasRole(clause.opener, 'and') && !(hasRole(previous.terms, 'count') && hasRole(clause.terms, 'count')))
+		return false;
 	if (isTask(clause) || clause.match.full || isPriced(clause) || isTimed(clause) || !hasRole(clause.terms, 'thing'))
 		return false;
 	const terms = [...subjectOf(previous.terms).actions, ...clause.terms];

@@ -7,9 +7,10 @@ import { matchBook } from '../book/match';
 import { markBookUnits, markBookWords, markSaidNames } from '../book/saidNames';
 import { correctSpelling } from '../book/spelling';
 import { applyCorrection } from './corrections';
-import { splitCrews } from './crews';
+
 import { applyDetail } from './details';
 import { dropRepetitions } from './duplicates';
+import { applyStatedRate, separateHours, splitCrews } from './hours';
 import { isPriced, namesGoods, type Job, type Mention } from './mention';
 import { applyRestatement, dropHeadings, lendMeasures, mergeLumps, settleTwins } from './merges';
 import { isContingent, moodOf } from './mood';
@@ -60,6 +61,15 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], at: number, claus
 	const isBare = ({ terms }: Mention): boolean => !hasRole(terms, 'thing', 'action', 'labor');
 	switch (clause.mood) {
 		case 'hearsay':
+			// "Permit (the city charges 95)" may or may not be the price to charge.
+			if (
+				previous?.wanted &&
+				!isPriced(previous) &&
+				isPriced(clause) &&
+				clause.opener.at(-1)?.text === '(' &&
+				!hasRole(clause.terms, 'hearsay')
+			)
+				previous.unpriced = true;
 			return true;
 		case 'refusal':
 			// "Scratch that, three" changes a number, where "scratch that" alone takes the line back.
@@ -94,9 +104,9 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], at: number, claus
 
 /** Everything that a job description speaks of, in order, each with its last word on amount and price. */
 export const readJob = (text: string, book: Book): Mention[] => {
-	const clauses = splitClauses(readTerms(text, book)).map((clause, at, all) =>
-		mentionOf(clause, all[at - 1], all[at + 1], book),
-	);
+	const clauses = splitClauses(readTerms(text, book))
+		.flatMap((clause) => separateHours(clause, book))
+		.map((clause, at, all) => mentionOf(clause, all[at - 1], all[at + 1], book));
 	const job: Job = { book, mentions: [] };
 	clauses.forEach((clause, at) => {
 		clause.wanted = isRequested(clause, clauses[at - 1], clauses[at + 1]);
@@ -112,6 +122,7 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	lendMeasures(job);
 	dropRepetitions(job);
 	dropHeadings(job);
+	applyStatedRate(job);
 	splitCrews(job);
 	return job.mentions;
 };

@@ -57,7 +57,7 @@ export const isOpen = (mention: Mention): boolean =>
 export const isPlainLabor = ({ terms, match }: Mention): boolean =>
 	!hasRole(terms, 'thing', 'action') &&
 	(match.byDefault || match.entries.every(({ unit }) => unit === HOUR)) &&
-	hasRole(terms, 'duration', 'labor', 'crew');
+	(hasRole(terms, 'duration', 'labor', 'crew') || terms.some((term) => term.role === 'price' && term.unit === HOUR));
 
 export const namingKeys = (terms: readonly Term[]): string[] =>
 	terms.filter((term) => isNaming(term) && term.role !== 'neutral' && term.role !== 'size').map(({ key }) => key);

@@ -32,7 +32,7 @@ export const applyRestatement = (job: Job, clause: Mention): boolean => {
 		isTask(earlier) &&
 		!isTask(clause) &&
 		!isPlainLabor(clause) &&
-		(isPriced(clause) || clause.match.full) &&
+		(isPriced(clause) || clause.match.full || (isInBook(clause) && !isInBook(earlier))) &&
 		!(clause.match.full && entryOf(clause.match) === entryOf(earlier.match));
 	const isElsewhere =
 		clause.terms.some(({ role, key }) => role === 'place' && !namingKeys(earlier.terms).includes(key)) &&

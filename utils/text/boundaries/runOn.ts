@@ -35,7 +35,7 @@ const startsWithPronoun: BoundaryRule = ({ clause, last, term, after: [next] }) 
 	const isSubject =
 		SUBJECT_PRONOUN.test(term.text) ||
 		(term.role === 'person' && !needsComplement(last) && !/^(her|him)$/.test(term.text));
-	return isSubject && last.role !== 'pronoun';
+	return isSubject && !/^(that|which|what|whatever)$/.test(last.text);
 };
 
 /** "… fifty five degrees | evaporator fan is seized" */

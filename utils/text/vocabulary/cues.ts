@@ -31,7 +31,7 @@ export const CUES = {
 		are on him, are on them, gratis, complimentary, at no charge, omit, exclude, excluded, excluding, scrap`,
 	supplied: `
 		bought, buying, purchased, ordered, supplied, supplying, provided, providing, provides, furnished, picked up,
-		already has, already have, already got, her own, his own, their own, she has, he has, they have, customer has,
+		already has, already have, already got, already own, already owns, her own, his own, their own, she has, he has, they have, customer has,
 		cust has, owner has, client has, customer supplies, cust supplies, owner supplies, she supplies, he supplies,
 		they supply, will supply, to supply, on hand`,
 	hearsay: `

@@ -32,7 +32,8 @@ export const GRAMMAR = {
 		comes in at, will run, going to run, gonna run, that'll run, it'll run, run you, run her, run him, run about,
 		takes, took, should take, will take, it'll take, that'll take, going to take, gonna take, take me, take about,
 		measures, measured, call it, call that, let's say, say, i'd say, i said, i told her, i told him, i told them,
-		told her, told him, told them, i quoted, we quoted, i'm at, we're at, i'm thinking, has, have, got, having`,
+		told her, told him, told them, i promised her, i promised him, i promised them, coupon price, discount price, sale price,
+		special price, i quoted, we quoted, i'm at, we're at, i'm thinking, has, have, got, having`,
 	filler: `
 		also, uh, um, er, ah, oh, hmm, well, yeah, yep, yes, hey, like, just, only, about, roughly, approximately, approx, maybe,
 		probably, prob, really, pretty, very, too, all, even, still, now, here, there, again, first, first off, next, please,

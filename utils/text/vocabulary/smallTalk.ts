@@ -49,3 +49,8 @@ export const APPROVAL_WORDS = wordSet('fine good great decent perfect');
 export const TERMINAL_FAULTS = wordSet(
 	'bad broken broke busted cracked dead shot toast fried blown burnt burned failed seized snapped torn worn',
 );
+
+/** Small talk words that can open the name of goods: "low voltage transformer". */
+export const ATTRIBUTIVE_WORDS = wordSet(
+	'high low dog city county street town quick phone christmas night weather tall wide walk stop',
+);
