@@ -3,9 +3,9 @@ import type { SqlConnection, SqlValue } from '@/services/sqlite';
 
 const KEPT_STATEMENTS = 100;
 
-export const openSqlite = async (): Promise<SqlConnection> => {
+export const openSqlite = async (lockingMode: 'NORMAL' | 'EXCLUSIVE' = 'NORMAL'): Promise<SqlConnection> => {
 	const database = await openDatabaseAsync('sayso.db');
-	await database.execAsync('PRAGMA journal_mode = WAL');
+	await database.execAsync(`PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL`);
 
 	/** Least recently used first. Preparing and finalizing would each cost a trip to the database's thread. */
 	const idle = new Map<string, SQLiteStatement>();

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { CustomerSection } from '@/components/Customers/CustomerSection';
 import { Button, Choices, Icon, Input, Screen, Section, Tap, Text } from '@/components/ui';
 import { NEW_JOB, useCapturedJob } from '@/hooks/capture/useCapturedJob';
@@ -19,6 +20,9 @@ const START_OVER = {
 	destructive: true,
 };
 
+/** On a shorter screen the record button would be scrolled out of view below the text box. */
+const MIN_HEIGHT_FOR_RECORDER_BELOW_TEXT = 800;
+
 interface CaptureProps {
 	/** Adds lines to this document, and makes no new one. */
 	documentId?: string;
@@ -32,11 +36,23 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 	const drafting = useDrafting(key);
 	const { ask } = usePrompts();
 	const [showingOutgoing, setShowingOutgoing] = useState(false);
+	const { height, fontScale } = useWindowDimensions();
+	// Fixed at mount: the window can resize when the keyboard opens, and moving the recorder would remount it.
+	const [isShortScreen] = useState(height / fontScale < MIN_HEIGHT_FOR_RECORDER_BELOW_TEXT);
 
 	const draft = async (way: DraftWay): Promise<void> => {
 		if (await dictation.finish()) await drafting.start(way);
 	};
 	const textProblem = drafting.failure === 'no_text' && job.text ? null : drafting.failure;
+
+	const recorder = (
+		<>
+			<RecordingNotices dictation={dictation} waiting={job.recordings.length} />
+			{dictation.available !== false && (
+				<RecorderCard dictation={dictation} startAtOnce={speakAtOnce} disabled={drafting.working !== null} />
+			)}
+		</>
+	);
 
 	return (
 		<Screen
@@ -54,6 +70,7 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 					<CustomerSection value={job.customer} onChange={(customer) => job.change({ customer })} />
 				</>
 			)}
+			{isShortScreen && recorder}
 			<Section title={documentId ? 'What else does the job need?' : 'Job description'}>
 				<Input
 					hideLabel
@@ -76,10 +93,7 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 					</Text>
 				</Text>
 			</Tap>
-			<RecordingNotices dictation={dictation} waiting={job.recordings.length} />
-			{dictation.available !== false && (
-				<RecorderCard dictation={dictation} startAtOnce={speakAtOnce} disabled={drafting.working !== null} />
-			)}
+			{!isShortScreen && recorder}
 			{showingOutgoing && <OutgoingSheet jobKey={key} onClose={() => setShowingOutgoing(false)} />}
 		</Screen>
 	);

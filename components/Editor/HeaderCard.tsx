@@ -20,7 +20,7 @@ export const HeaderCard = ({ document, onOpenSheet }: EditorSectionProps): React
 			accessibilityHint='Edits the customer and dates'
 			onPress={() => onOpenSheet({ name: 'details' })}>
 			<Split>
-				<View className={cn(YIELDS, 'gap-0.5')}>
+				<View className={cn(YIELDS, 'basis-[9rem] gap-0.5')}>
 					<Text look='strong' tone={showsAddCustomer ? 'link' : 'ink'}>
 						{showsAddCustomer ? 'Add customer' : (customerSnapshot?.name ?? NO_CUSTOMER)}
 					</Text>

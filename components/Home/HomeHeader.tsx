@@ -25,8 +25,8 @@ export const HomeHeader = memo(function HomeHeader({
 }: HomeHeaderProps): ReactNode {
 	return (
 		<>
-			{!searching && <StorageNotices />}
 			{!searching && <OwedFigures />}
+			{!searching && <StorageNotices />}
 			<Choices tabs label='Documents' options={LISTS} value={type} onChange={onType} />
 			{type === 'invoice' && (
 				<Choices variant='chips' label='Show' options={FILTERS} value={filter} onChange={onFilter} />

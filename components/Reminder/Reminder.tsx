@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DocumentProps } from '@/components/Documents/WithDocument';
-import { Button, Card, Input, Screen, Split, Text, Waiting, Wrap, YIELDS } from '@/components/ui';
+import { Button, Card, cn, Input, Screen, Split, Text, Waiting, Wrap, YIELDS } from '@/components/ui';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/app/useToday';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
@@ -68,7 +68,7 @@ export const Reminder = ({ document }: DocumentProps): ReactNode => {
 			}>
 			<Card>
 				<Split>
-					<View className={YIELDS}>
+					<View className={cn(YIELDS, 'basis-[11rem]')}>
 						<Text look='strong'>{document.customerSnapshot?.name ?? NO_CUSTOMER}</Text>
 						<Text look='caption'>{dotted(document.number, dueOrPaidLabel(document, today))}</Text>
 					</View>

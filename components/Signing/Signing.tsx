@@ -31,7 +31,7 @@ export const Signing = ({ document }: DocumentProps): ReactNode => {
 
 	return (
 		<Screen
-			title={`Accept ${document.number}`}
+			title={document.number}
 			footer={<Button icon='checkmark' label='Accept and sign' onPress={submitSignature} />}>
 			{/* On iOS a stroke to the right would otherwise trigger the swipe-back gesture. */}
 			<Stack.Screen options={{ gestureEnabled: false }} />

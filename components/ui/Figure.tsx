@@ -11,7 +11,7 @@ interface FigureProps {
 
 /** A headline sum. Put two in a `Wrap`: they share the line while both fit. */
 export const Figure = ({ label, amounts, tone }: FigureProps): ReactNode => (
-	<Card role='group' aria-label={label} className='min-w-[48%] max-w-full grow'>
+	<Card role='group' aria-label={label} className='min-w-[46%] max-w-full grow px-3'>
 		<Text look='caption'>{label}</Text>
 		{amounts.map((amount) => (
 			<Text key={amount} look='figure' tone={tone}>

@@ -35,7 +35,9 @@ export const useDictation = (key: string): Dictation => {
 	const [phase, setPhase] = useState<Dictation['phase']>('idle');
 	const [problem, setProblem] = useState<DictationProblem | null>(null);
 	const [meter, setMeter] = useState({ seconds: 0, levels: [] as number[] });
-	const take = useRef({ heard: false, done: Promise.resolve(true), end: (_worked: boolean): void => undefined });
+	// Stays null on a device that reports no level, whose recordings are never treated as silent.
+	const peakDecibels = useRef<number | null>(null);
+	const take = useRef({ done: Promise.resolve(true), end: (_worked: boolean): void => undefined });
 
 	const begin = (next: Dictation['phase']): void => {
 		take.current.done = new Promise((resolve) => (take.current.end = resolve));
@@ -58,13 +60,14 @@ export const useDictation = (key: string): Dictation => {
 
 	const recorder = useRecorder({
 		onProgress: (seconds, decibels) => {
-			take.current.heard ||= decibels === null || decibels > SILENCE_DB;
+			if (decibels !== null) peakDecibels.current = Math.max(decibels, peakDecibels.current ?? decibels);
 			const level = Math.max(0, 1 - (decibels ?? SILENCE_DB) / SILENCE_DB);
 			setMeter(({ levels }) => ({ seconds, levels: [...levels, level].slice(-METER_BARS) }));
 		},
 		onFinish: (name) => {
 			if (name === null) return void end('failed');
-			if (!take.current.heard) return void recordings.discard(name).finally(() => end('silent'));
+			const isSilent = peakDecibels.current !== null && peakDecibels.current <= SILENCE_DB;
+			if (isSilent) return void recordings.discard(name).finally(() => end('silent'));
 			changeJob(key, { recordings: [...capturedJob(key).recordings, name] });
 			void send();
 		},
@@ -76,7 +79,7 @@ export const useDictation = (key: string): Dictation => {
 		problem,
 		available: health && (!health.ok || health.value.speechAvailable),
 		start: async () => {
-			take.current.heard = false;
+			peakDecibels.current = null;
 			setMeter({ seconds: 0, levels: [] });
 			const started = await recorder.start(LIMITS.recordingSeconds);
 			if (started === 'recording') begin(started);

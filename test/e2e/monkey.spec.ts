@@ -64,20 +64,18 @@ test('seeded random input causes no crash, console error or inconsistent total',
 		const controls = await page
 			.locator(CONTROLS)
 			.filter({ hasNotText: /Sample data|Backend|Test plans|iCloud account/ })
-			.all();
+			.elementHandles();
 		const control = pickRandom(controls);
 		const options = { timeout: 1000 };
 		try {
-			const inputMode = await control?.evaluate(
-				(element) => (element.matches('input, textarea') ? element.inputMode : null),
-				null,
-				options,
+			const inputMode = await control?.evaluate((element: HTMLElement) =>
+				element.matches('input, textarea') ? element.inputMode : null,
 			);
 			if (inputMode === null) await control.click(options);
 			else await control?.fill(pickRandom(/decimal|numeric/.test(inputMode) ? NUMBER_INPUTS : TEXT_INPUTS), options);
 		} catch (error) {
 			// A control can be removed or covered between listing it and using it.
-			if ((error as Error).name !== 'TimeoutError') throw error;
+			if (!/Timeout|not attached/.test((error as Error).message)) throw error;
 		}
 
 		visitedPaths.add(new URL(page.url()).pathname.replace(/[\da-f-]{36}/, ':id'));

@@ -28,11 +28,9 @@ let activeConnection: SqlConnection | undefined;
 /** Only one tab can have the database's files open, so a second one waits its turn. */
 export const openSqliteInOneTab: Services['openSqlite'] = async () => {
 	await holdLock();
-	const connection = await openSqlite();
-	// With no shared memory, a browser gets the phone's write-ahead log only under an exclusive lock.
-	await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
-	activeConnection = connection;
-	return connection;
+	// A browser has no shared memory, so SQLite can open a write-ahead log only under an exclusive lock.
+	activeConnection = await openSqlite('EXCLUSIVE');
+	return activeConnection;
 };
 
 /** Runs a statement on the open database, for browser flows and the console. */
