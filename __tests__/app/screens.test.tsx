@@ -1,0 +1,128 @@
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { BackHandler, Text } from 'react-native';
+import { Shell } from '@/components/Shell/Shell';
+import { openInNode } from '@/dev/nodeSqlite';
+import { Calendar } from '@/platform/views/Calendar';
+import { settingsStore } from '@/store/settings';
+import { createTestServices, resetAppState } from '@/test/helpers/services';
+import { createDocument } from '@/test/helpers/storage';
+
+const WAIT = { timeout: 30_000 };
+
+let services;
+let documentIds;
+
+const renderApp = (initialUrl) =>
+	renderRouter('./app', { initialUrl, wrapper: ({ children }) => <Shell services={services}>{children}</Shell> });
+
+const findText = (text) => screen.findByText(text, {}, WAIT);
+
+const pressButton = async (name) => {
+	const button = await screen.findByRole('button', { name }, WAIT);
+	await act(async () => fireEvent.press(button));
+};
+
+beforeEach(async () => {
+	await resetAppState();
+	settingsStore.setState({ onboarded: true });
+	({ services } = createTestServices({
+		useRecorder: () => ({ start: async () => 'denied', stop: async () => undefined }),
+		views: { Calendar, PagePreview: ({ label }) => <Text>{label}</Text> },
+		printer: { toPdf: async (html, paper, name) => ({ name, paper }) },
+		shareSheet: { shareFile: jest.fn() },
+	}));
+	const device = { db: await openInNode(services.device, await services.openSqlite()) };
+	documentIds = { estimate: await createDocument(device, 'estimate'), invoice: await createDocument(device) };
+});
+
+test.each([
+	['/', /EST-0001/],
+	['/price-book', 'Start with two prices'],
+	['/customers', 'Add customer'],
+	['/income', 'Not due yet (1)'],
+	['/settings', '3 of 3 free AI drafts left'],
+	['/capture', 'Draft with AI'],
+	['/import?kind=prices', 'Choose a CSV file'],
+	['/privacy', 'Your records stay with you'],
+	['/profile/business', /head every estimate/],
+	['/profile/defaults', 'Taxable by default'],
+	['/profile/payment', /QR code/],
+	['/document/:estimate', 'Mark Sent'],
+	['/document/:estimate/sign', 'Accept and sign'],
+	['/document/:invoice/preview', 'Preview of INV-0001'],
+	['/document/:invoice/reminder', 'This is the template'],
+	['/document/unknown', 'It has been deleted.'],
+])('%s renders', async (path, expectedText) => {
+	renderApp(path.replace(/:(\w+)/, (_, type) => documentIds[type]));
+	expect(await findText(expectedText)).toBeOnTheScreen();
+});
+
+test('the first launch shows onboarding', async () => {
+	settingsStore.setState({ onboarded: false });
+	renderApp('/');
+	expect(await findText('Welcome to Sayso')).toBeOnTheScreen();
+});
+
+test('editing a price updates the total', async () => {
+	renderApp(`/document/${documentIds.estimate}`);
+	await pressButton(/^Valve/);
+	fireEvent.changeText(screen.getByLabelText('Unit price'), '75');
+	await pressButton('Save · $75.00');
+	expect(await findText('Total $175.00')).toBeOnTheScreen();
+});
+
+test('the hardware back button closes a sheet and stays on the screen', async () => {
+	const addListener = jest.spyOn(BackHandler, 'addEventListener');
+	renderApp(`/document/${documentIds.estimate}`);
+	await pressButton('More actions');
+	const [, handleBackPress] = addListener.mock.lastCall;
+	await act(async () => handleBackPress());
+
+	expect(screen.queryByText('Duplicate')).toBeNull();
+	expect(screen.getByText('Mark Sent')).toBeOnTheScreen();
+});
+
+test('sharing hands the printed file to the share sheet', async () => {
+	renderApp(`/document/${documentIds.invoice}/preview`);
+	await pressButton('Share PDF');
+	await waitFor(
+		() =>
+			expect(services.shareSheet.shareFile).toHaveBeenCalledWith({
+				name: 'Invoice INV-0001 Dana Lee.pdf',
+				paper: 'letter',
+			}),
+		WAIT,
+	);
+});
+
+test('a failed save says so and keeps the typed text', async () => {
+	renderApp(`/document/${documentIds.estimate}`);
+	await pressButton(/^Valve/);
+	await (await services.openSqlite()).exec('PRAGMA query_only = ON');
+	fireEvent.changeText(screen.getByLabelText('Description'), 'Brass valve');
+	await pressButton(/^Save/);
+
+	expect(await findText('That was not saved')).toBeOnTheScreen();
+	await pressButton('OK');
+	expect(screen.getByLabelText('Description')).toHaveDisplayValue('Brass valve');
+});
+
+test('a database from a newer version shows the update screen', async () => {
+	await (await services.openSqlite()).exec('PRAGMA user_version = 999');
+	renderApp('/');
+	expect(await findText('Update Sayso to go on')).toBeOnTheScreen();
+});
+
+test('a screen that crashes offers to try again', async () => {
+	const consoleError = jest.spyOn(console, 'error').mockImplementation();
+	services.SettingsExtra = () => {
+		throw new Error('Render failure');
+	};
+	renderApp('/settings');
+	expect(await findText('This screen ran into a problem')).toBeOnTheScreen();
+
+	services.SettingsExtra = undefined;
+	await pressButton('Go to Home');
+	expect(await findText(/EST-0001 · /)).toBeOnTheScreen();
+	consoleError.mockRestore();
+});
