@@ -3,6 +3,7 @@ import {
 	hasRole,
 	isAmount,
 	isArticle,
+	isAttributivePrice,
 	isBreak,
 	isFigure,
 	isModifier,
@@ -101,6 +102,7 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 		return { role: 'price', unit: EACH };
 	if ((next?.role === 'talk' || next?.role === 'person') && isPlural(next) && !isNoun(last) && !leadsPrice(last))
 		return { role: 'other' };
+	if (isAttributivePrice(next, afterNext)) return { role: 'count' };
 	if (next?.text === 'times' && hasRole(around.before, 'talk', 'fault', 'link')) return { role: 'other' };
 	if (COUNT_WORDS.has(last?.text ?? '') || next?.text === 'x' || next?.text === 'times') return { role: 'count' };
 	if (last?.end === figure.start && isNoun(last)) return { role: 'size' };

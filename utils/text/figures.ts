@@ -44,7 +44,7 @@ const readDimensions = ({ tokens, numbers }: NumberedTokens, first: SaidNumber):
 			textAt(tokens, side.next) !== 'x' &&
 			!unitAt(tokens, side.next) &&
 			(isSpaced || tokens[side.next]?.kind !== 'word');
-		if (isPrice) break;
+		if (isPrice || (isSpaced && first.value < 1)) break;
 		if (isSpaced && (!Number.isInteger(side.value) || unitAt(tokens, side.next)?.meaning.sort === 'size')) break;
 		sides.push(side.value);
 		next = side.next;

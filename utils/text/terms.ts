@@ -104,3 +104,7 @@ export const isModifier = roleTest('quality', 'neutral', 'size', 'fault', 'exist
 export const isNaming = roleTest('thing', 'labor', 'place', 'action', 'quality', 'neutral', 'size');
 
 export const isPlural = (term: Term): boolean => /[^su']s$|feet$/.test(term.text);
+
+/** True when `term` is a price that describes the noun `next`: "a thirty dollar part". */
+export const isAttributivePrice = (term: Term | undefined, next: Term | undefined): boolean =>
+	term?.role === 'price' && /[^a] dollar$/.test(term.text) && isNaming(next);

@@ -196,6 +196,12 @@ export const isContradicted = (fit: Fit): boolean => {
 	const { said, subject } = fit;
 	const sharesAction = said.some(({ role, key }) => role === 'action' && !BROAD.has(key));
 	const namesOtherGoods = hasOtherHead(fit) && (said.length > 0 || isKnownWord(subject.head?.text ?? ''));
+	if (
+		fit.sameUnit &&
+		said.some((part) => part.role === 'noun' && part === fit.name.parts.at(-1)) &&
+		fit.name.entry.item.kind === 'labor'
+	)
+		return hasOtherSize(fit) || isOtherWork(fit);
 	if (sharesAction) return hasOtherSize(fit) || (hasPart(said, 'noun') && isOtherSort(fit));
 	return (
 		hasOtherSize(fit) ||

@@ -1,6 +1,6 @@
 import type { WireLine } from '@/types/api';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
-import { HOUR, readUnit } from '@/utils/text/units';
+import { DAY, HOUR, readUnit } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
 import { entryOf, matchBook, type Match } from '../book/match';
 import { BROAD } from '../book/names';
@@ -46,7 +46,17 @@ const getOverlap = (words: WordWeights, otherWords: WordWeights): number => {
 export const readClaim = (line: WireLine, book: Book): Claim => {
 	const terms = readTerms(line.description, book);
 	const hourly = readUnit(line.unit) === HOUR;
-	return { line, words: weighWords(terms), hourly, match: matchBook(terms, book, hourly) };
+	const match = matchBook(terms, book, hourly);
+	// A description that is an item's name means that item, even when the name holds only everyday words.
+	const namedEntries = match.full
+		? []
+		: book.names.filter(({ entry }) => entry.item.name === line.description).map(({ entry }) => entry);
+	return {
+		line,
+		words: weighWords(terms),
+		hourly,
+		match: namedEntries.length > 0 ? { entries: [...new Set(namedEntries)], full: true, byDefault: false } : match,
+	};
 };
 
 /** Zero when nothing but its figures or its quote ties `claim` to `source`. */
@@ -58,7 +68,7 @@ const scoreSimilarity = (claim: Claim, { mention, description }: Source, sourceW
 		getOverlap(sourceWords, claim.words) / 2 +
 		(mention.wanted && description === claim.line.description ? 2 : 0) +
 		(sharesItem ? (match.full && entryOf(mention.match) ? 1 : 0.2) : 0) +
-		(claim.hourly && isTimed(mention) ? 0.6 : 0)
+		((claim.hourly || match.entries.some(({ unit }) => unit === DAY)) && isTimed(mention) ? 0.6 : 0)
 	);
 };
 
@@ -69,7 +79,7 @@ const scoreAgreement = ({ line, hourly }: Claim, { mention, pricing }: Source): 
 	return (
 		(mention.wanted ? 1 : 0) +
 		(isSameNumber(pricing.qty, line.qty) ? qtyWeight : 0) +
-		(price === line.unitPrice ? 0.4 : 0)
+		(price === line.unitPrice ? 0.7 : 0)
 	);
 };
 
@@ -77,7 +87,7 @@ const scoreAgreement = ({ line, hourly }: Claim, { mention, pricing }: Source): 
 const getLookupKeys = (description: string, words: WordWeights, match: Match, hourly: boolean): (string | Entry)[] => [
 	description,
 	...words.keys(),
-	...(match.byDefault ? [] : match.entries),
+	...match.entries,
 	...(hourly ? [HOUR] : []),
 ];
 

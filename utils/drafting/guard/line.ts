@@ -54,6 +54,8 @@ export const checkLine = (claim: Claim, source: Source | undefined, book: Book):
 	}
 
 	const pricedLine = { ...line, priceSource, unitPrice: pricing.spoken[0] ?? item?.price ?? null };
-	const isQtyTraced = isSameNumber(qty, pricing.qty) && isUsableQty(qty) && !pricing.unsureQty;
+	const isQtyTraced =
+		isUsableQty(qty) &&
+		((isSameNumber(qty, pricing.qty) && !pricing.unsureQty) || (qty > 1 && source.nearbyCounts.includes(qty)));
 	return isQtyTraced ? pricedLine : flagLine(pricedLine, 'untraced_quantity');
 };

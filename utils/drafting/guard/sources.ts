@@ -1,11 +1,13 @@
-import { hasRole, isArticle, isNaming, type Term } from '@/utils/text/terms';
+import { hasRole, isArticle, isNaming, isPlural, type Term } from '@/utils/text/terms';
+import { EACH } from '@/utils/text/units';
 import { APPROVAL_WORDS } from '@/utils/text/vocabulary/smallTalk';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
+import { subjectOf } from '../book/subject';
 import { descriptionOf } from '../description';
 import { quoteOf } from '../draft';
 import { readJob } from '../job';
-import type { Mention } from '../job/mention';
+import { amountsOf, type Mention } from '../job/mention';
 import { pricingOf, type Pricing } from '../pricing';
 
 /** A mention in the text that a drafted line may have come from. */
@@ -15,11 +17,26 @@ export interface Source {
 	/** The drafter's description of the mention. */
 	description: string;
 	quote: string;
+	/** The counts of this and the previous mentions, which apply to a plural that has none: "two toilets with new wax rings". */
+	nearbyCounts: number[];
 }
 
-const createSource = (text: string, mention: Mention): Source => {
+const NEIGHBOR_COUNT = 2;
+
+const createSource = (text: string, mention: Mention, neighbors: readonly Mention[]): Source => {
 	const pricing = pricingOf(mention);
-	return { mention, pricing, description: descriptionOf(text, mention, pricing), quote: quoteOf(text, mention) };
+	const lacksCount =
+		!pricing.amount && (pricing.price ? pricing.price.unit === EACH : subjectOf(mention.terms).core.some(isPlural));
+	const nearbyCounts = lacksCount
+		? neighbors.flatMap(amountsOf).flatMap(({ role, value }) => (role === 'count' ? value : []))
+		: [];
+	return {
+		mention,
+		pricing,
+		description: descriptionOf(text, mention, pricing),
+		quote: quoteOf(text, mention),
+		nearbyCounts,
+	};
 };
 
 /**
@@ -36,9 +53,11 @@ export const findSources = (text: string, book: Book): Source[] => {
 		!isCancelled(mention) &&
 		!mention.match.entries.some((entry) => settledEntries.has(entry)) &&
 		!mention.terms.some((term) => APPROVAL_WORDS.has(term.text));
-	return mentions
-		.filter((mention) => mention.wanted || isOpenRemark(mention))
-		.map((mention) => createSource(text, mention));
+	return mentions.flatMap((mention, index) =>
+		mention.wanted || isOpenRemark(mention)
+			? createSource(text, mention, mentions.slice(Math.max(0, index - NEIGHBOR_COUNT), index + 1))
+			: [],
+	);
 };
 
 /**
@@ -70,5 +89,5 @@ export const splitSource = (text: string, { mention }: Source, book: Book): Sour
 		else fragments.at(-1)?.push(...group);
 	}
 	if (fragments.length < 2) return [];
-	return fragments.map((terms) => createSource(text, { ...mention, terms, match: matchBook(terms, book) }));
+	return fragments.map((terms) => createSource(text, { ...mention, terms, match: matchBook(terms, book) }, [mention]));
 };

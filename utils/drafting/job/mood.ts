@@ -44,7 +44,7 @@ const isRefusal = (terms: readonly Term[]): boolean => {
 };
 
 const isHearsay = (terms: readonly Term[]): boolean => {
-	const cue = terms.findIndex(({ role }) => role === 'hearsay');
+	const cue = terms.findIndex(({ role, text }) => role === 'hearsay' || (text === 'cost me' && !terms.some(isNaming)));
 	if (cue >= 0 && terms[cue - 1]?.role !== 'count')
 		return terms[cue]?.text !== 'wanted' || hasPrice(terms.slice(cue + 1, cue + 2));
 	if (

@@ -5,7 +5,7 @@ export const PLACES = `
 	stairwell, landing, loft, attic, basement, cellar, crawl space, crawlspace, garage, carport, shed, barn, shop, porch,
 	patio, balcony, sunroom, driveway, walkway, sidewalk, yard, backyard, garden, curb, alley, lot, property, house, home,
 	condo, apartment, townhouse, duplex, ranch, cabin, building, site, upstairs, downstairs, front, back, rear, side, sides, top,
-	bottom, corner, end, middle, area, spot, hole, master, primary, guest, spare, north, south, east, west, island, suite, studio,
+	bottom, corner, upper, lower, inner, outer, end, middle, area, spot, hole, master, primary, guest, spare, north, south, east, west, island, suite, studio,
 	restaurant, lobby, storefront, store, church, supply house, supplier, home depot, lowes, lowe's, ikea, amazon, costco,
 	truck, van, first floor, second floor, main floor
 `;

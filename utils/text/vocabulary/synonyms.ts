@@ -33,7 +33,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	lubricate: 'lube',
 	'pressure wash': 'power wash, powerwash, power washing, pressure washing, power washed, pressure washed',
 	'tune up': 'tune',
-	'service call': 'service fee, service charge, call out, callout, s / c',
+	'service call': 'service fee, service charge, call out, callout, to come out, to show up, s / c',
 	'after hours': 'after hrs, after hour, off hours',
 	labor: 'labour',
 
