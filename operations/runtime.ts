@@ -7,7 +7,7 @@ import type { OpenFailure } from '@/db/migrate';
 import { MIGRATIONS } from '@/db/migrations';
 import type { Services } from '@/services';
 import { setClock } from '@/store/clock';
-import { loadStores } from '@/store/kept';
+import { hydrateStores } from '@/store/hydrate';
 import type { Outcome } from '@/types/basics';
 import { ENTITLEMENT_KEY, profileQuery, refreshOnChange } from './queries';
 
@@ -43,7 +43,7 @@ export const startRuntime = async (services: Services): Promise<Outcome<Runtime,
 	const connection = await services.openSqlite();
 	const [opened] = await Promise.all([
 		openDatabase(connection, services.device, MIGRATIONS),
-		loadStores(),
+		hydrateStores(),
 		persistEntitlement(queries),
 	]);
 	if (!opened.ok) return opened;

@@ -1,4 +1,4 @@
-import { keptStore } from './kept';
+import { createPersistedStore } from './persisted';
 
 interface BackupHistory {
 	/** The creation time of the newest backup file that was shared from, or restored on, this device. */
@@ -6,4 +6,7 @@ interface BackupHistory {
 	reminderDismissedAt: number | null;
 }
 
-export const backupStore = keptStore<BackupHistory>('backup', { lastBackupAt: null, reminderDismissedAt: null });
+export const backupStore = createPersistedStore<BackupHistory>('backup', {
+	lastBackupAt: null,
+	reminderDismissedAt: null,
+});

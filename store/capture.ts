@@ -1,6 +1,6 @@
 import type { CustomerChoice } from '@/types/customer';
 import type { DocumentType } from '@/types/document';
-import { keptStore } from './kept';
+import { createPersistedStore } from './persisted';
 
 /** A job that is being described. */
 export interface CapturedJob {
@@ -18,7 +18,7 @@ const NOTHING_YET: CapturedJob = { type: 'estimate', customer: null, text: '', r
 
 type Jobs = Record<string, CapturedJob | undefined>;
 
-export const captureStore = keptStore<Jobs>('capture', {});
+export const captureStore = createPersistedStore<Jobs>('capture', {});
 
 export const capturedJob = (key: string, jobs: Jobs = captureStore.getState()): CapturedJob => jobs[key] ?? NOTHING_YET;
 

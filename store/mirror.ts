@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { FilesLeft, Progress, SyncState } from '@/types/mirror';
-import { keptStore } from './kept';
+import { createPersistedStore } from './persisted';
 
 interface MirrorPreferences {
 	enabled: boolean;
@@ -13,7 +13,7 @@ interface MirrorPreferences {
 	firstRestoreDone: boolean;
 }
 
-export const mirrorStore = keptStore<MirrorPreferences>('mirror', {
+export const mirrorStore = createPersistedStore<MirrorPreferences>('mirror', {
 	enabled: true,
 	writerId: null,
 	lastSavedAt: null,

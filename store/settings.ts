@@ -1,4 +1,4 @@
-import { keptStore } from './kept';
+import { createPersistedStore } from './persisted';
 
 export interface DeviceSettings {
 	onboarded: boolean;
@@ -9,7 +9,7 @@ export interface DeviceSettings {
 	consentedTo: string | null;
 }
 
-export const settingsStore = keptStore<DeviceSettings>('settings', {
+export const settingsStore = createPersistedStore<DeviceSettings>('settings', {
 	onboarded: false,
 	appearance: 'system',
 	dueNotices: false,

@@ -1,4 +1,4 @@
 import { NO_USAGE } from '@/utils/plan/drafts';
-import { keptStore } from './kept';
+import { createPersistedStore } from './persisted';
 
-export const usageStore = keptStore('usage', NO_USAGE);
+export const usageStore = createPersistedStore('usage', NO_USAGE);
