@@ -1,7 +1,7 @@
-import { DAY } from '@/utils/text/units';
 import { hasRole, isAmount, isFigure, isNaming, roleTest, type Term } from '@/utils/text/terms';
-import { entryOf } from './book/match';
-import { subjectOf } from './book/subject';
+import { DAY } from '@/utils/text/units';
+import { getSingleEntry } from './book/match';
+import { getSubject } from './book/subject';
 import { isPlainLabor, isTimed, type Mention } from './job/mention';
 import type { Pricing } from './pricing';
 import { capitalized, shortened, withoutPlaceholders } from './wording';
@@ -21,7 +21,7 @@ const getDisplayText = (text: string, term: Term): string => {
 };
 
 /** The speaker's own words for a thing, without the talk and the figures around them. */
-const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string => {
+const getSpeakerWords = (text: string, { terms }: Mention, { amount }: Pricing): string => {
 	const isShown = (term: Term): boolean =>
 		isNaming(term) ||
 		(isAmount(term) && term !== amount && term.role !== 'duration' && terms.slice(terms.indexOf(term)).some(isNaming));
@@ -53,22 +53,22 @@ const ownWords = (text: string, { terms }: Mention, { amount }: Pricing): string
 		.join('');
 };
 
-const wordingOf = (text: string, mention: Mention, pricing: Pricing): string => {
+const chooseWording = (text: string, mention: Mention, pricing: Pricing): string => {
 	const { match, terms } = mention;
-	const name = entryOf(match)?.item.name;
+	const name = getSingleEntry(match)?.item.name;
 	if (isPlainLabor(mention))
 		return !name ? 'Labor' : /labou?r/i.test(name) || !match.byDefault ? name : `Labor (${name})`;
 	if (isTimed(mention) && match.byDefault) {
-		const job = ownWords(text, { ...mention, terms: terms.filter(({ role }) => role !== 'labor') }, pricing);
+		const job = getSpeakerWords(text, { ...mention, terms: terms.filter(({ role }) => role !== 'labor') }, pricing);
 		const isLabor = hasRole(terms, 'labor', 'action') || pricing.spoken.length === 0;
-		const label = entryOf(match)?.unit === DAY ? name : 'Labor';
+		const label = getSingleEntry(match)?.unit === DAY ? name : 'Labor';
 		return isLabor ? `${label}: ${job}` : job;
 	}
-	const saysOnlyName = match.full && subjectOf(terms).core.every((term) => term.name ?? term.role !== 'thing');
+	const saysOnlyName = match.full && getSubject(terms).core.every((term) => term.name ?? term.role !== 'thing');
 	const isItem = pricing.spoken.length > 0 ? saysOnlyName && !hasRole(terms, 'neutral') : pricing.entry !== null;
 	return (
 		(isItem && name) ||
-		ownWords(text, mention, pricing) ||
+		getSpeakerWords(text, mention, pricing) ||
 		(pricing.amount?.text.split(/[\s\d]+/).at(-1) ?? '') ||
 		'Work as discussed'
 	);
@@ -76,4 +76,4 @@ const wordingOf = (text: string, mention: Mention, pricing: Pricing): string => 
 
 /** What the customer reads: the price book's name for it, or else the speaker's words. */
 export const descriptionOf = (text: string, mention: Mention, pricing: Pricing): string =>
-	capitalized(shortened(withoutPlaceholders(wordingOf(text, mention, pricing)), LONGEST_DESCRIPTION));
+	capitalized(shortened(withoutPlaceholders(chooseWording(text, mention, pricing)), LONGEST_DESCRIPTION));

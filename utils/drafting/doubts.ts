@@ -1,15 +1,15 @@
 import { hasRole, isNaming, isPlural } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
-import { subjectOf } from './book/subject';
+import { getSubject } from './book/subject';
 import { amountsOf, isTimed, type Mention } from './job/mention';
-import { getRatio, type Pricing } from './pricing';
+import type { Pricing } from './pricing';
+import { getRatio, MIN_BARE_PRICE } from './quantity';
 
 type Doubt = (mention: Mention, pricing: Pricing) => boolean;
 
 /** A number with no currency that is this many times off the book's price is probably not that item's price. */
 const MAX_PRICE_RATIO = 5;
-/** A whole number with no currency below this is more often a count than a price. */
-const MIN_BARE_PRICE = 5;
+
 /** More than this many of an item that costs more than `MAX_BULK_PRICE` is probably a misread price or rating. */
 const MAX_PLAUSIBLE_COUNT = 75;
 const MAX_BULK_PRICE = 20;
@@ -37,7 +37,7 @@ const hasUnusedCount: Doubt = ({ terms }, { amount, price }) =>
 	!amount &&
 	!price &&
 	terms.find((term) => isNaming(term) || term.role === 'count')?.role === 'count' &&
-	!hasRole(subjectOf(terms).core.slice(0, 1), 'place');
+	!hasRole(getSubject(terms).core.slice(0, 1), 'place');
 
 /** "240 circuits", or a price run together with a count: "one fifty two cords". */
 const hasImplausibleCount: Doubt = (_, { amount, price, entry }) =>
@@ -47,7 +47,7 @@ const hasImplausibleCount: Doubt = (_, { amount, price, entry }) =>
 
 /** "Wax rings", with no count. */
 const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
-	const { head } = subjectOf(terms);
+	const { head } = getSubject(terms);
 	if (amount || price || !entry || !head || !isPlural(head) || hasRole(terms, 'a')) return false;
 	const { name, aliases, kind, unit } = entry.item;
 	// "Gutter cleaning" covers all the gutters, where "Paint door" is for one door.

@@ -6,18 +6,18 @@ import { hasRole } from '@/utils/text/terms';
 import { EACH, unitNamed } from '@/utils/text/units';
 import { FEE_WORDS } from '@/utils/text/vocabulary/work';
 import { readBook } from './book';
-import { subjectOf } from './book/subject';
+import { getSubject } from './book/subject';
 import { descriptionOf } from './description';
 import { isDoubtful } from './doubts';
 import { readJob } from './job';
 import { isTask, isTimed, pricesOf, type Mention } from './job/mention';
-import { pricingOf } from './pricing';
+import { getPricing } from './pricing';
 import { quotable } from './wording';
 
 const FEES = keySet(FEE_WORDS);
 
 const kindOf = (mention: Mention): LineKind => {
-	const { core } = subjectOf(mention.terms);
+	const { core } = getSubject(mention.terms);
 	if (core.some(({ key }) => FEES.has(key))) return 'fee';
 	return isTask(mention) || isTimed(mention) || !hasRole(core, 'thing') || hasRole(core, 'labor')
 		? 'labor'
@@ -26,8 +26,8 @@ const kindOf = (mention: Mention): LineKind => {
 
 export const quoteOf = (text: string, { start, end }: Mention): string => quotable(text.slice(start, end));
 
-const lineOf = (text: string, mention: Mention): WireLine => {
-	const pricing = pricingOf(mention);
+const createLine = (text: string, mention: Mention): WireLine => {
+	const pricing = getPricing(mention);
 	const { spoken, entry, amount } = pricing;
 	const isSpoken = spoken.length > 0;
 	const item = !isSpoken || mention.match.full || mention.match.byDefault ? entry?.item : undefined;
@@ -48,5 +48,5 @@ const lineOf = (text: string, mention: Mention): WireLine => {
 /** The price book drafter: a line for each piece of work in the text, priced from the text or the book, or not at all. */
 export const draftFromText = (text: string, priceBook: readonly BookItem[]): WireLine[] =>
 	readJob(text, readBook(priceBook))
-		.filter(({ wanted }) => wanted)
-		.map((mention) => lineOf(text, mention));
+		.filter(({ requested }) => requested)
+		.map((mention) => createLine(text, mention));

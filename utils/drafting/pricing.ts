@@ -1,11 +1,12 @@
-import { hasRole, isPlural, type Figure } from '@/utils/text/terms';
-import { DAY, EACH, unitNamed } from '@/utils/text/units';
+import { hasRole, type Figure } from '@/utils/text/terms';
+import { EACH, unitNamed } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
 import { WHOLE_THINGS } from './book/fit';
-import { entryOf, isHalfDayRate } from './book/match';
-import { subjectOf } from './book/subject';
+import { getSingleEntry } from './book/match';
+import { getSubject } from './book/subject';
 import { amountsOf, isTask, pricesOf, type Mention } from './job/mention';
+import { amountFor, convertAmount, fitsUnit, getRatio, isBareAmount, MAX_BARE_COUNT, qtyOf } from './quantity';
 
 /** What the words and the price book say that a mention costs. The drafter writes it down, and the guard checks against it. */
 export interface Pricing {
@@ -25,49 +26,8 @@ export interface Pricing {
 /** From this many on, "four fifty each" is as likely 4.50 as 450. */
 const MANY = 5;
 
-const MAX_BARE_COUNT = 30;
-
-export const getRatio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
-
-/** "Blinds 6" is a count and "wax ring 15" a price, by how the number compares with the book's price. */
-const isBareAmount = (figure: Figure, mention: Mention): boolean => {
-	if (figure.role !== 'bare' || /\.\d\d$/.test(figure.text)) return false;
-	if (pricesOf(mention).some((other) => other !== figure && other.unit !== null))
-		return amountsOf(mention).length === 0;
-	const [entry] = mention.match.entries;
-	if (!entry || amountsOf(mention).length > 0) return false;
-	if (entry.unit !== EACH)
-		return getRatio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
-	const { name, kind, price } = entry.item;
-	if (figure.value < MANY && figure.value < price / 10 && kind !== 'fee') return true;
-	if (figure.value > MAX_BARE_COUNT || !subjectOf(mention.terms).core.some(isPlural)) return false;
-	// "Supplies" and "Gutters" are sold as a whole, and "Blinds" at 8.00 by the piece.
-	const isSoldAsWhole = /s\b/i.test(name) && (kind !== 'labor' || price > MAX_BARE_COUNT / 2);
-	return figure.value < price / 3 || !isSoldAsWhole;
-};
-
-const fitsUnit = (amount: Figure, unit: string): boolean =>
-	amount.unit === unit ||
-	amount.role === 'bare' ||
-	(amount.role === 'count' && (!METERED_UNITS.includes(unit) || (amount.unit === null && /^\d/.test(amount.text))));
-
-/** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
-const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
-	const { core, head } = subjectOf(mention.terms);
-	const countsIt = (amount: Figure): boolean =>
-		!amount.unit || amount.unit === unit || unit === 'room' || core.some(({ key }) => key === amount.unit);
-	const isItsSize = (amount: Figure): boolean =>
-		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
-	return (
-		amounts.find((amount) => amount.unit === unit && unit !== null) ??
-		amounts.find(({ role }) => role === 'duration' && unit !== EACH) ??
-		amounts.find((amount) => (amount.role === 'count' || amount.role === 'bare') && countsIt(amount)) ??
-		amounts.find((amount) => amount.role !== 'count' && !isItsSize(amount))
-	);
-};
-
 /** "One forty" is 140 unless the book or the unit makes it 1.40. "Twelve fifty" with neither could be both. */
-const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined): number[] => {
+const getPriceReadings = (price: Figure, mention: Mention, amount: Figure | undefined): number[] => {
 	const { value, asCents, from } = price;
 	if (from !== null) return [from, value];
 	if (asCents === null) return [value];
@@ -77,7 +37,7 @@ const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined)
 		unitNamed(price.unit === EACH || !price.unit ? (amount?.unit ?? null) : price.unit)?.typical;
 	if (typical) return [getRatio(value, typical) <= getRatio(asCents, typical) ? value : asCents];
 	const isLarge =
-		isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(subjectOf(mention.terms).head?.key ?? '');
+		isTask(mention) || hasRole(mention.terms, 'labor') || WHOLE_THINGS.has(getSubject(mention.terms).head?.key ?? '');
 	// Prices that end in 99 or 95 are usually said with their cents.
 	if (!isLarge && value % 100 >= 95 && (value >= 1000 || value % 100 === 99))
 		return value >= 1000 ? [asCents] : [asCents, value];
@@ -87,7 +47,7 @@ const readingsOf = (price: Figure, mention: Mention, amount: Figure | undefined)
 };
 
 /** Whether a price is for one of several, for all of them, or does not say. */
-const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lump' | null => {
+const getPriceBasis = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lump' | null => {
 	const { terms, match } = mention;
 	const lead = terms[terms.indexOf(price) - 1];
 	if (price.unit !== null || hasRole(terms, 'each') || amount.value === 1) return 'each';
@@ -108,22 +68,7 @@ const basisOf = (price: Figure, mention: Mention, amount: Figure): 'each' | 'lum
 		: null;
 };
 
-/** Converts `amount` to what the price is for: "a pair of springs" is 2 springs, and "half a day" is 1 half day. */
-const convertAmount = (amount: Figure, unit: string | null, entry: Entry | null): Figure => {
-	if (amount.unit === DAY && entry && isHalfDayRate(entry)) return { ...amount, value: amount.value * 2 };
-	const isPricedSingly = unit === EACH && !/pair|set|s$/i.test(entry?.item.name ?? '');
-	return amount.unit === 'pair' && isPricedSingly
-		? { ...amount, role: 'count', value: amount.value * 2, unit: null }
-		: amount;
-};
-
-const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
-	const crew =
-		amount?.role === 'duration' ? mention.terms.find((term): term is Figure => term.role === 'crew') : undefined;
-	return (amount?.value ?? 1) * (crew?.value ?? 1);
-};
-
-export const pricingOf = (mention: Mention): Pricing => {
+export const getPricing = (mention: Mention): Pricing => {
 	const bareAmounts = pricesOf(mention).filter((figure) => isBareAmount(figure, mention));
 	const amounts = [...amountsOf(mention), ...bareAmounts];
 	const isInItemName = ({ role, value }: Figure): boolean =>
@@ -137,7 +82,7 @@ export const pricingOf = (mention: Mention): Pricing => {
 			!candidates.slice(0, index).some((rate) => amounts.some((amount) => amount.value * rate.value === value)),
 	);
 	const price = prices.at(-1);
-	const entry = entryOf(mention.match);
+	const entry = getSingleEntry(mention.match);
 	const unit = price?.unit ?? entry?.unit ?? null;
 	const said = amountFor(
 		mention,
@@ -146,14 +91,14 @@ export const pricingOf = (mention: Mention): Pricing => {
 	);
 
 	if (price) {
-		const basis = said ? basisOf(price, mention, said) : 'lump';
+		const basis = said ? getPriceBasis(price, mention, said) : 'lump';
 		const amount = basis === 'lump' ? undefined : said;
 		const lacksAmount =
 			price.unit !== null &&
 			(amount
 				? !!unitNamed(price.unit) && !fitsUnit(amount, price.unit) && amount.unit !== `sq ${price.unit}`
 				: !hasRole(mention.terms, 'a') || METERED_UNITS.includes(price.unit));
-		const spoken = [...new Set(prices.flatMap((figure) => readingsOf(figure, mention, amount)))];
+		const spoken = [...new Set(prices.flatMap((figure) => getPriceReadings(figure, mention, amount)))];
 		return {
 			qty: qtyOf(mention, amount),
 			amount: amount ?? null,

@@ -2,10 +2,10 @@ import type { BookItem } from '@/types/api';
 import { scanTerms } from '@/utils/text/scan';
 import { isFigure } from '@/utils/text/terms';
 import { HOUR } from '@/utils/text/units';
-import { readJob } from './job';
-import { namesNear, readBook, type Book } from './book';
+import { findCandidateNames, readBook, type Book } from './book';
 import { saysPart } from './book/covering';
 import { correctSpelling } from './book/spelling';
+import { readJob } from './job';
 
 const MOST_ITEMS_SENT = 150;
 
@@ -14,7 +14,7 @@ const rankItems = (text: string, book: Book): BookItem[] => {
 	const terms = scanTerms(text, (word) => correctSpelling(word, book));
 	const keys = new Set(terms.map(({ key }) => key));
 	const figures = terms.filter(isFigure);
-	const scored = [...namesNear(terms, book)].map(({ entry, parts }) => {
+	const scored = [...findCandidateNames(terms, book)].map(({ entry, parts }) => {
 		const said = parts.filter((part) =>
 			part.size ? figures.some((_, index) => saysPart(figures, index, part)) : keys.has(part.key),
 		);
@@ -34,8 +34,8 @@ export const nearestItems = <Item extends BookItem>(
 export const likelyItems = <Item extends BookItem>(text: string, items: readonly Item[]): Item[] => {
 	if (items.length <= MOST_ITEMS_SENT) return [...items];
 	const book = readBook(items);
-	const meant = readJob(text, book).flatMap(({ match, wanted }) =>
-		wanted ? match.entries.map(({ item }) => item) : [],
+	const meant = readJob(text, book).flatMap(({ match, requested }) =>
+		requested ? match.entries.map(({ item }) => item) : [],
 	);
 	const standing = book.names.flatMap(({ entry }) =>
 		entry.unit === HOUR || entry.item.kind === 'fee' ? entry.item : [],

@@ -34,7 +34,7 @@ const precedesTime = roleTest('other', 'talk', 'particle', 'link', 'person', 'sp
 const isPriceLike = roleTest('price', 'bare');
 
 /** The nouns that a number stands before, with what describes them: "[two] new 3/4 ball valves". */
-const phraseAfter = (after: readonly Term[]): Term[] => {
+const readNounPhrase = (after: readonly Term[]): Term[] => {
 	const phrase: Term[] = [];
 	for (const term of after) {
 		const hasNoun = phrase.some(isNoun);
@@ -84,10 +84,10 @@ const isModelNumber = (figure: Figure, { before: [last, earlier], after: [next] 
 	return last.role === 'thing' && last.text.length === 1 && /^\d/.test(figure.text);
 };
 
-const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
+const classifyBareFigure = (figure: Figure, around: Around): Partial<Figure> => {
 	const [last] = around.before;
 	const [next, afterNext] = around.after;
-	const phrase = phraseAfter(around.after);
+	const phrase = readNounPhrase(around.after);
 	const noun = phrase.findLast((term) => !isModifier(term) && term.role !== 'particle');
 	const countsPlural = phrase.some((term) => !isModifier(term) && !isFigure(term) && isPlural(term));
 
@@ -95,7 +95,7 @@ const bareFigureIn = (figure: Figure, around: Around): Partial<Figure> => {
 	// In "two 240 circuits" the first number counts and the second is a rating.
 	if (last?.role === 'count' && countsPlural && (!isNoun(around.before[1]) || figure.name)) return { role: 'size' };
 	const precedesRating =
-		next?.role === 'bare' && figure.value < next.value && phraseAfter(around.after.slice(1)).some(isPlural);
+		next?.role === 'bare' && figure.value < next.value && readNounPhrase(around.after.slice(1)).some(isPlural);
 	if (precedesRating && (!isNoun(last) || next.name)) return { role: 'count' };
 	if (next?.role === 'each') return { role: 'price', unit: EACH };
 	if (last?.text === 'x' && (isAmount(around.before[1]) || /\.\d\d$/.test(figure.text)))
@@ -161,10 +161,10 @@ const isSize = (figure: Figure, { before: [last], after: [next] }: Around): bool
 	!isPlural(figure) && next?.text !== 'of' && ((isArticle(last) && last?.text !== 'another') || last?.role === 'count');
 
 /** A figure with the role that it has where it stands. */
-export const figureIn = (figure: Figure, around: Around): Figure => {
+export const classifyFigure = (figure: Figure, around: Around): Figure => {
 	const [next] = around.after;
 	if (figure.role === 'bare') {
-		const { role = 'bare', unit = null } = bareFigureIn(figure, around);
+		const { role = 'bare', unit = null } = classifyBareFigure(figure, around);
 		return { ...figure, role, unit };
 	}
 	if (figure.role === 'price' && (next?.role === 'each' || next?.text === 'times' || next?.text === 'x'))
@@ -174,7 +174,7 @@ export const figureIn = (figure: Figure, around: Around): Figure => {
 	if (figure.text === 'twice' && !around.before.some(({ role, name }) => name ?? role === 'action'))
 		return { ...figure, role: 'other' };
 	// "Both the furnace and the AC" counts neither.
-	if (figure.text === 'both' && next?.role === 'the' && !phraseAfter(around.after.slice(1)).some(isPlural))
+	if (figure.text === 'both' && next?.role === 'the' && !readNounPhrase(around.after.slice(1)).some(isPlural))
 		return { ...figure, role: 'other' };
 	if (figure.role === 'measure' && next?.text === 'from' && !isNoun(around.before[0]))
 		return { ...figure, role: 'other' };

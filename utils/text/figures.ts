@@ -149,7 +149,7 @@ const readUnnumbered = ({ tokens, numbers }: NumberedTokens, at: number): Found 
 };
 
 /** The figure that starts at a token, with the role that its own unit or currency gives it. */
-export const figureAt = (source: NumberedTokens, at: number): Found | null => {
+export const readFigure = (source: NumberedTokens, at: number): Found | null => {
 	const number = source.numbers.get(at);
 	if (number) return readGauge(source, number) ?? readDimensions(source, number) ?? readSaidNumber(source, number);
 	const token = source.tokens[at];

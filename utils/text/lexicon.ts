@@ -82,7 +82,7 @@ const FAMILIAR = new Set(daleChall);
 export const isEverydayWord = (word: string): boolean =>
 	!isKnownWord(word) && [word, word.replace(/s$/, ''), getStem(word)].some((form) => FAMILIAR.has(form));
 
-const senseOfUnlisted = (token: Token): Sense => {
+const getUnlistedSense = (token: Token): Sense => {
 	if (token.kind === 'placeholder') return { role: 'person', key: token.text };
 	if (token.kind === 'mark') return { role: 'filler', key: token.text };
 	const key = getStem(token.text);
@@ -98,7 +98,7 @@ const senseOfUnlisted = (token: Token): Sense => {
 /** What the word or set phrase at a token means, out of context. */
 export const senseAt = (tokens: readonly Token[], token: Token, at: number): Sense & { text: string; next: number } => {
 	const phrase = phraseAt(PHRASES, tokens, at);
-	const { role, key } = phrase?.meaning ?? senseOfUnlisted(token);
+	const { role, key } = phrase?.meaning ?? getUnlistedSense(token);
 	const next = phrase?.next ?? at + 1;
 	let text = token.text;
 	for (let index = at + 1; index < next; index++) text += ` ${textAt(tokens, index)}`;

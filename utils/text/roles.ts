@@ -1,6 +1,6 @@
-import { figureIn } from './figureRoles';
+import { classifyFigure } from './figureRoles';
 import { isFigure, type Term } from './terms';
-import { wordRoleIn } from './wordRoles';
+import { classifyWord } from './wordRoles';
 
 /** How many terms to either side can bear on a figure. */
 const REACH = 7;
@@ -18,11 +18,14 @@ export const settleRoles = (scanned: readonly Term[]): Term[] => {
 	const worded = settle(withoutFillers(scanned), (term, at, all) =>
 		isFigure(term)
 			? term
-			: { ...term, role: wordRoleIn(term, { before: all[at - 1], after: all[at + 1], afterNext: all[at + 2] }) },
+			: { ...term, role: classifyWord(term, { before: all[at - 1], after: all[at + 1], afterNext: all[at + 2] }) },
 	);
 	const figured = settle(withoutFillers(worded), (term, at, all) =>
 		isFigure(term)
-			? figureIn(term, { before: all.slice(Math.max(0, at - 2), at).reverse(), after: all.slice(at + 1, at + REACH) })
+			? classifyFigure(term, {
+					before: all.slice(Math.max(0, at - 2), at).reverse(),
+					after: all.slice(at + 1, at + REACH),
+				})
 			: term,
 	);
 	return figured.filter(({ text }) => !/^(x|qty|quantity|times|count|counted|counting)$/.test(text));

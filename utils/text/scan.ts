@@ -1,6 +1,6 @@
 import { joinAcronyms } from './acronyms';
 import { mergeDurations } from './durations';
-import { figureAt } from './figures';
+import { readFigure } from './figures';
 import { isKnownWord, senseAt } from './lexicon';
 import { findNumbers } from './numbers';
 import { removeSelfRepairs } from './selfRepairs';
@@ -79,7 +79,7 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 	let index = 0;
 	for (let token = tokens[index]; token; token = tokens[index]) {
 		const { start } = token;
-		const figure = figureAt({ tokens, numbers }, index);
+		const figure = readFigure({ tokens, numbers }, index);
 		if (figure) {
 			const { role, value, from = null, asCents = null, unit = null, key = '', next } = figure;
 			const end = tokens[next - 1]?.end ?? start;

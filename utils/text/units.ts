@@ -8,12 +8,14 @@ export const EACH = 'each';
 export const HOUR = 'hr';
 export const DAY = 'day';
 
-const spellingsOf = ({ name, said }: Unit): string[] =>
+const listSpellings = ({ name, said }: Unit): string[] =>
 	[name, ...(said ? phraseList(said) : [])].flatMap((word) =>
 		word.length > 1 ? [word, `${word}s`, ...(/(x|ch)$/.test(word) ? [`${word}es`] : [])] : [word],
 	);
 
-const SPELLINGS = phraseTable(UNITS.flatMap((unit) => spellingsOf(unit).map((spelling) => [spelling, unit] as const)));
+const SPELLINGS = phraseTable(
+	UNITS.flatMap((unit) => listSpellings(unit).map((spelling) => [spelling, unit] as const)),
+);
 const BY_NAME = new Map(UNITS.map((unit) => [unit.name, unit]));
 const WHOLE = wordSet(WHOLE_UNITS);
 

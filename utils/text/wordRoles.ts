@@ -45,7 +45,7 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 };
 
 /** A word that no list knows is a thing, unless it stands where only a verb or an adjective can. */
-const roleOfUnknown = (word: Word, { before, after }: Around): WordRole => {
+const classifyUnknownWord = (word: Word, { before, after }: Around): WordRole => {
 	if (/..[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
 	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
 
@@ -61,7 +61,7 @@ const describesNoun = (word: Word, { before, after }: Around): boolean =>
 	(precedesNounPhrase(before) || ((!before || isBreak(before)) && ATTRIBUTIVE_WORDS.has(word.text)));
 
 /** The role of a word where it stands. */
-export const wordRoleIn = (word: Word, around: Around): WordRole => {
+export const classifyWord = (word: Word, around: Around): WordRole => {
 	const { before, after, afterNext } = around;
 	if (word.name && (word.name === before?.name || word.name === after?.name)) return word.role;
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
@@ -84,7 +84,8 @@ export const wordRoleIn = (word: Word, around: Around): WordRole => {
 		(!before || isBreak(before) || before.role === 'want' || before.role === 'speaker')
 	)
 		return 'action';
-	if (word.role === 'thing' && word.text !== 'number' && !isKnownWord(word.text)) return roleOfUnknown(word, around);
+	if (word.role === 'thing' && word.text !== 'number' && !isKnownWord(word.text))
+		return classifyUnknownWord(word, around);
 
 	if (word.role === 'person' && after?.text === "'s" && (isNoun(afterNext) || isModifier(afterNext))) return 'the';
 

@@ -3,7 +3,7 @@ import type { LineKind } from '@/types/lineKind';
 import { memoize } from '@/utils/text/memoize';
 import { isAmount, isFigure, type Term } from '@/utils/text/terms';
 import { DAY, EACH, HOUR, readUnit } from '@/utils/text/units';
-import { BROAD, compoundsOf, expandAlternatives, readName, type Part } from './names';
+import { compoundsOf, expandAlternatives, isSpecificPart, readName, type Part } from './names';
 
 export interface Entry {
 	item: BookItem;
@@ -41,13 +41,12 @@ const getWords = (label: string): string[] => label.toLowerCase().match(/[a-z]+/
 
 /** The index keys of a name. A broad verb such as "install" is a key only when it is the whole name. */
 const getIndexKeys = (parts: readonly Part[]): string[] => {
-	const isSpecific = ({ role, key }: Part): boolean => role === 'noun' || (role === 'action' && !BROAD.has(key));
 	const isIndexed = (part: Part): boolean =>
-		isSpecific(part) ||
+		isSpecificPart(part) ||
 		part.role === 'quality' ||
 		Number.isNaN(part.size?.high) ||
 		(part.role === 'minor' && part.text.endsWith('s'));
-	return (parts.some(isSpecific) ? parts.filter(isIndexed) : parts).flatMap(({ key, compounds, size }) =>
+	return (parts.some(isSpecificPart) ? parts.filter(isIndexed) : parts).flatMap(({ key, compounds, size }) =>
 		size && !Number.isNaN(size.high) ? [sizeKey(size.high, size.unit), sizeKey(size.high, null)] : [key, ...compounds],
 	);
 };
@@ -116,7 +115,7 @@ export const readBook = (items: readonly BookItem[]): Book => {
 };
 
 /** The names that share an index key with `terms`. */
-export const namesNear = (terms: readonly Term[], book: Book): Set<Name> => {
+export const findCandidateNames = (terms: readonly Term[], book: Book): Set<Name> => {
 	const candidates = new Set<Name>();
 	const amountUnit = terms.filter(isFigure).find(isAmount)?.unit;
 	terms.forEach((term, index) => {

@@ -2,11 +2,12 @@ import { keySet } from '@/utils/text/lexicon';
 import { isFigure, type Term } from '@/utils/text/terms';
 import { DAY, HOUR } from '@/utils/text/units';
 import { phraseList } from '@/utils/text/vocabulary/lists';
-import { LABOR_WORDS, SPECIAL_RATES } from '@/utils/text/vocabulary/work';
-import { namesNear, type Book, type Entry, type Name } from '.';
-import { fitOf, hasOtherSize, isSound, scoreOf, type Fit } from './fit';
+import { LABOR_WORDS, SPECIAL_RATES, TRADES } from '@/utils/text/vocabulary/work';
+import { findCandidateNames, type Book, type Entry, type Name } from '.';
+import { compareName, scoreFit, type Fit } from './fit';
 import { BROAD, type Part } from './names';
-import { subjectOf, type Subject } from './subject';
+import { hasOtherSize, isSound } from './objections';
+import { getSubject, type Subject } from './subject';
 
 export interface Match {
 	/** The items that fit best: none, one, or several that the words do not tell apart. */
@@ -19,6 +20,7 @@ export interface Match {
 
 const PLAIN_LABOR = keySet([...phraseList(LABOR_WORDS), 'standard', 'general', 'base', 'lead', 'shop']);
 const SPECIAL = keySet(SPECIAL_RATES);
+const TRADE_KEYS = keySet(TRADES);
 
 export const isSpecialRate = ({ parts }: Name): boolean => parts.some(({ key }) => SPECIAL.has(key));
 
@@ -28,7 +30,7 @@ const sameName = (one: Entry, other: Entry): boolean =>
 	one.item.name.trim().toLowerCase() === other.item.name.trim().toLowerCase();
 
 /** The one item that a match means. Several count as one when they cost the same and share a name. */
-export const entryOf = ({ entries }: Pick<Match, 'entries'>): Entry | null => {
+export const getSingleEntry = ({ entries }: Pick<Match, 'entries'>): Entry | null => {
 	const [first] = entries;
 	return first &&
 		entries.every((entry) => entry === first || (entry.item.price === first.item.price && sameName(entry, first)))
@@ -71,13 +73,20 @@ const isOrdinary = ({ parts, entry }: Name): boolean =>
 	!parts.some(({ key }) => SPECIAL.has(key)) &&
 	(parts.some(({ key }) => PLAIN_LABOR.has(key)) || parts.every(({ key, role }) => role === 'minor' || BROAD.has(key)));
 
+const isTradeRate = (name: Name): boolean =>
+	name.entry.item.kind === 'labor' &&
+	!isSpecialRate(name) &&
+	distinctive(name.parts).every(({ key }) => TRADE_KEYS.has(key));
+
 const matchHours = (subject: Subject, book: Book): Match => {
-	const fits = book.hourly.map((name) => fitOf(subject, name));
+	const fits = book.hourly.map((name) => compareName(subject, name));
 	const weight = (parts: readonly Part[]): number =>
 		distinctive(parts).reduce((sum, { key }) => sum + (SPECIAL.has(key) ? 2 : 1), 0);
 	const named = topScoring(fits.filter(namesRate), ({ said, unsaid }) => weight(said) - weight(unsaid) / 10);
 	if (named.length > 0) return matchOf(named);
-	const ordinary = fits.filter(({ name }) => isOrdinary(name));
+	const plainRates = fits.filter(({ name }) => isOrdinary(name));
+	// A book with no plain labor item names its rate after the trade: "Landscaping".
+	const ordinary = plainRates.length > 0 ? plainRates : fits.filter(({ name }) => isTradeRate(name));
 	return matchOf(
 		topScoring(
 			ordinary,
@@ -98,11 +107,11 @@ const matchDays = (dayCount: number, book: Book): Match => {
 
 /** The price book items that some words mean. */
 export const matchBook = (terms: readonly Term[], book: Book, hourly = false): Match => {
-	const subject = subjectOf(terms);
+	const subject = getSubject(terms);
 	if (hourly || terms.some((term) => isFigure(term) && term.unit === HOUR && term.role !== 'size'))
 		return matchHours(subject, book);
 
-	const fits = [...namesNear(terms, book)].map((name) => fitOf(subject, name));
+	const fits = [...findCandidateNames(terms, book)].map((name) => compareName(subject, name));
 	// "A 75 gallon heater" is goods in a size that the book lacks, and not the book's "Heater install".
 	const isUnlistedGoods =
 		subject.actions.length === 0 &&
@@ -115,7 +124,7 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 		);
 	const best = topScoring(
 		fits.filter((fit) => isSound(fit) && !(isUnlistedGoods && fit.unsaid.some(({ role }) => role === 'action'))),
-		scoreOf,
+		scoreFit,
 	);
 
 	const isBareLabor =
@@ -134,7 +143,7 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 
 /** The labor items that `terms` mean: "toilet" with "install" is the installation, not the toilet. */
 export const matchLabor = (terms: readonly Term[], book: Book): Match => {
-	const subject = subjectOf(terms);
-	const names = [...namesNear(terms, book)].filter(({ entry }) => entry.item.kind === 'labor');
-	return matchOf(topScoring(names.map((name) => fitOf(subject, name)).filter(isSound), scoreOf));
+	const subject = getSubject(terms);
+	const names = [...findCandidateNames(terms, book)].filter(({ entry }) => entry.item.kind === 'labor');
+	return matchOf(topScoring(names.map((name) => compareName(subject, name)).filter(isSound), scoreFit));
 };

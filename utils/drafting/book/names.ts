@@ -17,6 +17,11 @@ export interface Part {
 }
 
 export const BROAD = keySet(BROAD_ACTIONS);
+
+/** True for a part that can identify an item by itself. */
+export const isSpecificPart = ({ role, key }: Part): boolean =>
+	role === 'noun' || (role === 'action' && !BROAD.has(key));
+
 const IMPLYING_ACTIONS = new Map(
 	Object.entries(IMPLIED_OBJECTS).map(([noun, actions]) => [keyOf(noun), keySet(wordSet(actions))]),
 );

@@ -4,13 +4,11 @@ import {
 	isBreak,
 	isFigure,
 	isNaming,
-	isNoun,
-	isPlural,
 	roleTest,
 	type SaidName,
 	type Term,
 } from '@/utils/text/terms';
-import { namesNear, type Book, type Name } from '.';
+import { findCandidateNames, type Book, type Name } from '.';
 import { saysPart } from './covering';
 import type { Part } from './names';
 
@@ -18,7 +16,7 @@ const LONGEST_NAME = 9;
 const mayFollowVerb = roleTest('a', 'the', 'bare', 'particle', 'filler');
 
 /** How many terms from an index on say all of a name, in any order. */
-const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name): number => {
+const measureSaidName = (terms: readonly Term[], from: number, { parts, entry }: Name): number => {
 	const unsaid = new Set(parts);
 	let length = 0;
 	for (let at = from; at < from + LONGEST_NAME; at++) {
@@ -45,7 +43,7 @@ const lengthSaid = (terms: readonly Term[], from: number, { parts, entry }: Name
 	return hasWord && (isWhole || spansConjunction) ? length : 0;
 };
 
-const asPartOf = (term: Term, name: SaidName, part: Part | undefined, isCompound: boolean): Term => {
+const markAsPart = (term: Term, name: SaidName, part: Part | undefined, isCompound: boolean): Term => {
 	if (isFigure(term)) return { ...term, name, role: part?.size && term.role !== 'bare' ? 'size' : term.role };
 	if (term.role === 'and') return { ...term, name, role: 'particle' };
 	return {
@@ -65,8 +63,10 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 	const terms = [...scanned];
 	for (let at = 0; at < terms.length;) {
 		let [best, longest]: [Name | undefined, number] = [undefined, 0];
-		for (const name of isBreak(terms[at]) || isArticle(terms[at]) ? [] : namesNear(terms.slice(at, at + 3), book)) {
-			const length = name.parts.some((part) => saysPart(terms, at, part)) ? lengthSaid(terms, at, name) : 0;
+		for (const name of isBreak(terms[at]) || isArticle(terms[at])
+			? []
+			: findCandidateNames(terms.slice(at, at + 3), book)) {
+			const length = name.parts.some((part) => saysPart(terms, at, part)) ? measureSaidName(terms, at, name) : 0;
 			if (length > longest) [best, longest] = [name, length];
 		}
 		if (best && (longest > 1 || isNaming(terms[at]) || mayFollowVerb(terms[at - 1]))) {
@@ -79,7 +79,7 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 				(longest > 1 && parts[0] !== undefined && saysPart(terms, at, parts[0]) && !mayFollowVerb(terms[at + 1])) ||
 				(longest > 1 && terms[at]?.role !== 'action');
 			const marked = terms.slice(at, at + longest).map((term, offset) =>
-				asPartOf(
+				markAsPart(
 					term,
 					name,
 					parts.find((part) => saysPart(terms, at + offset, part)),
@@ -92,24 +92,3 @@ export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 	}
 	return terms;
 };
-
-/** Reads a number before a unit that only `book` knows as a count: "rekey 6 cylinder", "36 panes". */
-export const markBookUnits = (terms: readonly Term[], book: Book): Term[] =>
-	terms.map((term, index) => {
-		const [noun, follower] = [terms[index + 1], terms[index + 2]];
-		if (term.role !== 'bare' || term.asCents !== null || !noun || !isNoun(noun) || !book.units.has(noun.key))
-			return term;
-		const isPrice = !isPlural(noun) && (isNaming(follower) || isFigure(follower));
-		return isPrice ? term : { ...term, role: 'count', unit: noun.key };
-	});
-
-const isOverridable = roleTest('talk', 'lump', 'fault', 'filler', 'cost');
-const precedesGoods = roleTest('bare', 'count', 'measure', 'size');
-
-/** Reads an everyday word as goods where it follows an amount and `book` uses it: "2 stops", "3 gal flat". */
-export const markBookWords = (terms: readonly Term[], book: Book): Term[] =>
-	terms.map((term, index) => {
-		if (isFigure(term) || !isOverridable(term) || !book.byKey.has(term.key)) return term;
-		const previous = terms[terms[index - 1]?.text === 'of' ? index - 2 : index - 1];
-		return precedesGoods(previous) && (previous?.role !== 'bare' || isPlural(term)) ? { ...term, role: 'thing' } : term;
-	});

@@ -39,7 +39,7 @@ const findSubject = (terms: readonly Term[]): Subject => {
 const subjectCache = new WeakMap<readonly Term[], Subject>();
 
 /** The subject of `terms`, cached by array. Callers replace a term array and never mutate it. */
-export const subjectOf = (terms: readonly Term[]): Subject => {
+export const getSubject = (terms: readonly Term[]): Subject => {
 	const subject = subjectCache.get(terms) ?? findSubject(terms);
 	subjectCache.set(terms, subject);
 	return subject;

@@ -2,9 +2,9 @@ import type { WireLine } from '@/types/api';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { DAY, HOUR, readUnit } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
-import { entryOf, matchBook, type Match } from '../book/match';
+import { getSingleEntry, matchBook, type Match } from '../book/match';
 import { BROAD } from '../book/names';
-import { readTerms } from '../job';
+import { readTerms } from '../book/terms';
 import { isTimed } from '../job/mention';
 import type { Source } from './sources';
 
@@ -66,8 +66,8 @@ const scoreSimilarity = (claim: Claim, { mention, description }: Source, sourceW
 	return (
 		getOverlap(claim.words, sourceWords) +
 		getOverlap(sourceWords, claim.words) / 2 +
-		(mention.wanted && description === claim.line.description ? 2 : 0) +
-		(sharesItem ? (match.full && entryOf(mention.match) ? 1 : 0.2) : 0) +
+		(mention.requested && description === claim.line.description ? 2 : 0) +
+		(sharesItem ? (match.full && getSingleEntry(mention.match) ? 1 : 0.2) : 0) +
 		((claim.hourly || match.entries.some(({ unit }) => unit === DAY)) && isTimed(mention) ? 0.6 : 0)
 	);
 };
@@ -77,7 +77,7 @@ const scoreAgreement = ({ line, hourly }: Claim, { mention, pricing }: Source): 
 	const price = pricing.spoken[0] ?? pricing.entry?.item.price ?? null;
 	const qtyWeight = hourly && isTimed(mention) ? 3 : line.qty === 1 ? 0.3 : 0.6;
 	return (
-		(mention.wanted ? 1 : 0) +
+		(mention.requested ? 1 : 0) +
 		(isSameNumber(pricing.qty, line.qty) ? qtyWeight : 0) +
 		(price === line.unitPrice ? 0.7 : 0)
 	);
@@ -109,7 +109,7 @@ export const traceClaims = (claims: readonly Claim[], sources: readonly Source[]
 		const quoteStart = quote ? lowerCaseText.indexOf(quote) : -1;
 		const quoted = candidates.filter(
 			({ source: { mention } }) =>
-				mention.wanted && quoteStart >= 0 && quoteStart < mention.end && quoteStart + quote.length > mention.start,
+				mention.requested && quoteStart >= 0 && quoteStart < mention.end && quoteStart + quote.length > mention.start,
 		);
 		const similar = getLookupKeys(claim.line.description, claim.words, claim.match, claim.hourly).flatMap(
 			(key) => candidatesByKey.get(key) ?? [],

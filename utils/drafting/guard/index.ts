@@ -17,7 +17,7 @@ const isUnverified = ({ line }: Result): boolean => line.flagReason === 'unverif
 /** Accepts several lines for `source` where the drafter reads one, provided that each spoken price stays on its own part. */
 const acceptSplit = (results: readonly Result[], source: Source, text: string, book: Book): void => {
 	const candidates = results.filter(
-		(result) => result.source === source || (isUnverified(result) && !result.source?.mention.wanted),
+		(result) => result.source === source || (isUnverified(result) && !result.source?.mention.requested),
 	);
 	if (!candidates.some(isUnverified)) return;
 
@@ -40,7 +40,7 @@ const acceptSplit = (results: readonly Result[], source: Source, text: string, b
 
 /** Returns the line of `result`, flagged as a repeat when it would pass against the source of another line. */
 const markRepeat = (result: Result, usedSources: readonly Source[], text: string, book: Book): CheckedLine => {
-	if (!isUnverified(result) || result.source?.mention.wanted) return result.line;
+	if (!isUnverified(result) || result.source?.mention.requested) return result.line;
 	const line = checkLine(result.claim, traceClaims([result.claim], usedSources, text).get(result.claim), book);
 	return line.unitPrice === null ? result.line : flagLine(line, 'repeated_line');
 };

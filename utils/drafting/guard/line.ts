@@ -3,7 +3,7 @@ import type { CheckedLine, FlagReason } from '@/types/draft';
 import { LIMITS } from '@/types/limits';
 import { toThreeDecimals } from '@/utils/money';
 import type { Book } from '../book';
-import { entryOf } from '../book/match';
+import { getSingleEntry } from '../book/match';
 import { isInBook } from '../job/mention';
 import { shortened, withoutPlaceholders } from '../wording';
 import { isSameNumber, type Claim } from './claims';
@@ -49,7 +49,8 @@ export const checkLine = (claim: Claim, source: Source | undefined, book: Book):
 	if (priceSource === 'none') {
 		const priceChoices = pricing.spoken.filter((price) => isUsablePrice(price, line.qty));
 		if (priceChoices.length > 1) return flagLine({ ...line, priceChoices }, 'unclear_price');
-		const isItemAmbiguous = priceChoices.length === 0 && isInBook(source.mention) && !entryOf(source.mention.match);
+		const isItemAmbiguous =
+			priceChoices.length === 0 && isInBook(source.mention) && !getSingleEntry(source.mention.match);
 		return flagLine({ ...line, priceChoices }, isItemAmbiguous ? 'unclear_item' : priceFailure);
 	}
 

@@ -1,11 +1,12 @@
 import type { BookItem, WireLine } from '@/types/api';
 import { HOUR } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
-import { fitOf, isContradicted } from '../book/fit';
-import { entryOf, isSpecialRate } from '../book/match';
-import { subjectOf } from '../book/subject';
+import { compareName } from '../book/fit';
+import { getSingleEntry, isSpecialRate } from '../book/match';
+import { isContradicted } from '../book/objections';
+import { getSubject } from '../book/subject';
 import { isInBook, isTimed } from '../job/mention';
-import { pricingOf, type Pricing } from '../pricing';
+import { getPricing, type Pricing } from '../pricing';
 import { isSameNumber, type Claim } from './claims';
 import type { Source } from './sources';
 
@@ -14,19 +15,19 @@ import type { Source } from './sources';
  * wobbles" drafted as "Toilet reset".
  */
 const findParaphrasedEntry = ({ line, match }: Claim, { mention }: Source, book: Book): Entry | null => {
-	const describedEntry = match.full && !match.byDefault ? entryOf(match) : null;
+	const describedEntry = match.full && !match.byDefault ? getSingleEntry(match) : null;
 	const names = book.names.filter(({ entry }) =>
 		describedEntry ? entry === describedEntry : entry.item.name === line.item,
 	);
-	const entry = entryOf({ entries: names.map((name) => name.entry) });
+	const entry = getSingleEntry({ entries: names.map((name) => name.entry) });
 	if (!entry || (isInBook(mention) && !mention.match.byDefault)) return null;
 	if (isTimed(mention) !== (entry.unit === HOUR) || (entry.unit === HOUR && names.some(isSpecialRate))) return null;
 
-	const subject = subjectOf(mention.terms);
-	const fits = names.map((name) => fitOf(subject, name));
+	const subject = getSubject(mention.terms);
+	const fits = names.map((name) => compareName(subject, name));
 	const overlappingFits = fits.filter(({ said }) => said.length > 0);
 	if (overlappingFits.length > 0) return overlappingFits.every(isContradicted) ? null : entry;
-	return describedEntry && mention.wanted && !isTimed(mention) && !fits.some(isContradicted) ? entry : null;
+	return describedEntry && mention.requested && !isTimed(mention) && !fits.some(isContradicted) ? entry : null;
 };
 
 /** The pricing of `source`, with `entry` set only to an item that both the line and the speaker's words are about. */
@@ -40,7 +41,7 @@ export const getClaimPricing = (claim: Claim, source: Source, book: Book): Prici
 
 	const paraphrasedEntry = findParaphrasedEntry(claim, source, book);
 	if (paraphrasedEntry)
-		return pricingOf({ ...mention, match: { entries: [paraphrasedEntry], full: false, byDefault: false } });
+		return getPricing({ ...mention, match: { entries: [paraphrasedEntry], full: false, byDefault: false } });
 	const namesAnotherItem = match.full && !match.byDefault && !match.entries.some((entry) => entry === pricing.entry);
 	return namesAnotherItem && line.description !== source.description ? { ...pricing, entry: null } : pricing;
 };

@@ -3,12 +3,12 @@ import { EACH } from '@/utils/text/units';
 import { APPROVAL_WORDS } from '@/utils/text/vocabulary/smallTalk';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
-import { subjectOf } from '../book/subject';
+import { getSubject } from '../book/subject';
 import { descriptionOf } from '../description';
 import { quoteOf } from '../draft';
 import { readJob } from '../job';
 import { amountsOf, type Mention } from '../job/mention';
-import { pricingOf, type Pricing } from '../pricing';
+import { getPricing, type Pricing } from '../pricing';
 
 /** A mention in the text that a drafted line may have come from. */
 export interface Source {
@@ -24,9 +24,9 @@ export interface Source {
 const NEIGHBOR_COUNT = 2;
 
 const createSource = (text: string, mention: Mention, neighbors: readonly Mention[]): Source => {
-	const pricing = pricingOf(mention);
+	const pricing = getPricing(mention);
 	const lacksCount =
-		!pricing.amount && (pricing.price ? pricing.price.unit === EACH : subjectOf(mention.terms).core.some(isPlural));
+		!pricing.amount && (pricing.price ? pricing.price.unit === EACH : getSubject(mention.terms).core.some(isPlural));
 	const nearbyCounts = lacksCount
 		? neighbors.flatMap(amountsOf).flatMap(({ role, value }) => (role === 'count' ? value : []))
 		: [];
@@ -45,16 +45,17 @@ const createSource = (text: string, mention: Mention, neighbors: readonly Mentio
  */
 export const findSources = (text: string, book: Book): Source[] => {
 	const mentions = readJob(text, book);
-	const isCancelled = ({ mood, wanted }: Mention): boolean => !wanted && (mood === 'refusal' || mood === 'supplied');
+	const isCancelled = ({ mood, requested }: Mention): boolean =>
+		!requested && (mood === 'refusal' || mood === 'supplied');
 	const settledEntries = new Set(
-		mentions.filter((mention) => mention.wanted || isCancelled(mention)).flatMap(({ match }) => match.entries),
+		mentions.filter((mention) => mention.requested || isCancelled(mention)).flatMap(({ match }) => match.entries),
 	);
 	const isOpenRemark = (mention: Mention): boolean =>
 		!isCancelled(mention) &&
 		!mention.match.entries.some((entry) => settledEntries.has(entry)) &&
 		!mention.terms.some((term) => APPROVAL_WORDS.has(term.text));
 	return mentions.flatMap((mention, index) =>
-		mention.wanted || isOpenRemark(mention)
+		mention.requested || isOpenRemark(mention)
 			? createSource(text, mention, mentions.slice(Math.max(0, index - NEIGHBOR_COUNT), index + 1))
 			: [],
 	);

@@ -1,8 +1,8 @@
 import { hasRole, isAmount, isFigure, isNaming, type Figure, type Term } from '@/utils/text/terms';
-import { entryOf } from '../book/match';
-import { subjectOf } from '../book/subject';
+import { getSingleEntry } from '../book/match';
+import { getSubject } from '../book/subject';
 import { isInBook, isPriced, isTimed, namingKeys, recent, revise, type Job, type Mention } from './mention';
-import { antecedentOf } from './references';
+import { findAntecedent } from './references';
 
 const isMoney = ({ role }: Term): boolean => role === 'price' || role === 'bare';
 
@@ -48,9 +48,9 @@ export const restated = (earlier: readonly Term[], later: readonly Term[]): Term
 };
 
 const sharesHead = (later: Mention, earlier: Mention): boolean => {
-	const { head, core } = subjectOf(later.terms);
+	const { head, core } = getSubject(later.terms);
 	const key = (head ?? core.at(-1))?.key;
-	return key !== undefined && namingKeys(subjectOf(earlier.terms).core).at(-1) === key;
+	return key !== undefined && namingKeys(getSubject(earlier.terms).core).at(-1) === key;
 };
 
 /**
@@ -58,7 +58,7 @@ const sharesHead = (later: Mention, earlier: Mention): boolean => {
  * of the last one. False when the clause turns out to correct nothing: "actually, add a dimmer".
  */
 export const applyCorrection = (job: Job, clause: Mention, outright: boolean): boolean => {
-	const wanted = recent(job).filter((mention) => mention.wanted);
+	const requested = recent(job).filter((mention) => mention.requested);
 	const figures = clause.terms.filter(isFigure);
 	const names = hasRole(clause.terms, 'thing', 'action', 'labor');
 	if (clause.terms.some(({ text }) => /^(add|another|more|extra)$/.test(text))) return false;
@@ -67,20 +67,20 @@ export const applyCorrection = (job: Job, clause: Mention, outright: boolean): b
 		figures.every((figure) => figure.role === 'price' || counterpartOf(figure, mention.terms));
 	const bareFits = figures.every(({ role }) => role === 'bare' || role === 'count');
 	const target = names
-		? (antecedentOf(job, clause) ?? wanted.slice(0, 3).find((mention) => sharesHead(clause, mention)))
+		? (findAntecedent(job, clause) ?? requested.slice(0, 3).find((mention) => sharesHead(clause, mention)))
 		: bareFits
-			? wanted[0]
-			: wanted.find(fits);
+			? requested[0]
+			: requested.find(fits);
 	if (target) {
 		const before = target.terms;
 		revise(job, target, clause, restated(before, clause.terms));
-		const meant = entryOf(clause.match);
+		const meant = getSingleEntry(clause.match);
 		const addsWords = namingKeys(clause.terms).some((key) => !namingKeys(before).includes(key));
-		if (addsWords && meant && clause.match.full && !isTimed(target) && entryOf(target.match) !== meant)
+		if (addsWords && meant && clause.match.full && !isTimed(target) && getSingleEntry(target.match) !== meant)
 			replace(job, target, clause, before);
 		return true;
 	}
-	const [last] = wanted;
+	const [last] = requested;
 	if (!last || !names || !outright || !(isInBook(clause) || isPriced(clause) || hasRole(clause.terms, 'a', 'the')))
 		return false;
 	replace(job, last, clause, last.terms);

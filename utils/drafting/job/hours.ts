@@ -22,19 +22,19 @@ export const separateHours = (clause: Clause, book: Book): Clause[] => {
 export const applyStatedRate = ({ mentions }: Job): void => {
 	const statement = mentions.findLast(
 		(mention) =>
-			mention.wanted && isPlainLabor(mention) && !isTimed(mention) && pricesOf(mention).at(-1)?.unit === HOUR,
+			mention.requested && isPlainLabor(mention) && !isTimed(mention) && pricesOf(mention).at(-1)?.unit === HOUR,
 	);
 	if (!statement) return;
 	for (const mention of mentions) {
 		if (
-			!mention.wanted ||
+			!mention.requested ||
 			!mention.match.byDefault ||
 			isPriced(mention) ||
 			!amountsOf(mention).some(({ unit }) => unit === HOUR)
 		)
 			continue;
 		mention.terms = [...mention.terms, ...pricesOf(statement)];
-		Object.assign(statement, { wanted: false, mood: 'refusal' });
+		Object.assign(statement, { requested: false, mood: 'refusal' });
 	}
 };
 
@@ -42,7 +42,7 @@ export const applyStatedRate = ({ mentions }: Job): void => {
 export const splitCrews = (job: Job): void => {
 	job.mentions = job.mentions.flatMap((mention) => {
 		const crew = mention.terms.find(({ role }) => role === 'crew');
-		if (!crew || !mention.wanted || !isTimed(mention) || isPriced(mention)) return mention;
+		if (!crew || !mention.requested || !isTimed(mention) || isPriced(mention)) return mention;
 		const helperWords = scanTerms(crew.text.replace(/\b(me|i|and)\b/g, '')).filter(isNaming);
 		const helperTerms = [
 			...helperWords.map((word) => ({ ...word, start: crew.start, end: crew.end })),

@@ -5,7 +5,7 @@ import type { Span } from '@/utils/text/tokens';
 import { HOUR } from '@/utils/text/units';
 import type { Book } from '../book';
 import { matchBook, type Match } from '../book/match';
-import { subjectOf } from '../book/subject';
+import { getSubject } from '../book/subject';
 import type { Mood } from './mood';
 
 /** One thing that the text speaks of, with all that it says about it. */
@@ -15,7 +15,7 @@ export interface Mention extends Span {
 	match: Match;
 	mood: Mood;
 	/** It is work to charge for, and not only something that was talked about. */
-	wanted: boolean;
+	requested: boolean;
 	/** The speaker said that its price is still to be found. */
 	unpriced: boolean;
 	opener: Clause['opener'];
@@ -37,7 +37,7 @@ export const pricesOf = ({ terms }: Mention): Figure[] =>
 export const isPriced = (mention: Mention): boolean => pricesOf(mention).length > 0;
 export const isTimed = (mention: Mention): boolean => hasRole(mention.terms, 'duration');
 export const isInBook = ({ match }: Mention): boolean => match.entries.length > 0;
-export const isTask = ({ terms }: Mention): boolean => subjectOf(terms).actions.length > 0;
+export const isTask = ({ terms }: Mention): boolean => getSubject(terms).actions.length > 0;
 
 /** "Two more hours", "another wax ring". */
 export const isAdditional = ({ terms }: Mention): boolean =>
@@ -45,13 +45,13 @@ export const isAdditional = ({ terms }: Mention): boolean =>
 
 /** It names something that could be sold, and not just "the lake". */
 export const namesGoods = ({ terms }: Mention): boolean =>
-	subjectOf(terms).core.some(
+	getSubject(terms).core.some(
 		({ role, text, name }) => role === 'thing' && (name !== undefined || !isEverydayWord(text)),
 	);
 
 /** Work that was asked for and has neither a price nor hours yet. */
 export const isOpen = (mention: Mention): boolean =>
-	mention.wanted && !mention.unpriced && !isPriced(mention) && !isTimed(mention) && !isInBook(mention);
+	mention.requested && !mention.unpriced && !isPriced(mention) && !isTimed(mention) && !isInBook(mention);
 
 /** "Two hours", "labor", "call it two hours labor": time that names no job. */
 export const isPlainLabor = ({ terms, match }: Mention): boolean =>

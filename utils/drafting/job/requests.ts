@@ -5,17 +5,17 @@ import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
 import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
 import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
 import { WHOLE_THINGS } from '../book/fit';
-import { subjectOf } from '../book/subject';
+import { getSubject } from '../book/subject';
 import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mention } from './mention';
 
 const namesWork = (mention: Mention): boolean => {
-	const { core } = subjectOf(mention.terms);
+	const { core } = getSubject(mention.terms);
 	return (
 		isInBook(mention) || hasRole(core, 'thing', 'action') || (hasRole(core, 'place') && hasRole(mention.terms, 'count'))
 	);
 };
 
-const saysNew = ({ terms }: Mention): boolean => subjectOf(terms).core.some(({ text }) => text === 'new');
+const saysNew = ({ terms }: Mention): boolean => getSubject(terms).core.some(({ text }) => text === 'new');
 
 /** True when the clause holds the whole name of a task or a fee. */
 const saysCompleteName = ({ terms, match }: Mention): boolean => match.full && terms.some(({ name }) => name?.complete);
@@ -24,14 +24,14 @@ const saysCompleteName = ({ terms, match }: Mention): boolean => match.full && t
 const isFailedPart = ({ terms, match }: Mention): boolean => {
 	const [entry, ...otherEntries] = match.entries;
 	if (!match.full || entry?.item.kind !== 'material' || entry.unit !== EACH || otherEntries.length > 0) return false;
-	const { core, head } = subjectOf(terms);
+	const { core, head } = getSubject(terms);
 	const isPart = core.filter(({ name }) => name).length > 1 || !WHOLE_THINGS.has(head?.key ?? '');
 	return isPart && terms.some(({ text }) => TERMINAL_FAULTS.has(text)) && !hasRole(terms, 'not', 'person');
 };
 
 /** A noun phrase in parentheses, or one that only ends a remark: "the granules are all in [the gutters]". */
 const isNote = ({ opener, terms, sentence }: Mention, previous: Mention | undefined): boolean => {
-	const continuesRemark = previous?.wanted === false && previous.mood === 'remark' && previous.sentence === sentence;
+	const continuesRemark = previous?.requested === false && previous.mood === 'remark' && previous.sentence === sentence;
 	return opener.at(-1)?.text === '(' || (continuesRemark && opener.length === 0 && terms[0]?.role === 'the');
 };
 
@@ -41,7 +41,7 @@ const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention 
 	if (!next || previous?.sentence === sentence || hasRole(terms, 'a', 'action') || saysNew(mention)) return false;
 	const separator = next.opener.map(({ text }) => text).join('');
 	if (next.sentence === sentence) return separator === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person');
-	const namesSite = hasRole(terms, 'place') || WHOLE_THINGS.has(subjectOf(terms).head?.key ?? '');
+	const namesSite = hasRole(terms, 'place') || WHOLE_THINGS.has(getSubject(terms).head?.key ?? '');
 	return !previous && separator.startsWith('.') && !isInBook(mention) && namesSite;
 };
 
@@ -60,7 +60,7 @@ const isRequestedListItem = (mention: Mention, previous: Mention | undefined, ne
 	if (isInBook(mention) || saysNew(mention)) return true;
 
 	const continuesTalk =
-		previous?.wanted === false && previous.sentence === sentence && opener.length === 1 && hasRole(opener, 'and');
+		previous?.requested === false && previous.sentence === sentence && opener.length === 1 && hasRole(opener, 'and');
 	const isHeading = next?.sentence === sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
 	return !continuesTalk && !isHeading && (namesGoods(mention) || isTask(mention) || hasRole(terms, 'a'));
 };
@@ -73,7 +73,7 @@ const isRequestedReport = (mention: Mention): boolean => {
 	return (
 		(isTask(mention) && !hasRole(terms, 'talk')) ||
 		saysNew(mention) ||
-		(hasAmount && isKnownWord(subjectOf(terms).head?.text ?? ''))
+		(hasAmount && isKnownWord(getSubject(terms).head?.text ?? ''))
 	);
 };
 
@@ -109,7 +109,7 @@ const isRequestedItem = (mention: Mention): boolean => {
 };
 
 const isRequestedRemark = (mention: Mention): boolean => {
-	if (isPriced(mention) && (namesWork(mention) || hasRole(subjectOf(mention.terms).core, 'labor', 'place')))
+	if (isPriced(mention) && (namesWork(mention) || hasRole(getSubject(mention.terms).core, 'labor', 'place')))
 		return true;
 	if (isTimed(mention)) return isWorkTime(mention) || (!mention.match.byDefault && saysCompleteName(mention));
 	return isInBook(mention) && (amountsOf(mention).length > 0 || (mention.match.full && isRequestedItem(mention)));
@@ -122,7 +122,7 @@ export const isRequested = (mention: Mention, previous: Mention | undefined, nex
 
 	// "They're getting replaced" has a verb and no object.
 	const lacksObject =
-		subjectOf(terms).core.every(({ role }) => role === 'action') && !isInBook(mention) && !terms.some(isFigure);
+		getSubject(terms).core.every(({ role }) => role === 'action') && !isInBook(mention) && !terms.some(isFigure);
 	if (lacksObject && hasRole(terms, 'link', 'person', 'pronoun') && terms[0]?.role !== 'the') return false;
 
 	if (mood === 'order' || mood === 'unpriced') return isRequestedOrder(mention);

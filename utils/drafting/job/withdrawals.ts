@@ -1,38 +1,43 @@
 import { hasRole, isNaming } from '@/utils/text/terms';
-import { entryOf } from '../book/match';
+import { getSingleEntry } from '../book/match';
 import { isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
-import { antecedentOf } from './references';
+import { findAntecedent } from './references';
 
 const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place', 'quality');
 
 /** What a clause is about: the work that it names, or with "that" and the like, whatever came last. */
-const targetOf = (job: Job, clause: Mention): Mention | undefined => {
-	if (namesSomething(clause)) return antecedentOf(job, clause);
+const findTarget = (job: Job, clause: Mention): Mention | undefined => {
+	if (namesSomething(clause)) return findAntecedent(job, clause);
 	const last = job.mentions.at(-1);
-	if (!last || last.wanted || last.mood === 'refusal') return last;
+	if (!last || last.requested || last.mood === 'refusal') return last;
 	// "The fridge is brand new, take that off" reaches the earlier line through the remark.
-	const requested = recent(job).find(({ wanted, sentence }) => wanted && sentence === clause.sentence);
+	const request = recent(job).find(({ requested, sentence }) => requested && sentence === clause.sentence);
 	const namesSubject = hasRole(last.terms, 'thing', 'place') && last.terms[0]?.role !== 'link';
-	return (namesSubject ? antecedentOf(job, last) : requested) ?? last;
+	return (namesSubject ? findAntecedent(job, last) : request) ?? last;
 };
 
 /** "No trip charge", "scratch the dimmer", "leave that off". */
 export const applyRefusal = (job: Job, clause: Mention): void => {
-	const target = targetOf(job, clause);
+	const target = findTarget(job, clause);
 	// "A flapper so the toilet doesn't run" takes nothing back.
 	const isOutright =
 		hasRole(clause.terms, 'drop', 'want') ||
 		/^(no|without|minus|instead of|no need for|no need to)$/.test(
 			clause.terms.find(({ role }) => role === 'not')?.text ?? '',
 		);
-	if (target && isOutright) Object.assign(target, { wanted: false, mood: 'refusal' });
-	if (!target && isOutright) job.mentions.push({ ...clause, wanted: false });
+	if (target && isOutright) Object.assign(target, { requested: false, mood: 'refusal' });
+	if (!target && isOutright) job.mentions.push({ ...clause, requested: false });
 };
 
 /** "She already bought the door" takes back the door, and not the work of hanging it. */
 export const applySupplied = (job: Job, clause: Mention): void => {
-	const target = targetOf(job, clause);
-	if (!target || isTask(target) || isTimed(target) || (entryOf(target.match)?.item.kind ?? 'material') !== 'material')
+	const target = findTarget(job, clause);
+	if (
+		!target ||
+		isTask(target) ||
+		isTimed(target) ||
+		(getSingleEntry(target.match)?.item.kind ?? 'material') !== 'material'
+	)
 		return;
 	const isOnlyHaving =
 		clause.opener.length > 0 &&
@@ -40,17 +45,17 @@ export const applySupplied = (job: Job, clause: Mention): void => {
 		!clause.terms.some(isNaming) &&
 		!hasRole(clause.terms, 'pronoun');
 	if (!isOnlyHaving && (namesSomething(clause) || target.sentence === clause.sentence))
-		Object.assign(target, { wanted: false, mood: 'supplied' });
+		Object.assign(target, { requested: false, mood: 'supplied' });
 };
 
 /** "I'll have to get a price on that". */
 export const applyUnpriced = (job: Job, clause: Mention): boolean => {
 	const names = hasRole(clause.terms, 'thing');
-	const [last, ...earlier] = recent(job).filter((mention) => mention.wanted || hasRole(mention.terms, 'thing'));
-	const latest = last?.wanted
+	const [last, ...earlier] = recent(job).filter((mention) => mention.requested || hasRole(mention.terms, 'thing'));
+	const latest = last?.requested
 		? last
-		: (earlier.find(({ wanted, sentence }) => wanted && sentence === last?.sentence) ?? last);
-	const target = names ? antecedentOf(job, clause) : latest;
-	if (target && !isPriced(target)) Object.assign(target, { wanted: true, unpriced: true });
+		: (earlier.find(({ requested, sentence }) => requested && sentence === last?.sentence) ?? last);
+	const target = names ? findAntecedent(job, clause) : latest;
+	if (target && !isPriced(target)) Object.assign(target, { requested: true, unpriced: true });
 	return target !== undefined || !names;
 };

@@ -29,7 +29,7 @@ const readImplied = (tokens: readonly Token[], at: number): Reading | null => {
 };
 
 /** Carries a number on through "dozen", "grand" or "million two hundred thousand and six". */
-const withScales = (tokens: readonly Token[], head: Reading, below = Infinity): Reading => {
+const readScales = (tokens: readonly Token[], head: Reading, below = Infinity): Reading => {
 	const at = head.value < 1 && isArticle(textAt(tokens, head.next)) ? head.next + 1 : head.next;
 	const word = textAt(tokens, at);
 	if (word === 'dozen' || word === 'dozens') return { value: head.value * 12, next: at + 1 };
@@ -38,14 +38,14 @@ const withScales = (tokens: readonly Token[], head: Reading, below = Infinity): 
 
 	const isSlang = word === 'grand' || word === 'k';
 	const remainder = isSlang ? null : readRemainder(tokens, pastAnd(tokens, at + 1));
-	const rest = remainder && withScales(tokens, withDecimals(tokens, remainder), scale);
+	const rest = remainder && readScales(tokens, withDecimals(tokens, remainder), scale);
 	return rest && rest.value < scale && !SCALES.has(textAt(tokens, rest.next))
 		? { value: head.value * scale + rest.value, next: rest.next }
 		: { value: head.value * scale, next: at + 1 };
 };
 
 /** "Hour and a half", where the unit stands inside the number. */
-const withSplitTime = (tokens: readonly Token[], whole: Reading): Reading => {
+const readInfixUnit = (tokens: readonly Token[], whole: Reading): Reading => {
 	const part = INFIX_UNITS.has(textAt(tokens, whole.next)) && readAddedFraction(tokens, whole.next + 1);
 	if (!part || !isArticle(textAt(tokens, whole.next + 2))) return whole;
 	const follower = wordAt(tokens, part.next);
@@ -62,7 +62,7 @@ const isPronoun = (tokens: readonly Token[], at: number): boolean =>
 /** The longest number that starts at a token, apart from any currency. */
 export const readMagnitude = (tokens: readonly Token[], at: number): Reading | null => {
 	const fraction = readFraction(tokens, at);
-	if (fraction) return withScales(tokens, fraction);
+	if (fraction) return readScales(tokens, fraction);
 
 	const spelled = readBelowHundred(tokens, at);
 	const pair = spelled && withPair(tokens, spelled);
@@ -70,10 +70,10 @@ export const readMagnitude = (tokens: readonly Token[], at: number): Reading | n
 
 	const head = spelled ?? readWritten(tokens, at) ?? readImplied(tokens, at);
 	if (!head) {
-		const time = withSplitTime(tokens, { value: 1, next: at });
+		const time = readInfixUnit(tokens, { value: 1, next: at });
 		return time.next > at ? time : null;
 	}
-	const steps = [withHundreds, withDecimals, withFraction, withScales, withSplitTime];
+	const steps = [withHundreds, withDecimals, withFraction, readScales, readInfixUnit];
 	const number = steps.reduce((reading, step) => step(tokens, reading), head);
 	return number.next === at + 1 && isPronoun(tokens, at) ? null : number;
 };

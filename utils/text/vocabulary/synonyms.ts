@@ -8,7 +8,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	replace: 'swap, swap out, swapping out, swapped out, change, change out, changing out, switch out, r & r',
 	remove: `
 		rip, rip out, ripping out, tear, tear out, tearing out, tore out, tear down, tear off, tearoff, take out, taking out,
-		take down, taking down, took down, took out, pull out, cut down, get rid of, yank`,
+		take down, taking down, took down, took out, pull out, cut down, get rid of, yank, is coming out, are coming out,
+		has to come out, have to come out, needs to come out, need to come out, has to come down, needs to come down`,
 	repair: 'fix',
 	hang: 'hung',
 	build: 'built',
@@ -33,7 +34,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	lubricate: 'lube',
 	'pressure wash': 'power wash, powerwash, power washing, pressure washing, power washed, pressure washed',
 	'tune up': 'tune',
-	'service call': 'service fee, service charge, call out, callout, to come out, to show up, s / c',
+	'service call': 'service fee, service charge, call out, callout,  s / c',
 	'after hours': 'after hrs, after hour, off hours',
 	labor: 'labour',
 

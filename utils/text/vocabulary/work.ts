@@ -71,3 +71,11 @@ export const DOING_VERBS: ReadonlySet<string> = new Set(
 export const WEAK_REQUEST_VERBS = wordSet(
 	'use uses ran bring bringing brought give gave giving sell start take taking book',
 );
+
+/** Verbs besides those of installing that use up the goods they name: "recharge two pounds of R-22". */
+export const CONSUMING_ACTIONS = wordSet('recharge fill deliver bury wrap treat splice backfill till');
+
+/** An hourly item that is named only by one of these is the ordinary rate, unless the book has a plainer one. */
+export const TRADES = wordSet(
+	'plumbing electrical hvac landscaping gardening gardener carpentry housekeeping maid roofing masonry locksmith maintenance',
+);

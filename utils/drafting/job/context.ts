@@ -1,0 +1,75 @@
+import { hasRole, isFigure } from '@/utils/text/terms';
+import type { Entry } from '../book';
+import { saysPart } from '../book/covering';
+import { getSingleEntry } from '../book/match';
+import { getSubject } from '../book/subject';
+import {
+	amountsOf,
+	isOpen,
+	isPlainLabor,
+	isPriced,
+	isTask,
+	isTimed,
+	namingKeys,
+	pricesOf,
+	type Job,
+	type Mention,
+} from './mention';
+
+const NEIGHBORS = 12;
+
+/** Drops a heading that later lines spell out: "she needs a water heater. A 50 gallon water heater, …". */
+export const dropHeadings = (job: Job): void => {
+	job.mentions.forEach((mention, at) => {
+		if (
+			!mention.requested ||
+			mention.unpriced ||
+			getSingleEntry(mention.match) ||
+			mention.terms.some((term) => isFigure(term) && term.role !== 'size' && term.role !== 'other')
+		)
+			return;
+		const { head } = getSubject(mention.terms);
+		const later = job.mentions.slice(at + 1, at + NEIGHBORS).filter((other) => other.requested && !isOpen(other));
+		const keys = namingKeys(getSubject(mention.terms).core.filter(({ role }) => role === 'thing'));
+		if (
+			head &&
+			later.some(
+				(other) =>
+					getSubject(other.terms).head?.key === head.key && keys.every((key) => namingKeys(other.terms).includes(key)),
+			)
+		)
+			mention.requested =
+				isTask(mention) && !later.some((other) => isTimed(other) || isTask(other) || isPlainLabor(other));
+	});
+};
+
+/** Gives work that is sold by a measure the one such measure said in passing: "it's 2,400 square feet. Final clean." */
+export const lendMeasures = (job: Job): void => {
+	const spare = job.mentions
+		.filter(({ requested }) => !requested)
+		.flatMap(amountsOf)
+		.filter(({ role }) => role === 'measure');
+	for (const mention of job.mentions) {
+		if (!mention.requested || amountsOf(mention).length > 0) continue;
+		const unit = isPriced(mention) ? pricesOf(mention)[0]?.unit : getSingleEntry(mention.match)?.unit;
+		const fitting = spare.filter((measure) => measure.unit === unit);
+		if (fitting.length === 1) mention.terms = [...fitting, ...mention.terms];
+	}
+};
+
+/** Chooses between items that differ in size by a size in `remarks`: "it's a two story house … clean the gutters". */
+export const settleTwins = (job: Job, remarks: readonly Mention[]): void => {
+	const sizes = remarks
+		.filter(({ terms }) => !hasRole(terms, 'existing'))
+		.flatMap(({ terms }) =>
+			terms.filter((term) => isFigure(term) && (term.role === 'size' || term.role === 'count') && term.unit),
+		)
+		.slice(0, NEIGHBORS);
+	const hasSaidSize = ({ parts }: Entry): boolean =>
+		parts.some((part) => part.size?.unit && sizes.some((_, index) => saysPart(sizes, index, part)));
+	for (const mention of job.mentions) {
+		if (!mention.requested || mention.match.entries.length < 2) continue;
+		const entries = mention.match.entries.filter(hasSaidSize);
+		if (entries.length === 1) mention.match = { ...mention.match, entries };
+	}
+};

@@ -1,0 +1,114 @@
+import { hasRole, isAmount, isNaming, type Figure, type Term } from '@/utils/text/terms';
+import { getSingleEntry } from '../../book/match';
+import { getSubject } from '../../book/subject';
+import {
+	amountsOf,
+	isAdditional,
+	isInBook,
+	isOpen,
+	isPriced,
+	pricesOf,
+	recent,
+	revise,
+	type Job,
+	type Mention,
+} from '../mention';
+import { appendClause, findTopic, namesNothing, type DetailRule } from './topic';
+
+const replaceTerm = (terms: readonly Term[], oldTerm: Term, newTerm: Term): Term[] =>
+	terms.map((term) => (term === oldTerm ? newTerm : term));
+
+const isSoldBy = ({ match }: Mention, unit: string | null): boolean =>
+	match.entries.some((entry) => entry.unit === unit);
+
+/** "Five bags, [maybe six]" restates the amount, and "four hours for me, [four for my helper]" takes its unit. */
+export const applyBareAmount: DetailRule = (job, clause) => {
+	const [number] = pricesOf(clause);
+	if (number?.role !== 'bare' || /\.\d\d/.test(number.text) || amountsOf(clause).length > 0) return false;
+	const topic = findTopic(job, clause);
+	const amount = topic && amountsOf(topic).at(-1);
+	if (!topic || !amount || number.value > amount.value * 2) return false;
+
+	if (amount.role === 'duration' && getSingleEntry(clause.match)?.unit === amount.unit)
+		revise(job, clause, clause, replaceTerm(clause.terms, number, { ...number, role: amount.role, unit: amount.unit }));
+	if (clause.terms.some(isNaming) || number.value < amount.value / 2 || isOpen(topic)) return false;
+	revise(job, topic, clause, replaceTerm(topic.terms, amount, { ...amount, value: number.value, from: null }));
+	return true;
+};
+
+/** True when `amount` is only mentioned: "two rods [since there's only one now]". */
+const isIncidental = (topic: Mention, { terms, opener }: Mention, amount: Figure): boolean => {
+	// "There are eight, but [only three are bad]".
+	const isSubset =
+		topic.mood !== 'order' && topic.mood !== 'list' && terms[0] === amount && hasRole(terms, 'fault', 'want');
+	const isReason = opener.some(({ text }) => /^(since|because|cause)$/.test(text));
+	const isSubject = hasRole(terms.slice(terms.indexOf(amount)), 'link');
+	return !isSubset && (isReason || isSubject || hasRole(terms, 'place', 'preposition', 'talk', 'fault'));
+};
+
+/** Completes "three small patches and [one large]" with the verbs and nouns of `topic`. */
+const borrowSubject = (topic: Mention, clause: Mention): Term[] => {
+	const { core } = getSubject(topic.terms);
+	return [
+		...core.filter(({ role }) => role === 'action'),
+		...clause.terms.filter((term) => isNaming(term) || isAmount(term)),
+		...core.filter(({ role }) => role === 'thing'),
+		...clause.terms.filter((term) => !isNaming(term) && !isAmount(term)),
+	];
+};
+
+const findAmountTopic = (job: Job, clause: Mention, { unit }: Figure): Mention | undefined => {
+	const topic = findTopic(job, clause);
+	if (!topic || topic.requested || isInBook(topic)) return topic;
+	return (
+		recent(job)
+			.slice(0, 3)
+			.find((mention) => mention.requested && isSoldBy(mention, unit)) ?? topic
+	);
+};
+
+/** "Windows, [I counted 16]", "two in the kitchen and [one in the bath]", "carpet shampoo, [three rooms]". */
+export const applyAmount: DetailRule = (job, clause) => {
+	const amount = amountsOf(clause).find(({ role }) => role === 'measure') ?? amountsOf(clause)[0];
+	const topic = amount && findAmountTopic(job, clause, amount);
+	if (!amount || !topic || amount.role === 'duration' || (isPriced(topic) && isPriced(clause))) return false;
+
+	const { core } = getSubject(clause.terms);
+	const isInItemUnit =
+		isSoldBy(topic, amount.unit) && core.every(({ key, role }) => key === amount.unit || role === 'place');
+	const countsPlaces = hasRole(core, 'place') && amount.role === 'count' && amount.unit !== null;
+	const isBare =
+		namesNothing(clause) && !isInBook(clause) && (!countsPlaces || isOpen(topic) || isSoldBy(topic, 'room'));
+	if (isInItemUnit ? clause.match.full : !isBare) return false;
+
+	const oldAmount = amountsOf(topic).find(({ role }) => role === amount.role);
+	if (!oldAmount) return appendClause(job, topic, clause);
+	if (hasRole(clause.terms, 'size', 'quality')) {
+		revise(job, clause, clause, borrowSubject(topic, clause));
+		return false;
+	}
+	const isElsewhere =
+		hasRole(topic.terms, 'place') && clause.terms.some(({ role, key }) => role === 'place' && key !== amount.unit);
+	const isAdded = isAdditional(clause) || isElsewhere;
+	if (!isAdded && !isInItemUnit && isIncidental(topic, clause, amount)) return true;
+
+	const value = amount.value + (isAdded ? oldAmount.value : 0);
+	const unit = isInItemUnit ? amount.unit : oldAmount.unit;
+	revise(job, topic, clause, replaceTerm(topic.terms, oldAmount, { ...oldAmount, value, from: amount.from, unit }));
+	return true;
+};
+
+/** "Replace both fans and put [a timer on each]": the clause takes the count of the mention before it. */
+export const inheritCount: DetailRule = (job, clause) => {
+	const { terms } = clause;
+	const isDistributed = terms.some(
+		({ role }, index) => role === 'each' && /^(on|for|in|with|they|)$/.test(terms[index - 1]?.text ?? ''),
+	);
+	if (!isDistributed || terms.some(isAmount) || !hasRole(terms, 'a') || !hasRole(terms, 'thing')) return false;
+	const count = recent(job)
+		.slice(0, 2)
+		.flatMap(amountsOf)
+		.find(({ role }) => role === 'count');
+	if (count) revise(job, clause, clause, [{ ...count, unit: null }, ...terms]);
+	return false;
+};

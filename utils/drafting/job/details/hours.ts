@@ -1,0 +1,65 @@
+import { hasRole } from '@/utils/text/terms';
+import { getSingleEntry } from '../../book/match';
+import { restated } from '../corrections';
+import {
+	amountsOf,
+	isInBook,
+	isOpen,
+	isPlainLabor,
+	isTask,
+	isTimed,
+	pricesOf,
+	recent,
+	revise,
+	type Job,
+	type Mention,
+} from '../mention';
+import { appendClause, findTopic, type DetailRule } from './topic';
+
+/** True when the book prices the task apart from any hours that follow it. */
+const isBilledSeparately = ({ match, terms, sentence }: Mention, clause: Mention): boolean => {
+	const kind = getSingleEntry(match)?.item.kind;
+	if (kind === 'material') return match.full || hasRole(terms, 'a', 'count');
+	return kind === 'fee' || (kind === 'labor' && match.full && sentence !== clause.sentence);
+};
+
+/** True when the hours of `clause` are the time that `topic` takes, and not a line of their own. */
+const isDurationOf = (job: Job, topic: Mention, clause: Mention): boolean => {
+	const saysLabor = hasRole(clause.terms, 'labor');
+	const isAdded = clause.opener.some(({ role, text }) => role === 'and' || text === 'plus' || text === 'also');
+	if (saysLabor || isAdded) return isOpen(topic) && isTask(topic) && !(saysLabor && isAdded);
+	if (isTask(topic)) return !isBilledSeparately(topic, clause);
+	if (isInBook(topic) || topic.sentence !== clause.sentence || (!topic.requested && hasRole(topic.terms, 'link')))
+		return false;
+
+	const [, previous] = recent(job);
+	const isSecondObject = previous !== undefined && isOpen(previous) && isTask(previous) && hasRole(topic.opener, 'and');
+	return amountsOf(topic).length === 0 || isSecondObject;
+};
+
+/** "Two or three hours, [call it three hours]". */
+const restatesHours = (topic: Mention, clause: Mention): boolean => {
+	const isEstimate = clause.terms.some(({ text }) => /^call (it|that)$|say$/.test(text));
+	const isSameWork = topic.sentence === clause.sentence || !hasRole(clause.terms, 'labor');
+	return amountsOf(topic).some(({ from }) => from !== null) || (isEstimate && isSameWork);
+};
+
+/** "Hook up the dishwasher, [2 hours]", "two guys, [three hours]". */
+export const applyHours: DetailRule = (job, clause) => {
+	const topic = findTopic(job, clause);
+	if (!topic || !isPlainLabor(clause) || !hasRole(clause.terms, 'duration', 'crew')) return false;
+	if (!isTimed(clause)) {
+		const lacksCrew = isTimed(topic) && !hasRole(topic.terms, 'crew') && topic.sentence === clause.sentence;
+		return lacksCrew && appendClause(job, topic, clause);
+	}
+	if (isTimed(topic)) {
+		if (!restatesHours(topic, clause)) return false;
+		revise(job, topic, clause, restated(topic.terms, clause.terms));
+		return true;
+	}
+
+	const unit = amountsOf(clause)[0]?.unit;
+	if (topic.unpriced || pricesOf(topic).some((price) => price.unit !== unit)) return false;
+	const isSoldByTime = isPlainLabor(topic) || getSingleEntry(topic.match)?.unit === unit;
+	return (isSoldByTime || isDurationOf(job, topic, clause)) && appendClause(job, topic, clause);
+};

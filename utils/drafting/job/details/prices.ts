@@ -1,0 +1,70 @@
+import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
+import { restated } from '../corrections';
+import {
+	amountsOf,
+	isInBook,
+	isOpen,
+	isPlainLabor,
+	isPriced,
+	isTask,
+	isTimed,
+	pricesOf,
+	revise,
+	type Job,
+	type Mention,
+} from '../mention';
+import { appendClause, findTopic, namesNothing, type DetailRule } from './topic';
+
+/** "$685 [including materials]": what a spoken price includes gives no line. */
+export const applyInclusion: DetailRule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	if (!previous || !isPriced(previous) || isPriced(clause) || hasRole(clause.terms, 'speaker')) return false;
+	return clause.terms.slice(0, 2).some(({ text }) => /^(includ(es|ing)|covers)$/.test(text));
+};
+
+/** "Build pergola, [$3,400 labor]". */
+export const applyLaborPrice: DetailRule = (job, clause) => {
+	if (!hasRole(clause.terms, 'price') || !isPlainLabor(clause) || isTimed(clause)) return false;
+	const topic = findTopic(job, clause);
+	if (!topic || !isOpen(topic) || !isTask(topic) || topic.sentence !== clause.sentence) return false;
+	const priceTerms = clause.terms.filter(({ role }) => role !== 'labor');
+	return appendClause(job, topic, clause, priceTerms);
+};
+
+/** True when a clause with no goods or verb is still a line of its own: "kitchen 450, [hallway 300]". */
+const pricesOtherWork = (topic: Mention, clause: Mention): boolean => {
+	const { terms } = clause;
+	// "They charge 50 for that" is somebody else's fee.
+	if (terms[0]?.role === 'person' && topic.sentence !== clause.sentence && topic.match.full) return true;
+	const opensWithPlace = hasRole(terms.slice(0, terms.findIndex(isFigure)), 'place');
+	const namesPlace = opensWithPlace || (hasRole(terms, 'place') && (isPriced(topic) || hasRole(terms, 'count')));
+	if (namesPlace && (!isOpen(topic) || isInBook(clause))) return true;
+	if (isTimed(clause) ? !isPlainLabor(topic) : isInBook(clause) && isInBook(topic)) return true;
+	if (amountsOf(clause).length === 0) return false;
+	return isPriced(topic) ? terms.some(isNaming) : hasRole(terms, 'size', 'quality') && amountsOf(topic).length > 0;
+};
+
+/** Applies a second price, which replaces the first, repeats its total, or conflicts with it and so gets flagged. */
+const applySecondPrice = (job: Job, topic: Mention, clause: Mention): true => {
+	if (hasRole(clause.terms, 'usually')) return true;
+	// "Forty each, so 320".
+	const isProduct = pricesOf(topic).some(({ unit }) => unit) && pricesOf(clause).every(({ unit }) => !unit);
+	if (isProduct && amountsOf(topic).length === 0) return appendClause(job, topic, clause);
+	if ((isProduct || hasRole(clause.terms, 'lump', 'together')) && !hasRole(clause.terms, 'want')) return true;
+
+	const isChange =
+		hasRole(topic.terms, 'usually') ||
+		hasRole(clause.terms, 'want', 'link') ||
+		clause.opener.some(({ text }) => text === 'but' || text === 'so');
+	if (!isChange) return appendClause(job, topic, clause);
+	revise(job, topic, clause, restated(topic.terms, clause.terms));
+	return true;
+};
+
+/** "A basket strainer, [that's $26]". */
+export const applyPrice: DetailRule = (job, clause) => {
+	if (!isPriced(clause) || !namesNothing(clause)) return false;
+	const topic = findTopic(job, clause);
+	if (!topic || pricesOtherWork(topic, clause)) return false;
+	return isPriced(topic) ? applySecondPrice(job, topic, clause) : appendClause(job, topic, clause);
+};

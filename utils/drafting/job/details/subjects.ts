@@ -1,0 +1,51 @@
+import { hasRole, isAmount, isNaming, isNoun, isPlural } from '@/utils/text/terms';
+import { getSingleEntry, matchBook } from '../../book/match';
+import { getSubject } from '../../book/subject';
+import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, recent, type Mention } from '../mention';
+import { appendClause, concatTerms, findTopic, namesNothing, type DetailRule } from './topic';
+
+/** "Standard clean, [four bedroom]", "windows, [interior only]". */
+export const applyVariant: DetailRule = (job, clause) => {
+	const topic = findTopic(job, clause);
+	const words = clause.terms.filter((term) => isNaming(term) || isAmount(term));
+	if (!topic || words.length === 0 || clause.match.full || isPriced(clause) || isTimed(clause)) return false;
+	if (hasRole(clause.terms, 'count') && hasRole(topic.terms, 'count')) return false;
+	const canQualify = topic.requested
+		? namesNothing(clause) || !topic.match.full
+		: clause.mood !== 'remark' && clause.mood !== 'report' && namesNothing(clause);
+	if (!canQualify) return false;
+
+	const match = matchBook(concatTerms(topic, words), job.book);
+	const entry = getSingleEntry(match);
+	if (!entry || entry === getSingleEntry(topic.match)) return false;
+	const isSettled = match.full || (!isInBook(topic) && !isInBook(clause) && amountsOf(clause)[0]?.unit === entry.unit);
+	const isOwnItem =
+		entry === getSingleEntry(clause.match) && getSingleEntry(topic.match) !== null && hasRole(clause.terms, 'thing');
+	return isSettled && !isOwnItem && appendClause(job, topic, clause, words);
+};
+
+/** "Two hours to move the furniture [and planters]": a second object of the same verb or preposition. */
+export const applySecondObject: DetailRule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	const isJoined = clause.opener.length === 1 && clause.opener[0]?.text === 'and';
+	const isNounPhrase = clause.terms.every((term) => isNoun(term) || term.role === 'the');
+	if (!previous?.requested || !isJoined || !isNounPhrase || isInBook(clause)) return false;
+	const takesObjects = hasRole(previous.terms, 'preposition') || (isTask(previous) && !isInBook(previous));
+	if (!takesObjects || !isNoun(previous.terms.at(-1))) return false;
+	previous.terms = [...previous.terms, ...clause.opener, ...clause.terms];
+	previous.end = clause.end;
+	return true;
+};
+
+const namesOneThing = (mention: Mention): boolean =>
+	namesGoods(mention) && !getSubject(mention.terms).core.some(isPlural);
+
+/** "The valve drips and the tank is waterlogged, [so replace both]". */
+export const applyToBoth: DetailRule = (job, clause) => {
+	const saysOnlyBoth = clause.terms.some(({ text }) => text === 'both') && !hasRole(clause.terms, 'thing', 'place');
+	if (!saysOnlyBoth || isPriced(clause) || isTimed(clause) || clause.mood === 'remark') return false;
+	const pair = recent(job).slice(0, 2);
+	if (pair.length < 2 || !pair.every(namesOneThing)) return false;
+	for (const mention of pair) mention.requested = true;
+	return true;
+};

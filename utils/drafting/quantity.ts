@@ -1,0 +1,66 @@
+import { isPlural, type Figure } from '@/utils/text/terms';
+import { DAY, EACH } from '@/utils/text/units';
+import { METERED_UNITS } from '@/utils/text/vocabulary/units';
+import type { Entry } from './book';
+import { WHOLE_THINGS } from './book/fit';
+import { isHalfDayRate } from './book/match';
+import { getSubject } from './book/subject';
+import { amountsOf, pricesOf, type Mention } from './job/mention';
+
+/** A whole number with no currency below this is more often a count than a price. */
+export const MIN_BARE_PRICE = 5;
+export const MAX_BARE_COUNT = 30;
+
+export const getRatio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
+
+/** "Blinds 6" is a count and "wax ring 15" a price, by how the number compares with the book's price. */
+export const isBareAmount = (figure: Figure, mention: Mention): boolean => {
+	if (figure.role !== 'bare' || /\.\d\d$/.test(figure.text)) return false;
+	if (pricesOf(mention).some((other) => other !== figure && other.unit !== null))
+		return amountsOf(mention).length === 0;
+	const [entry] = mention.match.entries;
+	if (!entry || amountsOf(mention).length > 0) return false;
+	if (entry.unit !== EACH)
+		return getRatio(figure.value, entry.item.price) > 3 && (entry.unit !== 'hr' || figure.value < entry.item.price);
+	const { name, kind, price } = entry.item;
+	if (figure.value < MIN_BARE_PRICE && figure.value < price / 10 && kind !== 'fee') return true;
+	if (figure.value > MAX_BARE_COUNT || !getSubject(mention.terms).core.some(isPlural)) return false;
+	// "Supplies" and "Gutters" are sold as a whole, and "Blinds" at 8.00 by the piece.
+	const isSoldAsWhole = /s\b/i.test(name) && (kind !== 'labor' || price > MAX_BARE_COUNT / 2);
+	return figure.value < price / 3 || !isSoldAsWhole;
+};
+
+export const fitsUnit = (amount: Figure, unit: string): boolean =>
+	amount.unit === unit ||
+	amount.role === 'bare' ||
+	(amount.role === 'count' && (!METERED_UNITS.includes(unit) || (amount.unit === null && /^\d/.test(amount.text))));
+
+/** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
+export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
+	const { core, head } = getSubject(mention.terms);
+	const countsIt = (amount: Figure): boolean =>
+		!amount.unit || amount.unit === unit || unit === 'room' || core.some(({ key }) => key === amount.unit);
+	const isItsSize = (amount: Figure): boolean =>
+		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
+	return (
+		amounts.find((amount) => amount.unit === unit && unit !== null) ??
+		amounts.find(({ role }) => role === 'duration' && unit !== EACH) ??
+		amounts.find((amount) => (amount.role === 'count' || amount.role === 'bare') && countsIt(amount)) ??
+		amounts.find((amount) => amount.role !== 'count' && !isItsSize(amount))
+	);
+};
+
+/** Converts `amount` to what the price is for: "a pair of springs" is 2 springs, and "half a day" is 1 half day. */
+export const convertAmount = (amount: Figure, unit: string | null, entry: Entry | null): Figure => {
+	if (amount.unit === DAY && entry && isHalfDayRate(entry)) return { ...amount, value: amount.value * 2 };
+	const isPricedSingly = unit === EACH && !/pair|set|s$/i.test(entry?.item.name ?? '');
+	return amount.unit === 'pair' && isPricedSingly
+		? { ...amount, role: 'count', value: amount.value * 2, unit: null }
+		: amount;
+};
+
+export const qtyOf = (mention: Mention, amount: Figure | undefined): number => {
+	const crew =
+		amount?.role === 'duration' ? mention.terms.find((term): term is Figure => term.role === 'crew') : undefined;
+	return (amount?.value ?? 1) * (crew?.value ?? 1);
+};
