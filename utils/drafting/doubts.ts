@@ -1,7 +1,7 @@
 import { hasRole, isNaming, isPlural } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { getSubject } from './book/subject';
-import { amountsOf, isTimed, type Mention } from './job/mention';
+import { amountsOf, isTask, isTimed, type Mention } from './job/mention';
 import type { Pricing } from './pricing';
 import { getRatio, MIN_BARE_PRICE } from './quantity';
 
@@ -59,6 +59,28 @@ const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
 const isHypothetical: Doubt = ({ mood, terms }, { price }) =>
 	price !== null && mood === 'remark' && hasRole(terms, 'pronoun') && terms.some(({ text }) => text === 'would be');
 
+/** "She has two old toilets" names the object of "Toilet installation", and asks for nothing. */
+const lacksRequest: Doubt = (mention, { price, entry }) => {
+	const describesSite =
+		mention.mood === 'remark' || mention.mood === 'supplied' || hasRole(mention.terms, 'supplied', 'existing');
+	return (
+		describesSite &&
+		!price &&
+		entry?.item.kind === 'labor' &&
+		entry.unit === EACH &&
+		!mention.match.full &&
+		!isTask(mention)
+	);
+};
+
+/** "Paint two bedrooms" is not two gallons of the book's "Paint". */
+const countsPlacesAsGoods: Doubt = ({ terms }, { amount, price, entry }) =>
+	!price &&
+	entry?.item.kind === 'material' &&
+	entry.unit !== amount?.unit &&
+	terms.some(({ role, key, name }) => role === 'place' && !name && key === amount?.unit) &&
+	amount?.role === 'count';
+
 const DOUBTS = [
 	hasNoSubject,
 	hasImplausiblePrice,
@@ -67,6 +89,8 @@ const DOUBTS = [
 	hasUnusedCount,
 	hasUncountedPlural,
 	isHypothetical,
+	lacksRequest,
+	countsPlacesAsGoods,
 ];
 
 /** True when the reading of `mention` is too weak for the drafter to price it. The guard still accepts a model that agrees with it. */

@@ -1,3 +1,4 @@
+import { keySet } from '@/utils/text/lexicon';
 import { isPlural, type Figure } from '@/utils/text/terms';
 import { DAY, EACH } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
@@ -10,6 +11,9 @@ import { amountsOf, pricesOf, type Mention } from './job/mention';
 /** A whole number with no currency below this is more often a count than a price. */
 export const MIN_BARE_PRICE = 5;
 export const MAX_BARE_COUNT = 30;
+
+/** "A tune-up on two units" is two tune-ups. */
+const GENERIC_COUNT_KEYS = keySet(['unit', 'system', 'visit']);
 
 export const getRatio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
 
@@ -39,7 +43,11 @@ export const fitsUnit = (amount: Figure, unit: string): boolean =>
 export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
 	const { core, head } = getSubject(mention.terms);
 	const countsIt = (amount: Figure): boolean =>
-		!amount.unit || amount.unit === unit || unit === 'room' || core.some(({ key }) => key === amount.unit);
+		!amount.unit ||
+		amount.unit === unit ||
+		unit === 'room' ||
+		GENERIC_COUNT_KEYS.has(amount.unit) ||
+		core.some(({ key }) => key === amount.unit);
 	const isItsSize = (amount: Figure): boolean =>
 		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
 	return (

@@ -103,6 +103,8 @@ const classifyBareFigure = (figure: Figure, around: Around): Partial<Figure> => 
 	if ((next?.role === 'talk' || next?.role === 'person') && isPlural(next) && !isNoun(last) && !leadsPrice(last))
 		return { role: 'other' };
 	if (isAttributivePrice(next, afterNext)) return { role: 'count' };
+	if (last?.text === 'other' && !isNoun(next)) return { role: 'other' };
+	if (last?.role === 'link' && next?.text === 'for' && figure.value > 20) return { role: 'price' };
 	if (next?.text === 'times' && hasRole(around.before, 'talk', 'fault', 'link')) return { role: 'other' };
 	if (COUNT_WORDS.has(last?.text ?? '') || next?.text === 'x' || next?.text === 'times') return { role: 'count' };
 	if (last?.end === figure.start && isNoun(last)) return { role: 'size' };
@@ -167,10 +169,19 @@ export const classifyFigure = (figure: Figure, around: Around): Figure => {
 		const { role = 'bare', unit = null } = classifyBareFigure(figure, around);
 		return { ...figure, role, unit };
 	}
-	if (figure.role === 'price' && (next?.role === 'each' || next?.text === 'times' || next?.text === 'x'))
+	if (
+		figure.role === 'price' &&
+		(next?.role === 'each' || next?.text === 'times' || next?.text === 'x' || around.before[0]?.text === 'x')
+	)
 		return { ...figure, unit: figure.unit ?? EACH };
 	if (figure.role === 'price' && /^(off|down)$/.test(next?.text ?? '')) return { ...figure, role: 'other' };
 	if (figure.role === 'price') return figure;
+	if (
+		figure.role === 'duration' &&
+		/^(out|from|north|south|east|west)$/.test(next?.text ?? '') &&
+		around.before[0]?.role === 'link'
+	)
+		return { ...figure, role: 'other' };
 	if (figure.text === 'twice' && !around.before.some(({ role, name }) => name ?? role === 'action'))
 		return { ...figure, role: 'other' };
 	// "Both the furnace and the AC" counts neither.

@@ -48,6 +48,7 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 const classifyUnknownWord = (word: Word, { before, after }: Around): WordRole => {
 	if (/..[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
 	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
+	if (/^(i|we)'?ll$/.test(before?.text ?? '') && startsObject(after)) return 'action';
 
 	const followsSubject = before !== undefined && /^(i|we|he|she|they|you)('\w+)?$/.test(before.text);
 	const isPredicate = before !== undefined && /^(is|are|'s|was|were|it's)$/.test(before.text) && !isNoun(after);
@@ -64,6 +65,13 @@ const describesNoun = (word: Word, { before, after }: Around): boolean =>
 export const classifyWord = (word: Word, around: Around): WordRole => {
 	const { before, after, afterNext } = around;
 	if (word.name && (word.name === before?.name || word.name === after?.name)) return word.role;
+	if (
+		word.text === 'running' &&
+		(isFigure(before) || isArticle(before) || before?.role === 'link') &&
+		!isArticle(after) &&
+		!isFigure(after)
+	)
+		return 'fault';
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
 	if (word.name) return word.role;
 	if (
@@ -101,6 +109,8 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 			return isNoun(after) || isModifier(after) ? 'the' : 'pronoun';
 		case 'her':
 			return isNoun(after) || isModifier(after) ? 'the' : 'person';
+		case 'work':
+			return before?.text.endsWith('to') || before?.role === 'not' || before?.text === 'at' ? 'talk' : word.role;
 		case 'its':
 			return before?.role === 'preposition' || before?.role === 'particle' || before?.role === 'action'
 				? 'the'

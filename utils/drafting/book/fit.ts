@@ -1,4 +1,4 @@
-import { keyOf, keySet } from '@/utils/text/lexicon';
+import { getHypernymKey, keyOf, keySet } from '@/utils/text/lexicon';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { FIXTURES } from '@/utils/text/vocabulary/goods';
@@ -58,10 +58,16 @@ export const compareName = (subject: Subject, name: Name): Fit => {
 	const { terms } = subject;
 	const { parts, entry } = name;
 	const used = new Set<Term>();
+	const isWork = entry.item.kind === 'labor' && subject.actions.length > 0;
 	const exactParts = parts.filter((part) => collectTerms(terms, used, (_, index) => saysPart(terms, index, part)));
 	const said = parts.filter(
 		(part) =>
-			exactParts.includes(part) || collectTerms(terms, used, (term) => abbreviates(term, part) && !used.has(term)),
+			exactParts.includes(part) ||
+			collectTerms(
+				terms,
+				used,
+				(term) => (abbreviates(term, part) || (isWork && getHypernymKey(term) === part.key)) && !used.has(term),
+			),
 	);
 	const unsaid = parts.filter((part) => part.role !== 'minor' && !said.includes(part));
 	// A word of one alias may be said together with another alias: "descale the tankless".

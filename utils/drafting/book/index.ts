@@ -1,5 +1,6 @@
 import type { BookItem } from '@/types/api';
 import type { LineKind } from '@/types/lineKind';
+import { getHypernymKey } from '@/utils/text/lexicon';
 import { memoize } from '@/utils/text/memoize';
 import { isAmount, isFigure, type Term } from '@/utils/text/terms';
 import { DAY, EACH, HOUR, readUnit } from '@/utils/text/units';
@@ -123,7 +124,8 @@ export const findCandidateNames = (terms: readonly Term[], book: Book): Set<Name
 			? [sizeKey(term.value, term.unit)]
 			: compoundsOf(term, undefined, terms[index + 1]);
 		if (amountUnit) otherKeys.push(getUnitKey(isFigure(term) ? term.value : term.key, amountUnit));
-		for (const key of [term.key, ...otherKeys]) book.byKey.get(key)?.forEach((name) => candidates.add(name));
+		for (const key of [term.key, getHypernymKey(term) ?? '', ...otherKeys])
+			book.byKey.get(key)?.forEach((name) => candidates.add(name));
 	});
 	return candidates;
 };

@@ -8,7 +8,7 @@ import { familyOf, hasPart, WHOLE_THINGS, type Fit } from './fit';
 import { BROAD, isSpecificPart } from './names';
 
 const DEARER = keySet(wordSet(UPGRADES));
-const CONSUMING_VERBS = keySet(CONSUMING_ACTIONS);
+export const CONSUMING_VERBS = keySet(CONSUMING_ACTIONS);
 
 const areAlike = (one: string, other: string): boolean => one === other || [one, other].sort().join() === 'clean,clear';
 

@@ -19,8 +19,14 @@ const findSubject = (terms: readonly Term[]): Subject => {
 	const nominal = terms.findIndex(
 		(term, at) => term.role === 'action' && /^(for|on|at)$/.test(terms[at + 1]?.text ?? '') && term.name,
 	);
+	// "A hole behind the door" is not about the door.
+	const isLocatedByThing =
+		terms[firstNoun - 1]?.role === 'a' &&
+		/^(behind|by|near|over|under|above|next to)$/.test(terms[firstNoun + 1]?.text ?? '');
 	const anchor =
-		nominal >= 0 && nominal < firstNoun ? nominal : Math.max(firstNoun, terms[firstNoun]?.name ? -1 : firstThing);
+		nominal >= 0 && nominal < firstNoun
+			? nominal
+			: Math.max(firstNoun, terms[firstNoun]?.name || isLocatedByThing ? -1 : firstThing);
 	const end = terms.findIndex((term, at) => anchor >= 0 && at > anchor && !staysInCore(term));
 	const core = terms.slice(0, end < 0 ? undefined : end).filter(isNaming);
 	const things = core.filter(({ role, text }) => role === 'thing' && text.length > 1);

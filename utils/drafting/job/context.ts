@@ -2,6 +2,7 @@ import { hasRole, isFigure } from '@/utils/text/terms';
 import type { Entry } from '../book';
 import { saysPart } from '../book/covering';
 import { getSingleEntry } from '../book/match';
+import { CONSUMING_VERBS } from '../book/objections';
 import { getSubject } from '../book/subject';
 import {
 	amountsOf,
@@ -71,5 +72,17 @@ export const settleTwins = (job: Job, remarks: readonly Mention[]): void => {
 		if (!mention.requested || mention.match.entries.length < 2) continue;
 		const entries = mention.match.entries.filter(hasSaidSize);
 		if (entries.length === 1) mention.match = { ...mention.match, entries };
+	}
+};
+
+/** Matches a bare amount to the only material that is sold by its unit: "recharge 3.5 lbs", "ten boards". */
+export const matchByUnit = ({ mentions, book }: Job): void => {
+	for (const mention of mentions) {
+		const unit = amountsOf(mention)[0]?.unit;
+		if (!unit || !book.units.has(unit) || !isOpen(mention)) continue;
+		const namesOnlyUnit = getSubject(mention.terms).core.every(({ key }) => key === unit || CONSUMING_VERBS.has(key));
+		const entries = [...new Set(book.names.map(({ entry }) => entry).filter((entry) => entry.unit === unit))];
+		if (namesOnlyUnit && entries.length === 1 && entries[0]?.item.kind === 'material')
+			mention.match = { entries, full: false, byDefault: false };
 	}
 };

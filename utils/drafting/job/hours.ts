@@ -9,7 +9,7 @@ import { amountsOf, isPlainLabor, isPriced, isTimed, pricesOf, type Job } from '
 /** Splits "the thermostat hour and a half" into the part and the hours, since goods are not sold by the hour. */
 export const separateHours = (clause: Clause, book: Book): Clause[] => {
 	const index = clause.terms.findIndex((term) => term.role === 'duration' && term.unit === HOUR);
-	const goods = clause.terms.slice(0, Math.max(index, 0));
+	const goods = clause.terms.slice(0, Math.max(clause.terms[index - 1]?.role === 'link' ? index - 1 : index, 0));
 	if (goods.at(-1)?.role !== 'thing' || hasRole(goods, 'action', 'labor')) return [clause];
 	if (!matchBook(goods, book).entries.some(({ item }) => item.kind === 'material')) return [clause];
 	return [

@@ -3,7 +3,7 @@ import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
 import { readTerms } from '../book/terms';
-import { dropHeadings, lendMeasures, settleTwins } from './context';
+import { dropHeadings, lendMeasures, matchByUnit, settleTwins } from './context';
 import { applyCorrection } from './corrections';
 import { applyDetail } from './details';
 import { dropRepetitions } from './duplicates';
@@ -103,6 +103,7 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	mergeLumps(job);
 	settleTwins(job, remarks);
 	lendMeasures(job);
+	matchByUnit(job);
 	dropRepetitions(job);
 	dropHeadings(job);
 	applyStatedRate(job);

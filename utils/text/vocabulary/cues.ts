@@ -25,7 +25,7 @@ export const CUES = {
 		on the house, on me, leave off, leave out, leave that, leave it, leave those, leave them, leave the, leaving the,
 		take that off, take it off, take off the, hold off, holding off, can wait, next time, next year, next visit,
 		next spring, next season, another day, another time, down the road, down the line, eventually, at some point, in the future, someday, another visit, separate job, separate quote, maybe later, declined, passed on, pass on, said no,
-		turned down, decided against, not needed, not necessary, not required, not included, not this time, not today,
+		turned down, was going to, was gonna, were going to, decided against, not needed, not necessary, not required, not included, not this time, not today,
 		not now, not yet, included, under warranty, covered, reuse, reusing, keep the, keeping the, stays, can stay,
 		by owner, by the owner, by homeowner, by customer, by others, by gc, is on her, is on him, is on them, are on her,
 		are on him, are on them, gratis, complimentary, at no charge, omit, exclude, excluded, excluding, scrap`,

@@ -31,7 +31,13 @@ export const applyBareAmount: DetailRule = (job, clause) => {
 
 	if (amount.role === 'duration' && getSingleEntry(clause.match)?.unit === amount.unit)
 		revise(job, clause, clause, replaceTerm(clause.terms, number, { ...number, role: amount.role, unit: amount.unit }));
-	if (clause.terms.some(isNaming) || number.value < amount.value / 2 || isOpen(topic)) return false;
+	if (
+		clause.terms.some(isNaming) ||
+		clause.opener.at(-1)?.text === '(' ||
+		number.value < amount.value / 2 ||
+		isOpen(topic)
+	)
+		return false;
 	revise(job, topic, clause, replaceTerm(topic.terms, amount, { ...amount, value: number.value, from: null }));
 	return true;
 };

@@ -3,6 +3,7 @@ import { getSingleEntry } from '../../book/match';
 import { restated } from '../corrections';
 import {
 	amountsOf,
+	isAdditional,
 	isInBook,
 	isOpen,
 	isPlainLabor,
@@ -26,7 +27,10 @@ const isBilledSeparately = ({ match, terms, sentence }: Mention, clause: Mention
 /** True when the hours of `clause` are the time that `topic` takes, and not a line of their own. */
 const isDurationOf = (job: Job, topic: Mention, clause: Mention): boolean => {
 	const saysLabor = hasRole(clause.terms, 'labor');
-	const isAdded = clause.opener.some(({ role, text }) => role === 'and' || text === 'plus' || text === 'also');
+	const isAdded =
+		clause.opener.some(({ role, text }) => role === 'and' || text === 'plus' || text === 'also') ||
+		isAdditional(clause) ||
+		clause.terms[0]?.text === 'add';
 	if (saysLabor || isAdded) return isOpen(topic) && isTask(topic) && !(saysLabor && isAdded);
 	if (isTask(topic)) return !isBilledSeparately(topic, clause);
 	if (isInBook(topic) || topic.sentence !== clause.sentence || (!topic.requested && hasRole(topic.terms, 'link')))

@@ -1,4 +1,5 @@
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
+import { getSubject } from '../../book/subject';
 import { restated } from '../corrections';
 import {
 	amountsOf,
@@ -8,6 +9,7 @@ import {
 	isPriced,
 	isTask,
 	isTimed,
+	namesGoods,
 	pricesOf,
 	revise,
 	type Job,
@@ -61,10 +63,27 @@ const applySecondPrice = (job: Job, topic: Mention, clause: Mention): true => {
 	return true;
 };
 
+/** "The blower motor's gone. [The part is $395]". */
+const refersToPart = (topic: Mention, clause: Mention): boolean =>
+	getSubject(clause.terms).core.every(({ text }) => text === 'part') &&
+	hasRole(clause.terms, 'link') &&
+	namesGoods(topic) &&
+	!isTask(topic) &&
+	!isPriced(topic) &&
+	!isTimed(topic) &&
+	topic.match.entries.every(({ item }) => item.kind === 'material');
+
 /** "A basket strainer, [that's $26]". */
 export const applyPrice: DetailRule = (job, clause) => {
-	if (!isPriced(clause) || !namesNothing(clause)) return false;
-	const topic = findTopic(job, clause);
-	if (!topic || pricesOtherWork(topic, clause)) return false;
+	const topic = isPriced(clause) ? findTopic(job, clause) : undefined;
+	if (!topic || !(namesNothing(clause) || refersToPart(topic, clause)) || pricesOtherWork(topic, clause)) return false;
+
+	// "Heater install, [Rheem $899]" prices the goods, and not the work.
+	const namesBrand = clause.terms[0]?.role === 'neutral' && clause.terms[0].text !== 'new';
+	if (namesBrand && isTask(topic) && topic.match.full) {
+		const nouns = getSubject(topic.terms).core.filter(({ role }) => role === 'thing');
+		revise(job, clause, clause, [...clause.terms.slice(0, 1), ...nouns, ...clause.terms.slice(1)]);
+		return false;
+	}
 	return isPriced(topic) ? applySecondPrice(job, topic, clause) : appendClause(job, topic, clause);
 };
