@@ -1,9 +1,10 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Text } from 'react-native';
+import { getWarnings } from 'react-native-css-interop/test';
 import { Shell } from '@/components/Shell/Shell';
 import { openInNode } from '@/dev/nodeSqlite';
-import { Calendar } from '@/platform/views/Calendar';
 import { settingsStore } from '@/store/settings';
+import { loadNativeStyles } from '@/test/helpers/nativeStyles';
 import { createTestServices, resetAppState } from '@/test/helpers/services';
 import { createDocument } from '@/test/helpers/storage';
 
@@ -11,6 +12,7 @@ const WAIT = { timeout: 30_000 };
 
 let services;
 let documentIds;
+let consoleSpies;
 
 const renderApp = (initialUrl) =>
 	renderRouter('./app', { initialUrl, wrapper: ({ children }) => <Shell services={services}>{children}</Shell> });
@@ -23,16 +25,35 @@ const pressButton = async (name) => {
 };
 
 beforeEach(async () => {
+	loadNativeStyles();
+	consoleSpies = ['log', 'warn', 'error'].map((method) => jest.spyOn(console, method));
 	await resetAppState();
 	settingsStore.setState({ onboarded: true });
 	({ services } = createTestServices({
 		useRecorder: () => ({ start: async () => 'denied', stop: async () => undefined }),
-		views: { Calendar, PagePreview: ({ label }) => <Text>{label}</Text> },
+		views: { PagePreview: ({ label }) => <Text>{label}</Text> },
 		printer: { toPdf: async (html, paper, name) => ({ name, paper }) },
 		shareSheet: { shareFile: jest.fn() },
 	}));
 	const device = { db: await openInNode(services.device, await services.openSqlite()) };
 	documentIds = { estimate: await createDocument(device, 'estimate'), invoice: await createDocument(device) };
+});
+
+// NativeWind reports unsupported styles and component remounts through these two channels.
+afterEach(() => {
+	const messages = consoleSpies.flatMap((spy) => spy.mock.calls);
+	consoleSpies.forEach((spy) => spy.mockRestore());
+	expect(messages).toEqual([]);
+	expect([...getWarnings()]).toEqual([]);
+});
+
+test.each([
+	['light', '#663C1A'],
+	['dark', '#F3EDE2'],
+])('the %s theme resolves to native styles', async (appearance, color) => {
+	settingsStore.setState({ appearance });
+	renderApp('/capture');
+	expect(await findText('New job')).toHaveStyle({ color, fontFamily: 'Inter_700Bold', fontSize: 18, lineHeight: 24 });
 });
 
 test.each([
