@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/context/tokens';
 import { cn, COLUMN } from './cn';
 import { Footer } from './Footer';
+import { FormScrollView } from './FormScrollView';
 import { Icon } from './Icon';
-import { FOCUSABLE_SCROLL_VIEW, KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
+import { KeyboardFrame } from './KeyboardFrame';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -46,12 +47,7 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 		{fixed ? (
 			<View className='flex-1'>{children}</View>
 		) : (
-			<ScrollView
-				{...KEYBOARD_SCROLLING}
-				{...FOCUSABLE_SCROLL_VIEW}
-				contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>
-				{children}
-			</ScrollView>
+			<FormScrollView contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>{children}</FormScrollView>
 		)}
 		{footer ? (
 			<View style={SHADOWS.bar} className='bg-page'>

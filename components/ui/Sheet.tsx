@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
-import { FOCUSABLE_SCROLL_VIEW, KEYBOARD_SCROLLING, KeyboardFrame } from './KeyboardFrame';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardFrame } from './KeyboardFrame';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { Text } from './Text';
@@ -49,13 +50,9 @@ const SheetBody = ({ title, onClose, footer, children }: SheetProps): ReactNode 
 						</GestureDetector>
 						<IconButton icon='close' label='Close' onPress={onClose} />
 					</View>
-					<ScrollView
-						{...KEYBOARD_SCROLLING}
-						{...FOCUSABLE_SCROLL_VIEW}
-						className='grow-0'
-						contentContainerClassName='gap-3 px-4 py-1'>
+					<FormScrollView className='grow-0' contentContainerClassName='gap-3 px-4 py-1'>
 						{children}
-					</ScrollView>
+					</FormScrollView>
 					<Footer>{footer}</Footer>
 				</Panel>
 			</Animated.View>
