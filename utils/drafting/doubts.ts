@@ -1,4 +1,4 @@
-import { hasRole, isNaming, isPlural } from '@/utils/text/terms';
+import { hasRole, isFigure, isNaming, isPlural } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { getSubject } from './book/subject';
 import { amountsOf, isTask, isTimed, type Mention } from './job/mention';
@@ -81,6 +81,15 @@ const countsPlacesAsGoods: Doubt = ({ terms }, { amount, price, entry }) =>
 	terms.some(({ role, key, name }) => role === 'place' && !name && key === amount?.unit) &&
 	amount?.role === 'count';
 
+/** "Mowing for four weeks" is an unstated number of visits. */
+const hasUncountedPeriod: Doubt = ({ terms }, { amount, price }) =>
+	!amount &&
+	!price &&
+	terms.some(
+		(term, index) =>
+			isFigure(term) && /^(week|month)$/.test(term.unit ?? '') && /^(for|)$/.test(terms[index - 1]?.text ?? ''),
+	);
+
 const DOUBTS = [
 	hasNoSubject,
 	hasImplausiblePrice,
@@ -91,6 +100,7 @@ const DOUBTS = [
 	isHypothetical,
 	lacksRequest,
 	countsPlacesAsGoods,
+	hasUncountedPeriod,
 ];
 
 /** True when the reading of `mention` is too weak for the drafter to price it. The guard still accepts a model that agrees with it. */

@@ -1,8 +1,8 @@
+import { WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, type Figure } from '@/utils/text/terms';
 import { EACH, unitNamed } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
-import { WHOLE_THINGS } from './book/fit';
 import { getSingleEntry } from './book/match';
 import { getSubject } from './book/subject';
 import { amountsOf, isTask, pricesOf, type Mention } from './job/mention';

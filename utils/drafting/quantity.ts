@@ -1,9 +1,8 @@
-import { keySet } from '@/utils/text/lexicon';
+import { keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { isPlural, type Figure } from '@/utils/text/terms';
 import { DAY, EACH } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
-import { WHOLE_THINGS } from './book/fit';
 import { isHalfDayRate } from './book/match';
 import { getSubject } from './book/subject';
 import { amountsOf, pricesOf, type Mention } from './job/mention';

@@ -178,6 +178,15 @@ export const classifyFigure = (figure: Figure, around: Around): Figure => {
 	if (figure.role === 'price') return figure;
 	if (
 		figure.role === 'duration' &&
+		/^(in|within|every)$/.test(around.before[0]?.text ?? '') &&
+		around.before[1]?.role !== 'want' &&
+		!isNoun(next) &&
+		next?.text !== 'of' &&
+		hasRole(around.before, 'link', 'talk', 'place')
+	)
+		return { ...figure, role: 'other' };
+	if (
+		figure.role === 'duration' &&
 		/^(out|from|north|south|east|west)$/.test(next?.text ?? '') &&
 		around.before[0]?.role === 'link'
 	)

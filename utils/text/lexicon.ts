@@ -28,6 +28,7 @@ export const keyOf = (phrase: string): string => getStem(phrase.replaceAll(' ', 
 export const keySet = (phrases: Iterable<string>): ReadonlySet<string> => new Set([...phrases].map(keyOf));
 
 export const CATEGORIES = keySet(wordSet(CATEGORY_NOUNS));
+export const WHOLE_THINGS = keySet(wordSet(FIXTURES));
 
 const entries = (role: WordRole, phrases: Iterable<string>): Entry[] =>
 	[...phrases].map((phrase) => [phrase, { role, key: keyOf(phrase) }]);

@@ -1,8 +1,7 @@
-import { getHypernymKey, keyOf, keySet } from '@/utils/text/lexicon';
+import { getHypernymKey, keyOf, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
-import { FIXTURES } from '@/utils/text/vocabulary/goods';
-import { phraseList, wordSet } from '@/utils/text/vocabulary/lists';
+import { phraseList } from '@/utils/text/vocabulary/lists';
 import { ACTION_FAMILIES } from '@/utils/text/vocabulary/work';
 import type { Name } from '.';
 import { saysPart } from './covering';
@@ -25,7 +24,6 @@ export interface Fit {
 const FAMILIES = new Map(
 	Object.entries(ACTION_FAMILIES).flatMap(([family, verbs]) => phraseList(verbs).map((verb) => [keyOf(verb), family])),
 );
-export const WHOLE_THINGS = keySet(wordSet(FIXTURES));
 
 export const familyOf = ({ key }: { key: string }): string => FAMILIES.get(key) ?? key;
 export const isInstalling = (action: { key: string }): boolean => familyOf(action) === 'install';

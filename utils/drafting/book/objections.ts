@@ -1,10 +1,10 @@
-import { CATEGORIES, isEverydayWord, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
+import { CATEGORIES, isEverydayWord, isKnownWord, keyOf, keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { UPGRADES } from '@/utils/text/vocabulary/goods';
 import { wordSet } from '@/utils/text/vocabulary/lists';
 import { CONSUMING_ACTIONS } from '@/utils/text/vocabulary/work';
 import { isSizeLike } from './covering';
-import { familyOf, hasPart, WHOLE_THINGS, type Fit } from './fit';
+import { familyOf, hasPart, type Fit } from './fit';
 import { BROAD, isSpecificPart } from './names';
 
 const DEARER = keySet(wordSet(UPGRADES));

@@ -1,10 +1,9 @@
-import { isKnownWord } from '@/utils/text/lexicon';
+import { isKnownWord, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
 import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
 import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
-import { WHOLE_THINGS } from '../book/fit';
 import { getSubject } from '../book/subject';
 import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mention } from './mention';
 
@@ -40,9 +39,10 @@ const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention 
 	const { terms, sentence } = mention;
 	if (!next || previous?.sentence === sentence || hasRole(terms, 'a', 'action') || saysNew(mention)) return false;
 	const separator = next.opener.map(({ text }) => text).join('');
-	if (next.sentence === sentence) return separator === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person');
 	const namesSite = hasRole(terms, 'place') || WHOLE_THINGS.has(getSubject(terms).head?.key ?? '');
-	return !previous && separator.startsWith('.') && !isInBook(mention) && namesSite;
+	if (/^[-:]/.test(separator)) return namesSite && hasRole(next.terms, 'thing');
+	if (next.sentence === sentence) return separator === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person');
+	return !previous && separator.startsWith('.') && (isInBook(mention) ? hasRole(terms, 'place') : namesSite);
 };
 
 const isRequestedOrder = (mention: Mention): boolean => {
@@ -84,7 +84,7 @@ const isWorkTime = (mention: Mention): boolean => {
 	const talk = terms.filter(
 		({ role, text }) => role === 'talk' && !CALENDAR_WORDS.has(text) && !/^(was|were|worked|stayed)$/.test(text),
 	);
-	if (talk.length > 0 || hasRole(terms, 'person', 'fault')) return false;
+	if (talk.length > 0 || hasRole(terms, 'person', 'fault', 'unsure')) return false;
 	return terms[0]?.role === 'duration' || namesGoods(mention) || hasRole(terms, 'link', 'speaker');
 };
 

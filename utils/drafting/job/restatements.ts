@@ -23,7 +23,8 @@ export const applyRestatement = (job: Job, clause: Mention): boolean => {
 	if (!earlier || (isTimed(clause) !== isTimed(earlier) && !isPlainLabor(clause))) return false;
 	const isFurther = (hasRole(clause.terms, 'a') || isAdditional(clause)) && clause.terms[0]?.role !== 'the';
 	const isOtherWork =
-		isTask(earlier) !== isTask(clause) && getSingleEntry(clause.match) !== getSingleEntry(earlier.match);
+		isTask(earlier) !== isTask(clause) &&
+		(getSingleEntry(clause.match) !== getSingleEntry(earlier.match) || isPriced(earlier));
 	const isItsMaterial =
 		isTask(earlier) &&
 		!isTask(clause) &&

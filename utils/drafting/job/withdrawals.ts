@@ -7,8 +7,11 @@ const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 
 
 /** What a clause is about: the work that it names, or with "that" and the like, whatever came last. */
 const findTarget = (job: Job, clause: Mention): Mention | undefined => {
-	if (namesSomething(clause)) return findAntecedent(job, clause);
 	const last = job.mentions.at(-1);
+	// "The service call is [included in the cleaning]" is about the service call.
+	const isPredicate =
+		clause.opener.length === 0 && last?.terms.at(-1)?.role === 'link' && clause.terms[1]?.role === 'preposition';
+	if (namesSomething(clause) && !isPredicate) return findAntecedent(job, clause);
 	if (!last || last.requested || last.mood === 'refusal') return last;
 	// "The fridge is brand new, take that off" reaches the earlier line through the remark.
 	const request = recent(job).find(({ requested, sentence }) => requested && sentence === clause.sentence);

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '../lexicon';
+import { CATEGORIES, WHOLE_THINGS } from '../lexicon';
 import { hasRole, isAmount, isFigure, isModifier, isNaming, isNoun, isPlural, roleTest, type Term } from '../terms';
 import { endsPricing, isPriceLike, namesWork, needsComplement, type BoundaryRule } from './gap';
 
@@ -93,6 +93,8 @@ const followsCompleteName: BoundaryRule = ({ last, term, after: [next] }) =>
 	term.role !== 'size' &&
 	(term.role !== 'place' || next?.role === 'thing') &&
 	term.key !== last.name.unit &&
+	// "Install door knob" is not "Install door".
+	!(WHOLE_THINGS.has(last.key) && !isPlural(last) && term.role === 'thing' && !isNoun(next)) &&
 	!CATEGORIES.has(term.key);
 
 /** "Service call | wax ring | supply line", "… six hours | heavy soil surcharge" */

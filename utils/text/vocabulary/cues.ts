@@ -33,7 +33,7 @@ export const CUES = {
 		bought, buying, purchased, ordered, supplied, supplying, provided, providing, provides, furnished, picked up,
 		already has, already have, already got, already own, already owns, her own, his own, their own, she has, he has, they have, customer has,
 		cust has, owner has, client has, customer supplies, cust supplies, owner supplies, she supplies, he supplies,
-		they supply, will supply, to supply, on hand`,
+		they supply, will supply, to supply, on hand, ( customer 's ), ( owner 's ), ( theirs ), ( hers ), ( his )`,
 	hearsay: `
 		quoted, quoted at, a quote, bid, wanted, paid, pays, paying, charged, was asking, was charging, were charging, budget, deposit, down payment, owes,
 		owe, discount, coupon, rebate, knock off, other guy, other guys, another guy, last guy, other company,

@@ -1,4 +1,4 @@
-import { hasRole, isAmount, isNaming, type Figure, type Term } from '@/utils/text/terms';
+import { hasRole, isAmount, isNaming, isPlural, type Figure, type Term } from '@/utils/text/terms';
 import { getSingleEntry } from '../../book/match';
 import { getSubject } from '../../book/subject';
 import {
@@ -110,7 +110,10 @@ export const inheritCount: DetailRule = (job, clause) => {
 	const isDistributed = terms.some(
 		({ role }, index) => role === 'each' && /^(on|for|in|with|they|)$/.test(terms[index - 1]?.text ?? ''),
 	);
-	if (!isDistributed || terms.some(isAmount) || !hasRole(terms, 'a') || !hasRole(terms, 'thing')) return false;
+	const isOnePerItem =
+		(isDistributed && hasRole(terms, 'a')) ||
+		(terms[0]?.text === 'their' && terms.some(isPlural) && hasRole(clause.opener, 'and'));
+	if (!isOnePerItem || terms.some(isAmount) || !hasRole(terms, 'thing')) return false;
 	const count = recent(job)
 		.slice(0, 2)
 		.flatMap(amountsOf)

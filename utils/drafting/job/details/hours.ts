@@ -1,4 +1,4 @@
-import { hasRole } from '@/utils/text/terms';
+import { hasRole, isFigure } from '@/utils/text/terms';
 import { getSingleEntry } from '../../book/match';
 import { restated } from '../corrections';
 import {
@@ -57,6 +57,17 @@ export const applyHours: DetailRule = (job, clause) => {
 		return lacksCrew && appendClause(job, topic, clause);
 	}
 	if (isTimed(topic)) {
+		// "An hour, [hour and a half]" is a range.
+		const [hours, laterHours] = [topic.terms.at(-1), clause.terms[0]];
+		const isRange =
+			isFigure(hours) &&
+			isFigure(laterHours) &&
+			clause.terms.length === 1 &&
+			/^(,|or)$/.test(clause.opener.at(-1)?.text ?? '');
+		if (isRange) {
+			revise(job, topic, clause, restated(topic.terms, [{ ...laterHours, from: hours.value }]));
+			return true;
+		}
 		if (!restatesHours(topic, clause)) return false;
 		revise(job, topic, clause, restated(topic.terms, clause.terms));
 		return true;

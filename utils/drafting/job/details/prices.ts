@@ -20,8 +20,9 @@ import { appendClause, findTopic, namesNothing, type DetailRule } from './topic'
 /** "$685 [including materials]": what a spoken price includes gives no line. */
 export const applyInclusion: DetailRule = (job, clause) => {
 	const previous = job.mentions.at(-1);
-	if (!previous || !isPriced(previous) || isPriced(clause) || hasRole(clause.terms, 'speaker')) return false;
-	return clause.terms.slice(0, 2).some(({ text }) => /^(includ(es|ing)|covers)$/.test(text));
+	if (!previous?.requested || isPriced(clause) || hasRole(clause.terms, 'speaker')) return false;
+	const cue = clause.terms.slice(0, 2).find(({ text }) => /^(includ(es|ing)|covers)$/.test(text));
+	return cue !== undefined && (isPriced(previous) || (previous.match.full && cue.text === 'includes'));
 };
 
 /** "Build pergola, [$3,400 labor]". */
@@ -49,6 +50,8 @@ const pricesOtherWork = (topic: Mention, clause: Mention): boolean => {
 /** Applies a second price, which replaces the first, repeats its total, or conflicts with it and so gets flagged. */
 const applySecondPrice = (job: Job, topic: Mention, clause: Mention): true => {
 	if (hasRole(clause.terms, 'usually')) return true;
+	const lineTotal = (amountsOf(topic)[0]?.value ?? NaN) * (pricesOf(topic).at(-1)?.value ?? NaN);
+	if (pricesOf(clause)[0]?.value === lineTotal) return true;
 	// "Forty each, so 320".
 	const isProduct = pricesOf(topic).some(({ unit }) => unit) && pricesOf(clause).every(({ unit }) => !unit);
 	if (isProduct && amountsOf(topic).length === 0) return appendClause(job, topic, clause);

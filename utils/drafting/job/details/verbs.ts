@@ -1,9 +1,9 @@
-import { hasRole, isAmount } from '@/utils/text/terms';
+import { hasRole, isAmount, isFigure, type Figure } from '@/utils/text/terms';
 import { isInstalling } from '../../book/fit';
 import { getSingleEntry, matchBook, matchLabor } from '../../book/match';
 import { getSubject } from '../../book/subject';
 import { amountsOf, isInBook, isOpen, isPriced, isTask, isTimed, revise, type Mention } from '../mention';
-import { findTopic, type DetailRule } from './topic';
+import { appendClause, findTopic, type DetailRule } from './topic';
 
 /** "Hung the chandelier and [two fixtures]": the clause takes the verb of the mention before it. */
 export const inheritVerb: DetailRule = (job, clause) => {
@@ -17,13 +17,36 @@ export const inheritVerb: DetailRule = (job, clause) => {
 		return false;
 	const isParallel =
 		hasRole(clause.opener, 'and') || (hasRole(previous.terms, 'count') && hasRole(clause.terms, 'count'));
-	const isBareObject = hasRole(clause.terms, 'thing') && !isTask(clause) && !isPriced(clause) && !isTimed(clause);
+	const isBareObject =
+		hasRole(clause.terms, 'thing', 'place') &&
+		clause.mood === 'list' &&
+		!isTask(clause) &&
+		!isPriced(clause) &&
+		!isTimed(clause);
 	if (!isParallel || !isBareObject || clause.match.full) return false;
 
 	const terms = [...getSubject(previous.terms).actions, ...clause.terms];
 	const match = matchLabor(terms, job.book);
-	if (match.full && getSingleEntry(match) !== getSingleEntry(previous.match)) revise(job, clause, clause, terms);
-	return false;
+	if (!match.full) return false;
+	if (getSingleEntry(match) !== getSingleEntry(previous.match)) {
+		revise(job, clause, clause, terms);
+		return false;
+	}
+
+	// "Paint the den and [the nursery]" is two of one item.
+	if ([previous, clause].some(({ terms }) => terms.some(isFigure) || hasRole(terms, 'preposition'))) return false;
+	const count: Figure = {
+		role: 'count',
+		value: 2,
+		text: '',
+		key: '',
+		start: clause.end,
+		end: clause.end,
+		from: null,
+		asCents: null,
+		unit: null,
+	};
+	return appendClause(job, previous, clause, [...clause.terms, count]);
 };
 
 /** True for a request with no object of its own: "replace it", "needs a new one", "has to go". */
