@@ -8,34 +8,34 @@ export const JOB_WORDS = wordSet(`
 	bell belly berm berry bibb bid bidet bifold bill bin birch bit bleach bluestone bond bookcase booster border bore
 	boxwood braid branch brine bucket bulkhead bundle burr bush bushing bypass can canopy cargo carpentry carton
 	casement cast caster cell ceramic chamfer channel charcoal chase cherry chip chipper chute cinder circuit circulator
-	cistern clad clapboard clay cleanup clearance cleat clog clover coax combo condensate cooktop cooler coping copper
-	core cork cove crack crane crate crawl cream creeper culvert cupboard cypress daisy decal delivery demolition dent
-	deposit diagnostic dial diffuser ding discount dispatch dispenser disposer ditch dock dogwood dolly dome doorknob
-	doorway dormer downrod drainage drape drier driver ductwork dump eave edger ejector electrical ell elm emergency
-	escutcheon estimate ev evaporator exchanger exhaust expansion feeder fern fescue fiber field fir fire firewood fix
-	flagstone flame flare flat flex flint flood floodlight fluorescent foil foundation fountain french freon frost fuel
-	gable galvanized garbage gas gauge gazebo gel gfci gfi girder glaze gold gopher grab grader graffiti granite grass
-	grease grey grid ground gust hammer hamper hardwood harness hatch hazel hearth heat heather hedge helper hemlock
-	hickory hole holly hookup hopper hosta hvac hydrangea hydrant ice icemaker ignitor impeller inducer inlet insert
-	inspection installation interlock inverter invoice iris irrigation ivory ivy janitor jasmine jumper junction juniper
-	kiln kink labour lacquer laminate landscape lantern latex lath laundry laurel lav lavatory lavender layer layout
-	lead leaves led ledge ledger leveler lilac lily lime limestone linen lineset link linoleum lint lintel load loam
-	lockset log louver lube lvp magnet magnolia mahogany main maintenance manhole manifold maple marble mark marker
-	mason masonry mast mastic mdf mildew mini misc miter mixer moisture mold mole monitor moss motion moulding mower
-	myrtle navy neutral newel nook nylon oak odor oil olive orange osb overflow overhang overtime pallet palm parquet
-	pathway pave pea pear pearl peat pebble pedestal perennial pergola permit pest pet pewter pex pier pigtail pillar
-	pilot pin pine pink pit pitch planter plenum plow plumb pocket poly polyurethane pond poplar porcelain port pot
-	pothole power pressure price propane protector prv pulley purge purple pvc quartz quote radiator radon rafter
-	receptacle recess recirc reducer redwood reed reel refrigerator relief remodel removal renew rental replacement
-	resin retaining return reuse ridge river rocker romex roofer rooter rope rose rot rough rubber runner rust sage salt
-	sander sandy sash saw scaffold scour seam septic serv shade shaft shake sheath sheathing sheen sheetrock shellac
-	shelves shim shiplap shock shoe shoring showerhead shutoff silicone sillcock silver skimmer skirt slat slate smoke
-	snow soap solar solenoid solve soot spackle span sprayer spruce stack staircase starter stop stopper storm straw
-	strike stringer strut sump sundries surface surge surround svc swap sweeper tailpiece tankless tap tar taupe tax
-	teak teal terminal termite thatch thermocouple tie tier tiler timber tint topcoat topsoil torch touchup towel
-	transition travertine trencher trip trowel truss tube tune tuneup turf unclog upholstery urinal usb utility valley
-	vapor varnish vault veneer vine violet volt voltage wafer wainscot waive walnut wand warp warranty waste water watt
-	weatherhead weatherstrip welder well wheel wick willow wreath wye yellow yew zinc zone
+	cistern clad clapboard clay cleanup clearance cleat clog clover coax combo condensate console cooktop cooler coping
+	copper core cork cove crack crane crate crawl cream creeper culvert cupboard cypress daisy decal delivery demolition
+	dent deposit diagnostic dial diffuser ding discount dispatch dispenser disposer ditch dock dogwood dolly dome
+	doorknob doorway dormer downrod drainage drape drier driver ductwork dump eave edger ejector electrical ell elm
+	emergency escutcheon estimate ev evaporator exchanger exhaust expansion feeder fern fescue fiber field fir fire
+	firewood fix flagstone flame flare flat flex flint flood floodlight fluorescent foil foundation fountain french
+	freon frost fuel gable galvanized garbage gas gauge gazebo gel gfci gfi girder glaze gold gopher grab grader
+	graffiti granite grass grease grey grid ground gust hammer hamper hardwood harness hatch hazel hearth heat heather
+	hedge helper hemlock hickory hole holly hookup hopper hosta hvac hydrangea hydrant ice icemaker ignitor impeller
+	inducer inlet insert inspection installation interlock inverter invoice iris irrigation ivory ivy janitor jasmine
+	jumper junction juniper kiln kink labour lacquer laminate landscape lantern latex lath laundry laurel lav lavatory
+	lavender layer layout lead leaves led ledge ledger leveler lilac lily lime limestone linen lineset link linoleum
+	lint lintel load loam lockset log louver lube lvp magnet magnolia mahogany main maintenance manhole manifold maple
+	marble mark marker mason masonry mast mastic mdf media mildew mini misc miter mixer moisture mold mole monitor moss
+	motion moulding mower myrtle navy neutral newel nook nylon oak odor oil olive orange osb overflow overhang overtime
+	pallet palm parquet pathway pave pea pear pearl peat pebble pedestal perennial pergola permit pest pet pewter pex
+	pier pigtail pillar pilot pin pine pink pit pitch planter plenum plow plumb pocket poly polyurethane pond poplar
+	porcelain port pot pothole power pressure price propane protector prv pulley purge purple pvc quartz quote radiator
+	radon rafter receptacle recess recirc reducer redwood reed reel refrigerator relief remodel removal renew rental
+	replacement resin retaining return reuse ridge river rocker romex roofer rooter rope rose rot rough rubber runner
+	rust sage salt sander sandy sash saw scaffold scour seam septic serv shade shaft shake sheath sheathing sheen
+	sheetrock shellac shelves shim shiplap shock shoe shoring showerhead shutoff silicone sillcock silver skimmer skirt
+	slat slate smoke snow soap solar solenoid solve soot spackle span sprayer spruce stack staircase starter stop
+	stopper storm straw strike stringer strut sump sundries surface surge surround svc swap sweeper tailpiece tankless
+	tap tar taupe tax teak teal terminal termite thatch thermocouple tie tier tiler tiller timber tint topcoat topsoil
+	torch touchup towel transition travertine trencher trip trowel truss tube tune tuneup turf unclog upholstery urinal
+	usb utility valley vapor varnish vault veneer vine violet volt voltage wafer wainscot waive walnut wand warp
+	warranty waste water watt weatherhead weatherstrip welder well wheel wick willow wreath wye yellow yew zinc zone
 `);
 
 /** Like a unit, each of these makes the number before it an amount, not part of a phone number or an address. */
