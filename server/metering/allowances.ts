@@ -5,7 +5,7 @@ import type { Allowance, Policy } from '../parts';
 
 export type Use = 'draft' | 'transcription' | 'reminder';
 
-export interface Caller {
+interface Caller {
 	address: string;
 	installId: string;
 	/** Null on Free. */

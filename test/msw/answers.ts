@@ -16,7 +16,7 @@ import { monthKeyOf } from '@/utils/plan/month';
 import { draftFromText } from '@/utils/drafting';
 import type { StandInSwitch } from './switches';
 
-export interface StandInCall {
+interface StandInCall {
 	installId: string;
 	receipt: string;
 	body: unknown;
