@@ -22,10 +22,7 @@ export const settleRoles = (scanned: readonly Term[]): Term[] => {
 	);
 	const figured = settle(withoutFillers(worded), (term, at, all) =>
 		isFigure(term)
-			? classifyFigure(term, {
-					before: all.slice(Math.max(0, at - 2), at).reverse(),
-					after: all.slice(at + 1, at + REACH),
-				})
+			? classifyFigure(term, all.slice(Math.max(0, at - 2), at).reverse(), all.slice(at + 1, at + REACH))
 			: term,
 	);
 	return figured.filter(({ text }) => !/^(x|qty|quantity|times|count|counted|counting)$/.test(text));

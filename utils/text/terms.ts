@@ -96,6 +96,7 @@ export const isBreak = roleTest('stop', 'pause', 'and', 'joiner');
 export const isArticle = roleTest('a', 'the');
 export const isNoun = roleTest('thing', 'labor', 'place');
 export const isAmount = roleTest('count', 'measure', 'duration');
+export const isPriceLike = roleTest('price', 'bare');
 
 /** It can stand before a noun and describe it. */
 export const isModifier = roleTest('quality', 'neutral', 'size', 'fault', 'existing', 'more');

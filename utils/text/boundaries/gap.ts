@@ -27,7 +27,7 @@ export const needsComplement = roleTest(
 	'supplied',
 	'replacement',
 );
-export const isPriceLike = roleTest('price', 'bare');
+
 export const endsPricing = roleTest('price', 'bare', 'each', 'lump', 'together', 'unpriced');
 
 export const namesWork = (terms: readonly Term[]): boolean =>

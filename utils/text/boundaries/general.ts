@@ -1,14 +1,6 @@
 import { CATEGORIES } from '../lexicon';
-import { hasRole, isAmount, isArticle, isFigure, isModifier, isNaming, isNoun, roleTest } from '../terms';
-import {
-	awaitsObject,
-	endsPricing,
-	findNextNoun,
-	isPriceLike,
-	namesWork,
-	needsComplement,
-	type BoundaryRule,
-} from './gap';
+import { hasRole, isAmount, isArticle, isFigure, isModifier, isNaming, isNoun, isPriceLike, roleTest } from '../terms';
+import { awaitsObject, endsPricing, findNextNoun, namesWork, needsComplement, type BoundaryRule } from './gap';
 
 const opensStatement = roleTest(
 	'speaker',

@@ -1,6 +1,17 @@
 import { CATEGORIES, WHOLE_THINGS } from '../lexicon';
-import { hasRole, isAmount, isFigure, isModifier, isNaming, isNoun, isPlural, roleTest, type Term } from '../terms';
-import { endsPricing, isPriceLike, namesWork, needsComplement, type BoundaryRule } from './gap';
+import {
+	hasRole,
+	isAmount,
+	isFigure,
+	isModifier,
+	isNaming,
+	isNoun,
+	isPlural,
+	isPriceLike,
+	roleTest,
+	type Term,
+} from '../terms';
+import { endsPricing, namesWork, needsComplement, type BoundaryRule } from './gap';
 
 const SUBJECT_PRONOUN = /^(i|we|he|she|they)('| |$)/;
 const ESTIMATING_VERB = /^(call (it|that)|let's say|say|should be)$/;

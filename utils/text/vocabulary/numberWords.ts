@@ -69,3 +69,14 @@ export const NUMBERED_LOCATIONS = wordSet('unit zone lot room building circuit')
 
 /** Units that can stand inside their number: "a ton and a half". */
 export const INFIX_UNITS = wordSet('hour hours hr hrs day days ton yard pound gallon foot acre mile bag load');
+
+/** A number after one of these is a count: "there's six". */
+export const HAVING_WORDS = wordSet("there's has have got need needs wants all");
+
+/** A number two or three words before one of these is a house number. */
+export const STREET_WORDS = wordSet(
+	'street st avenue ave road rd lane ln drive dr court ct boulevard blvd circle terrace',
+);
+
+/** A measure before one of these is a size, and a duration before one is not work time. */
+export const DIMENSION_WORDS = wordSet('ago old away drive ride late early tall high wide deep thick');

@@ -1,0 +1,55 @@
+import { isArticle, isNaming, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
+import { CALENDAR_WORDS, NUMBERED_LOCATIONS, STREET_WORDS } from '../vocabulary/numberWords';
+import { hasText, type FigureTest } from './context';
+
+const precedesTime = roleTest('other', 'talk', 'particle', 'link', 'person', 'speaker');
+
+/** "Built in 1978", "Tuesday at 9", "showed up at 10". */
+export const isDateOrTime: FigureTest = ({ figure, beforeLast, last, next, after, precedesPlural }) => {
+	if (precedesPlural && last?.role !== 'a') return false;
+	if (/^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && hasText(last, 'in', 'from', 'since', 'a', 'built'))
+		return true;
+
+	const fitsClock = figure.value <= 12 || (figure.asCents !== null && figure.value <= 1259);
+	if (fitsClock && last?.text === 'at') {
+		const isRoundTime = figure.asCents === null ? Number.isInteger(figure.value) : (figure.value % 100) % 15 === 0;
+		const namesDay = after
+			.slice(0, 3)
+			.some(({ text }) => /^(night|morning|afternoon|evening|tomorrow|tonight|\w+day)$/.test(text));
+		if (namesDay || (isRoundTime && precedesTime(beforeLast))) return true;
+	}
+	const cue = hasText(last, 'at', 'around') ? fitsClock && beforeLast : last;
+	if (!cue || !CALENDAR_WORDS.has(cue.text)) return false;
+	return cue.role !== 'place' || (figure.value <= 12 && !isNoun(next));
+};
+
+/** "45 Maple Street". */
+export const isHouseNumber: FigureTest = ({ next, after }) =>
+	isNoun(next) && after.slice(1, 3).some(({ text }) => STREET_WORDS.has(text));
+
+/** "58STA090", "Moen 1225 cartridge", "K-3999", "unit 12". */
+export const isModelNumber: FigureTest = ({ figure, beforeLast, last, next }) => {
+	if ((last?.end === figure.start && isNoun(last)) || (next?.start === figure.end && isNoun(next))) return true;
+	if (!last || !Number.isInteger(figure.value)) return false;
+	const followsBrand = last.role === 'neutral' && !/new|fresh|misc|matching|assorted/.test(last.text);
+	if (followsBrand) return (next !== undefined && isNoun(next) && !isPlural(next)) || isPriceLike(next);
+	if (NUMBERED_LOCATIONS.has(last.text)) return !isNaming(beforeLast) && !isArticle(beforeLast);
+	return last.role === 'thing' && last.text.length === 1 && /^\d/.test(figure.text);
+};
+
+/** "Seven pounds of 410", and the second number of "two 240 circuits". */
+export const isRating: FigureTest = ({ figure, beforeLast, last, precedesPlural }) =>
+	(last?.text === 'of' && beforeLast?.role === 'measure') ||
+	(last?.role === 'count' && precedesPlural && (!isNoun(beforeLast) || figure.name !== undefined));
+
+/** "3/4 PEX". */
+export const isFractionalSize: FigureTest = ({ figure, phrase }) =>
+	/\/|half|quarter|eighth/.test(figure.text) && (phrase.length > 0 || figure.value < 2);
+
+/** "The 40", "three bedroom". */
+export const isVariant: FigureTest = ({ figure, last, next, precedesPlural }) => {
+	if (precedesPlural) return false;
+	if (isArticle(last) && last?.text !== 'another') return true;
+	const opensName = figure.name !== undefined && figure.name !== last?.name;
+	return next?.role === 'place' && (figure.value > 1 || opensName) && figure.value < 8;
+};
