@@ -2,7 +2,7 @@ import type { DateRange } from '@/types/basics';
 import type { MonthIncome } from '@/types/report';
 import { sumCents } from './money';
 
-export type Income = Pick<MonthIncome, 'billedCents' | 'taxCents' | 'collectedCents'>;
+type Income = Pick<MonthIncome, 'billedCents' | 'taxCents' | 'collectedCents'>;
 
 /** Adds up one currency's months that the range touches. */
 export const incomeIn = (months: readonly MonthIncome[], currency: string, { from, to }: DateRange): Income => {

@@ -18,7 +18,7 @@ interface ActionDefinition {
 	onPress(): unknown;
 }
 
-export interface EditorAction extends ActionDefinition {
+interface EditorAction extends ActionDefinition {
 	/** Why the action is disabled, or `null` if it is enabled. */
 	refusal: RefusalReason | null;
 }

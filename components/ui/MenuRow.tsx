@@ -5,7 +5,7 @@ import { Spinner } from './Spinner';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-export interface MenuRowProps {
+interface MenuRowProps {
 	icon: IconName;
 	label: string;
 	/** On a disabled row, why. */

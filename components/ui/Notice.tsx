@@ -19,7 +19,7 @@ const ICONS = {
 	success: 'checkmark-circle',
 } satisfies Record<string, IconName>;
 
-export interface NoticeProps {
+interface NoticeProps {
 	title: string;
 	message?: string;
 	tone?: keyof typeof ICONS;

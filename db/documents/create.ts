@@ -43,7 +43,7 @@ const issue = async (
 	return id;
 };
 
-export interface NewJob extends DraftedJob {
+interface NewJob extends DraftedJob {
 	type: DocumentType;
 	customer: CustomerChoice | null;
 }

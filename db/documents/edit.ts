@@ -9,7 +9,7 @@ import { takeNumber } from './numbers';
 import { documentFor, requireDocument } from './read';
 import { storeFacts } from './settle';
 
-export type DocumentDetails = Pick<
+type DocumentDetails = Pick<
 	DocumentFacts,
 	| 'issueDate'
 	| 'dueDate'

@@ -57,7 +57,7 @@ const lineIn = (document: FullDocument, lineId: string): LineItem => {
 	return line;
 };
 
-export interface LineSave {
+interface LineSave {
 	/** Null for a new line. */
 	lineId: string | null;
 	line: LineFields;

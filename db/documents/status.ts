@@ -13,7 +13,7 @@ const LEADS_TO = {
 	revert: 'draft',
 } satisfies Record<string, EstimateStatus>;
 
-export type EstimateStep = keyof typeof LEADS_TO;
+type EstimateStep = keyof typeof LEADS_TO;
 
 export const stepEstimate = async (tx: Tx, id: string, step: EstimateStep): Promise<void> => {
 	const { signature } = await documentFor(tx, id, step);

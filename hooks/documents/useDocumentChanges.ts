@@ -50,7 +50,7 @@ const changesOf = (runtime: Runtime, id: string) => {
 	};
 };
 
-export type DocumentChanges = ReturnType<typeof changesOf>;
+type DocumentChanges = ReturnType<typeof changesOf>;
 
 /** Each is true once it is saved. When it is false, the user has been told why or has said no. */
 export const useDocumentChanges = (id: string): DocumentChanges => {

@@ -2,7 +2,7 @@ import { useServices } from '@/hooks/app/useServices';
 import type { PriceItem } from '@/types/priceItem';
 import { fieldText, moneyText, numberText, toUnits, type DecimalSeparator } from '@/utils/money';
 
-export interface Format {
+interface Format {
 	locale: string;
 	separator: DecimalSeparator;
 	money(cents: number, currency: string): string;

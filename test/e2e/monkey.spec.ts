@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { moneyText, priceDocument } from '@/utils/money';
 import { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';

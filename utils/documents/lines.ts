@@ -12,7 +12,7 @@ type PriceOrigin = Pick<LineFields, 'unitPriceCents' | 'priceSource' | 'priceIte
 /** What the line form holds. */
 export type EnteredLine = Pick<LineFields, 'kind' | 'description' | 'qty' | 'unit' | 'unitPriceCents' | 'taxable'>;
 
-export const UNFLAGGED = { flagged: false, flagReason: null, priceChoicesCents: [] };
+const UNFLAGGED = { flagged: false, flagReason: null, priceChoicesCents: [] };
 
 export const BLANK_LINE: NewLine = {
 	...UNFLAGGED,

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 
-export type InspectScreen = (name: string) => Promise<void>;
+type InspectScreen = (name: string) => Promise<void>;
 
 const LONG_NAME = 'Wolfeschlegelstein-Featherstonehaugh Property Management and Restoration';
 
