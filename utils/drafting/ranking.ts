@@ -1,13 +1,14 @@
 import type { BookItem } from '@/types/api';
 import { scanTerms } from '@/utils/text/scan';
 import { isFigure } from '@/utils/text/terms';
-import { HOUR } from '@/utils/text/units';
 import { findCandidateNames, readBook, type Book } from './book';
 import { saysPart } from './book/covering';
 import { correctSpelling } from './book/spelling';
 import { readJob } from './job';
 
-const MOST_ITEMS_SENT = 150;
+const MAX_ITEMS_SENT = 150;
+/** Stops one vague word that fits hundreds of items from displacing the rest. */
+const MAX_ITEMS_PER_MENTION = 3;
 
 /** The items that share a telling word with the text, those most fully said first. */
 const rankItems = (text: string, book: Book): BookItem[] => {
@@ -32,15 +33,17 @@ export const nearestItems = <Item extends BookItem>(
 
 /** The part of a large price book that a job may need, in the book's order. */
 export const likelyItems = <Item extends BookItem>(text: string, items: readonly Item[]): Item[] => {
-	if (items.length <= MOST_ITEMS_SENT) return [...items];
+	if (items.length <= MAX_ITEMS_SENT) return [...items];
 	const book = readBook(items);
-	const meant = readJob(text, book).flatMap(({ match, requested }) =>
-		requested ? match.entries.map(({ item }) => item) : [],
+	const requestedItems = readJob(text, book)
+		.filter(({ requested }) => requested)
+		.flatMap(({ match }) => match.entries.slice(0, MAX_ITEMS_PER_MENTION).map(({ item }) => item));
+	const hourlyItems = book.hourly.map(({ entry }) => entry.item);
+	const feeItems = items.filter(({ kind }) => kind === 'fee');
+	const chosen = [...new Set([...requestedItems, ...hourlyItems, ...feeItems, ...rankItems(text, book)])].slice(
+		0,
+		MAX_ITEMS_SENT,
 	);
-	const standing = book.names.flatMap(({ entry }) =>
-		entry.unit === HOUR || entry.item.kind === 'fee' ? entry.item : [],
-	);
-	const chosen = [...new Set([...meant, ...standing, ...rankItems(text, book)])].slice(0, MOST_ITEMS_SENT);
 
 	// Two items of one name are a doubt, which is lost if only one of them is sent.
 	const nameOf = ({ name }: BookItem): string => name.trim().toLowerCase();

@@ -85,7 +85,7 @@ export const isEverydayWord = (word: string): boolean =>
 	!isKnownWord(word) && [word, word.replace(/s$/, ''), getStem(word)].some((form) => FAMILIAR.has(form));
 
 const getUnlistedSense = (token: Token): Sense => {
-	if (token.kind === 'placeholder') return { role: 'person', key: token.text };
+	if (token.kind === 'placeholder') return { role: token.text.endsWith("'s") ? 'the' : 'person', key: token.text };
 	if (token.kind === 'mark') return { role: 'filler', key: token.text };
 	const key = getStem(token.text);
 	const known = BY_STEM.get(key);

@@ -91,6 +91,15 @@ const getLookupKeys = (description: string, words: WordWeights, match: Match, ho
 	...(hourly ? [HOUR] : []),
 ];
 
+const MAX_CANDIDATES_PER_KEY = 40;
+
+/** At most `MAX_CANDIDATES_PER_KEY` of `values`, around `position` (0 to 1). This keeps tracing linear on long texts. */
+const sliceAround = <Value>(values: readonly Value[], position: number): readonly Value[] => {
+	const centeredStart = Math.round(position * values.length - MAX_CANDIDATES_PER_KEY / 2);
+	const start = Math.max(0, Math.min(centeredStart, values.length - MAX_CANDIDATES_PER_KEY));
+	return values.slice(start, start + MAX_CANDIDATES_PER_KEY);
+};
+
 /** Assigns each claim the source that it is about. The best pairs are assigned first, and no source is used twice. */
 export const traceClaims = (claims: readonly Claim[], sources: readonly Source[], text: string): Map<Claim, Source> => {
 	const lowerCaseText = text.toLowerCase();
@@ -104,15 +113,15 @@ export const traceClaims = (claims: readonly Claim[], sources: readonly Source[]
 		}
 	}
 
-	const pairs = claims.flatMap((claim) => {
+	const pairs = claims.flatMap((claim, claimIndex) => {
 		const quote = claim.line.quote?.trim().toLowerCase() ?? '';
 		const quoteStart = quote ? lowerCaseText.indexOf(quote) : -1;
 		const quoted = candidates.filter(
 			({ source: { mention } }) =>
 				mention.requested && quoteStart >= 0 && quoteStart < mention.end && quoteStart + quote.length > mention.start,
 		);
-		const similar = getLookupKeys(claim.line.description, claim.words, claim.match, claim.hourly).flatMap(
-			(key) => candidatesByKey.get(key) ?? [],
+		const similar = getLookupKeys(claim.line.description, claim.words, claim.match, claim.hourly).flatMap((key) =>
+			sliceAround(candidatesByKey.get(key) ?? [], claimIndex / claims.length),
 		);
 		return [...new Set([...similar, ...quoted])].map((candidate) => {
 			const { source, words } = candidate;

@@ -4,6 +4,7 @@ import { getSingleEntry } from '../book/match';
 import { getSubject } from '../book/subject';
 import {
 	amountsOf,
+	isFull,
 	isInBook,
 	isPlainLabor,
 	isPriced,
@@ -45,7 +46,8 @@ const sharesCost = (first: Mention, second: Mention): boolean => {
 const isJoinedTo = (first: Mention, second: Mention, inList: boolean): boolean => {
 	const [conjunction, ...otherOpeners] = second.opener;
 	const isLinked = otherOpeners.length === 0 && (conjunction?.role === 'and' || (inList && conjunction?.text === ','));
-	if (!isLinked || !first.requested || first.unpriced || isPriced(first) || isTimed(first)) return false;
+	if (!isLinked || isFull(second) || !first.requested || first.unpriced || isPriced(first) || isTimed(first))
+		return false;
 	return sharesObject(first, second) || sharesHourlyItem(first, second) || sharesCost(first, second);
 };
 

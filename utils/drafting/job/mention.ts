@@ -65,6 +65,11 @@ export const namingKeys = (terms: readonly Term[]): string[] =>
 /** How far back a clause may refer, which keeps the work in step with the length of the text. */
 const MEMORY = 40;
 
+const MAX_TERM_COUNT = 80;
+
+/** True when `mention` takes no further clauses, which keeps the reading linear in the length of the text. */
+export const isFull = ({ terms }: Mention): boolean => terms.length >= MAX_TERM_COUNT;
+
 /** The latest mentions, newest first. */
 export const recent = ({ mentions }: Job): Mention[] =>
 	mentions

@@ -1,3 +1,4 @@
+import { isFull } from '../mention';
 import { applyAmount, applyBareAmount, inheritCount } from './amounts';
 import { applyHours } from './hours';
 import { applyInclusion, applyLaborPrice, applyPrice } from './prices';
@@ -21,4 +22,5 @@ const RULES = [
 ];
 
 /** Merges `clause` into the mention that it continues. Returns false when it stands alone. */
-export const applyDetail: DetailRule = (job, clause) => RULES.some((rule) => rule(job, clause));
+export const applyDetail: DetailRule = (job, clause) =>
+	!job.mentions.slice(-1).some(isFull) && RULES.some((rule) => rule(job, clause));
