@@ -33,7 +33,7 @@ Quantities
 
 What to leave out
 11. When the speaker corrects themselves, the later statement wins.
-12. Give no line for what is ruled out, waived, supplied by the customer or quoted by someone else, and none for small talk.
+12. Give no line for what is ruled out, waived, put off, supplied by the customer, or done or quoted by someone else, and none for small talk.
 
 Example
 {"priceBook":[{"name":"Trip charge","kind":"fee","unit":"each","price":60,"aliases":["call out"]},{"name":"Labor","kind":"labor","unit":"hr","price":80,"aliases":[]}],"job":"at [CUSTOMER] today call out then swap the porch light 90 minutes three dimmers at thirty no thirty five each she has her own bulbs and it needs a new 20 amp breaker"}
