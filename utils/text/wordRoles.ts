@@ -82,6 +82,8 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 		!isFigure(after)
 	)
 		return 'talk';
+	if (word.role === 'thing' && /^(he|she|they)$/.test(before?.text ?? '') && after?.role === 'preposition')
+		return 'talk';
 	if (word.role === 'talk' && describesNoun(word, around)) return 'quality';
 	if (word.role === 'thing' && word.text.endsWith('ed') && leadsVerb(before) && isEverydayWord(word.text))
 		return 'talk';

@@ -74,7 +74,10 @@ export const isRefusal = (terms: readonly Term[]): boolean => {
 		denied[0]?.role === 'want' &&
 		!hasRole(denied, 'talk') &&
 		!denied.some(({ text }) => /^(any|some)thing$/.test(text));
-	return isDeclined || denied.some(isNoun);
+	const deniesWork =
+		denied[0]?.role === 'action' &&
+		/^(no|without|minus|except|instead of|no need for|no need to|don'?t)$/.test(terms[not]?.text ?? '');
+	return isDeclined || deniesWork || denied.some(isNoun);
 };
 
 /** True for work that waits on a future fault: "if it backs up again [we'll do the camera]". */

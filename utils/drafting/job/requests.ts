@@ -91,7 +91,7 @@ const isWorkTime = (mention: Mention): boolean => {
 /** True when a remark that names a price book item in full asks for that item. */
 const isRequestedItem = (mention: Mention): boolean => {
 	const { terms, match } = mention;
-	if (match.entries.every(({ item }) => item.kind === 'fee')) return true;
+	if (match.entries.every(({ item }) => item.kind === 'fee')) return !hasRole(terms, 'not');
 	if (hasRole(terms, 'fault', 'existing', 'not')) return false;
 
 	const nameIndex = terms.findIndex(({ name }) => name);

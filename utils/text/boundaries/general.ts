@@ -80,6 +80,7 @@ const startsWithAmount: BoundaryRule = (gap) => {
 		return true;
 	if (!isFigure(term) || !isAmount(term) || needsComplement(last) || awaitsObject(gap)) return false;
 
+	if (last.role === 'count' && term.role === 'duration' && gap.runOn && !clause.some(isNoun)) return true;
 	const hasRateForIt = clause.some((other) => isFigure(other) && other.unit === term.unit);
 	if (endsPricing(last) && (clause.some(isAmount) || (term.role === 'duration' && !hasRateForIt))) return true;
 	if (last.role === 'action' && clause.length === 1 && term.role === 'count' && !findNextNoun(after)?.name)

@@ -1,5 +1,7 @@
+import { WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure } from '@/utils/text/terms';
 import { getSingleEntry } from '../../book/match';
+import { getSubject } from '../../book/subject';
 import { restated } from '../corrections';
 import {
 	amountsOf,
@@ -20,7 +22,8 @@ import { appendClause, findTopic, type DetailRule } from './topic';
 /** True when the book prices the task apart from any hours that follow it. */
 const isBilledSeparately = ({ match, terms, sentence }: Mention, clause: Mention): boolean => {
 	const kind = getSingleEntry(match)?.item.kind;
-	if (kind === 'material') return match.full || hasRole(terms, 'a', 'count');
+	if (kind === 'material')
+		return match.full || hasRole(terms, 'a', 'count') || !WHOLE_THINGS.has(getSubject(terms).head?.key ?? '');
 	return kind === 'fee' || (kind === 'labor' && match.full && sentence !== clause.sentence);
 };
 
