@@ -103,6 +103,7 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 		case "'s":
 			return before?.role === 'the' || (isNoun(after) && isKnownWord(after?.text ?? '')) ? 'filler' : 'link';
 		case 'no':
+			if (after?.role === 'thing' || (after?.role === 'action' && after.name)) return 'not';
 			return after?.role === 'pause' || isChange(after) || isChange(before) || isFigure(after) ? 'correction' : 'not';
 		case 'that':
 		case 'this':
