@@ -40,10 +40,9 @@ export const likelyItems = <Item extends BookItem>(text: string, items: readonly
 		.flatMap(({ match }) => match.entries.slice(0, MAX_ITEMS_PER_MENTION).map(({ item }) => item));
 	const hourlyItems = book.hourly.map(({ entry }) => entry.item);
 	const feeItems = items.filter(({ kind }) => kind === 'fee');
-	const chosen = [...new Set([...requestedItems, ...hourlyItems, ...feeItems, ...rankItems(text, book)])].slice(
-		0,
-		MAX_ITEMS_SENT,
-	);
+	const requiredItems = new Set([...requestedItems, ...hourlyItems, ...feeItems]);
+	const nearItems = requiredItems.size < MAX_ITEMS_SENT ? rankItems(text, book) : [];
+	const chosen = [...new Set([...requiredItems, ...nearItems])].slice(0, MAX_ITEMS_SENT);
 
 	// Two items of one name are a doubt, which is lost if only one of them is sent.
 	const nameOf = ({ name }: BookItem): string => name.trim().toLowerCase();

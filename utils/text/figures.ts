@@ -11,7 +11,7 @@ import { CREWS_OF_TWO } from './vocabulary/units';
 /** A figure that runs up to, but not including, the token `next`. */
 type Found = Pick<Figure, 'role' | 'value'> & Partial<Figure> & { next: number };
 
-export interface NumberedTokens {
+interface NumberedTokens {
 	tokens: readonly Token[];
 	/** By the index of their first token. */
 	numbers: ReadonlyMap<number, SaidNumber>;

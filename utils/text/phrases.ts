@@ -1,7 +1,7 @@
 import { textAt, type Token } from './tokens';
 
 /** Phrases by their first word, longest first. */
-export type PhraseTable<Meaning> = ReadonlyMap<string, { words: string[]; meaning: Meaning }[]>;
+type PhraseTable<Meaning> = ReadonlyMap<string, { words: string[]; meaning: Meaning }[]>;
 
 /** Where a phrase is given twice, the first meaning holds. */
 export const phraseTable = <Meaning>(entries: Iterable<readonly [string, Meaning]>): PhraseTable<Meaning> => {

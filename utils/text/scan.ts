@@ -54,12 +54,15 @@ const normalizeWord = (token: Token, index: number, tokens: readonly Token[]): T
 	];
 };
 
-const normalizeTokens = (tokens: readonly Token[]): Token[] =>
-	tokens.flatMap((token, index) => {
-		if (token.kind === 'mark') return normalizeMark(token, index, tokens);
-		if (token.kind === 'word') return normalizeWord(token, index, tokens);
-		return isListMarker(tokens, index) ? [] : token;
+const normalizeTokens = (tokens: readonly Token[]): Token[] => {
+	const normalized: Token[] = [];
+	tokens.forEach((token, index) => {
+		if (token.kind === 'mark') normalized.push(...normalizeMark(token, index, tokens));
+		else if (token.kind === 'word') normalized.push(...normalizeWord(token, index, tokens));
+		else if (!isListMarker(tokens, index)) normalized.push(token);
 	});
+	return normalized;
+};
 
 /**
  * Splits `text` into words, set phrases and figures, each with its context-free role.
@@ -72,7 +75,8 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 	const tokens = writtenTokens.map((token, index) => {
 		numberEnd = numbers.get(index)?.next ?? numberEnd;
 		const isPlainWord = token.kind === 'word' && index >= numberEnd && !unitAt(writtenTokens, index);
-		return isPlainWord ? { ...token, text: correctWord(token.text) } : token;
+		const word = isPlainWord ? correctWord(token.text) : token.text;
+		return word === token.text ? token : { ...token, text: word };
 	});
 
 	const terms: Term[] = [];

@@ -80,7 +80,7 @@ export interface Figure extends TermBase {
 
 /** A word, a set phrase, or a number with its unit. */
 export type Term = Word | Figure;
-export type Role = Term['role'];
+type Role = Term['role'];
 
 /** Makes a test for a set of roles. */
 export const roleTest = (...roles: Role[]): ((term: Term | undefined) => boolean) => {
@@ -91,7 +91,9 @@ export const roleTest = (...roles: Role[]): ((term: Term | undefined) => boolean
 export const hasRole = (terms: readonly Term[], ...roles: Role[]): boolean =>
 	terms.some((term) => roles.includes(term.role));
 
-export const isFigure = (term: Term | undefined): term is Figure => term !== undefined && 'value' in term;
+const FIGURE_ROLES = new Set<Role>(['price', 'count', 'measure', 'duration', 'size', 'crew', 'other', 'bare']);
+
+export const isFigure = (term: Term | undefined): term is Figure => term !== undefined && FIGURE_ROLES.has(term.role);
 export const isBreak = roleTest('stop', 'pause', 'and', 'joiner');
 export const isArticle = roleTest('a', 'the');
 export const isNoun = roleTest('thing', 'labor', 'place');

@@ -79,14 +79,17 @@ const isTradeRate = (name: Name): boolean =>
 	distinctive(name.parts).every(({ key }) => TRADE_KEYS.has(key));
 
 const matchHours = (subject: Subject, book: Book): Match => {
-	const fits = book.hourly.map((name) => compareName(subject, name));
+	const fits = [...findCandidateNames(subject.terms, book)]
+		.filter(({ entry }) => entry.unit === HOUR)
+		.map((name) => compareName(subject, name));
 	const weight = (parts: readonly Part[]): number =>
 		distinctive(parts).reduce((sum, { key }) => sum + (SPECIAL.has(key) ? 2 : 1), 0);
 	const named = topScoring(fits.filter(namesRate), ({ said, unsaid }) => weight(said) - weight(unsaid) / 10);
 	if (named.length > 0) return matchOf(named);
-	const plainRates = fits.filter(({ name }) => isOrdinary(name));
+	const plainRates = book.hourly.filter(isOrdinary);
 	// A book with no plain labor item names its rate after the trade: "Landscaping".
-	const ordinary = plainRates.length > 0 ? plainRates : fits.filter(({ name }) => isTradeRate(name));
+	const ordinaryRates = plainRates.length > 0 ? plainRates : book.hourly.filter(isTradeRate);
+	const ordinary = ordinaryRates.map((name) => compareName(subject, name));
 	return matchOf(
 		topScoring(
 			ordinary,

@@ -58,14 +58,20 @@ const markAsPart = (term: Term, name: SaidName, part: Part | undefined, isCompou
 	};
 };
 
+/** The names that may start at `index`. A verb or a size is not indexed, so the two terms after one are looked up too. */
+const findOpeningCandidates = (terms: readonly Term[], index: number, book: Book): Iterable<Name> => {
+	const term = terms[index];
+	if (!term || isBreak(term) || isArticle(term)) return [];
+	const canOpenName = isNaming(term) || isFigure(term) || book.words.has(term.text) || book.byKey.has(term.key);
+	return canOpenName ? findCandidateNames(terms.slice(index, index + 3), book) : [];
+};
+
 /** Marks the price book names that are said in full, so that none is split or taken for small talk. */
 export const markSaidNames = (scanned: readonly Term[], book: Book): Term[] => {
 	const terms = [...scanned];
 	for (let at = 0; at < terms.length;) {
 		let [best, longest]: [Name | undefined, number] = [undefined, 0];
-		for (const name of isBreak(terms[at]) || isArticle(terms[at])
-			? []
-			: findCandidateNames(terms.slice(at, at + 3), book)) {
+		for (const name of findOpeningCandidates(terms, at, book)) {
 			const length = name.parts.some((part) => saysPart(terms, at, part)) ? measureSaidName(terms, at, name) : 0;
 			if (length > longest) [best, longest] = [name, length];
 		}

@@ -1,11 +1,13 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { isEverydayWord, isKnownWord, keyOf } from '@/utils/text/lexicon';
+import { memoize } from '@/utils/text/memoize';
 import type { Book } from '.';
 
 const MIN_MISSPELLING_LENGTH = 5;
 const MIN_ABBREVIATION_LENGTH = 3;
 
+const isDictionaryWord = memoize((word) => isKnownWord(word) || isEverydayWord(word));
 const sortLetters = (word: string): string => [...word].sort().join('');
 const removeVowels = (word: string): string => word.replace(/(?<=.)[aeiou]/g, '').replace(/(.)\1/g, '$1');
 
@@ -27,7 +29,7 @@ const isAbbreviation = (word: string, bookWord: string): boolean =>
 
 /** Returns the word of `book` that an unknown `word` misspells or abbreviates, or else `word` itself. */
 export const correctSpelling = (word: string, book: Book): string => {
-	if (book.words.has(word) || isKnownWord(word) || isEverydayWord(word) || book.byKey.has(keyOf(word))) return word;
+	if (book.words.has(word) || isDictionaryWord(word) || book.byKey.has(keyOf(word))) return word;
 	const singular = word.replace(/s$/, '');
 	for (const bookWord of book.words) {
 		if (bookWord[0] !== word[0]) continue;

@@ -20,10 +20,20 @@ import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 const CORRECTION_REACH = 3;
 
 const createMention = (clause: Clause, previous: Clause | undefined, next: Clause | undefined, book: Book): Mention => {
-	const { terms } = clause;
+	const { terms, opener, sentence } = clause;
 	const mood = isContingent(clause, previous) ? 'hearsay' : getMood(clause, next);
-	const span = { start: terms[0]?.start ?? 0, end: terms.at(-1)?.end ?? 0 };
-	return { ...clause, ...span, mood, match: matchBook(terms, book), requested: false, unpriced: mood === 'unpriced' };
+	const [start, end] = [terms[0]?.start ?? 0, terms.at(-1)?.end ?? 0];
+	return {
+		terms,
+		opener,
+		sentence,
+		start,
+		end,
+		mood,
+		match: matchBook(terms, book),
+		requested: false,
+		unpriced: mood === 'unpriced',
+	};
 };
 
 /** The cue that makes a clause a correction: its own, or one just before it with nothing but talk between. */

@@ -14,7 +14,10 @@ const findTarget = (job: Job, clause: Mention): Mention | undefined => {
 	if (namesSomething(clause) && !isPredicate) return findAntecedent(job, clause);
 	if (!last || last.requested || last.mood === 'refusal') return last;
 	// "The fridge is brand new, take that off" reaches the earlier line through the remark.
-	const request = recent(job).find(({ requested, sentence }) => requested && sentence === clause.sentence);
+	const request = recent(job).find(
+		({ requested, sentence, terms }) =>
+			sentence === clause.sentence && (requested || (hasRole(terms, 'thing') && terms !== last.terms)),
+	);
 	const namesSubject = hasRole(last.terms, 'thing', 'place') && last.terms[0]?.role !== 'link';
 	return (namesSubject ? findAntecedent(job, last) : request) ?? last;
 };

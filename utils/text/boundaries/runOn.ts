@@ -63,6 +63,7 @@ const startsWithSubject: BoundaryRule = ({ clause, last, term, after }) => {
 const followsSpokenPrice: BoundaryRule = ({ clause, last, term }) =>
 	endsPricing(last) &&
 	!continuesPrice(term) &&
+	!(term.role === 'hearsay' && clause.at(-2)?.role === 'a') &&
 	!isPriceLike(term) &&
 	clause.some(({ role, text }) => role === 'price' && (clause.length > 1 || /^[a-z]/.test(text)));
 
@@ -87,7 +88,12 @@ const startsAmountAfterTalk: BoundaryRule = ({ clause, last, term }) =>
 const startsWithGoods: BoundaryRule = ({ clause, last, term }) => {
 	if (!isGoods(term)) return false;
 	if (term.text === 'new')
-		return isNoun(last) || last.role === 'pronoun' || (hasRole(clause, 'not') && hasRole(clause, 'talk'));
+		return (
+			isNoun(last) ||
+			hasRole([last], 'pronoun', 'fault') ||
+			(last.role === 'talk' && namesWork(clause)) ||
+			(hasRole(clause, 'not') && hasRole(clause, 'talk'))
+		);
 	if (!namesWork(clause)) return false;
 	const followsAmount =
 		isAmount(last) && last.role !== 'count' && clause.some(isNoun) && !needsComplement(clause.at(-2));
