@@ -5,13 +5,12 @@ import { keySet } from '@/utils/text/lexicon';
 import { hasRole } from '@/utils/text/terms';
 import { EACH, unitNamed } from '@/utils/text/units';
 import { FEE_WORDS } from '@/utils/text/vocabulary/work';
-import { readBook } from './book';
 import { getSubject } from './book/subject';
 import { descriptionOf } from './description';
 import { isDoubtful } from './doubts';
-import { readJob } from './job';
 import { isTask, isTimed, pricesOf, type Mention } from './job/mention';
 import { getPricing } from './pricing';
+import { getJobReading } from './reading';
 import { quotable } from './wording';
 
 const FEES = keySet(FEE_WORDS);
@@ -47,6 +46,6 @@ const createLine = (text: string, mention: Mention): WireLine => {
 
 /** The price book drafter: a line for each piece of work in the text, priced from the text or the book, or not at all. */
 export const draftFromText = (text: string, priceBook: readonly BookItem[]): WireLine[] =>
-	readJob(text, readBook(priceBook))
-		.filter(({ requested }) => requested)
+	getJobReading(text, priceBook)
+		.mentions.filter(({ requested }) => requested)
 		.map((mention) => createLine(text, mention));

@@ -1,7 +1,8 @@
 import type { BookItem, WireLine } from '@/types/api';
 import type { CheckedLine } from '@/types/draft';
-import { readBook, type Book } from '../book';
+import type { Book } from '../book';
 import { isPriced } from '../job/mention';
+import { getJobReading } from '../reading';
 import { readClaim, traceClaims, type Claim } from './claims';
 import { checkLine, flagLine, sanitizeLine } from './line';
 import { findSources, splitSource, type Source } from './sources';
@@ -47,9 +48,9 @@ const markRepeat = (result: Result, usedSources: readonly Source[], text: string
 
 /** The price guard: returns `lines` in order, each with a price that `text` or `priceBook` gives it, or with a flag. */
 export const checkDraft = (lines: readonly WireLine[], text: string, priceBook: readonly BookItem[]): CheckedLine[] => {
-	const book = readBook(priceBook);
+	const { book, mentions } = getJobReading(text, priceBook);
 	const claims = lines.map((line) => readClaim({ ...line, description: sanitizeLine(line).description }, book));
-	const sources = findSources(text, book);
+	const sources = findSources(text, mentions);
 	const sourceByClaim = traceClaims(claims, sources, text);
 	const results = claims.map((claim): Result => {
 		const source = sourceByClaim.get(claim);

@@ -6,7 +6,6 @@ import { matchBook } from '../book/match';
 import { getSubject } from '../book/subject';
 import { descriptionOf } from '../description';
 import { quoteOf } from '../draft';
-import { readJob } from '../job';
 import { amountsOf, type Mention } from '../job/mention';
 import { getPricing, type Pricing } from '../pricing';
 
@@ -43,8 +42,7 @@ const createSource = (text: string, mention: Mention, neighbors: readonly Mentio
  * The requested work in `text`, and the remarks that a model may fairly read as requests. A remark is excluded when it
  * approves of its subject, or when another mention requests or cancels the same item.
  */
-export const findSources = (text: string, book: Book): Source[] => {
-	const mentions = readJob(text, book);
+export const findSources = (text: string, mentions: readonly Mention[]): Source[] => {
 	const isCancelled = ({ mood, requested }: Mention): boolean =>
 		!requested && (mood === 'refusal' || mood === 'supplied');
 	const settledEntries = new Set(
