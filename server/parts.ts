@@ -57,7 +57,7 @@ export interface Allowance {
  * One use, held while the work runs. Left alone, it runs out by itself. Ending it either way gives the counter's
  * count, or null when it had run out and gone to another request.
  */
-export interface Lease {
+interface Lease {
 	keep(): Promise<number | null>;
 	giveBack(): Promise<number | null>;
 }
