@@ -11,7 +11,7 @@ import { stampChangesAt, startCapture } from './mirror/capture';
 import { Refusal, type Tx } from './transaction';
 
 export type Work<Value> = (tx: Tx) => Promise<Value>;
-export type WriteOutcome<Value> = Outcome<Value, RefusalReason | Confirmation>;
+type WriteOutcome<Value> = Outcome<Value, RefusalReason | Confirmation>;
 
 /** Reads and writes take turns. Work must use only its `tx`: a call to `read` or `write` from inside waits forever. */
 export interface Database {

@@ -14,17 +14,28 @@ export const migrationsOnDisk = (): string[] =>
 		.sort()
 		.map((name) => readFileSync(path.join(MIGRATIONS_FOLDER, name), 'utf8'));
 
+interface PreparedStatement {
+	statement: Libsql.Statement;
+	returnsRows: boolean;
+}
+
 /** Real SQLite in Node, for tests, benchmarks and the simulation. */
 export const nodeSqlite = (file = ':memory:'): SqlConnection & { close(): void } => {
 	const sqlite = new Libsql(file);
 	// Preparing a statement compiles its triggers, so statements are cached, as they are on the phone.
-	const statements = new Map<string, Libsql.Statement>();
+	const statements = new Map<string, PreparedStatement>();
+	const prepareStatement = (sql: string): PreparedStatement => {
+		const statement = sqlite.prepare(sql);
+		const prepared = { statement, returnsRows: statement.columns().length > 0 };
+		statements.set(sql, prepared);
+		return prepared;
+	};
+
 	return {
 		exec: async (sql) => void sqlite.exec(sql),
 		query: async (sql, params) => {
-			const statement = statements.get(sql) ?? sqlite.prepare(sql);
-			statements.set(sql, statement);
-			if (statement.columns().length > 0) return statement.raw().all(params) as SqlValue[][];
+			const { statement, returnsRows } = statements.get(sql) ?? prepareStatement(sql);
+			if (returnsRows) return statement.raw().all(params) as SqlValue[][];
 			statement.run(params);
 			return [];
 		},

@@ -4,12 +4,12 @@ import { convertToInvoice, startDocument } from '@/db/documents/create';
 import { markPaid } from '@/db/documents/payments';
 import { removeDocument } from '@/db/documents/remove';
 import { importRows } from '@/db/imports';
+import { mergeFile } from '@/db/mirror/files';
 import { priceItems } from '@/db/schema';
 import { nodeSqlite } from '@/dev/nodeSqlite';
 import { createMemoryFolder } from '@/dev/simulate/cloud';
 import { createSimulatedDevice, START_TIME, syncDevice } from '@/dev/simulate/device';
 import { dumpDatabase } from '@/dev/simulate/snapshot';
-import { readNewFiles } from '@/operations/mirror/engine';
 import { aLine, DANA } from '@/test/helpers/records';
 import {
 	buildPayment,
@@ -20,6 +20,7 @@ import {
 	seedAllTables,
 	syncAll,
 } from '@/test/helpers/storage';
+import { readMirrorFile } from '@/utils/mirror/file';
 
 const INJECTED_ERROR = new Error('Injected disk I/O error');
 
@@ -60,7 +61,8 @@ const SCENARIOS = {
 		await commitChange(tablet, removeDocument, invoiceId);
 		await seedAllTables(tablet);
 		await syncDevice(tablet);
-		return () => readNewFiles(device);
+		const [name, text] = [...files].at(-1);
+		return () => commitChange(device, mergeFile, name, readMirrorFile(text).value, new Set());
 	},
 	restore: async (device) => {
 		const tablet = await createDevice('tablet');

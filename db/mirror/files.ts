@@ -7,7 +7,6 @@ import type { Tx } from '../transaction';
 import { readAround, readOwned } from './read';
 import { mirrorFiles, mirrorRows } from './schema';
 import { storeRows } from './store';
-import { rehomeDeposits } from './stranded';
 
 // Every row names the one file that holds its current state. So a row with no file is waiting, a file that no row
 // names can go, and when a file vanishes its rows are simply saved again.
@@ -29,10 +28,9 @@ export const mergeFile = async (
 	ownFiles: ReadonlySet<number>,
 ): Promise<void> => {
 	const file = await noteFile(tx, name, null);
-	const theirs = rows.map((row) => ({ ...row, file }));
-	const mine = await readAround(tx, rows);
-	await storeRows(tx, mine, mergeRows(mine, theirs, ownFiles));
-	await rehomeDeposits(tx);
+	const remoteRows = rows.map((row) => ({ ...row, file }));
+	const localRows = await readAround(tx, rows);
+	await storeRows(tx, localRows, mergeRows(localRows, remoteRows, ownFiles));
 };
 
 /** The rows that these files hold, or with null the ones that are waiting. */

@@ -19,7 +19,7 @@ import { BLANK_LINE } from '@/utils/documents/lines';
 import type { Random } from './random';
 import { selectRows, type Snapshot } from './snapshot';
 
-export interface EditContext {
+interface EditContext {
 	tx: Tx;
 	random: Random;
 	/** The device's rows before the edit. */

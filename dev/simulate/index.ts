@@ -15,13 +15,20 @@ const runSimulation = async (): Promise<void> => {
 	const options = optionsSchema.safeParse(values);
 	if (!options.success) throw new Error(z.prettifyError(options.error));
 	const { seed, runs } = options.data;
+	const failedSeeds: number[] = [];
 
 	for (let runCount = 1; runCount <= runs; runCount++) {
-		await runHistory(seed + runCount - 1);
+		const historySeed = seed + runCount - 1;
+		await runHistory(historySeed).catch((error: unknown) => {
+			console.error(error);
+			failedSeeds.push(historySeed);
+		});
 		// libsql frees native memory in finalizers, which run only between event loop turns.
 		await setImmediate();
-		if (runCount % PROGRESS_INTERVAL === 0) console.log(`${runCount} of ${runs} histories passed.`);
+		if (runCount % PROGRESS_INTERVAL === 0)
+			console.log(`${runCount} of ${runs} histories ran, ${failedSeeds.length} failed.`);
 	}
+	if (failedSeeds.length > 0) throw new Error(`The histories with these seeds failed: ${failedSeeds.join(', ')}`);
 	console.log(`All ${runs} histories (seeds ${seed} to ${seed + runs - 1}) converged with nothing lost.`);
 };
 

@@ -11,6 +11,7 @@ import {
 	type KnownFile,
 	type RowSource,
 } from '@/db/mirror/files';
+import { rehomeDeposits } from '@/db/mirror/stranded';
 import type { CloudFolder } from '@/services/cloudFolder';
 import type { Device } from '@/services/device';
 import type { FilesLeft, Progress } from '@/types/mirror';
@@ -65,6 +66,9 @@ export const readNewFiles = async (
 		if (text !== null) doneCount++;
 		await onProgress?.({ done: doneCount, of: listedNames.size });
 	}
+
+	// Deferred until every file is merged, because any of them may already have moved an orphaned deposit.
+	if (skipped.downloading === 0) await db.write(rehomeDeposits);
 
 	// Another writer's missing file may have been compacted into one that is still downloading.
 	const missingFiles = knownFiles.filter(

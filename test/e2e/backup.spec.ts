@@ -60,3 +60,17 @@ test('Home suggests a backup after 30 days without iCloud', async ({ app, page }
 
 	await expect(app.getText('Time for a backup')).toHaveCount(0);
 });
+
+for (const { name, userVersion, heading } of [
+	// Version 0 reruns the first migration, which fails because its tables exist.
+	{ name: 'a failed migration', userVersion: 0, heading: 'The update could not finish' },
+	{ name: 'a database from a newer version', userVersion: 99, heading: 'Update Sayso to go on' },
+]) {
+	test(`${name} is explained at launch`, async ({ app, page }) => {
+		await app.launch();
+		await page.evaluate(`saysoDev.querySqlite('PRAGMA user_version = ${userVersion}')`);
+		await page.reload();
+
+		await expect(app.getHeading(heading)).toBeVisible();
+	});
+}

@@ -4,11 +4,13 @@ import { recordDeposit, recordPayment } from '@/db/documents/payments';
 import { removeDocument } from '@/db/documents/remove';
 import { readConflicts, removeTwinInvoice } from '@/db/mirror/conflicts';
 import { bringBackDocument, discardStranded } from '@/db/mirror/stranded';
-import { DAY_MS } from '@/dev/simulate/device';
+import { DAY_MS, syncDevice } from '@/dev/simulate/device';
+import { saveWaiting } from '@/operations/mirror/engine';
 import {
 	buildPayment,
 	commitChange,
 	createAcceptedEstimate,
+	createDevice,
 	createDevicePair,
 	createDocument,
 	getDocument,
@@ -17,9 +19,9 @@ import {
 
 const NO_CONFLICTS = { clashes: [], stranded: [] };
 
-let phone, tablet;
+let files, phone, tablet;
 beforeEach(async () => {
-	({ phone, tablet } = await createDevicePair());
+	({ files, phone, tablet } = await createDevicePair());
 	tablet.clock.time += DAY_MS;
 });
 
@@ -124,4 +126,21 @@ it('moves a concurrent deposit to the invoice of a deleted estimate', async () =
 
 	expect(await syncAndGetConflicts()).toEqual(NO_CONFLICTS);
 	expect((await getDocument(tablet, invoiceId)).balanceCents).toBe(13_000);
+});
+
+it('does not move a deposit while the file that already moved it is downloading', async () => {
+	const estimateId = await createAcceptedEstimate(phone);
+	await syncAll(phone, tablet);
+	await commitChange(phone, convertToInvoice, 'pro', estimateId);
+	await commitChange(phone, removeDocument, estimateId);
+	await commitChange(tablet, recordDeposit, estimateId, buildPayment(2000));
+	await saveWaiting(phone);
+	await saveWaiting(tablet);
+	await syncDevice(phone);
+	const names = [...files.keys()];
+	files.set(names.at(-1), null);
+
+	await syncDevice(await createDevice('new-phone', files));
+
+	expect([...files.keys()]).toEqual(names);
 });
