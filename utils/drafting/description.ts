@@ -17,6 +17,10 @@ const getLetters = (text: string): string => text.normalize('NFKD').toLowerCase(
 const getDisplayText = (text: string, term: Term): string => {
 	const written = text.slice(term.start, term.end);
 	if (term.role === 'action' && / (it|them|that|those) /.test(term.text)) return term.text.replace(/ \w+/, '');
+	// A capital that only opened a sentence does not belong in the middle of a description.
+	const opensSentence =
+		/(^|[.!?\n]) ?$/.test(text.slice(Math.max(0, term.start - 2), term.start)) && term.role !== 'neutral';
+	if (opensSentence && /^\p{Lu}\p{Ll}+$/u.test(written) && !isFigure(term)) return term.text;
 	return isFigure(term) || getLetters(written) === getLetters(term.text) ? written : term.text;
 };
 

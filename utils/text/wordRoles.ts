@@ -33,6 +33,7 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 	if (word.text.endsWith('s')) return false;
 	if (before && /(^| )to$|'ll$|^(gonna|gotta|i|we)$/.test(before.text)) return true;
 	if (isArticle(before) || isModifier(before) || before?.text === 'of' || before?.role === 'measure') return false;
+	if (after?.role === 'measure' && afterNext?.text === 'of' && !isNoun(before)) return true;
 	if (startsObject(after) || (after?.role === 'bare' && (isNoun(afterNext) || isModifier(afterNext)))) return true;
 	const opensClause = !before || isBreak(before) || before.role === 'price';
 	return (

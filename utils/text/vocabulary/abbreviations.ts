@@ -19,7 +19,7 @@ const ABBREVIATIONS_BY_WORD: Readonly<Record<string, string>> = {
 	dishwasher: 'dw',
 	double: 'dbl',
 	emergency: 'emerg, emer',
-	exterior: 'ext',
+
 	filter: 'fltr',
 	floor: 'flr',
 	galvanized: 'galv',

@@ -51,7 +51,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	standard: 'basic, regular, reg, normal, plain, ordinary',
 
 	interior: 'inside, indoor',
-	exterior: 'outside, outdoor',
+	exterior: 'ext, outside, outdoor',
 	'in and out': `
 		in & out, in / out, inside and out, inside & out, inside and outside, interior and exterior, both sides,
 		in + out, inside + outside, inside & outside, inside / outside, interior & exterior, interior / exterior`,
