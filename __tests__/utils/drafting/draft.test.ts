@@ -80,6 +80,7 @@ describe.each<[string, [string, string[]][]]>([
 		'exclusions',
 		[
 			['flapper, no trip charge', ['Flapper: 1 x 12']],
+			['flapper and the permit actually no permit', ['Flapper: 1 x 12']],
 			['snake the drain and a flapper. Actually, no snaking.', ['Flapper: 1 x 12']],
 			['flapper and a permit. Scratch the permit.', ['Flapper: 1 x 12']],
 			['she already bought the fill valve, one hour', ['Labor: 1 x 95']],
