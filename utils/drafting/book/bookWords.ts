@@ -14,9 +14,14 @@ export const markBookUnits = (terms: readonly Term[], book: Book): Term[] =>
 const isOverridable = roleTest('talk', 'lump', 'fault', 'filler', 'cost');
 const precedesGoods = roleTest('bare', 'count', 'measure', 'size');
 
-/** Reads an everyday word as goods where it follows an amount and `book` uses it: "2 stops", "3 gal flat". */
+const namesOnlyMaterials = ({ key }: Term, book: Book): boolean =>
+	book.byKey.get(key)?.every(({ entry }) => entry.item.kind === 'material') ?? false;
+
+/** Reads a verb or an everyday word as goods where `book` uses it so: "a sweep", "2 stops", "3 gal flat". */
 export const markBookWords = (terms: readonly Term[], book: Book): Term[] =>
 	terms.map((term, index) => {
+		if (term.role === 'action' && terms[index - 1]?.role === 'a' && namesOnlyMaterials(term, book))
+			return { ...term, role: 'thing' };
 		if (isFigure(term) || !isOverridable(term) || !book.byKey.has(term.key)) return term;
 		const previous = terms[terms[index - 1]?.text === 'of' ? index - 2 : index - 1];
 		return precedesGoods(previous) && (previous?.role !== 'bare' || isPlural(term)) ? { ...term, role: 'thing' } : term;
