@@ -26,7 +26,7 @@ export const PARTS = `
 	sprinkler, stake, staple, stem, step, stone, strainer, strap, stucco, stud, stump, subfloor, supplies, supply, switch, tarp, tee,
 	thinset, threshold, timer, track, transformer, trap, trash, tray, tread, trellis, tubing, underlayment, union, valve, vent,
 	wallpaper, wiring, lighting, plumbing, framing, decking, fencing, shelving, parking,
-	check valve, door sweep, door stop, angle stop, drip edge, drip line, drip pan, hard start, soft start, start kit, grab bar,
+	check valve, pop up, door stop, angle stop, drip edge, drip line, drip pan, hard start, soft start, start kit, grab bar,
 	frost free, line set, p trap, o ring, t & p, drop cloth, quarter round, quarter turn, winter cover, appliance,
 	water heater stand, leak search, leak detection, leak check, leak test, service call, house call, emergency call, day rate,
 	same day, after hours, move out, move in, shut off, clean up, add on, flush mount, turn over, start up, pick up fee
