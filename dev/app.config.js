@@ -1,4 +1,4 @@
-const { name, slug, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, orientation, userInterfaceStyle, experiments } = require('../app.json').expo;
 const { version } = require('../package.json');
 
 module.exports = {
@@ -8,6 +8,7 @@ module.exports = {
 	version,
 	orientation,
 	userInterfaceStyle,
+	experiments,
 	web: { favicon: '../assets/favicon.png' },
 	extra: { policyLinks: { privacy: 'https://example.com/privacy', terms: 'https://example.com/terms' } },
 };

@@ -7,6 +7,7 @@ import { LIMITS } from '@/types/limits';
 import { applyChange } from './change';
 import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
 import { currentTier } from './entitlement';
+import { documentQuery } from './queries';
 import { clearJob } from './recordings';
 import type { Runtime } from './runtime';
 
@@ -60,6 +61,10 @@ export const finishJob = async (
 	const saved = await applyChange(runtime, (tx, tier) =>
 		key === NEW_JOB ? startDocument(tx, tier, { ...job, type, customer }) : appendJob(tx, key, job).then(() => key),
 	);
-	if (saved.ok) await clearJob(runtime, key);
+	if (!saved.ok) return saved;
+
+	// With the document cached, the editor opens without a loading state.
+	await runtime.queries.prefetchQuery(documentQuery(runtime.db, saved.value));
+	await clearJob(runtime, key);
 	return saved;
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { openDatabase, type Database } from '@/db/database';
 import type { OpenFailure } from '@/db/migrate';
@@ -38,6 +38,8 @@ export const startRuntime = async (services: Services): Promise<Outcome<Runtime,
 			mutations: { networkMode: 'always' },
 		},
 	});
+	// The default scheduler is a timer, which can delay each result by a frame.
+	notifyManager.setScheduler(queueMicrotask);
 	queries.setQueryDefaults([ENTITLEMENT_KEY], { gcTime: Infinity });
 
 	const connection = await services.openSqlite();

@@ -128,6 +128,16 @@ test('a failed save says so and keeps the typed text', async () => {
 	expect(screen.getByLabelText('Description')).toHaveDisplayValue('Brass valve');
 });
 
+test('a failed price edit is rolled back on screen', async () => {
+	renderApp(`/document/${documentIds.estimate}`);
+	await pressButton(/^Valve/);
+	await (await services.openSqlite()).exec('PRAGMA query_only = ON');
+	fireEvent.changeText(screen.getByLabelText('Unit price'), '75');
+	for (const name of [/^Save/, 'OK', 'Close', 'Discard']) await pressButton(name);
+
+	expect(await findText('Total $150.00')).toBeOnTheScreen();
+});
+
 test('a database from a newer version shows the update screen', async () => {
 	await (await services.openSqlite()).exec('PRAGMA user_version = 999');
 	renderApp('/');

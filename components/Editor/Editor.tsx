@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { DocumentProps } from '@/components/Documents/WithDocument';
 import { IconButton, Screen } from '@/components/ui';
 import { useHomeType } from '@/hooks/documents/useHomeType';
@@ -8,31 +8,37 @@ import { EditorFooter } from './EditorFooter';
 import type { EditorSheet } from './sheetTypes';
 
 export const Editor = ({ document }: DocumentProps): ReactNode => {
-	const [activeSheet, setActiveSheet] = useState<EditorSheet | null>(null);
+	// A line sheet stays mounted and hidden while it saves, so the next sheet can open before the last one has closed.
+	const [sheets, setSheets] = useState<{ key: number; sheet: EditorSheet }[]>([]);
+	const nextSheetKey = useRef(0);
 	const [, setHomeType] = useHomeType();
 	useEffect(() => setHomeType(document.type), [setHomeType, document.type]);
+
+	const openSheet = (sheet: EditorSheet): void => {
+		const key = nextSheetKey.current++;
+		setSheets((current) => [...current, { key, sheet }]);
+	};
+
+	const closeSheet = (key: number): void => setSheets((current) => current.filter((entry) => entry.key !== key));
 
 	return (
 		<Screen
 			fixed
 			title={document.number}
 			action={
-				<IconButton
-					icon='ellipsis-horizontal'
-					label='More actions'
-					onPress={() => setActiveSheet({ name: 'actions' })}
-				/>
+				<IconButton icon='ellipsis-horizontal' label='More actions' onPress={() => openSheet({ name: 'actions' })} />
 			}
-			footer={<EditorFooter document={document} onOpenSheet={setActiveSheet} />}>
-			<EditorBody document={document} onOpenSheet={setActiveSheet} />
-			{activeSheet && (
+			footer={<EditorFooter document={document} onOpenSheet={openSheet} />}>
+			<EditorBody document={document} onOpenSheet={openSheet} />
+			{sheets.map(({ key, sheet }) => (
 				<ActiveSheet
-					sheet={activeSheet}
+					key={key}
+					sheet={sheet}
 					document={document}
-					onOpenSheet={setActiveSheet}
-					onClose={() => setActiveSheet(null)}
+					onOpenSheet={openSheet}
+					onClose={() => closeSheet(key)}
 				/>
-			)}
+			))}
 		</Screen>
 	);
 };

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Button, List, Section } from '@/components/ui';
+import { FlatList, View } from 'react-native';
+import { Button, cn, COLUMN, Section } from '@/components/ui';
 import type { LineItem } from '@/types/document';
 import { LINE_KINDS, type LineKind } from '@/types/lineKind';
 import { KIND_HEADINGS } from '@/utils/documents/labels';
@@ -13,6 +14,9 @@ import { ReminderLog } from './ReminderLog';
 import type { EditorSectionProps } from './sheetTypes';
 import { TextSections } from './TextSections';
 import { TotalsCard } from './TotalsCard';
+
+const INITIAL_ROW_COUNT = 10;
+const RENDERED_SCREEN_COUNT = 5;
 
 interface GroupHeading {
 	id: LineKind;
@@ -29,6 +33,7 @@ const buildRows = (lines: LineItem[], isEditable: boolean): (GroupHeading | Line
 
 export const EditorBody = memo(function EditorBody(props: EditorSectionProps): ReactNode {
 	const { document, onOpenSheet } = props;
+	const { currency } = document;
 	const isEditable = canEdit(document);
 
 	const renderHeading = (kind: LineKind): ReactNode => (
@@ -45,25 +50,30 @@ export const EditorBody = memo(function EditorBody(props: EditorSectionProps): R
 		/>
 	);
 
+	// FlatList draws the first screenful in one pass. FlashList needs several, which delays opening a short document.
 	return (
-		<List
-			items={buildRows(document.lines, isEditable)}
-			getItemType={(row) => (isLine(row) ? 'line' : 'heading')}
-			row={(row) =>
-				isLine(row) ? (
-					<LineCard line={row} currency={document.currency} isEditable={isEditable} onOpenSheet={onOpenSheet} />
-				) : (
-					renderHeading(row.id)
-				)
-			}
-			header={
-				<>
+		<FlatList
+			data={buildRows(document.lines, isEditable)}
+			initialNumToRender={INITIAL_ROW_COUNT}
+			windowSize={RENDERED_SCREEN_COUNT}
+			contentContainerClassName={cn(COLUMN, 'pb-6 pt-1')}
+			renderItem={({ item }) => (
+				<View className='pb-2.5'>
+					{isLine(item) ? (
+						<LineCard line={item} currency={currency} isEditable={isEditable} onOpenSheet={onOpenSheet} />
+					) : (
+						renderHeading(item.id)
+					)}
+				</View>
+			)}
+			ListHeaderComponent={
+				<View className='gap-2.5 pb-2.5'>
 					<HeaderCard {...props} />
 					<EditorNotices document={document} />
-				</>
+				</View>
 			}
-			footer={
-				<>
+			ListFooterComponent={
+				<View className='gap-3'>
 					<TotalsCard {...props} />
 					{isEditable && (
 						<Button
@@ -76,7 +86,7 @@ export const EditorBody = memo(function EditorBody(props: EditorSectionProps): R
 					<PaymentList document={document} />
 					<ReminderLog reminders={document.reminders} />
 					<TextSections {...props} />
-				</>
+				</View>
 			}
 		/>
 	);

@@ -33,6 +33,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 	const book = usePriceBook();
 	// Holds the price source, which selecting a price book item replaces.
 	const [sourceLine, setSourceLine] = useState(initialLine);
+	const [isSaving, setIsSaving] = useState(false);
 	const bookItem = book?.all.find(({ id }) => id === sourceLine.priceItemId);
 
 	const initialCents = initialLine.unitPriceCents;
@@ -74,10 +75,14 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 		form.reset({ ...form.getValues(), ...itemValues, updatesBook: false }, { keepDefaultValues: true });
 	};
 
-	const submitLine = ({ updatesBook, ...values }: LineFormValues): Promise<boolean> => {
+	// The sheet hides as soon as the line is submitted, and returns with the typed text if the save fails.
+	const submitLine = async ({ updatesBook, ...values }: LineFormValues): Promise<boolean> => {
 		const line = editedLine(sourceLine, { ...values, taxable: values.taxable ?? taxableKinds[values.kind] });
 		const bookUpdate = bookItem ? 'remember' : 'add';
-		return saveLine({ lineId, line, book: updatesBook ? bookUpdate : undefined });
+		setIsSaving(true);
+		const isSaved = await saveLine({ lineId, line, book: updatesBook ? bookUpdate : undefined });
+		if (!isSaved) setIsSaving(false);
+		return isSaved;
 	};
 
 	const confirmAndRemove = async (id: string): Promise<boolean> => {
@@ -97,6 +102,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 			form={form}
 			title={`${lineId ? 'Edit' : 'Add'} ${isCredit ? 'credit' : 'line'}`}
 			saveLabel={dotted('Save', lineTotal)}
+			isHidden={isSaving}
 			onSave={submitLine}
 			remove={lineId !== null && { label: 'Remove', run: () => confirmAndRemove(lineId) }}
 			onClose={onClose}>

@@ -9,11 +9,13 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'g
 	/** `undefined` while loading. */
 	items: readonly Item[] | undefined;
 	row(item: Item): ReactNode;
-	/** `header` and `footer` scroll with the rows. */
+	/** Scrolls with the rows. */
 	header: ReactNode;
-	footer?: ReactNode;
-	empty?: ReactNode;
+	empty: ReactNode;
 }
+
+/** Lets the last row scroll clear of the floating button. */
+const CONTENT_STYLE = { paddingBottom: 76 };
 
 /** FlashList anchors to the previous first row by default, which would hide a row inserted above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -22,7 +24,6 @@ export const List = <Item extends { id: string }>({
 	items,
 	row,
 	header,
-	footer,
 	empty,
 	...props
 }: ListProps<Item>): ReactNode => (
@@ -34,8 +35,7 @@ export const List = <Item extends { id: string }>({
 		renderItem={({ item }) => <View className={cn(COLUMN, 'pb-2.5')}>{row(item)}</View>}
 		ListHeaderComponent={<View className={cn(COLUMN, 'gap-2.5 pb-2.5 pt-1')}>{header}</View>}
 		ListEmptyComponent={<View className={COLUMN}>{items ? empty : <Waiting />}</View>}
-		// The minimum height lets the last row scroll clear of a floating button.
-		ListFooterComponent={<View className={cn(COLUMN, 'min-h-20 gap-3 pb-6')}>{footer}</View>}
+		contentContainerStyle={CONTENT_STYLE}
 		maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 	/>
 );

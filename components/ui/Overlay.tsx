@@ -10,6 +10,8 @@ import { Layer } from './Layer';
 
 interface OverlayProps {
 	onClose(): unknown;
+	/** Hides the overlay without unmounting its content. */
+	isHidden?: boolean;
 	children: ReactNode;
 }
 
@@ -18,7 +20,7 @@ const useOverlays = create<Record<string, OverlayProps & { shown: boolean }>>(()
 /** Draws its children over the whole app, for as long as the screen that it belongs to is in front. */
 export const Overlay = (props: OverlayProps): ReactNode => {
 	const id = useId();
-	const shown = useIsFocused();
+	const shown = useIsFocused() && !props.isHidden;
 
 	useLayoutEffect(() => {
 		Keyboard.dismiss();

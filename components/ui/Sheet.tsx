@@ -18,6 +18,7 @@ const SETTLE = { duration: 160 };
 export interface SheetProps {
 	title: string;
 	onClose(): unknown;
+	isHidden?: boolean;
 	footer?: ReactNode;
 	children: ReactNode;
 }
@@ -62,7 +63,7 @@ const SheetBody = ({ title, onClose, footer, children }: SheetProps): ReactNode 
 
 /** A bottom sheet, open for as long as it is mounted. */
 export const Sheet = (props: SheetProps): ReactNode => (
-	<Overlay onClose={props.onClose}>
+	<Overlay onClose={props.onClose} isHidden={props.isHidden}>
 		<SheetBody {...props} />
 	</Overlay>
 );

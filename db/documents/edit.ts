@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 import { contactSchema, type Contact, type CustomerChoice } from '@/types/customer';
 import type { DocumentFacts, FullDocument } from '@/types/document';
+import { hasProtectedContent } from '@/utils/documents/status';
 import { changeCustomer, customerFacts, readCustomer } from '../customers';
 import { readProfile } from '../profile';
 import { signatures } from '../schema';
@@ -38,7 +39,7 @@ export const dropSignatures = async (tx: Tx, id: string): Promise<void> => {
 /** Makes the edit, then looks at what it did: to the amounts of a paid invoice, or to what a customer signed. */
 const applyEdit = async (tx: Tx, before: FullDocument, edit: Edit): Promise<void> => {
 	await storeFacts(tx, before.id, (await edit(before)) ?? {});
-	if (before.status !== 'paid' && !before.signature) return;
+	if (!hasProtectedContent(before)) return;
 
 	const after = await requireDocument(tx, before.id);
 	if (before.status === 'paid' && amountsOf(after) !== amountsOf(before)) requireYes(tx, 'confirm_paid');

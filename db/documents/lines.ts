@@ -57,7 +57,7 @@ const lineIn = (document: FullDocument, lineId: string): LineItem => {
 	return line;
 };
 
-interface LineSave {
+export interface LineSave {
 	/** Null for a new line. */
 	lineId: string | null;
 	line: LineFields;

@@ -27,13 +27,16 @@ export const invoicesOf = async (tx: Tx, estimateIds: string[]): Promise<Map<str
 export const readWithParts = async (tx: Tx, ids: readonly string[]): Promise<PricedDocument[]> => {
 	const rows = await tx.sql.select().from(documents).where(among(documents.id, ids));
 	const withEstimates = [...ids, ...rows.flatMap((row) => row.sourceEstimateId ?? [])];
-	const invoices = await invoicesOf(tx, withEstimates);
-	const allLines = await tx.sql.select().from(lines).where(among(lines.documentId, ids));
-	const allPayments = await tx.sql
-		.select()
-		.from(payments)
-		.where(among(payments.documentId, withEstimates))
-		.orderBy(payments.createdAt, payments.id);
+	const [invoices, allLines, allPayments] = await Promise.all([
+		invoicesOf(tx, withEstimates),
+		tx.sql.select().from(lines).where(among(lines.documentId, ids)),
+		tx.sql
+			.select()
+			.from(payments)
+			.where(among(payments.documentId, withEstimates))
+			.orderBy(payments.createdAt, payments.id),
+	]);
+
 	const linesOf = groupedBy(allLines, (line) => line.documentId);
 	const paymentsOf = groupedBy<ReceivedPayment, string | null>(allPayments, (payment) => payment.documentId);
 

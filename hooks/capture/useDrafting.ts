@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { finishJob, type CaptureFailure, type DraftWay } from '@/operations/capture';
-import { priceBookQuery } from '@/operations/queries';
+import { customersQuery, priceBookQuery } from '@/operations/queries';
 import { NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
 
@@ -36,6 +36,7 @@ export const useDrafting = (key: string): Drafting => {
 
 	useEffect(() => {
 		void runtime.queries.prefetchQuery(priceBookQuery(runtime.db));
+		void runtime.queries.prefetchQuery(customersQuery(runtime.db));
 		return () => attempt.current?.abort();
 	}, [runtime]);
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { convertToInvoice, duplicateDocument } from '@/db/documents/create';
 import { changeDetails } from '@/db/documents/edit';
-import { moveLine, removeLine, saveLine } from '@/db/documents/lines';
+import { moveLine, removeLine, type LineSave } from '@/db/documents/lines';
 import { markPaid, markUnpaid, recordDeposit, recordPayment, removePayment } from '@/db/documents/payments';
 import { documentFor } from '@/db/documents/read';
 import { removeDocument } from '@/db/documents/remove';
@@ -10,6 +10,7 @@ import { logReminder, setVoided, signEstimate, stepEstimate } from '@/db/documen
 import type { Tx } from '@/db/transaction';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { applyChange } from '@/operations/change';
+import { saveLineOptimistically } from '@/operations/lineEdits';
 import { clearJob } from '@/operations/recordings';
 import type { Runtime } from '@/operations/runtime';
 
@@ -26,7 +27,7 @@ const changesOf = (runtime: Runtime, id: string) => {
 
 	return {
 		changeDetails: saving(changeDetails),
-		saveLine: saving(saveLine),
+		saveLine: (save: LineSave) => saveLineOptimistically(runtime, id, save),
 		removeLine: saving(removeLine),
 		moveLine: saving(moveLine),
 		/** True when the rules allow the action and the user has approved any drafted lines. */

@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { DocumentFacts, LineFields } from '@/types/document';
 
 /**
@@ -15,5 +15,5 @@ export const fingerprintOf = (estimate: DocumentFacts, lines: readonly LineField
 		[estimate.discountType, estimate.discountValue, estimate.taxRatePct, estimate.depositType, estimate.depositValue],
 		[estimate.terms, estimate.notes, estimate.jobAddress],
 	];
-	return bytesToHex(sha256(JSON.stringify(agreed)));
+	return bytesToHex(sha256(utf8ToBytes(JSON.stringify(agreed))));
 };

@@ -56,3 +56,7 @@ export const refusalOf = (document: FullDocument, action: DocumentAction): Refus
 };
 
 export const canEdit = (document: FullDocument): boolean => refusalOf(document, 'edit') === null;
+
+/** True for a paid invoice or a signed estimate, where an edit can require confirmation. */
+export const hasProtectedContent = ({ status, signature }: FullDocument): boolean =>
+	status === 'paid' || signature !== null;

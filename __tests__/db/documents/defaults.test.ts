@@ -8,43 +8,43 @@ import { BLANK_LINE } from '@/utils/documents/lines';
 
 let runtime;
 
-const createInvoice = async () => getDocument(runtime, await createDocument(runtime));
+const issueInvoice = async () => getDocument(runtime, await createDocument(runtime));
 
 beforeEach(async () => {
 	runtime = await createTestRuntime();
 });
 
 test('the number of a deleted document is not used again', async () => {
-	await createInvoice();
-	await createInvoice();
-	await commitChange(runtime, removeDocument, (await createInvoice()).id);
-	expect((await createInvoice()).number).toBe('INV-0004');
+	await issueInvoice();
+	await issueInvoice();
+	await commitChange(runtime, removeDocument, (await issueInvoice()).id);
+	expect((await issueInvoice()).number).toBe('INV-0004');
 });
 
 test('an edited prefix and next number apply to the next document', async () => {
 	await commitChange(runtime, saveProfile, { numberPrefixInv: '2027/', nextInv: 500 });
-	expect((await createInvoice()).number).toBe('2027/0500');
+	expect((await issueInvoice()).number).toBe('2027/0500');
 });
 
 test('returning to an earlier prefix continues after its last number', async () => {
-	await createInvoice();
+	await issueInvoice();
 	await commitChange(runtime, saveProfile, { numberPrefixInv: 'B-', nextInv: 1 });
 	await commitChange(runtime, saveProfile, { numberPrefixInv: 'INV-' });
-	expect((await createInvoice()).number).toBe('INV-0002');
+	expect((await issueInvoice()).number).toBe('INV-0002');
 });
 
 test('a used number is refused as the next one', async () => {
-	await createInvoice();
+	await issueInvoice();
 	expect(await runtime.db.write((tx) => saveProfile(tx, { nextInv: 1 }))).toEqual({ ok: false, reason: 'number_used' });
 });
 
 test('changed defaults apply to new documents only', async () => {
-	const { id } = await createInvoice();
+	const { id } = await issueInvoice();
 	const defaults = { currency: 'EUR', taxRatePct: 19, terms: 'Net 30' };
 	await commitChange(runtime, saveProfile, defaults);
 
 	expect(await getDocument(runtime, id)).toMatchObject({ currency: 'USD', taxRatePct: 0, terms: '' });
-	expect(await createInvoice()).toMatchObject(defaults);
+	expect(await issueInvoice()).toMatchObject(defaults);
 });
 
 test("a drafted line is taxable according to its kind's setting", async () => {
