@@ -1,3 +1,4 @@
+import { FormData } from 'undici';
 import { textResponseSchema } from '@/types/api';
 import { succeed } from '../failures';
 import type { Speech } from '../parts';

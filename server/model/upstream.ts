@@ -1,9 +1,12 @@
+import { Agent, errors, request, type FormData } from 'undici';
 import type { z } from 'zod';
 import { errorKind, fail, succeed, type Result } from '../failures';
 import { whyStopped } from '../http/deadline';
 
-/** Far above any real answer. It stops a model that never ends from filling the memory. */
-const ANSWER_BYTES = 1024 * 1024;
+/** Bounds memory use when a model's output never ends. */
+const MAX_RESPONSE_BYTES = 1024 * 1024;
+
+const dispatcher = new Agent({ maxResponseSize: MAX_RESPONSE_BYTES });
 
 interface UpstreamCall<Answer> {
 	url: URL;
@@ -30,18 +33,10 @@ export const parseAnswer = <Answer>(json: string, schema: z.ZodType<Answer>): Re
 	}
 };
 
-const readAnswer = async (response: Response): Promise<string | null> => {
-	const chunks: Uint8Array[] = [];
-	let size = 0;
-	for await (const chunk of response.body ?? []) {
-		size += chunk.length;
-		if (size > ANSWER_BYTES) return null;
-		chunks.push(chunk);
-	}
-	return Buffer.concat(chunks).toString();
-};
-
-/** One attempt and no retry: the user is waiting, and has a button for that. */
+/**
+ * Sends one POST, without retries. It follows no redirect, which would send user data to an undisclosed recipient.
+ * undici's `request` uses less than half the CPU time of `fetch`.
+ */
 export const callUpstream = async <Answer>({
 	url,
 	key,
@@ -50,18 +45,19 @@ export const callUpstream = async <Answer>({
 	signal,
 }: UpstreamCall<Answer>): Promise<Result<Answer>> => {
 	const headers = {
+		'User-Agent': 'sayso-server',
+		'Accept-Encoding': 'identity',
 		...(key && { Authorization: `Bearer ${key}` }),
 		...(Buffer.isBuffer(body) && { 'Content-Type': 'application/json' }),
 	};
 	try {
-		// A redirect would hand the user's words to someone whom the consent sheet did not name.
-		const response = await fetch(url, { method: 'POST', headers, body, signal, redirect: 'error' });
-		const answer = await readAnswer(response);
-		if (!response.ok) {
-			return fail(response.status === 429 ? 'upstream_busy' : 'upstream_failed', `status ${response.status}`);
-		}
-		return answer === null ? fail('upstream_invalid', 'too long') : parseAnswer(answer, schema);
+		const response = await request(url, { method: 'POST', headers, body, signal, dispatcher });
+		const text = await response.body.text();
+		if (response.statusCode === 200) return parseAnswer(text, schema);
+		return fail(response.statusCode === 429 ? 'upstream_busy' : 'upstream_failed', `status ${response.statusCode}`);
 	} catch (error) {
-		return signal.aborted ? whyStopped(signal) : fail('upstream_failed', errorKind(error));
+		if (signal.aborted) return whyStopped(signal);
+		const isOversized = error instanceof errors.ResponseExceededMaxSizeError;
+		return fail(isOversized ? 'upstream_invalid' : 'upstream_failed', errorKind(error));
 	}
 };
