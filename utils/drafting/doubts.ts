@@ -1,4 +1,4 @@
-import { hasRole, isFigure, isNaming, isPlural } from '@/utils/text/terms';
+import { hasCurrency, hasRole, isFigure, isNaming, isPlural } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { getSubject } from './book/subject';
 import { amountsOf, isTask, isTimed, type Mention } from './job/mention';
@@ -19,11 +19,11 @@ const hasNoSubject: Doubt = (mention, { amount }) =>
 	!mention.terms.some(isNaming) && !amount && !hasRole(mention.terms, 'lump', 'together') && !isTimed(mention);
 
 /** "Subpanel two". */
-const hasImplausiblePrice: Doubt = ({ match }, { price, spoken: [value] }) => {
-	if (price?.role !== 'bare' || value === undefined) return false;
+const hasImplausiblePrice: Doubt = ({ match }, { amount, price, spoken: [value] }) => {
+	if (!price || price.unit || hasCurrency(price) || value === undefined) return false;
 	const bookPrice = match.full && !match.byDefault ? match.entries[0]?.item.price : undefined;
 	if (bookPrice) return value < bookPrice && getRatio(value, bookPrice) > MAX_PRICE_RATIO;
-	return value < MIN_BARE_PRICE && /^(\d|[a-z]+)$/.test(price.text);
+	return (amount?.value ?? 1) === 1 && value < MIN_BARE_PRICE && /^(\d|[a-z]+)$/.test(price.text);
 };
 
 /** Hours that the line does not use belong to other work. */

@@ -8,6 +8,8 @@ export interface Clause {
 	opener: Term[];
 	/** Clauses of one sentence share this number. */
 	sentence: number;
+	/** The surrounding text has no punctuation, so the clause may hold a boundary that was missed. */
+	runOn?: boolean;
 }
 
 /** More terms than this without a mark, and the speaker's pauses were not written down. */
@@ -52,6 +54,7 @@ export const splitClauses = (terms: readonly Term[]): Clause[] => {
 		const isNew = last && startsClause({ clause: clause.terms, last, term, after, runOn: runOns.has(term) });
 		if (isNew || clause.terms.length >= LONGEST_CLAUSE) close();
 		clause.terms.push(term);
+		clause.runOn = runOns.has(term);
 	});
 	close();
 	return clauses;

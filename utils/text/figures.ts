@@ -75,7 +75,7 @@ const readRate = (tokens: readonly Token[], at: number): { unit: string; next: n
 	const unit = unitAt(tokens, at + 1);
 	if (unit) {
 		const startsNextThing =
-			isArticle && (textAt(tokens, unit.next) === 'of' || textAt(tokens, unit.next + 2) === 'half');
+			isArticle && (textAt(tokens, unit.next) === 'of' || /^(half|quarter)$/.test(textAt(tokens, unit.next + 2)));
 		return startsNextThing ? null : { unit: unit.meaning.name === 'piece' ? EACH : unit.meaning.name, next: unit.next };
 	}
 	const { role, key, next } = senseAt(tokens, noun, at + 1);

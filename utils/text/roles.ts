@@ -1,11 +1,17 @@
 import { classifyFigure } from './figureRoles';
 import { isFigure, type Term } from './terms';
+import { PHRASE_FINAL_FILLERS } from './vocabulary/grammar';
 import { classifyWord } from './wordRoles';
 
 /** How many terms to either side can bear on a figure. */
 const REACH = 7;
 
-const withoutFillers = (terms: readonly Term[]): Term[] => terms.filter(({ role }) => role !== 'filler');
+const removeFillers = (terms: readonly Term[]): Term[] =>
+	terms
+		.map((term, index) =>
+			PHRASE_FINAL_FILLERS.has(terms[index + 1]?.text ?? '') ? { ...term, endsPhrase: true } : term,
+		)
+		.filter(({ role }) => role !== 'filler');
 
 /** Settles each term in turn, so that it sees the settled roles of those before it. */
 const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly Term[]) => Term): Term[] => {
@@ -15,12 +21,12 @@ const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly T
 
 /** Gives words, and then figures, the roles that they have in context, and drops the fillers. */
 export const settleRoles = (scanned: readonly Term[]): Term[] => {
-	const worded = settle(withoutFillers(scanned), (term, at, all) =>
+	const worded = settle(removeFillers(scanned), (term, at, all) =>
 		isFigure(term)
 			? term
 			: { ...term, role: classifyWord(term, { before: all[at - 1], after: all[at + 1], afterNext: all[at + 2] }) },
 	);
-	const figured = settle(withoutFillers(worded), (term, at, all) =>
+	const figured = settle(removeFillers(worded), (term, at, all) =>
 		isFigure(term)
 			? classifyFigure(term, all.slice(Math.max(0, at - 2), at).reverse(), all.slice(at + 1, at + REACH))
 			: term,

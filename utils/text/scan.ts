@@ -54,6 +54,14 @@ const normalizeWord = (token: Token, index: number, tokens: readonly Token[]): T
 	];
 };
 
+/** Joins the prefix of "re-seal" and "re seal" to its verb. */
+const joinPrefixes = (tokens: readonly Token[]): Token[] =>
+	tokens.flatMap((token, index) => {
+		const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+		if (token.text === 're' && next?.kind === 'word') return { ...token, text: `re${next.text}`, end: next.end };
+		return previous?.text === 're' && token.kind === 'word' ? [] : token;
+	});
+
 const normalizeTokens = (tokens: readonly Token[]): Token[] => {
 	const normalized: Token[] = [];
 	tokens.forEach((token, index) => {
@@ -69,7 +77,7 @@ const normalizeTokens = (tokens: readonly Token[]): Token[] => {
  * `correctWord` is applied to every word that is neither a unit nor part of a number.
  */
 export const scanTerms = (text: string, correctWord = (word: string): string => word): Term[] => {
-	const writtenTokens = normalizeTokens(joinAcronyms(tokenize(text)));
+	const writtenTokens = joinPrefixes(normalizeTokens(joinAcronyms(tokenize(text))));
 	const numbers = new Map(findNumbers(writtenTokens).map((number) => [number.first, number]));
 	let numberEnd = 0;
 	const tokens = writtenTokens.map((token, index) => {

@@ -61,6 +61,8 @@ interface TermBase extends Span {
 	/** The same for every form, spelling and synonym of a word. */
 	key: string;
 	name?: SaidName;
+	/** A filler that ends a phrase, such as "too", was removed after this term. */
+	endsPhrase?: boolean;
 }
 
 export interface Word extends TermBase {
@@ -107,6 +109,8 @@ export const isModifier = roleTest('quality', 'neutral', 'size', 'fault', 'exist
 export const isNaming = roleTest('thing', 'labor', 'place', 'action', 'quality', 'neutral', 'size');
 
 export const isPlural = (term: Term): boolean => /[^su']s$|feet$/.test(term.text);
+
+export const hasCurrency = ({ text }: Figure): boolean => /[$£€]|dollar|buck|cent|grand|euro|quid/.test(text);
 
 /** True when `term` is a price that describes the noun `next`: "a thirty dollar part". */
 export const isAttributivePrice = (term: Term | undefined, next: Term | undefined): boolean =>

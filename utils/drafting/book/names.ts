@@ -3,7 +3,7 @@ import { CATEGORIES, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
 import { scanTerms } from '@/utils/text/scan';
 import { isFigure, roleTest, type Figure, type Term } from '@/utils/text/terms';
 import { wordSet } from '@/utils/text/vocabulary/lists';
-import { BROAD_ACTIONS, IMPLIED_OBJECTS } from '@/utils/text/vocabulary/work';
+import { ACTIONS_OR_THINGS, BROAD_ACTIONS, IMPLIED_OBJECTS } from '@/utils/text/vocabulary/work';
 
 /** One word or size of a price book name. */
 export interface Part {
@@ -80,7 +80,10 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 		if (term.role === 'quality' || term.role === 'neutral' || isPaintFinish(term)) return 'quality';
 		const isVerb =
 			term.role === 'action' || (term.text.endsWith('ing') && (term.role === 'talk' || !isKnownWord(term.text)));
-		return isVerb && kind !== 'material' ? 'action' : 'noun';
+		// In "Door and frame" the second word is goods, like the first.
+		const isPairedNoun =
+			ACTIONS_OR_THINGS.has(term.text) && terms[at - 1]?.role === 'and' && terms[at - 2]?.role === 'thing';
+		return isVerb && !isPairedNoun && kind !== 'material' ? 'action' : 'noun';
 	};
 
 	const parts = terms.flatMap((term, at): Part[] => {

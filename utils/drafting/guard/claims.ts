@@ -26,7 +26,7 @@ const getTermWeight = (term: Term): number => {
 	return term.role === 'neutral' || term.role === 'place' || BROAD.has(term.key) ? 0.5 : 1;
 };
 
-const weighWords = (terms: readonly Term[]): WordWeights =>
+export const weighWords = (terms: readonly Term[]): WordWeights =>
 	new Map(
 		terms
 			.filter((term) => getTermWeight(term) > 0)
@@ -34,7 +34,7 @@ const weighWords = (terms: readonly Term[]): WordWeights =>
 	);
 
 /** The share of the weight of `words` that `otherWords` also holds, from 0 to 1. */
-const getOverlap = (words: WordWeights, otherWords: WordWeights): number => {
+export const getOverlap = (words: WordWeights, otherWords: WordWeights): number => {
 	let [sharedWeight, totalWeight] = [0, 0];
 	for (const [key, weight] of words) {
 		totalWeight += weight;

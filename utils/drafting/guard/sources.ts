@@ -1,8 +1,6 @@
-import { hasRole, isArticle, isNaming, isPlural, type Term } from '@/utils/text/terms';
+import { isPlural } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { APPROVAL_WORDS } from '@/utils/text/vocabulary/smallTalk';
-import type { Book } from '../book';
-import { matchBook } from '../book/match';
 import { getSubject } from '../book/subject';
 import { descriptionOf } from '../description';
 import { quoteOf } from '../draft';
@@ -18,11 +16,20 @@ export interface Source {
 	quote: string;
 	/** The counts of this and the previous mentions, which apply to a plural that has none: "two toilets with new wax rings". */
 	nearbyCounts: number[];
+	/** This mention and the ones just before it. */
+	neighbors: readonly Mention[];
+	/** The following mention, unless it is cancelled. */
+	next: Mention | undefined;
 }
 
 const NEIGHBOR_COUNT = 2;
 
-const createSource = (text: string, mention: Mention, neighbors: readonly Mention[]): Source => {
+export const createSource = (
+	text: string,
+	mention: Mention,
+	neighbors: readonly Mention[],
+	next: Mention | undefined,
+): Source => {
 	const pricing = getPricing(mention);
 	const lacksCount =
 		!pricing.amount && (pricing.price ? pricing.price.unit === EACH : getSubject(mention.terms).core.some(isPlural));
@@ -35,6 +42,8 @@ const createSource = (text: string, mention: Mention, neighbors: readonly Mentio
 		description: descriptionOf(text, mention, pricing),
 		quote: quoteOf(text, mention),
 		nearbyCounts,
+		neighbors,
+		next,
 	};
 };
 
@@ -52,41 +61,10 @@ export const findSources = (text: string, mentions: readonly Mention[]): Source[
 		!isCancelled(mention) &&
 		!mention.match.entries.some((entry) => settledEntries.has(entry)) &&
 		!mention.terms.some((term) => APPROVAL_WORDS.has(term.text));
-	return mentions.flatMap((mention, index) =>
-		mention.requested || isOpenRemark(mention)
-			? createSource(text, mention, mentions.slice(Math.max(0, index - NEIGHBOR_COUNT), index + 1))
-			: [],
-	);
-};
-
-/**
- * Splits a mention that joins several things into one source for each: "flush the heater, one hour". Returns no sources
- * when the speaker priced them as a lump sum.
- */
-export const splitSource = (text: string, { mention }: Source, book: Book): Source[] => {
-	if (hasRole(mention.terms, 'lump', 'together')) return [];
-	const groups: Term[][] = [[]];
-	mention.terms.forEach((term, index) => {
-		const previousName = mention.terms[index - 1]?.name;
-		const isSeparator =
-			term.role === 'pause' ||
-			term.role === 'and' ||
-			(term.role === 'preposition' && term.text !== 'of' && isArticle(mention.terms[index + 1]));
-		if (
-			isSeparator ||
-			(term.role === 'duration' && index > 0 && !hasRole(mention.terms, 'crew')) ||
-			(previousName && previousName !== term.name && term.role === 'thing')
-		)
-			groups.push([]);
-		if (!isSeparator) groups.at(-1)?.push(term);
+	return mentions.flatMap((mention, index) => {
+		if (!mention.requested && !isOpenRemark(mention)) return [];
+		const neighbors = mentions.slice(Math.max(0, index - NEIGHBOR_COUNT), index + 1);
+		const next = mentions[index + 1];
+		return createSource(text, mention, neighbors, next && !isCancelled(next) ? next : undefined);
 	});
-
-	const fragments: Term[][] = [];
-	for (const group of groups) {
-		const standsAlone = fragments.length === 0 || group.some(isNaming) || hasRole(group, 'duration');
-		if (standsAlone) fragments.push(group);
-		else fragments.at(-1)?.push(...group);
-	}
-	if (fragments.length < 2) return [];
-	return fragments.map((terms) => createSource(text, { ...mention, terms, match: matchBook(terms, book) }, [mention]));
 };

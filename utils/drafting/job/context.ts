@@ -1,3 +1,4 @@
+import { WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure } from '@/utils/text/terms';
 import type { Entry } from '../book';
 import { saysPart } from '../book/covering';
@@ -58,7 +59,10 @@ export const lendMeasures = (job: Job): void => {
 	}
 };
 
-/** Chooses between items that differ in size by a size in `remarks`: "it's a two story house … clean the gutters". */
+/**
+ * Chooses between similar items by a size or a fixture in `remarks`: "it's a two story house … clean the gutters", "the
+ * dishwasher won't drain … a drain pump".
+ */
 export const settleTwins = (job: Job, remarks: readonly Mention[]): void => {
 	const sizes = remarks
 		.filter(({ terms }) => !hasRole(terms, 'existing'))
@@ -68,9 +72,13 @@ export const settleTwins = (job: Job, remarks: readonly Mention[]): void => {
 		.slice(0, NEIGHBORS);
 	const hasSaidSize = ({ parts }: Entry): boolean =>
 		parts.some((part) => part.size?.unit && sizes.some((_, index) => saysPart(sizes, index, part)));
+	const fixtureKeys = new Set(remarks.flatMap(({ terms }) => namingKeys(terms)).filter((key) => WHOLE_THINGS.has(key)));
 	for (const mention of job.mentions) {
 		if (!mention.requested || mention.match.entries.length < 2) continue;
-		const entries = mention.match.entries.filter(hasSaidSize);
+		const ownKeys = namingKeys(mention.terms);
+		const hasSaidFixture = ({ parts }: Entry): boolean =>
+			parts.some(({ key }) => fixtureKeys.has(key) && !ownKeys.includes(key));
+		const entries = mention.match.entries.filter((entry) => hasSaidSize(entry) || hasSaidFixture(entry));
 		if (entries.length === 1) mention.match = { ...mention.match, entries };
 	}
 };

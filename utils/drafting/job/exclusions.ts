@@ -1,5 +1,7 @@
 import type { Clause } from '@/utils/text/clauses';
-import { hasRole, isAmount, isNaming, isNoun, roleTest, type Term } from '@/utils/text/terms';
+import { isKnownWord } from '@/utils/text/lexicon';
+import { hasRole, isAmount, isNaming, isNoun, isPriceLike, roleTest, type Term } from '@/utils/text/terms';
+import { FEE_COLLECTORS, QUOTING_VERBS, THIRD_PARTIES } from '@/utils/text/vocabulary/parties';
 import { DOING_VERBS } from '@/utils/text/vocabulary/work';
 
 export const hasPrice = (terms: readonly Term[]): boolean => hasRole(terms, 'price', 'bare');
@@ -16,10 +18,24 @@ const isOwnCharge = ({ terms, opener }: Clause, cueIndex: number): boolean => {
 	return cueIndex > 0 ? terms[cueIndex - 1]?.role === 'speaker' : !hasRole(opener, 'and') && hasRole(terms, 'thing');
 };
 
+/** "The adjuster came up with 8,000", "Roto-Rooter told them 900": a subject other than the customer reports a price. */
+const hasThirdPartySubject = (terms: readonly Term[]): boolean => {
+	const lead = terms.slice(0, terms.findIndex(isPriceLike));
+	const verbIndex = lead.findIndex(({ role }) => role === 'talk' || role === 'link');
+	const [subject, verb] = [lead[verbIndex - 1], lead[verbIndex]];
+	if (!subject || !verb || hasRole(lead.slice(0, verbIndex), 'preposition', 'action')) return false;
+	if (QUOTING_VERBS.has(verb.text))
+		return subject.role === 'person' || (subject.role === 'thing' && !subject.name && !isKnownWord(subject.text));
+	return THIRD_PARTIES.has(subject.text);
+};
+
 /** "The dealer wants 900", "Home Depot sells it for 200", "they're listing it for 600 grand". */
 const isThirdPartyPrice = (terms: readonly Term[]): boolean => {
 	if (!hasPrice(terms) || hasRole(terms, 'speaker')) return false;
+	if (hasThirdPartySubject(terms)) return true;
 	return terms.some(({ text }, index) => {
+		// "The city charges 50" is a cost that the customer pays.
+		if (FEE_COLLECTORS.has(terms[index - 1]?.text ?? '')) return false;
 		if (/^(sells?|selling|sold|listing|listed|asking|charges|spent|bought|saved?)$/.test(text))
 			return index > 0 && !(text === 'charges' && index === terms.length - 1);
 		return (

@@ -14,6 +14,7 @@ import { isPriced, namesGoods, type Job, type Mention } from './mention';
 import { getMood } from './mood';
 import { isRequested } from './requests';
 import { applyRestatement } from './restatements';
+import { separateItems } from './separation';
 import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 
 /** How many clauses after "no, wait" the correction itself may come. */
@@ -21,7 +22,8 @@ const CORRECTION_REACH = 3;
 
 const createMention = (clause: Clause, previous: Clause | undefined, next: Clause | undefined, book: Book): Mention => {
 	const { terms, opener, sentence } = clause;
-	const mood = isContingent(clause, previous) ? 'hearsay' : getMood(clause, next);
+	const match = matchBook(terms, book);
+	const mood = isContingent(clause, previous) ? 'hearsay' : getMood(clause, next, match.entries.length > 0);
 	const [start, end] = [terms[0]?.start ?? 0, terms.at(-1)?.end ?? 0];
 	return {
 		terms,
@@ -30,7 +32,7 @@ const createMention = (clause: Clause, previous: Clause | undefined, next: Claus
 		start,
 		end,
 		mood,
-		match: matchBook(terms, book),
+		match,
 		requested: false,
 		unpriced: mood === 'unpriced',
 	};
@@ -98,6 +100,7 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], index: number, cl
 export const readJob = (text: string, book: Book): Mention[] => {
 	const clauses = splitClauses(readTerms(text, book))
 		.flatMap((clause) => separateHours(clause, book))
+		.flatMap((clause) => separateItems(clause, book))
 		.map((clause, index, all) => createMention(clause, all[index - 1], all[index + 1], book));
 	const job: Job = { book, mentions: [] };
 	clauses.forEach((clause, index) => {

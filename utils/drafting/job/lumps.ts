@@ -34,6 +34,9 @@ const sharesCost = (first: Mention, second: Mention): boolean => {
 	if (first.match.full || (!hasCost && (isInBook(first) || isInBook(second)))) return false;
 	if ((isPlainLabor(second) && isTimed(second)) || pricesOf(second).some(({ unit }) => unit)) return false;
 
+	const isMeasured = hasRole(first.terms, 'measure') && isPriced(second);
+	if (isMeasured || (isPriced(second) && second.terms.some(({ name }) => name?.complete))) return false;
+
 	const [opening] = second.terms;
 	if (isFigure(opening) && !(isTask(first) && opening.role === 'count' && isTimed(second))) return false;
 	if (!isTask(first))

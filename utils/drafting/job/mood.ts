@@ -35,8 +35,10 @@ interface Halves {
 }
 
 /** "With a new wax ring". */
-const isAddition = ({ lead: [first, ...articles], rest }: Halves): boolean =>
-	/^(with|w \/)$/.test(first?.text ?? '') && articles.every(({ role }) => role === 'a') && rest.every(isNaming);
+const isAddition = ({ lead: [first, ...articles], rest }: Halves, isInBook: boolean): boolean =>
+	/^(with|w \/)$/.test(first?.text ?? '') &&
+	rest.every(isNaming) &&
+	articles.every(({ role }) => role === 'a' || (role === 'the' && isInBook));
 
 /** True when the clause only says where or what for: "under the sink", "for the repair". */
 const isSetting = ({ lead, rest }: Halves): boolean => {
@@ -63,7 +65,7 @@ const hasPredicate = ({ rest }: Halves, next: Clause | undefined): boolean => {
 	return verbIndex >= 0 && (prepositionIndex < 0 || verbIndex < prepositionIndex || rest[verbIndex]?.role === 'link');
 };
 
-export const getMood = (clause: Clause, next: Clause | undefined): Mood => {
+export const getMood = (clause: Clause, next: Clause | undefined, isInBook: boolean): Mood => {
 	const { terms } = clause;
 	if (isHearsay(clause)) return 'hearsay';
 	if (isUnpriced(terms)) return 'unpriced';
@@ -74,7 +76,7 @@ export const getMood = (clause: Clause, next: Clause | undefined): Mood => {
 	const rest = terms.slice(lead.length);
 	if (hasRole(lead, 'supplied') && !hasRole(lead, 'speaker') && (lead[0]?.role !== 'supplied' || !hasPrice(rest)))
 		return lead.some(({ text }) => /^(s?he has|they have)$/.test(text)) && rest.some(isAmount) ? 'report' : 'supplied';
-	if (isAddition({ lead, rest })) return 'list';
+	if (isAddition({ lead, rest }, isInBook)) return 'list';
 	if (hasRole(lead, 'not') || isSetting({ lead, rest })) return 'remark';
 
 	const verb = lead.findLast(({ role }) => role === 'want' || role === 'talk' || role === 'replacement');

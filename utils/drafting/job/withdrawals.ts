@@ -18,7 +18,7 @@ const findTarget = (job: Job, clause: Mention): Mention | undefined => {
 		({ requested, sentence, terms }) =>
 			sentence === clause.sentence && (requested || (hasRole(terms, 'thing') && terms !== last.terms)),
 	);
-	const namesSubject = hasRole(last.terms, 'thing', 'place') && last.terms[0]?.role !== 'link';
+	const namesSubject = hasRole(last.terms, 'thing', 'place', 'neutral') && last.terms[0]?.role !== 'link';
 	return (namesSubject ? findAntecedent(job, last) : request) ?? last;
 };
 

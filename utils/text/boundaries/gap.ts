@@ -37,5 +37,5 @@ export const namesWork = (terms: readonly Term[]): boolean =>
 export const findNextNoun = (terms: readonly Term[]): Term | undefined =>
 	terms.find((term) => term.name || !(isArticle(term) || isModifier(term) || term.role === 'count'));
 
-export const awaitsObject = ({ clause, last }: Gap): boolean =>
+export const awaitsObject = ({ clause, last }: Pick<Gap, 'clause' | 'last'>): boolean =>
 	(last.role === 'action' || last.role === 'particle') && !clause.some(isNoun) && !last.name?.complete;

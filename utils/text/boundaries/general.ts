@@ -1,5 +1,17 @@
 import { CATEGORIES } from '../lexicon';
-import { hasRole, isAmount, isArticle, isFigure, isModifier, isNaming, isNoun, isPriceLike, roleTest } from '../terms';
+import {
+	hasRole,
+	isAmount,
+	isArticle,
+	isFigure,
+	isModifier,
+	isNaming,
+	isNoun,
+	isPlural,
+	isPriceLike,
+	roleTest,
+} from '../terms';
+import { BROAD_ACTIONS } from '../vocabulary/work';
 import { awaitsObject, endsPricing, findNextNoun, namesWork, needsComplement, type BoundaryRule } from './gap';
 
 const opensStatement = roleTest(
@@ -34,7 +46,10 @@ const startsStatement: BoundaryRule = (gap) => {
 /** "… two hours labor | the cartridge …" */
 const startsWithArticle: BoundaryRule = ({ clause, last, term, after, runOn }) => {
 	const isNominal = last.name?.complete === true && isArticle(clause.findLast(({ name }) => name !== last.name));
-	const takesObject = last.role === 'action' && !isNominal && (clause.at(-2)?.text === 'to' || !clause.some(isNoun));
+	const takesObject =
+		last.role === 'action' &&
+		!isNominal &&
+		(clause.at(-2)?.text === 'to' || !clause.some(isNoun) || (clause.length === 2 && !last.name));
 	if (!isArticle(term) || needsComplement(last) || takesObject || last.role === 'particle' || last.role === 'quality')
 		return false;
 	if (last.role !== 'talk') return namesWork(clause) || isFigure(last) || last.role === 'pronoun';
@@ -46,6 +61,9 @@ const startsWithArticle: BoundaryRule = ({ clause, last, term, after, runOn }) =
 /** "… fall cleanup | trim eleven shrubs", but not "faucet install 150" or "14 shrubs to trim". */
 const startsWithVerb: BoundaryRule = ({ clause, last, term, after: [next], runOn }) => {
 	if (term.role !== 'action' || needsComplement(last) || isPersonal(last)) return false;
+	// "Acid wash the plaster" has a compound verb.
+	const followsLoneNoun = clause.length === 1 && last.role === 'thing' && !last.name && !isPlural(last);
+	if (followsLoneNoun && !term.name && !term.text.endsWith('ed') && !BROAD_ACTIONS.has(term.text)) return false;
 	if (!namesWork(clause))
 		return runOn && hasRole([last], 'talk', 'fault', 'pronoun', 'other') && !/(ed|ing)$/.test(term.text);
 	const takesBareNoun = runOn && (isNoun(next) || isModifier(next)) && !CATEGORIES.has(next?.key ?? '');
@@ -76,6 +94,8 @@ const startsWithAmount: BoundaryRule = (gap) => {
 	const { clause, last, term, after } = gap;
 	if (term.role === 'crew') return namesWork(clause) && !needsComplement(last);
 	const namesOtherGoods = term.role === 'measure' && after[0]?.text === 'of' && after[1]?.role === 'thing';
+	if (namesOtherGoods && last.name?.complete && last.name.unit !== (isFigure(term) && term.unit) && after[1]?.name)
+		return true;
 	if (namesOtherGoods && last.role === 'link' && hasRole(clause, 'thing') && !clause.some(({ name }) => name))
 		return true;
 	if (!isFigure(term) || !isAmount(term) || needsComplement(last) || awaitsObject(gap)) return false;

@@ -11,7 +11,7 @@ import {
 	roleTest,
 	type Term,
 } from '../terms';
-import { endsPricing, namesWork, needsComplement, type BoundaryRule } from './gap';
+import { awaitsObject, endsPricing, namesWork, needsComplement, type BoundaryRule } from './gap';
 
 const SUBJECT_PRONOUN = /^(i|we|he|she|they)('| |$)/;
 const ESTIMATING_VERB = /^(call (it|that)|let's say|say|should be)$/;
@@ -130,6 +130,14 @@ const startsWithName: BoundaryRule = ({ clause, last, term }) => {
 	);
 };
 
+/** "… inside the oven too | two loads of laundry" */
+const followsPhraseEnd: BoundaryRule = ({ clause, last, term, after }) => {
+	if (!last.endsPhrase || !(namesWork(clause) || hasRole(clause, 'price', 'bare', 'cost'))) return false;
+	if (needsComplement(last) && !hasRole(clause, 'cost')) return false;
+	if (awaitsObject({ clause, last }) || isModifier(last) || (isAmount(last) && !clause.some(isNoun))) return false;
+	return isNaming(term) || (isAmount(term) && (isNaming(after[0]) || after[0]?.text === 'of'));
+};
+
 /** The rules that apply only to text without punctuation. */
 export const RUN_ON_RULES = [
 	startsWithPronoun,
@@ -140,4 +148,5 @@ export const RUN_ON_RULES = [
 	startsWithGoods,
 	followsCompleteName,
 	startsWithName,
+	followsPhraseEnd,
 ];

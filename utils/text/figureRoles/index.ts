@@ -86,10 +86,12 @@ const isElapsedTime: FigureTest = (context) => {
 	return followsRemark && hasText(last, 'in', 'within', 'every') && !isNoun(next) && next?.text !== 'of';
 };
 
-/** "I counted it twice", "both the furnace and the AC". */
+/** "I counted it twice", "both the furnace and the AC", "the belt and the pulley both". */
 const countsNothing: FigureTest = ({ figure, beforeLast, last, next, after }) => {
 	if (figure.text === 'twice') return ![last, beforeLast].some((term) => term?.name ?? term?.role === 'action');
-	return figure.text === 'both' && next?.role === 'the' && !readNounPhrase(after.slice(1)).some(isPlural);
+	if (figure.text !== 'both') return false;
+	if (next?.role === 'the') return !readNounPhrase(after.slice(1)).some(isPlural);
+	return last?.role === 'thing' && !isPlural(last) && next?.text !== 'of' && !readNounPhrase(after).some(isPlural);
 };
 
 /** "A 50 gallon heater" and "18 feet tall" are sizes, "35 feet from the panel" is a distance, and "8 ft of pipe" is an amount. */

@@ -10,6 +10,8 @@ export const isDateOrTime: FigureTest = ({ figure, beforeLast, last, next, after
 	if (/^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && hasText(last, 'in', 'from', 'since', 'a', 'built'))
 		return true;
 
+	if (/^\d\d$/.test(figure.text) && hasText(last, 'in', 'from', 'since') && !isNaming(next)) return true;
+
 	const fitsClock = figure.value <= 12 || (figure.asCents !== null && figure.value <= 1259);
 	if (fitsClock && last?.text === 'at') {
 		const isRoundTime = figure.asCents === null ? Number.isInteger(figure.value) : (figure.value % 100) % 15 === 0;

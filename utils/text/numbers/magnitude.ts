@@ -48,6 +48,8 @@ const readScales = (tokens: readonly Token[], head: Reading, below = Infinity): 
 const readInfixUnit = (tokens: readonly Token[], whole: Reading): Reading => {
 	const part = INFIX_UNITS.has(textAt(tokens, whole.next)) && readAddedFraction(tokens, whole.next + 1);
 	if (!part || !isArticle(textAt(tokens, whole.next + 2))) return whole;
+	// In "$68 hour and a half" the singular unit starts a new number.
+	if (whole.value > 1 && /^(hour|day|inch)$/.test(textAt(tokens, whole.next))) return whole;
 	const follower = wordAt(tokens, part.next);
 	return SIZE_WORDS.has(follower) || WORK_TIME_WORDS.has(follower)
 		? whole

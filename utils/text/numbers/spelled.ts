@@ -17,8 +17,14 @@ export const readBelowHundred = (tokens: readonly Token[], at: number): Reading 
 	return goesOn ? { value: value + ones, next: after + 1 } : { value, next: at + 1 };
 };
 
-const isWorkTime = (tokens: readonly Token[], at: number): boolean =>
-	WORK_TIME_WORDS.has(wordAt(tokens, at)) || (textAt(tokens, at) === 'and' && textAt(tokens, at + 2) === 'half');
+const isAddedHalf = (tokens: readonly Token[], index: number): boolean =>
+	textAt(tokens, index) === 'and' && textAt(tokens, index + 2) === 'half';
+
+/** True when the number before `index` counts work time. "Hour and a half" needs no number. */
+const isWorkTime = (tokens: readonly Token[], index: number): boolean =>
+	textAt(tokens, index) === 'hour'
+		? !isAddedHalf(tokens, index + 1)
+		: WORK_TIME_WORDS.has(wordAt(tokens, index)) || isAddedHalf(tokens, index);
 
 /** The last two digits of a larger number, less any word that belongs to the hours which follow. */
 const readTail = (tokens: readonly Token[], at: number): Reading | null => {

@@ -8,14 +8,19 @@ export const CUES = {
 		let's go, looking at, looking for, quote for, quoting, estimate for, invoice for, order, grab a, pick up, used, using,
 		requires, recommend, recommending, calls for, would like, she'd like, he'd like, they'd like, asked for, asked me to,
 		asked us to, asked if, don't forget, can't forget, almost forgot, forgot, write up, write it up, sold, approved, spent,
-		take care of, taking care of, handling, tackle`,
+		take care of, taking care of, handling, tackle, want to go to, wants to go to, want to go with, wants to go with,
+		talked her into, talked him into, talked them into, signed up for, signing up for, sign her up for, sign him up for,
+		sign them up for, opted for, decided on, settled on, agreed to, okayed, said yes to, signed off on, went for, chose,
+		requested, could use, due for, overdue for, time for, ready for, put her down for, put him down for, put them down for,
+		set her up with, set him up with, set them up with`,
 	correction: `
 		actually, wait, sorry, hang on, hold on, oops, my bad, my mistake, correction, on second thought, you know what,
 		i take that back, that's wrong, nope, nah, tell you what`,
 	replacement: `
 		make that, make it, make those, make them, better make it, make the, i mean, i meant, change that to, change it to,
 		switch that to, bump that, bump it, bump the, instead, rather, round it to, drop it to, knock it down to,
-		knock that down to, up that to`,
+		knock that down to, up that to, better say, better call it, let's make it, let's make that, bump it to, bump that to,
+		bump it up to, bump that up to, round it up to, round it down to, round that to, cut that to, bring it down to, more like`,
 	not: `
 		no, not, don't, doesn't, didn't, won't, isn't, aren't, wasn't, can't, cannot, wouldn't, shouldn't, haven't, hasn't,
 		never, nothing, none, neither, nor, without, w / o, except, minus, instead of, rather than, no need for, no need to`,
@@ -36,13 +41,13 @@ export const CUES = {
 		they supply, will supply, to supply, on hand, ( customer 's ), ( owner 's ), ( theirs ), ( hers ), ( his )`,
 	hearsay: `
 		quoted, quoted at, a quote, bid, wanted, paid, pays, paying, charged, was asking, was charging, were charging, budget, deposit, down payment, owes,
-		owe, discount, coupon, rebate, knock off, other guy, other guys, another guy, last guy, other company,
+		owe, discount, coupon, rebate, knock off, deductible, allowance, tax credit, financing, other guy, other guys, another guy, last guy, other company,
 		another company, other outfit, another outfit, other plumber, another plumber, competitor, somebody else, someone else,
 		last time, last year, last month, last visit, last spring, last summer, last fall, last winter, previously, keep it under, stay under, spend`,
 	usually:
 		'usually, normally, ordinarily, typically, regularly, book says, list is, lists for, retails for, my cost, cost me',
 	unpriced: `
-		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, fill it in, fill that in,
+		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, look that one up, look this one up, look into, check the price, check pricing, fill it in, fill that in,
 		fill in later, price it, price that, price those, price them, price out, price later, to be determined, to be priced,
 		get back to, call around, leave the price, leave the price open, leave the price blank, leave it blank, leave that blank, leave it open, leave that open,
 		leave blank, what to charge, price to follow, price to come, to be confirmed, might need, may need, possibly`,

@@ -56,5 +56,8 @@ export const NEUTRAL_WORDS = `
 	american standard, rheem, bradford white, ao smith, navien, rinnai, insinkerator, badger, zoeller, fluidmaster, korky,
 	watts, lutron, leviton, square d, siemens, eaton, ge, kidde, hunter, broan, panasonic, carrier, trane, lennox, goodman,
 	york, bryant, honeywell, aprilaire, sherwin williams, sherwin, benjamin moore, behr, valspar, schlage, kwikset,
-	rain bird, rainbird, toro, liftmaster, chamberlain, genie, pentair, hayward, jandy, gaf, whirlpool, maytag, kenmore
+	rain bird, rainbird, toro, liftmaster, chamberlain, genie, pentair, hayward, jandy, gaf, whirlpool, maytag, kenmore,
+	samsung, frigidaire, bosch, kitchenaid, electrolux, amana, speed queen, grohe, hansgrohe, gerber, sloan, woodford, ruud,
+	noritz, daikin, mitsubishi, fujitsu, ecobee, cutler hammer, federal pacific, zinsco, generac, nutone, zinsser, cabot,
+	minwax, owens corning, certainteed, velux, andersen, pella, larson, craftsman, yale, baldwin, rachio, polaris
 `;

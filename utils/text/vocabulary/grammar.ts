@@ -1,3 +1,5 @@
+import { phraseList } from './lists';
+
 /** The small words that hold a sentence together, by the role that each plays. See `WordRole` for the roles. */
 export const GRAMMAR = {
 	stop: '., !, ;, ?, •, |',
@@ -25,7 +27,8 @@ export const GRAMMAR = {
 		mother, father, son, daughter, kid, kids, baby, brother, sister, neighbor, neighbors, inspector, lady, guy, guys,
 		folks, people, family, buyer, buyers, seller, sellers, builder, in laws, in law, mr, mrs, ms, miss, dr, mr ., mrs .,
 		ms ., dr ., hoa, company, outfit, contractor, gc, nephew, cousin, uncle, buddy, friend, boss, gentleman, renter,
-		renters, insurance, adjuster, grandkids, guests, grandma, girlfriend, boyfriend`,
+		renters, insurance, adjuster, grandkids, guests, grandma, dealer, dealership, franchise, parents, aunt, niece, grandson, granddaughter, roommate, agent,
+		resident, girlfriend, boyfriend`,
 	link: `
 		is, 's, are, be, been, being, =, it's, that's, they're, there's, here's, that'll be, it'll be, will be, would be,
 		that'd be, going to be, gonna be, should be, comes to, come to, came to, comes out to, came out to, works out to,
@@ -42,9 +45,17 @@ export const GRAMMAR = {
 		on top, on there, on it, in there, on this one, on this job, for this one, for this job, for now, whew, boy, gosh,
 		usual, as usual, book price, regular price, usual price, normal price, standard price, book rate, from the book,
 		out of the book, will, would, should, might, may, could, can, worth, done, stuff, etc, whole, entire, way,
-		everywhere, anywhere, somewhere, forever, nonstop, anyways, indeed, perhaps, kinda, sorta, lol, btw, fyi, pls, plz,
+		afterwards, afterward, beforehand, meanwhile, overall, eh, huh, mm, umm, uhh, hm, wow, yup, everywhere, anywhere, somewhere, forever, nonstop, anyways, indeed, perhaps, kinda, sorta, lol, btw, fyi, pls, plz,
 		no problem, no big deal, no rush, not bad, while i'm in there, while i'm there, while i'm here, while i'm at it,
 		while we're at it, while we're there, might as well, that's it, that's all, that's everything, that covers it, that should do it, that'll do it, that does it,
 		that's about it, to be honest, i'll be honest, in the meantime, and whatnot, and such, and so on, by the way, just in case,
 		to be safe, while i'm up there, while i was there, while i'm down there, while we're here, can't forget that`,
 } as const;
+
+/** Fillers that end a phrase, and so stand for a pause in text with no punctuation. */
+export const PHRASE_FINAL_FILLERS: ReadonlySet<string> = new Set(
+	phraseList(`
+		too, as well, yet, again, today, this time, for now, on top, on there, on it, in there, on this one, on this job,
+		for this one, for this job, or so, give or take, while i'm in there, while i'm there, while i'm here, while i'm at it,
+		while we're at it, while i'm up there, while i was there, while i'm down there, just in case, to be safe, also, um, uh`),
+);

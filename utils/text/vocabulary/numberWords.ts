@@ -68,7 +68,9 @@ export const GAUGED_WORDS = wordSet('romex wire cable mc nm uf bx capacitor capa
 export const NUMBERED_LOCATIONS = wordSet('unit zone lot room building circuit');
 
 /** Units that can stand inside their number: "a ton and a half". */
-export const INFIX_UNITS = wordSet('hour hours hr hrs day days ton yard pound gallon foot acre mile bag load');
+export const INFIX_UNITS = wordSet(`
+	hour hours hr hrs day days ton tons yard yards pound pounds gallon gallons foot feet inch acre mile bag load horse
+`);
 
 /** A number after one of these is a count: "there's six". */
 export const HAVING_WORDS = wordSet("there's has have got need needs wants all");

@@ -26,6 +26,7 @@ export const SMALL_TALK = `
 	kicking hold holds holding held touch touched touching love loves loved hate hates likes liked decide decided picked
 	agree agreed okays sign signed pay schedule scheduled book booked confirm park parked bear swing hosting belongs
 	believe worry worried care mind expect plan plans planning wondering complaining barking smell smells sounds reading
+	gives offered estimated advertises knew became brings takes lost losing lose heard spoke wrote caught threw
 	reads read checked tested arrived headed heading wrapped learn bet swear afford happy glad nice sweet great good fine
 	decent perfect beautiful lovely friendly picky cheap expensive fancy easy simple quick tough tricky tight rough
 	terrible awful horrible ugly crazy nuts weird funny sick tired busy ready empty able worse worst better best enough

@@ -1,5 +1,15 @@
-import { hasRole, isAmount, isNaming, isPlural, type Figure, type Term } from '@/utils/text/terms';
-import { getSingleEntry } from '../../book/match';
+import {
+	hasCurrency,
+	hasRole,
+	isAmount,
+	isFigure,
+	isNaming,
+	isPlural,
+	isPriceLike,
+	type Figure,
+	type Term,
+} from '@/utils/text/terms';
+import { getSingleEntry, matchBook } from '../../book/match';
 import { getSubject } from '../../book/subject';
 import {
 	amountsOf,
@@ -21,7 +31,29 @@ const replaceTerm = (terms: readonly Term[], oldTerm: Term, newTerm: Term): Term
 const isSoldBy = ({ match }: Mention, unit: string | null): boolean =>
 	match.entries.some((entry) => entry.unit === unit);
 
-/** "Five bags, [maybe six]" restates the amount, and "four hours for me, [four for my helper]" takes its unit. */
+/** "Four hours for me, [four for my helper]": a number takes the unit before it when its own item is sold by that unit. */
+export const inheritUnit: DetailRule = (job, clause) => {
+	const [figure, ...otherFigures] = clause.terms.filter(isFigure).filter(({ role }) => role !== 'size');
+	const topic = findTopic(job, clause);
+	const amount = topic && amountsOf(topic).findLast(({ role }) => role !== 'count');
+	if (!figure || !amount || otherFigures.length > 0 || !clause.terms.some(isNaming)) return false;
+	const isUnitless = figure.role === 'count' || (isPriceLike(figure) && !figure.unit && !hasCurrency(figure));
+	if (!isUnitless) return false;
+
+	const terms = replaceTerm(clause.terms, figure, { ...figure, role: amount.role, unit: amount.unit });
+	const match = matchBook(terms, job.book);
+	const entry = getSingleEntry(match);
+	const keepsItem = !isInBook(clause) || clause.match.entries.some((other) => other === entry);
+	if (entry?.unit !== amount.unit || match.byDefault || !keepsItem) return false;
+	const isAmountLike =
+		figure.role === 'count'
+			? !getSubject(clause.terms).core.some(isPlural)
+			: figure.value <= Math.max(amount.role === 'duration' ? amount.value : 0, entry.item.price / 3);
+	if (isAmountLike) revise(job, clause, clause, terms);
+	return false;
+};
+
+/** "Five bags, [maybe six]" restates the amount. */
 export const applyBareAmount: DetailRule = (job, clause) => {
 	const [number] = pricesOf(clause);
 	if (number?.role !== 'bare' || /\.\d\d/.test(number.text) || amountsOf(clause).length > 0) return false;
@@ -29,8 +61,6 @@ export const applyBareAmount: DetailRule = (job, clause) => {
 	const amount = topic && amountsOf(topic).at(-1);
 	if (!topic || !amount || number.value > amount.value * 2) return false;
 
-	if (amount.role === 'duration' && getSingleEntry(clause.match)?.unit === amount.unit)
-		revise(job, clause, clause, replaceTerm(clause.terms, number, { ...number, role: amount.role, unit: amount.unit }));
 	if (
 		clause.terms.some(isNaming) ||
 		clause.opener.at(-1)?.text === '(' ||
@@ -78,6 +108,9 @@ export const applyAmount: DetailRule = (job, clause) => {
 	const amount = amountsOf(clause).find(({ role }) => role === 'measure') ?? amountsOf(clause)[0];
 	const topic = amount && findAmountTopic(job, clause, amount);
 	if (!amount || !topic || amount.role === 'duration' || (isPriced(topic) && isPriced(clause))) return false;
+
+	// In "the board and the transformer, [both of those]" there is one of each.
+	if (amount.text === 'both' && !clause.terms.some(isNaming) && !topic.terms.some(isPlural)) return true;
 
 	const { core } = getSubject(clause.terms);
 	const isInItemUnit =

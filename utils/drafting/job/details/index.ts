@@ -1,5 +1,5 @@
 import { isFull } from '../mention';
-import { applyAmount, applyBareAmount, inheritCount } from './amounts';
+import { applyAmount, applyBareAmount, inheritCount, inheritUnit } from './amounts';
 import { applyHours } from './hours';
 import { applyInclusion, applyLaborPrice, applyPrice } from './prices';
 import { applySecondObject, applyToBoth, applyVariant } from './subjects';
@@ -12,6 +12,7 @@ const RULES = [
 	inheritCount,
 	inheritVerb,
 	applySecondObject,
+	inheritUnit,
 	applyBareAmount,
 	applyHours,
 	applyLaborPrice,

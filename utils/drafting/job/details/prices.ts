@@ -1,5 +1,6 @@
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { getSubject } from '../../book/subject';
+import { getRatio } from '../../quantity';
 import { restated } from '../corrections';
 import {
 	amountsOf,
@@ -16,6 +17,9 @@ import {
 	type Mention,
 } from '../mention';
 import { appendClause, findTopic, namesNothing, type DetailRule } from './topic';
+
+/** A second price that is this many times off the first is more likely about something else than a change to it. */
+const MAX_CHANGE_RATIO = 2.5;
 
 /** "$685 [including materials]": what a spoken price includes gives no line. */
 export const applyInclusion: DetailRule = (job, clause) => {
@@ -49,7 +53,8 @@ const pricesOtherWork = (topic: Mention, clause: Mention): boolean => {
 
 /** Applies a second price, which replaces the first, repeats its total, or conflicts with it and so gets flagged. */
 const applySecondPrice = (job: Job, topic: Mention, clause: Mention): true => {
-	if (hasRole(clause.terms, 'usually')) return true;
+	const isComparison = clause.terms.some(({ text }) => text === 'new') && hasRole(clause.terms, 'pronoun');
+	if (isComparison || hasRole(clause.terms, 'usually')) return true;
 	const lineTotal = (amountsOf(topic)[0]?.value ?? NaN) * (pricesOf(topic).at(-1)?.value ?? NaN);
 	if (pricesOf(clause)[0]?.value === lineTotal) return true;
 	// "Forty each, so 320".
@@ -61,7 +66,8 @@ const applySecondPrice = (job: Job, topic: Mention, clause: Mention): true => {
 		hasRole(topic.terms, 'usually') ||
 		hasRole(clause.terms, 'want', 'link') ||
 		clause.opener.some(({ text }) => text === 'but' || text === 'so');
-	if (!isChange) return appendClause(job, topic, clause);
+	const ratio = getRatio(pricesOf(clause)[0]?.value ?? NaN, pricesOf(topic).at(-1)?.value ?? NaN);
+	if (!isChange || (!isProduct && ratio > MAX_CHANGE_RATIO)) return appendClause(job, topic, clause);
 	revise(job, topic, clause, restated(topic.terms, clause.terms));
 	return true;
 };

@@ -31,7 +31,12 @@ export const applySecondObject: DetailRule = (job, clause) => {
 	const isNounPhrase = clause.terms.every((term) => isNoun(term) || term.role === 'the');
 	if (!previous?.requested || !isJoined || !isNounPhrase || isInBook(clause)) return false;
 	const takesObjects = hasRole(previous.terms, 'preposition') || (isTask(previous) && !isInBook(previous));
-	if (!takesObjects || !isNoun(previous.terms.at(-1))) return false;
+	const lastTerm = previous.terms.at(-1);
+	const isParallel =
+		lastTerm?.role !== 'place' ||
+		hasRole(clause.terms, 'place') ||
+		clause.terms.filter(({ role }) => role === 'thing').length < 2;
+	if (!takesObjects || !isNoun(lastTerm) || !isParallel) return false;
 	previous.terms = [...previous.terms, ...clause.opener, ...clause.terms];
 	previous.end = clause.end;
 	return true;

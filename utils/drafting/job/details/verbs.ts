@@ -82,6 +82,12 @@ export const applyVerb: DetailRule = (job, clause) => {
 	const match = matchBook(terms, job.book);
 	if (clause.match.full && (topic.requested || !match.full)) return false;
 
+	// "They're thinking a variable speed pump. [Two hours to put it in]" asks for the pump too.
+	const isNewGoods =
+		topic.match.full && getSingleEntry(topic.match)?.item.kind === 'material' && topic.mood !== 'supplied';
+	if (isNewGoods && isTimed(clause) && actions.some(isInstalling) && !hasRole(topic.terms, 'supplied'))
+		topic.requested = true;
+
 	if (completesTopic(topic, clause)) {
 		const hasObject = actions.length > 0 ? nouns.length > 0 : hasRole(nouns, 'thing');
 		const losesItem = !topic.requested && isInBook(clause) && match.entries.length === 0;
