@@ -1,4 +1,4 @@
-import { hasCurrency, hasRole, isFigure, isNaming, isPlural } from '@/utils/text/terms';
+import { hasCurrency, hasRole, isFigure, isNaming, isPlural, roleTest } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { getSubject } from './book/subject';
 import { amountsOf, isTask, isTimed, type Mention } from './job/mention';
@@ -14,6 +14,8 @@ const MAX_PRICE_RATIO = 5;
 const MAX_PLAUSIBLE_COUNT = 75;
 const MAX_BULK_PRICE = 20;
 
+const isPriceCue = roleTest('link', 'want', 'cost', 'lump', 'more', 'a');
+
 /** "Showed up at 10". */
 const hasNoSubject: Doubt = (mention, { amount }) =>
 	!mention.terms.some(isNaming) && !amount && !hasRole(mention.terms, 'lump', 'together') && !isTimed(mention);
@@ -24,6 +26,23 @@ const hasImplausiblePrice: Doubt = ({ match }, { amount, price, spoken: [value] 
 	const bookPrice = match.full && !match.byDefault ? match.entries[0]?.item.price : undefined;
 	if (bookPrice) return value < bookPrice && getRatio(value, bookPrice) > MAX_PRICE_RATIO;
 	return (amount?.value ?? 1) === 1 && value < MIN_BARE_PRICE && /^(\d|[a-z]+)$/.test(price.text);
+};
+
+/** "The system's 16 years old, 8,900", "Rosa was there from 9": a number in a remark, with no word that makes it a price. */
+const lacksPriceCue: Doubt = ({ terms, mood }, { price }) => {
+	if (!price || mood !== 'remark' || price.unit || hasCurrency(price)) return false;
+	const index = terms.indexOf(price);
+	const [lead, cue] = [terms.slice(0, index), terms[index - 1]];
+	const isIntroduced = isPriceCue(cue) || /^(for|to)$/.test(terms[index + 1]?.text ?? '') || cue?.text === 'for';
+	return !isIntroduced && hasRole(lead, 'talk', 'other', 'person') && !hasRole(lead, 'action', 'want');
+};
+
+/** "The 50 receptacle is $24". */
+const countsSingularSubject: Doubt = ({ terms }, { amount }) => {
+	if (amount?.role !== 'count' || amount.value === 1) return false;
+	const following = terms.slice(terms.indexOf(amount) + 1);
+	const verbIndex = following.findIndex((term) => !isNaming(term));
+	return verbIndex > 0 && following[verbIndex]?.text === 'is' && !following.slice(0, verbIndex).some(isPlural);
 };
 
 /** Hours that the line does not use belong to other work. */
@@ -38,6 +57,16 @@ const hasUnusedCount: Doubt = ({ terms }, { amount, price }) =>
 	!price &&
 	terms.find((term) => isNaming(term) || term.role === 'count')?.role === 'count' &&
 	!hasRole(getSubject(terms).core.slice(0, 1), 'place');
+
+/** "Expansion tank for two heaters": a count that the line does not use may be its quantity. */
+const hasUnexplainedCount: Doubt = (mention, { amount, price }) =>
+	!amount &&
+	!price &&
+	!hasRole(mention.terms, 'a') &&
+	amountsOf(mention).some(
+		({ role, value, unit }) =>
+			role === 'count' && value > 1 && !mention.terms.some((term) => term.key === unit && term.role === 'place'),
+	);
 
 /** "240 circuits", or a price run together with a count: "one fifty two cords". */
 const hasImplausibleCount: Doubt = (_, { amount, price, entry }) =>
@@ -93,9 +122,12 @@ const hasUncountedPeriod: Doubt = ({ terms }, { amount, price }) =>
 const DOUBTS = [
 	hasNoSubject,
 	hasImplausiblePrice,
+	lacksPriceCue,
+	countsSingularSubject,
 	hasImplausibleCount,
 	hasUnusedDuration,
 	hasUnusedCount,
+	hasUnexplainedCount,
 	hasUncountedPlural,
 	isHypothetical,
 	lacksRequest,

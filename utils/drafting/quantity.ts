@@ -1,5 +1,5 @@
 import { keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
-import { isPlural, type Figure } from '@/utils/text/terms';
+import { hasRole, isPlural, type Figure } from '@/utils/text/terms';
 import { DAY, EACH } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
@@ -38,6 +38,18 @@ export const fitsUnit = (amount: Figure, unit: string): boolean =>
 	amount.role === 'bare' ||
 	(amount.role === 'count' && (!METERED_UNITS.includes(unit) || (amount.unit === null && /^\d/.test(amount.text))));
 
+/** "Trim on 11 windows" for "Window trim", "backflow test on three devices". */
+const countsWorkObjects = ({ terms, match }: Mention, amount: Figure): boolean => {
+	const [entry] = match.entries;
+	const index = terms.indexOf(amount);
+	if (!entry || entry.item.kind === 'material' || hasRole(terms.slice(0, index), 'a')) return false;
+	const countsItemNoun = entry.parts.some(({ key, text }) => key === amount.unit && !text.endsWith('s'));
+	return (
+		countsItemNoun ||
+		(terms[index - 1]?.text === 'on' && hasRole(terms, 'action') && terms[index + 1]?.role === 'thing')
+	);
+};
+
 /** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
 export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
 	const { core, head } = getSubject(mention.terms);
@@ -46,7 +58,8 @@ export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: st
 		amount.unit === unit ||
 		unit === 'room' ||
 		GENERIC_COUNT_KEYS.has(amount.unit) ||
-		core.some(({ key }) => key === amount.unit);
+		core.some(({ key }) => key === amount.unit) ||
+		countsWorkObjects(mention, amount);
 	const isItsSize = (amount: Figure): boolean =>
 		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
 	return (

@@ -64,6 +64,16 @@ const readGauge = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Foun
 	return isGauge ? { role: 'size', value: NaN, key: `${first.value}/${second.value}`, next: second.next } : null;
 };
 
+/** The `14-50` of a plug. */
+const readPlugType = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Found | null => {
+	const second = textAt(tokens, first.next) === '-' ? numbers.get(first.next + 1) : undefined;
+	const key = `${first.value}-${second?.value}`;
+	const isPlugType = /^(5|6|10|14)-(15|20|30|50)$/.test(key) && !first.money;
+	return second && isPlugType && !unitAt(tokens, second.next)
+		? { role: 'size', value: NaN, key, next: second.next }
+		: null;
+};
+
 /** What a price is for: "a foot", `/hr`, "per window". */
 const readRate = (tokens: readonly Token[], at: number): { unit: string; next: number } | null => {
 	const word = textAt(tokens, at);
@@ -151,7 +161,13 @@ const readUnnumbered = ({ tokens, numbers }: NumberedTokens, at: number): Found 
 /** The figure that starts at a token, with the role that its own unit or currency gives it. */
 export const readFigure = (source: NumberedTokens, at: number): Found | null => {
 	const number = source.numbers.get(at);
-	if (number) return readGauge(source, number) ?? readDimensions(source, number) ?? readSaidNumber(source, number);
+	if (number)
+		return (
+			readGauge(source, number) ??
+			readPlugType(source, number) ??
+			readDimensions(source, number) ??
+			readSaidNumber(source, number)
+		);
 	const token = source.tokens[at];
 	if (token?.kind === 'digits') return { role: 'size', value: NaN, key: token.text, next: at + 1 };
 	const crew = phraseAt(CREWS, source.tokens, at);

@@ -28,7 +28,7 @@ export const settleRoles = (scanned: readonly Term[]): Term[] => {
 	);
 	const figured = settle(removeFillers(worded), (term, at, all) =>
 		isFigure(term)
-			? classifyFigure(term, all.slice(Math.max(0, at - 2), at).reverse(), all.slice(at + 1, at + REACH))
+			? classifyFigure(term, all.slice(Math.max(0, at - 3), at).reverse(), all.slice(at + 1, at + REACH))
 			: term,
 	);
 	return figured.filter(({ text }) => !/^(x|qty|quantity|times|count|counted|counting)$/.test(text));

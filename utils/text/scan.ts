@@ -3,6 +3,7 @@ import { mergeDurations } from './durations';
 import { readFigure } from './figures';
 import { isKnownWord, senseAt } from './lexicon';
 import { findNumbers } from './numbers';
+import { splitRunOnNumbers } from './runOnNumbers';
 import { removeSelfRepairs } from './selfRepairs';
 import type { Term } from './terms';
 import { textAt, tokenize, type Token } from './tokens';
@@ -103,5 +104,5 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 			index = next;
 		}
 	}
-	return mergeDurations(removeSelfRepairs(terms));
+	return mergeDurations(splitRunOnNumbers(removeSelfRepairs(terms)));
 };

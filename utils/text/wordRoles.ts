@@ -25,7 +25,7 @@ const TWO_WAY = keySet(ACTIONS_OR_THINGS);
 const leadsVerb = roleTest('speaker', 'person', 'link', 'pronoun', 'not');
 const startsObject = roleTest('a', 'the', 'pronoun', 'particle');
 const isChange = roleTest('correction', 'replacement');
-const precedesNounPhrase = roleTest('a', 'the', 'action', 'neutral');
+const precedesNounPhrase = roleTest('a', 'the', 'action', 'neutral', 'price');
 
 /** "Paint the fence" and "to paint", but not "two gallons of paint" or "trim plate". */
 const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean => {
@@ -49,6 +49,9 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 const classifyUnknownWord = (word: Word, { before, after }: Around): WordRole => {
 	if (/..[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
 	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
+	// "Drops out", "shuts off".
+	if (isPlural(word) && /^(out|off|up|down)$/.test(after?.text ?? '') && isEverydayWord(word.text) && !isFigure(before))
+		return 'talk';
 	if (/^(i|we)'?ll$/.test(before?.text ?? '') && startsObject(after)) return 'action';
 
 	const followsSubject = before !== undefined && /^(i|we|he|she|they|you)('\w+)?$/.test(before.text);
@@ -119,6 +122,10 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 			return before?.role === 'preposition' || before?.role === 'particle' || before?.role === 'action'
 				? 'the'
 				: word.role;
+		case 'runs':
+			return isNoun(before) && (!after || isBreak(after)) ? 'fault' : word.role;
+		case 'till':
+			return before && !isBreak(before) && !isArticle(after) ? 'preposition' : word.role;
 		case 'number':
 			return after?.role === 'size' ? 'filler' : word.role;
 		case 'was':

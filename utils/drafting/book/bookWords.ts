@@ -11,11 +11,32 @@ export const markBookUnits = (terms: readonly Term[], book: Book): Term[] =>
 		return isPrice ? term : { ...term, role: 'count', unit: noun.key };
 	});
 
-const isOverridable = roleTest('talk', 'lump', 'fault', 'filler', 'cost');
+/** Reads `3 1/2" valves` as three valves where `book` has goods of 1/2" and none of 3 1/2". */
+export const splitCountsFromSizes = (terms: readonly Term[], book: Book): Term[] =>
+	terms.flatMap((term, index): Term | Term[] => {
+		const countText = term.role === 'size' ? /^[2-9](?= \d\/)/.exec(term.text)?.[0] : undefined;
+		if (!countText || !isFigure(term) || isFigure(terms[index - 1])) return term;
+		const size = term.value - Number(countText);
+		const hasSize = (value: number): boolean =>
+			book.names.some(({ parts }) => parts.some((part) => part.size?.high === value));
+		if (!hasSize(size) || hasSize(term.value) || !terms.slice(index + 1, index + 4).some(isPlural)) return term;
+		return [
+			{ ...term, role: 'bare', text: countText, key: '', unit: null, value: Number(countText), end: term.start + 1 },
+			{ ...term, text: term.text.slice(2), value: size, start: term.start + 2 },
+		];
+	});
+
+const isOverridable = roleTest('talk', 'lump', 'fault', 'filler', 'cost', 'drop');
 const precedesGoods = roleTest('bare', 'count', 'measure', 'size');
 
 const namesOnlyMaterials = ({ key }: Term, book: Book): boolean =>
 	book.byKey.get(key)?.every(({ entry }) => entry.item.kind === 'material') ?? false;
+
+/** True when `term` and `neighbor` are words of one item's name: "reinforced strike" for "Strike plate reinforced". */
+const sharesNameWith = (term: Term, neighbor: Term | undefined, book: Book): boolean =>
+	isNaming(neighbor) &&
+	neighbor?.role !== 'action' &&
+	(book.byKey.get(term.key) ?? []).some(({ parts }) => parts.some(({ key }) => key === neighbor?.key));
 
 /** Reads a verb or an everyday word as goods where `book` uses it so: "a sweep", "2 stops", "3 gal flat". */
 export const markBookWords = (terms: readonly Term[], book: Book): Term[] =>
@@ -23,6 +44,8 @@ export const markBookWords = (terms: readonly Term[], book: Book): Term[] =>
 		if (term.role === 'action' && terms[index - 1]?.role === 'a' && namesOnlyMaterials(term, book))
 			return { ...term, role: 'thing' };
 		if (isFigure(term) || !isOverridable(term) || !book.byKey.has(term.key)) return term;
+		if ([terms[index - 1], terms[index + 1]].some((neighbor) => sharesNameWith(term, neighbor, book)))
+			return { ...term, role: 'thing' };
 		const previous = terms[terms[index - 1]?.text === 'of' ? index - 2 : index - 1];
 		return precedesGoods(previous) && (previous?.role !== 'bare' || isPlural(term)) ? { ...term, role: 'thing' } : term;
 	});

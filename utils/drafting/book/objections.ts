@@ -95,6 +95,9 @@ const isOtherWork = ({ name, subject, used, unsaid, said, sameUnit }: Fit): bool
 	const verbs = subject.actions.filter((action) => !used.has(action)).map(familyOf);
 	if (kind === 'material') {
 		if (subject.core.some((term) => /^(fee|charge)$/.test(term.text) && !used.has(term))) return true;
+		// "Paint the shed" is work, and not a gallon of paint.
+		const isSaidAsVerb = [...used].every(({ role }) => role === 'action') && subject.core[0]?.role === 'action';
+		if (isSaidAsVerb && !sameUnit && hasRole(subject.core, 'thing', 'place')) return true;
 		const consumesGoods =
 			sameUnit && subject.terms.some(({ text }) => text === 'of') && verbs.every((verb) => CONSUMING_VERBS.has(verb));
 		return verbs.length > 0 && !verbs.includes('install') && !consumesGoods;
@@ -131,6 +134,10 @@ export const isContradicted = (fit: Fit): boolean => {
 	const { said, subject } = fit;
 	const sharesAction = said.some(({ role, key }) => role === 'action' && !BROAD.has(key));
 	const namesOtherGoods = hasOtherHead(fit) && (said.length > 0 || isKnownWord(subject.head?.text ?? ''));
+	// "Install their Ring doorbell" may be a "Video doorbell install".
+	const namesSameWork =
+		hasPart(said, 'action') && subject.head?.key === fit.name.parts.findLast(({ role }) => role === 'noun')?.key;
+	if (namesSameWork && !hasPart(fit.unsaid, 'quality') && !hasRole(subject.core, 'place')) return hasOtherSize(fit);
 	const namesMeteredWork =
 		fit.sameUnit &&
 		fit.name.entry.item.kind === 'labor' &&

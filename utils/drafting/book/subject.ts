@@ -12,6 +12,10 @@ export interface Subject {
 const staysInCore = (term: Term): boolean =>
 	isNaming(term) || isModifier(term) || isFigure(term) || term.name !== undefined || term.text === '/';
 
+/** "Four bait stations [outside]". */
+const isAdverb = (term: Term, previous: Term | undefined, next: Term | undefined): boolean =>
+	/^(in|out)side$/.test(term.text) && !term.name && isNoun(previous) && !isNoun(next);
+
 const findSubject = (terms: readonly Term[]): Subject => {
 	const firstThing = terms.findIndex(({ role }) => role === 'thing');
 	const firstNoun = terms.findIndex(isNoun);
@@ -27,7 +31,9 @@ const findSubject = (terms: readonly Term[]): Subject => {
 		nominal >= 0 && nominal < firstNoun
 			? nominal
 			: Math.max(firstNoun, terms[firstNoun]?.name || isLocatedByThing ? -1 : firstThing);
-	const end = terms.findIndex((term, at) => anchor >= 0 && at > anchor && !staysInCore(term));
+	const end = terms.findIndex(
+		(term, at) => anchor >= 0 && at > anchor && (!staysInCore(term) || isAdverb(term, terms[at - 1], terms[at + 1])),
+	);
 	const core = terms.slice(0, end < 0 ? undefined : end).filter(isNaming);
 	const things = core.filter(({ role, text }) => role === 'thing' && text.length > 1);
 	const actions = core.filter(({ role }) => role === 'action');

@@ -1,8 +1,8 @@
 import { hasRole, isAmount, isFigure, isNaming, isNoun, isPriceLike, type Figure, type Term } from '@/utils/text/terms';
-import { EACH, readUnit } from '@/utils/text/units';
+import { EACH, readUnit, unitNamed } from '@/utils/text/units';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
-import { isInBook, type Mention } from '../job/mention';
+import { isInBook, isOpen, isPlainLabor, type Mention } from '../job/mention';
 import { getOverlap, isSameNumber, weighWords, type Claim } from './claims';
 import type { Source } from './sources';
 
@@ -36,8 +36,9 @@ const splitTerms = (terms: readonly Term[], isSeparator: TermTest): Term[][] => 
 /** Gives a number with no unit or currency the role that the claim reads it in: "rotors 6", "trap nine supply lines". */
 const applyClaimedRoles = ({ line }: Claim, terms: readonly Term[]): Term[] =>
 	terms.map((term, index) => {
-		if (term.role === 'bare' && term.value === line.qty && term.value !== line.unitPrice)
-			return { ...term, role: 'count' };
+		if (!isFigure(term) || unitNamed(term.unit)) return term;
+		if (term.role !== 'price' && !term.name && term.value === line.qty && term.value !== line.unitPrice)
+			return { ...term, role: 'count', unit: null };
 		const endsNounPhrase = index === terms.length - 1 && isNoun(terms[index - 1]);
 		if (term.role === 'count' && endsNounPhrase && term.value === line.unitPrice && term.value !== line.qty)
 			return { ...term, role: 'bare', unit: null };
@@ -54,13 +55,18 @@ const findFollowingPrice = (claim: Claim, { mention, next }: Source, isTaken: Te
 	const namesOtherWork = terms.some(
 		(term) => hasRole([term], 'thing', 'action', 'labor', 'place') && !isClaimedWord(claim, term),
 	);
-	return terms.includes(price) && !namesOtherWork ? terms : [];
+	// In "window cleaning, [24 panes at $6]" and "build a ramp, [labor is 600]" the next mention spells this one out.
+	const isApposition =
+		isOpen(mention) &&
+		!hasRole(next.opener, 'and', 'joiner') &&
+		(isPlainLabor(next) || (isAmount(terms[0]) && !isInBook(next)));
+	return terms.includes(price) && (isApposition || !namesOtherWork) ? terms : [];
 };
 
 /** The claim's quantity where a nearby mention gives it: "the deck is [320 square feet]. Wash it and stain it." */
-const findNearbyAmount = ({ line }: Claim, { neighbors }: Source, isTaken: TermTest): Figure[] => {
+const findNearbyAmount = ({ line }: Claim, { neighbors, next }: Source, isTaken: TermTest): Figure[] => {
 	const unit = readUnit(line.unit);
-	const amount = neighbors
+	const amount = [...neighbors, ...(next ? [next] : [])]
 		.flatMap(({ terms }) => terms.filter(isFigure))
 		.filter(({ value }) => value !== 1 && isSameNumber(value, line.qty))
 		.find((figure) => (figure.role === 'count' ? !isTaken(figure) : figure.role === 'measure' && figure.unit === unit));
@@ -86,12 +92,9 @@ export const findExcerpts = (claim: Claim, source: Source, isTaken: TermTest, bo
 		.filter((run) => run.some(isEvidence))
 		.map((run): Mention => {
 			const endsMention = run.at(-1) === mention.terms.at(-1);
-			const ownTerms = applyClaimedRoles(claim, run);
-			const terms = [
-				...(ownTerms.some(isAmount) ? [] : findNearbyAmount(claim, source, isTaken)),
-				...ownTerms,
-				...(endsMention && !ownTerms.some(isPriceLike) ? findFollowingPrice(claim, source, isTaken) : []),
-			];
+			const terms = applyClaimedRoles(claim, run);
+			if (endsMention && !terms.some(isPriceLike)) terms.push(...findFollowingPrice(claim, source, isTaken));
+			if (!terms.some(isAmount)) terms.unshift(...findNearbyAmount(claim, source, isTaken));
 			return { ...mention, terms, match: matchBook(terms, book), unpriced: mention.unpriced && endsMention };
 		})
 		.filter((excerpt) => isAboutClaim(claim, excerpt));

@@ -2,7 +2,7 @@ import type { Clause } from '@/utils/text/clauses';
 import { isKnownWord } from '@/utils/text/lexicon';
 import { hasRole, isAmount, isNaming, isNoun, isPriceLike, roleTest, type Term } from '@/utils/text/terms';
 import { FEE_COLLECTORS, QUOTING_VERBS, THIRD_PARTIES } from '@/utils/text/vocabulary/parties';
-import { DOING_VERBS } from '@/utils/text/vocabulary/work';
+import { DOING_VERBS, WAITING_VERBS } from '@/utils/text/vocabulary/work';
 
 export const hasPrice = (terms: readonly Term[]): boolean => hasRole(terms, 'price', 'bare');
 
@@ -78,6 +78,16 @@ export const isDoneByOthers = (terms: readonly Term[]): boolean => {
 		personIndex <= 1 &&
 		terms[0]?.role !== 'want';
 	return isFuture || isOngoing || hasBareVerb || terms.some(({ text }) => /^(him|her|them)sel/.test(text));
+};
+
+/** True for time that is not the speaker's: "they need to be out for four hours", "it has to cure for two days". */
+export const isWaitingTime = (terms: readonly Term[]): boolean => {
+	const durationIndex = terms.findIndex(({ role }) => role === 'duration');
+	if (durationIndex < 0 || hasRole(terms, 'speaker', 'labor', 'crew') || hasPrice(terms)) return false;
+	if (terms.some(({ name }) => name)) return false;
+	const hasOtherSubject =
+		terms[0]?.role === 'person' && terms[durationIndex - 1]?.text === 'for' && !hasRole(terms, 'thing', 'action');
+	return hasOtherSubject || terms.some(({ text }, index) => WAITING_VERBS.has(text) && !isNoun(terms[index + 1]));
 };
 
 /** "Not" takes work back, unless it only says what is wrong: "it's not draining". */

@@ -61,6 +61,15 @@ const continuesHearsay = (clause: Mention, previous: Mention | undefined): boole
 	return isBare(clause) ? !hasRole(clause.terms, 'want') : clause.opener.length === 0 && isPriced(clause);
 };
 
+/** "Don't bother [with the fridge]", "the panel can wait, [probably $3,000]". */
+const continuesRefusal = (clause: Mention, previous: Mention | undefined, job: Job): boolean => {
+	if (previous?.mood !== 'refusal' || previous.sentence !== clause.sentence) return false;
+	if (job.mentions.at(-1)?.requested || clause.opener.some(({ text }) => text !== ',')) return false;
+	if (isPriced(clause))
+		return !clause.terms.some(isNaming) && !hasRole(clause.terms, 'want', 'replacement', 'duration');
+	return clause.opener.length === 0 && clause.terms[0]?.role === 'preposition';
+};
+
 /** "Permit [(the city charges 95)]": the price may or may not be the one to charge. */
 const isPriceNote = (clause: Mention): boolean =>
 	isPriced(clause) && clause.opener.at(-1)?.text === '(' && !hasRole(clause.terms, 'hearsay');
@@ -91,7 +100,7 @@ const applyToEarlier = (job: Job, clauses: readonly Mention[], index: number, cl
 		case 'unpriced':
 			return applyUnpriced(job, clause);
 	}
-	if (continuesHearsay(clause, previous)) return true;
+	if (continuesHearsay(clause, previous) || (!cue && continuesRefusal(clause, previous, job))) return true;
 	if (cue && canCorrect(clause) && applyCorrection(job, clause, cue.role === 'replacement')) return true;
 	return applyDetail(job, clause) || (clause.requested && applyRestatement(job, clause));
 };

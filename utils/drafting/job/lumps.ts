@@ -19,7 +19,11 @@ import {
 /** "Scrape and [paint the porch]". */
 const sharesObject = (first: Mention, second: Mention): boolean => {
 	const isBareVerb = first.terms.at(-1)?.role === 'action' && !hasRole(first.terms, 'thing', 'place');
-	return isBareVerb && second.terms[0]?.role === 'action' && (!isInBook(first) || isPriced(second));
+	return (
+		isBareVerb &&
+		second.terms.find(({ role }) => role !== 'place')?.role === 'action' &&
+		(!isInBook(first) || isPriced(second))
+	);
 };
 
 /** "Power wash the deck and [the steps, three hours]", where the book sells power washing by the hour. */
@@ -31,7 +35,9 @@ const sharesHourlyItem = (first: Mention, second: Mention): boolean => {
 /** "PVC and [fittings, 300]", "assemble a desk and [two chairs, 2 hours]". */
 const sharesCost = (first: Mention, second: Mention): boolean => {
 	const hasCost = isPriced(second) || isTimed(second);
-	if (first.match.full || (!hasCost && (isInBook(first) || isInBook(second)))) return false;
+	const isBookGoods =
+		isTask(first) && getSingleEntry(first.match)?.item.kind === 'material' && hasRole(first.terms, 'pronoun');
+	if (first.match.full || isBookGoods || (!hasCost && (isInBook(first) || isInBook(second)))) return false;
 	if ((isPlainLabor(second) && isTimed(second)) || pricesOf(second).some(({ unit }) => unit)) return false;
 
 	const isMeasured = hasRole(first.terms, 'measure') && isPriced(second);

@@ -1,6 +1,6 @@
 import type { Clause } from '@/utils/text/clauses';
 import { hasRole, isAmount, isFigure, isNaming, type Term } from '@/utils/text/terms';
-import { hasPrice, isDoneByOthers, isHearsay, isRefusal } from './exclusions';
+import { hasPrice, isDoneByOthers, isHearsay, isRefusal, isWaitingTime } from './exclusions';
 
 /** What a clause does. */
 export type Mood =
@@ -67,7 +67,7 @@ const hasPredicate = ({ rest }: Halves, next: Clause | undefined): boolean => {
 
 export const getMood = (clause: Clause, next: Clause | undefined, isInBook: boolean): Mood => {
 	const { terms } = clause;
-	if (isHearsay(clause)) return 'hearsay';
+	if (isHearsay(clause) || isWaitingTime(terms)) return 'hearsay';
 	if (isUnpriced(terms)) return 'unpriced';
 	if (isRefusal(terms) || isDoneByOthers(terms)) return 'refusal';
 

@@ -1,9 +1,10 @@
 import { isKnownWord, WHOLE_THINGS } from '@/utils/text/lexicon';
-import { hasRole, isFigure } from '@/utils/text/terms';
+import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
+import { SUBORDINATORS } from '@/utils/text/vocabulary/grammar';
 import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
 import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
-import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
+import { PROJECT_WORDS, WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
 import { getSubject } from '../book/subject';
 import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mention } from './mention';
 
@@ -25,7 +26,11 @@ const isFailedPart = ({ terms, match }: Mention): boolean => {
 	if (!match.full || entry?.item.kind !== 'material' || entry.unit !== EACH || otherEntries.length > 0) return false;
 	const { core, head } = getSubject(terms);
 	const isPart = core.filter(({ name }) => name).length > 1 || !WHOLE_THINGS.has(head?.key ?? '');
-	return isPart && terms.some(({ text }) => TERMINAL_FAULTS.has(text)) && !hasRole(terms, 'not', 'person');
+	// "The relief valve is dripping too" adds to a list of parts.
+	const hasFailed = terms.some(
+		({ role, text, endsPhrase }) => TERMINAL_FAULTS.has(text) || (role === 'fault' && endsPhrase),
+	);
+	return isPart && hasFailed && !hasRole(terms, 'not', 'person');
 };
 
 /** A noun phrase in parentheses, or one that only ends a remark: "the granules are all in [the gutters]". */
@@ -37,10 +42,16 @@ const isNote = ({ opener, terms, sentence }: Mention, previous: Mention | undefi
 /** A noun phrase that opens a sentence only to say what follows is about: "[Main room], I'm counting ten lights". */
 const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
 	const { terms, sentence } = mention;
-	if (!next || previous?.sentence === sentence || hasRole(terms, 'a', 'action') || saysNew(mention)) return false;
+	if (!next || hasRole(terms, 'a', 'action') || saysNew(mention)) return false;
 	const separator = next.opener.map(({ text }) => text).join('');
 	const namesSite = hasRole(terms, 'place') || WHOLE_THINGS.has(getSubject(terms).head?.key ?? '');
-	if (/^[-:]/.test(separator)) return namesSite && hasRole(next.terms, 'thing');
+	if (/^[-:]/.test(separator))
+		return (
+			mention.opener.at(-1)?.text !== separator &&
+			(namesSite || (isInBook(next) && !isInBook(mention))) &&
+			hasRole(next.terms, 'thing')
+		);
+	if (previous?.sentence === sentence) return false;
 	if (next.sentence === sentence) return separator === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person');
 	return !previous && separator.startsWith('.') && (isInBook(mention) ? hasRole(terms, 'place') : namesSite);
 };
@@ -57,11 +68,13 @@ const isRequestedListItem = (mention: Mention, previous: Mention | undefined, ne
 	if (match.full || isPriced(mention) || isTimed(mention)) return true;
 	if (amountsOf(mention).length > 0) return namesWork(mention);
 	if (isNote(mention, previous) || isTopic(mention, previous, next) || !namesWork(mention)) return false;
-	if (isInBook(mention) || saysNew(mention)) return true;
+	const isHeading = next?.sentence === sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
+	// "[Termites on the north wall], so trench and treat" shares a word with "Termite inspection", and asks for none.
+	const isCause = isHeading && !isTask(mention) && match.entries.every(({ item }) => item.kind !== 'material');
+	if ((isInBook(mention) && !isCause) || saysNew(mention)) return true;
 
 	const continuesTalk =
 		previous?.requested === false && previous.sentence === sentence && opener.length === 1 && hasRole(opener, 'and');
-	const isHeading = next?.sentence === sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
 	return !continuesTalk && !isHeading && (namesGoods(mention) || isTask(mention) || hasRole(terms, 'a'));
 };
 
@@ -69,7 +82,13 @@ const isRequestedReport = (mention: Mention): boolean => {
 	const { terms, match } = mention;
 	const hasAmount = amountsOf(mention).length > 0;
 	if (isPriced(mention) || isTimed(mention) || saysCompleteName(mention)) return true;
-	if (isInBook(mention)) return hasAmount || (match.full && !hasRole(terms, 'person'));
+	// "It's the ECM motor" names the part to replace.
+	const isDiagnosis =
+		terms[0]?.text === "it's" &&
+		terms[1]?.role === 'the' &&
+		!WHOLE_THINGS.has(getSubject(terms).head?.key ?? '') &&
+		match.entries.every(({ item }) => item.kind === 'material');
+	if (isInBook(mention)) return hasAmount || ((match.full || isDiagnosis) && !hasRole(terms, 'person'));
 	return (
 		(isTask(mention) && !hasRole(terms, 'talk')) ||
 		saysNew(mention) ||
@@ -115,9 +134,25 @@ const isRequestedRemark = (mention: Mention): boolean => {
 	return isInBook(mention) && (amountsOf(mention).length > 0 || (mention.match.full && isRequestedItem(mention)));
 };
 
+/** "If the tile cooperates", "where the plumber cut in": a subordinate clause with no figure gives a circumstance. */
+const isCircumstance = (mention: Mention): boolean => {
+	const { terms, opener } = mention;
+	const isSubordinate = SUBORDINATORS.has(opener.at(-1)?.text ?? '');
+	return isSubordinate && !terms.some(isFigure) && !hasRole(terms, 'want') && !saysCompleteName(mention);
+};
+
+/** "Kitchen remodel." at the start of a job is its title. */
+const isTitle = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean =>
+	!previous &&
+	next !== undefined &&
+	next.terms.some(isNaming) &&
+	!isInBook(mention) &&
+	PROJECT_WORDS.has(mention.terms.at(-1)?.text ?? '');
+
 /** True when `mention` asks for work or goods, and false when it only talks about them. */
 export const isRequested = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
 	const { terms, mood } = mention;
+	if (isCircumstance(mention) || isTitle(mention, previous, next)) return false;
 	if (hasRole(terms, 'price') || isFailedPart(mention)) return true;
 
 	// "They're getting replaced" has a verb and no object.

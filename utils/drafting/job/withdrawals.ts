@@ -1,6 +1,6 @@
 import { hasRole, isNaming } from '@/utils/text/terms';
 import { getSingleEntry } from '../book/match';
-import { isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
+import { isInBook, isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
 import { findAntecedent } from './references';
 
 const namesSomething = ({ terms }: Mention): boolean => hasRole(terms, 'thing', 'action', 'labor', 'place', 'quality');
@@ -18,7 +18,8 @@ const findTarget = (job: Job, clause: Mention): Mention | undefined => {
 		({ requested, sentence, terms }) =>
 			sentence === clause.sentence && (requested || (hasRole(terms, 'thing') && terms !== last.terms)),
 	);
-	const namesSubject = hasRole(last.terms, 'thing', 'place', 'neutral') && last.terms[0]?.role !== 'link';
+	const namesSubject =
+		(hasRole(last.terms, 'thing', 'place', 'neutral') || isInBook(last)) && last.terms[0]?.role !== 'link';
 	return (namesSubject ? findAntecedent(job, last) : request) ?? last;
 };
 

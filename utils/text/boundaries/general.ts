@@ -81,7 +81,9 @@ const measuresNextThing: BoundaryRule = ({ clause, term, after, runOn }) => {
 	const nextName = findNextNoun(after)?.name;
 	const previousName = clause.findLast(({ name }) => name)?.name;
 	const unit = isFigure(term) ? term.unit : null;
-	if (next?.text === 'of') return after[1]?.role !== 'pronoun';
+	// "Sand and finish 850 square feet of oak" is one piece of work.
+	const isWorkAmount = previousName?.unit === unit && clause.at(-1)?.role === 'action' && !nextName;
+	if (next?.text === 'of') return after[1]?.role !== 'pronoun' && !isWorkAmount;
 	if (term.role === 'count') return isNaming(next) || isModifier(next);
 	if (next?.role === 'labor') return true;
 	if (previousName?.unit === unit) return false;

@@ -90,6 +90,7 @@ const startsWithGoods: BoundaryRule = ({ clause, last, term }) => {
 	if (term.text === 'new')
 		return (
 			isNoun(last) ||
+			(last.name?.complete === true && clause.length > 1) ||
 			hasRole([last], 'pronoun', 'fault') ||
 			(last.role === 'talk' && namesWork(clause)) ||
 			(hasRole(clause, 'not') && hasRole(clause, 'talk'))

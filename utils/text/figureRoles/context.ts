@@ -7,6 +7,8 @@ export interface FigureContext {
 	beforeLast: Term | undefined;
 	last: Term | undefined;
 	next: Term | undefined;
+	/** The preceding terms, starting with `last`. */
+	before: readonly Term[];
 	/** The following terms, starting with `next`. */
 	after: readonly Term[];
 	/** The noun phrase that follows the figure. */
@@ -38,7 +40,7 @@ export const readNounPhrase = (terms: readonly Term[]): Term[] => {
 export const createFigureContext = (figure: Figure, before: readonly Term[], after: readonly Term[]): FigureContext => {
 	const phrase = readNounPhrase(after);
 	const precedesPlural = phrase.some((term) => !isModifier(term) && !isFigure(term) && isPlural(term));
-	return { figure, beforeLast: before[1], last: before[0], next: after[0], after, phrase, precedesPlural };
+	return { figure, beforeLast: before[1], last: before[0], next: after[0], before, after, phrase, precedesPlural };
 };
 
 export const hasText = (term: Term | undefined, ...texts: string[]): boolean =>

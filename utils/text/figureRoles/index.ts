@@ -10,7 +10,7 @@ import {
 	type Term,
 } from '../terms';
 import { EACH } from '../units';
-import { DIMENSION_WORDS } from '../vocabulary/numberWords';
+import { DIMENSION_WORDS, READING_WORDS } from '../vocabulary/numberWords';
 import { createFigureContext, hasText, readNounPhrase, type FigureContext, type FigureTest } from './context';
 import {
 	countsImpliedNoun,
@@ -21,7 +21,15 @@ import {
 	isPartitiveCount,
 	MAX_SMALL_COUNT,
 } from './counts';
-import { isDateOrTime, isFractionalSize, isHouseNumber, isModelNumber, isRating, isVariant } from './labels';
+import {
+	continuesLabelList,
+	isDateOrTime,
+	isFractionalSize,
+	isHouseNumber,
+	isModelNumber,
+	isRating,
+	isVariant,
+} from './labels';
 
 /** "12 each", `32 x 6.50`. */
 const isUnitPrice: FigureTest = ({ figure, beforeLast, last, next }) =>
@@ -35,6 +43,18 @@ const isStatedPrice: FigureTest = ({ figure, last, next }) =>
 const isReference: FigureTest = ({ beforeLast, last }) =>
 	last?.text === 'for all' || (last?.text === 'to' && hasText(beforeLast, 'set', 'up', 'down'));
 
+/** "Tested at 44", "pressure's 110", "from 9 to 1". */
+const isReading: FigureTest = ({ beforeLast, before, figure, last, precedesPlural }) => {
+	if (precedesPlural) return false;
+	if (last?.text === 'from' || (last?.text === 'to' && before[2]?.text === 'from')) return figure.value <= 12;
+	const followsVerb = last?.text === 'at' || last?.role === 'link';
+	return followsVerb && READING_WORDS.has(beforeLast?.text ?? '');
+};
+
+/** "Rekey the other three". */
+const countsRemainder: FigureTest = ({ last, before }) =>
+	last?.text === 'other' && hasRole(before.slice(2), 'action', 'want');
+
 /** "For 40", "600 flat". */
 const isMarkedPrice: FigureTest = ({ last, next }) =>
 	next?.role === 'lump' || next?.role === 'together' || hasText(last, 'at', '@', 'for');
@@ -44,12 +64,15 @@ const BARE_FIGURE_RULES: readonly [FigureTest, FigureRole][] = [
 	[isRating, 'size'],
 	[countsRatedGoods, 'count'],
 	[isUnitPrice, 'price'],
+	[countsRemainder, 'count'],
 	[countsSmallTalk, 'other'],
 	[isStatedPrice, 'price'],
 	[isMarkedCount, 'count'],
 	[isModelNumber, 'size'],
+	[continuesLabelList, 'size'],
 	[isHouseNumber, 'other'],
 	[isDateOrTime, 'other'],
+	[isReading, 'other'],
 	[isPartitiveCount, 'count'],
 	[isFractionalSize, 'size'],
 	[isVariant, 'size'],

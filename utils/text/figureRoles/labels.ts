@@ -1,14 +1,17 @@
-import { isArticle, isNaming, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
+import { isArticle, isBreak, isNaming, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
 import { CALENDAR_WORDS, NUMBERED_LOCATIONS, STREET_WORDS } from '../vocabulary/numberWords';
 import { hasText, type FigureTest } from './context';
+
+const MAX_LABEL_STEP = 15;
 
 const precedesTime = roleTest('other', 'talk', 'particle', 'link', 'person', 'speaker');
 
 /** "Built in 1978", "Tuesday at 9", "showed up at 10". */
 export const isDateOrTime: FigureTest = ({ figure, beforeLast, last, next, after, precedesPlural }) => {
 	if (precedesPlural && last?.role !== 'a') return false;
-	if (/^(19[2-9]|20[0-3])\d$/.test(String(figure.value)) && hasText(last, 'in', 'from', 'since', 'a', 'built'))
-		return true;
+	const opensPhrase = (!last || isBreak(last)) && (isNoun(next) || next?.role === 'neutral') && figure.value % 50 > 0;
+	const isYear = /^(19[2-9]|20[0-3])\d$/.test(String(figure.value));
+	if (isYear && (opensPhrase || hasText(last, 'in', 'from', 'since', 'a', 'built'))) return true;
 
 	if (/^\d\d$/.test(figure.text) && hasText(last, 'in', 'from', 'since') && !isNaming(next)) return true;
 
@@ -33,15 +36,27 @@ export const isHouseNumber: FigureTest = ({ next, after }) =>
 export const isModelNumber: FigureTest = ({ figure, beforeLast, last, next }) => {
 	if ((last?.end === figure.start && isNoun(last)) || (next?.start === figure.end && isNoun(next))) return true;
 	if (!last || !Number.isInteger(figure.value)) return false;
-	const followsBrand = last.role === 'neutral' && !/new|fresh|misc|matching|assorted/.test(last.text);
+	const followsBrand =
+		last.role === 'neutral' && !/new|fresh|misc|matching|assorted|annual|yearly|seasonal|routine/.test(last.text);
 	if (followsBrand) return (next !== undefined && isNoun(next) && !isPlural(next)) || isPriceLike(next);
 	if (NUMBERED_LOCATIONS.has(last.text)) return !isNaming(beforeLast) && !isArticle(beforeLast);
 	return last.role === 'thing' && last.text.length === 1 && /^\d/.test(figure.text);
 };
 
+/** The later numbers of "units 3, 7 and 12". */
+export const continuesLabelList: FigureTest = ({ figure, beforeLast, last, next }) =>
+	beforeLast?.role === 'size' &&
+	/^\d+$/.test(beforeLast.text + figure.text) &&
+	(last?.role === 'and' || (last?.text === ',' && (next?.role === 'and' || next?.text === ','))) &&
+	figure.text.length <= beforeLast.text.length + 1 &&
+	figure.value > beforeLast.value &&
+	figure.value < beforeLast.value + MAX_LABEL_STEP &&
+	!isNaming(next);
+
 /** "Seven pounds of 410", and the second number of "two 240 circuits". */
 export const isRating: FigureTest = ({ figure, beforeLast, last, precedesPlural }) =>
 	(last?.text === 'of' && beforeLast?.role === 'measure') ||
+	(last?.role === 'neutral' && beforeLast?.role === 'count' && precedesPlural) ||
 	(last?.role === 'count' && precedesPlural && (!isNoun(beforeLast) || figure.name !== undefined));
 
 /** "3/4 PEX". */

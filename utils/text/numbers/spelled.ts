@@ -1,5 +1,5 @@
 import { textAt, type Token } from '../tokens';
-import { PARTS, SIZE_WORDS, SMALL_NUMBERS, WORK_TIME_WORDS, ZERO_WORDS } from '../vocabulary/numberWords';
+import { BULK_UNITS, PARTS, SIZE_WORDS, SMALL_NUMBERS, WORK_TIME_WORDS, ZERO_WORDS } from '../vocabulary/numberWords';
 import type { Reading } from './reading';
 
 /** Steps over the hyphen of "forty-five". */
@@ -59,6 +59,8 @@ export const withPair = (tokens: readonly Token[], head: Reading): Reading => {
 	const tail = readTail(tokens, afterZero ? pastHyphen(tokens, after + 1) : after);
 	if (!tail || head.value === 0 || afterZero !== tail.value < 10) return head;
 	if (SIZE_WORDS.has(wordAt(tokens, tail.next)) && textAt(tokens, tail.next + 1) !== 'of') return head;
+	// In "eighty five twenty feet of conduit" a price runs into an amount.
+	if (head.value > 12 && BULK_UNITS.has(wordAt(tokens, tail.next))) return head;
 	const value = head.value * 100 + tail.value;
 	return { value, asCents: value / 100, next: tail.next };
 };

@@ -25,7 +25,7 @@ export const CUES = {
 		no, not, don't, doesn't, didn't, won't, isn't, aren't, wasn't, can't, cannot, wouldn't, shouldn't, haven't, hasn't,
 		never, nothing, none, neither, nor, without, w / o, except, minus, instead of, rather than, no need for, no need to`,
 	drop: `
-		skip, skipping, skipped, scratch, strike, cancel, nix, forget, never mind, nevermind, delete, drop the, drop that,
+		skip, skipping, skipped, scratch, strike that, cancel, nix, forget, never mind, nevermind, delete, drop the, drop that,
 		waive, waived, waiving, wave the, waving the, comp, comped, no charge, n / c, no cost, free, for free, freebie,
 		on the house, on me, leave off, leave out, leave that, leave it, leave those, leave them, leave the, leaving the,
 		take that off, take it off, take off the, hold off, holding off, can wait, next time, next year, next visit,
@@ -33,7 +33,8 @@ export const CUES = {
 		turned down, was going to, was gonna, were going to, decided against, not needed, not necessary, not required, not included, not this time, not today,
 		not now, not yet, included, under warranty, covered, reuse, reusing, keep the, keeping the, stays, can stay,
 		by owner, by the owner, by homeowner, by customer, by others, by gc, is on her, is on him, is on them, are on her,
-		are on him, are on them, gratis, complimentary, at no charge, omit, exclude, excluded, excluding, scrap`,
+		are on him, are on them, don't bother, don't worry about, not bothering, take those off, take them off, leave those off,
+		gratis, complimentary, at no charge, omit, exclude, excluded, excluding, scrap`,
 	supplied: `
 		bought, buying, purchased, ordered, supplied, supplying, provided, providing, provides, furnished, picked up,
 		already has, already have, already got, already own, already owns, her own, his own, their own, she has, he has, they have, customer has,
@@ -53,12 +54,14 @@ export const CUES = {
 		leave blank, what to charge, price to follow, price to come, to be confirmed, might need, may need, possibly`,
 	unsure:
 		'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
-	cost: 'price, prices, priced, pricing, cost, costs, runs, go for, goes for, going for, how much, quote, a number',
+	cost: 'price, prices, priced, pricing, cost, costs, charges, runs, go for, goes for, going for, how much, quote, a number',
 	each: 'each, ea, apiece, a piece, a pop, per each, per unit, each one',
 	lump: `
 		flat, flat rate, flat fee, flat price, total, in total, lump, lump sum, all in, all told, for all, for the lot,
 		for the pair, for the set, for the job, for the day, out the door, for the whole set, for the whole lot, for the bunch,
-		parts and labor, parts & labor, labor and parts, labor and material, material and labor, materials and labor`,
+		parts and labor, parts & labor, labor and parts, labor and material, material and labor, materials and labor,
+		labor & material, labor + material, labor & parts, labor + parts, parts + labor, materials & labor, material & labor,
+		l & m, p & l, turnkey, all inclusive, for the lot of them`,
 	together: `
 		for both, for the two, for everything, for all that, for all of that, for all of it, for the whole thing,
 		the whole thing, whole thing, the whole job, whole job, altogether, all together, combined, as a package`,

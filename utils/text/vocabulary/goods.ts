@@ -29,7 +29,8 @@ export const PARTS = `
 	check valve, pop up, door stop, angle stop, drip edge, drip line, drip pan, hard start, soft start, start kit, grab bar,
 	frost free, line set, p trap, o ring, t & p, drop cloth, quarter round, quarter turn, winter cover, appliance,
 	water heater stand, leak search, leak detection, leak check, leak test, service call, house call, emergency call, day rate,
-	same day, after hours, move out, move in, shut off, clean up, add on, flush mount, turn over, start up, pick up fee
+	same day, after hours, move out, move in, shut off, clean up, add on, flush mount, turn over, start up, pick up fee,
+	mini split, strike, split rail, slow close, kick plate
 `;
 
 /** Nouns that add nothing to the one before: a "dimmer switch" is a dimmer, and "PEX pipe" is PEX. */
@@ -52,7 +53,7 @@ export const UPGRADES =
 
 /** These describe a thing without making it a different one. */
 export const NEUTRAL_WORDS = `
-	new, brand new, fresh, matching, proper, complete, misc, miscellaneous, assorted, moen, delta, kohler, pfister, toto,
+	new, brand new, fresh, matching, proper, complete, misc, miscellaneous, assorted, annual, yearly, seasonal, routine, moen, delta, kohler, pfister, toto,
 	american standard, rheem, bradford white, ao smith, navien, rinnai, insinkerator, badger, zoeller, fluidmaster, korky,
 	watts, lutron, leviton, square d, siemens, eaton, ge, kidde, hunter, broan, panasonic, carrier, trane, lennox, goodman,
 	york, bryant, honeywell, aprilaire, sherwin williams, sherwin, benjamin moore, behr, valspar, schlage, kwikset,

@@ -40,6 +40,9 @@ export const SIZE_WORDS = wordSet(`
 	amp gallon gal inch foot ton watt pound ounce horsepower horse gauge quart pack mil millimeter minute year dollar
 `);
 
+/** Nobody orders thousands of these, so two numbers before one stay apart. */
+export const BULK_UNITS = wordSet('feet gallons pounds yards tons bags sheets rolls tubes boxes bundles');
+
 /** Nobody works 142 hours, so before these a number gives its last word back: "faucet one forty two hours labor". */
 export const WORK_TIME_WORDS = wordSet('hour hours hr hrs day days guys men');
 
@@ -58,6 +61,12 @@ export const CALENDAR_WORDS = wordSet(`
 	morning afternoon after before until till since by reading reads read showing start starting come back there home
 `);
 
+/** A number after one of these and "at" or "is" was read from a gauge: "tested at 44", "pressure is 110". */
+export const READING_WORDS = wordSet(`
+	tested tests reading reads read sitting holding stuck set pressure temperature temp voltage humidity ph superheat
+	subcooling moisture hardness
+`);
+
 /** A number after one of these is how many. */
 export const COUNT_WORDS = wordSet('x qty quantity times count counted counting');
 
@@ -65,7 +74,9 @@ export const COUNT_WORDS = wordSet('x qty quantity times count counted counting'
 export const GAUGED_WORDS = wordSet('romex wire cable mc nm uf bx capacitor capacitors cap dual run mfd microfarad');
 
 /** A number after one of these, with no article before it, says which one: "unit 12", "zone 3". */
-export const NUMBERED_LOCATIONS = wordSet('unit zone lot room building circuit');
+export const NUMBERED_LOCATIONS = wordSet(
+	'unit units zone zones lot room building buildings circuit apartments suites station bay',
+);
 
 /** Units that can stand inside their number: "a ton and a half". */
 export const INFIX_UNITS = wordSet(`

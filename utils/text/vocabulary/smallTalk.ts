@@ -7,7 +7,11 @@ export const FAULTS = `
 	burst rotted rotten rotting rusted rusty corroded worn loose wobbly wobbles rocks sagging sags peeling chipped faded
 	torn ripped bent missing damaged dirty filthy dusty greasy grimy moldy crusty nasty gross overgrown noisy humming
 	buzzing flickering tripping tripped swollen swelled bulging bulged pitted sticking sticks dragging gone split warped
-	crumbling falling fell ruined destroyed trashed scorched melted weak
+	crumbling falling fell ruined destroyed trashed scorched melted weak snapped squealing squeaking squeaky screaming screeching
+	rattling rattles banging knocking clicking gurgling whistling sparking arcing smoking overflowing overflowed flooded
+	flooding pooling seeping sweating lukewarm overheating overheated jammed kinked crushed collapsed sunken leaning lifting
+	bubbling blistering flaking cracking chewed frayed shredded shattered dented scratched scuffed yellowed discolored mildewed
+	soggy spongy waterlogged infested shorted shorting trips flickers hums stinks smelly drafty uneven crooked outdated obsolete
 `;
 
 /** Words for what is there already. */
@@ -41,6 +45,14 @@ export const SMALL_TALK = `
 	avenue lane address phone cell lockbox keys code repeat referral referred warranty asap cash venmo zelle net due cool high low
 	tall wide away alone anymore anyhow either every last least less plenty fourth fifth sixth seventh eighth ninth
 	tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth thirtieth
+	understand explain explained suggest suggested prefer prefers promised warned complained complains forgets realize realized
+	wonder suppose assume guessing expecting considering discussing discussed visiting traveling travelling retiring retired
+	pregnant elderly allergic nervous excited upset angry annoyed embarrassed desperate lucky unlucky obvious dangerous
+	ridiculous disgusting gorgeous amazing awesome interesting important urgent possible impossible necessary available
+	convenient straightforward disaster nightmare headache surprise shame luck hurry favor chance question answer guarantee
+	opinion decision option options choice difference moment minute minutes weekends summer autumn
+	anniversary graduation funeral surgery hospital school college neighborhood subdivision highway downtown storms
+	hurricane hail lightning voicemail message photos payment receipt paperwork
 `;
 
 /** Words that say a thing needs no work: "the panel's fine". */

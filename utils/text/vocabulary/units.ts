@@ -68,7 +68,7 @@ export const UNITS: readonly Unit[] = [
 	{ name: 'percent', sort: 'other', said: '%, per cent' },
 	{ name: 'year', sort: 'other', said: 'yr' },
 	{ name: 'pm', sort: 'other', said: "am, a . m, p . m, a m, p m, o'clock" },
-	...plain('other', 'degree month week'),
+	...plain('other', 'degree month week seconds ohm ppm'),
 ];
 
 /** These are units only when written against their number: `20A`, `4in`, `18th`. */

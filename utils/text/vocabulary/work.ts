@@ -20,7 +20,10 @@ export const OTHER_ACTIONS = `
 	reroute, rescreen, reseal, reseat, reseed, reset, resecure, restock, restore, restretch, resurface, retape, rewire,
 	rough in, sand, sanitize, seal, secure, seed, service, set up, sharpen, shovel, skim, solder, splice, stain, straighten,
 	tape, test, texture, thaw, tie in, tighten, tile, till, touch up, trace, transplant, treat, trench, troubleshoot, tune up,
-	waterproof, wax, weed, weld, whitewash, winterize, wrap, fold, mask, cap off, pump out, track down, tuckpoint
+	waterproof, wax, weed, weld, whitewash, winterize, wrap, fold, mask, cap off, pump out, track down, tuckpoint,
+	retrofit, fog, fumigate, encapsulate, bolt down, screw down, tie down, scarify, topdress, declutter, unjam,
+	unstick, reprogram, reverse, fabricate, braze, evacuate, commission, abandon, terminate, bypass, raise, enclose,
+	widen, shorten, shave, shim, spackle, lacquer, varnish, etch, limewash, launder, defrost, unpack, deadhead, thin out
 `;
 
 /** Verbs that are also goods. Their place in the sentence says which. */
@@ -67,15 +70,21 @@ export const DOING_VERBS: ReadonlySet<string> = new Set(
 	phraseList('do, doing, handle, handling, take care of, taking care of, tackle'),
 );
 
+/** The time that one of these takes is not labor. */
+export const WAITING_VERBS = wordSet('cure cures curing dry dries soak soaks sit sits lasts lasted');
+
 /** Everyday verbs that request work only when a price book item is their object: "use the green products". */
 export const WEAK_REQUEST_VERBS = wordSet(
 	'use uses ran bring bringing brought give gave giving sell start take taking book',
 );
 
 /** Verbs besides those of installing that use up the goods they name: "recharge two pounds of R-22". */
-export const CONSUMING_ACTIONS = wordSet('recharge fill deliver bury wrap treat splice backfill till');
+export const CONSUMING_ACTIONS = wordSet('recharge fill deliver bury wrap treat splice backfill till cut');
 
 /** An hourly item that is named only by one of these is the ordinary rate, unless the book has a plainer one. */
 export const TRADES = wordSet(
 	'plumbing electrical hvac landscaping gardening gardener carpentry housekeeping maid roofing masonry locksmith maintenance',
 );
+
+/** Names for a whole job, which its lines then spell out. */
+export const PROJECT_WORDS = wordSet('remodel redo renovation reno makeover refresh rehab addition buildout changeout');

@@ -9,6 +9,7 @@ import {
 	type Figure,
 	type Term,
 } from '@/utils/text/terms';
+import { EACH } from '@/utils/text/units';
 import { getSingleEntry, matchBook } from '../../book/match';
 import { getSubject } from '../../book/subject';
 import {
@@ -17,6 +18,7 @@ import {
 	isInBook,
 	isOpen,
 	isPriced,
+	isTask,
 	pricesOf,
 	recent,
 	revise,
@@ -28,8 +30,8 @@ import { appendClause, findTopic, namesNothing, type DetailRule } from './topic'
 const replaceTerm = (terms: readonly Term[], oldTerm: Term, newTerm: Term): Term[] =>
 	terms.map((term) => (term === oldTerm ? newTerm : term));
 
-const isSoldBy = ({ match }: Mention, unit: string | null): boolean =>
-	match.entries.some((entry) => entry.unit === unit);
+const isSoldBy = (mention: Mention, unit: string | null): boolean =>
+	unit !== null && [...mention.match.entries, ...pricesOf(mention)].some((seller) => seller.unit === unit);
 
 /** "Four hours for me, [four for my helper]": a number takes the unit before it when its own item is sold by that unit. */
 export const inheritUnit: DetailRule = (job, clause) => {
@@ -153,4 +155,28 @@ export const inheritCount: DetailRule = (job, clause) => {
 		.find(({ role }) => role === 'count');
 	if (count) revise(job, clause, clause, [{ ...count, unit: null }, ...terms]);
 	return false;
+};
+
+/** "Install two locksets, [the locks were 38 each]": a price for each of some known things takes their count. */
+export const inheritPricedCount: DetailRule = (job, clause) => {
+	const { terms } = clause;
+	const previous = recent(job).find(({ requested }) => requested);
+	const count = previous && amountsOf(previous).find(({ role, value }) => role === 'count' && value > 1);
+	if (!count || terms.some(isAmount) || pricesOf(clause).at(-1)?.unit !== EACH || namesNothing(clause)) return false;
+	const isTheirGoods = isTask(previous) && (terms[0]?.role === 'the' || terms.some(({ key }) => key === count.unit));
+	if (isTheirGoods && terms.some(isPlural)) revise(job, clause, clause, [{ ...count, unit: null }, ...terms]);
+	return false;
+};
+
+/** "Two circuits, [one for the fridge] and [one for the microwave]" adds nothing to the count. */
+export const skipAllocation: DetailRule = (job, clause) => {
+	const [count, preposition] = clause.terms;
+	if (count?.role !== 'count' || count.value !== 1 || preposition?.role !== 'preposition' || preposition.text === 'of')
+		return false;
+	const previous = job.mentions.at(-1);
+	if (!previous?.requested || previous.sentence !== clause.sentence || isPriced(clause)) return false;
+	return (
+		!hasRole(previous.terms, 'preposition') &&
+		amountsOf(previous).some(({ role, value }) => role === 'count' && value > 1)
+	);
 };

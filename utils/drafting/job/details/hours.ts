@@ -81,3 +81,15 @@ export const applyHours: DetailRule = (job, clause) => {
 	const isSoldByTime = isPlainLabor(topic) || getSingleEntry(topic.match)?.unit === unit;
 	return (isSoldByTime || isDurationOf(job, topic, clause)) && appendClause(job, topic, clause);
 };
+
+/** "Eight hours, [to finish the back]", "three hours [sealing up the roofline]": what the hours are for. */
+export const applyPurpose: DetailRule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	if (!previous?.requested || !isTimed(previous) || !isOpen(clause) || clause.terms.some(isFigure)) return false;
+	const isAttached = clause.opener.every(({ text }) => text === ',');
+	const statesPurpose = isTask(clause) && /^(to|for)$|ing\b/.test(clause.terms[0]?.text ?? '');
+	if (!isAttached || !statesPurpose || (clause.opener.length > 0 && clause.terms[0]?.role === 'action')) return false;
+	previous.terms = [...previous.terms, ...clause.terms];
+	previous.end = clause.end;
+	return true;
+};

@@ -1,6 +1,6 @@
 import { isFull } from '../mention';
-import { applyAmount, applyBareAmount, inheritCount, inheritUnit } from './amounts';
-import { applyHours } from './hours';
+import { applyAmount, applyBareAmount, inheritCount, inheritPricedCount, inheritUnit, skipAllocation } from './amounts';
+import { applyHours, applyPurpose } from './hours';
 import { applyInclusion, applyLaborPrice, applyPrice } from './prices';
 import { applySecondObject, applyToBoth, applyVariant } from './subjects';
 import type { DetailRule } from './topic';
@@ -9,12 +9,15 @@ import { applyVerb, inheritVerb } from './verbs';
 const RULES = [
 	applyInclusion,
 	applyToBoth,
+	skipAllocation,
 	inheritCount,
+	inheritPricedCount,
 	inheritVerb,
 	applySecondObject,
 	inheritUnit,
 	applyBareAmount,
 	applyHours,
+	applyPurpose,
 	applyLaborPrice,
 	applyPrice,
 	applyVariant,

@@ -1,6 +1,6 @@
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { getSubject } from '../../book/subject';
-import { getRatio } from '../../quantity';
+import { getRatio, isBareAmount } from '../../quantity';
 import { restated } from '../corrections';
 import {
 	amountsOf,
@@ -31,7 +31,8 @@ export const applyInclusion: DetailRule = (job, clause) => {
 
 /** "Build pergola, [$3,400 labor]". */
 export const applyLaborPrice: DetailRule = (job, clause) => {
-	if (!hasRole(clause.terms, 'price') || !isPlainLabor(clause) || isTimed(clause)) return false;
+	if (!pricesOf(clause).some((price) => !isBareAmount(price, clause)) || !isPlainLabor(clause) || isTimed(clause))
+		return false;
 	const topic = findTopic(job, clause);
 	if (!topic || !isOpen(topic) || !isTask(topic) || topic.sentence !== clause.sentence) return false;
 	const priceTerms = clause.terms.filter(({ role }) => role !== 'labor');

@@ -45,6 +45,12 @@ export const findTopic = (job: Job, clause: Mention): Mention | undefined => {
 	const isInNewSentence = latest.sentence === clause.sentence && request?.sentence !== latest.sentence;
 	if (hasOwnSubject && isInNewSentence && (namesGoods(latest) || earlier[0]?.sentence !== latest.sentence))
 		return latest;
+	// "The island is a different color, so [add 150]" is about the island.
+	const opensStatement =
+		latest.terms[0]?.role === 'the' && hasRole(latest.terms, 'link') && !hasRole(latest.terms, 'existing', 'person');
+	const isOwnStatement =
+		opensStatement && hasRole(latest.opener.slice(-1), 'and', 'stop') && latest.sentence === clause.sentence;
+	if (isOwnStatement && isPriced(clause) && !(request && isOpen(request))) return latest;
 	if (request && isOpen(request) && request.sentence >= latest.sentence - 1) return request;
 	if (request?.sentence === latest.sentence && isDescription) return request;
 

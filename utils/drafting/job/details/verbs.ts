@@ -110,6 +110,8 @@ export const applyVerb: DetailRule = (job, clause) => {
 		if (!isTimed(clause)) clause.match = installation;
 		return false;
 	}
-	const addsNothing = actions.length === 0 || (actions.every(isInstalling) && hasRole(clause.terms, 'pronoun'));
+	const addsNothing =
+		actions.length === 0 ||
+		(actions.every(isInstalling) && clause.terms.some(({ role, text }) => role === 'pronoun' || text === 'installed'));
 	return addsNothing && !hasOwnCost && !isInBook(clause);
 };

@@ -1,0 +1,55 @@
+import { readNounPhrase } from './figureRoles/context';
+import { isFigure, isNoun, isPlural, type Figure, type Term } from './terms';
+
+/** The last word of a spelled number and any unit after it, with the "and" before it. */
+const TAIL =
+	/ (?:and )?((?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|twenty)(?: [a-z]+s)?)$/;
+const MAX_TAIL_VALUE = 20;
+const NOUN_PHRASE_LENGTH = 5;
+
+/** The value of the count that may end `figure`. Prices that end in 5 or 9 are too common to split. */
+const getTailValue = ({ value, asCents, text }: Figure): number | null => {
+	if (asCents !== null) return value % 100 > MAX_TAIL_VALUE && ![0, 5, 9].includes(value % 10) ? value % 10 : null;
+	const tailValue = value % 100;
+	return /hundred|thousand/.test(text) && tailValue > 0 && tailValue <= MAX_TAIL_VALUE ? tailValue : null;
+};
+
+/** True when the end of `figure` counts the goods in `following`. */
+const countsFollowingGoods = (figure: Figure, tailValue: number, following: readonly Term[]): boolean => {
+	if (figure.role === 'measure') return following[0]?.text === 'of' && !figure.unit?.endsWith('ft');
+	const phrase = readNounPhrase(following);
+	const isSubject = following[phrase.length]?.role === 'link';
+	return figure.role === 'bare' && !isSubject && (tailValue === 1 ? phrase.length > 0 : phrase.some(isPlural));
+};
+
+/** Splits a spoken price from the count that follows it: "three hundred and two wax rings", "five fifty four columns". */
+export const splitRunOnNumbers = (terms: readonly Term[]): Term[] =>
+	terms.flatMap((term, index) => {
+		if (!isFigure(term) || !Number.isInteger(term.value)) return term;
+		const [tail, tailText] = TAIL.exec(term.text) ?? [];
+		const tailValue = getTailValue(term);
+		if (!tail || !tailText || tailValue === null) return term;
+
+		const previous = terms[terms[index - 1]?.role === 'filler' ? index - 2 : index - 1];
+		const canBePrice =
+			previous?.role === 'link' ||
+			/^(for|at)$/.test(previous?.text ?? '') ||
+			(isNoun(previous) && (term.asCents !== null || term.value > 200));
+		if (!canBePrice || !countsFollowingGoods(term, tailValue, terms.slice(index + 1, index + 1 + NOUN_PHRASE_LENGTH)))
+			return term;
+
+		const value = term.value - tailValue;
+		return [
+			{
+				...term,
+				role: 'bare',
+				key: '',
+				unit: null,
+				text: term.text.slice(0, -tail.length),
+				end: term.end - tail.length,
+				value,
+				asCents: term.asCents === null ? null : value / 100,
+			},
+			{ ...term, text: tailText, start: term.end - tailText.length, value: tailValue, asCents: null },
+		];
+	});
