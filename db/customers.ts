@@ -1,3 +1,4 @@
+import { and } from 'drizzle-orm';
 import { eq, sql } from 'drizzle-orm/sql';
 import { contactSchema, type Contact, type Customer, type CustomerChoice } from '@/types/customer';
 import type { DocumentFacts } from '@/types/document';
@@ -28,15 +29,19 @@ export const removeCustomer = async (tx: Tx, id: string): Promise<void> => {
 	await tx.sql.delete(customers).where(eq(customers.id, id));
 };
 
-/** A bare name that is exactly one saved customer's means that customer. */
-const savedCustomerFor = async (tx: Tx, { id, name, ...details }: CustomerChoice): Promise<Customer | null> => {
-	if (id) return readCustomer(tx, id);
-	if (Object.values(details).some(Boolean)) return null;
-	const [only = null, another] = await tx.sql
+/** Without an ID, returns the only saved customer who has the name and every detail that was entered. */
+const findSavedCustomer = async (tx: Tx, choice: CustomerChoice): Promise<Customer | null> => {
+	if (choice.id) return readCustomer(tx, choice.id);
+
+	const conditions = contactSchema
+		.keyof()
+		.options.filter((field) => choice[field] !== '')
+		.map((field) => sql`${customers[field]} = ${choice[field]} collate nocase`);
+	const [match = null, secondMatch] = await tx.sql
 		.select()
 		.from(customers)
-		.where(sql`${customers.name} = ${name} collate nocase`);
-	return another ? null : only;
+		.where(and(...conditions));
+	return secondMatch ? null : match;
 };
 
 /** Saves the customer if they are new, and gives what a document keeps of them. */
@@ -46,7 +51,7 @@ export const customerFacts = async (
 ): Promise<Pick<DocumentFacts, 'customerId' | 'customerSnapshot'>> => {
 	const name = choice?.name.trim();
 	if (!choice || !name) return { customerId: null, customerSnapshot: null };
-	const customer = (await savedCustomerFor(tx, { ...choice, name })) ?? { ...choice, name };
+	const customer = (await findSavedCustomer(tx, { ...choice, name })) ?? { ...choice, name };
 	const customerSnapshot = contactSchema.parse(customer);
 	const [customerId = null] = customer.id ? [customer.id] : await addCustomers(tx, [customerSnapshot]);
 	return { customerId, customerSnapshot };

@@ -2,6 +2,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { sql } from 'drizzle-orm/sql';
 import { chunksOf } from '@/utils/lists';
 import { ROWS_PER_INSERT } from './bulk';
+import { saveRegionCurrency } from './profile';
 import type { customers, priceItems } from './schema';
 import type { Tx } from './transaction';
 
@@ -12,6 +13,7 @@ export const importRows = async (
 	rows: readonly object[],
 	onProgress: (share: number) => void,
 ): Promise<void> => {
+	if (table === priceItems) await saveRegionCurrency(tx);
 	const chunks = chunksOf(rows, ROWS_PER_INSERT);
 	const fields = ['updatedAt', ...Object.keys(rows[0] ?? {})].filter((field) => field !== 'id' && field in table);
 	const set = Object.fromEntries(fields.map((field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]));

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 import type { PriceItem, PriceItemFields } from '@/types/priceItem';
 import { insertRows } from './bulk';
+import { saveRegionCurrency } from './profile';
 import { priceItems } from './schema';
 import type { Tx } from './transaction';
 
@@ -15,6 +16,7 @@ export const readPriceItem = async (tx: Tx, id: string): Promise<PriceItem | nul
 export const addPriceItems = async (tx: Tx, items: readonly PriceItemFields[]): Promise<string[]> => {
 	const rows = items.map((item) => ({ ...item, id: tx.newId(), updatedAt: tx.now }));
 	await insertRows(tx, priceItems, rows);
+	if (rows.length > 0) await saveRegionCurrency(tx);
 	return rows.map(({ id }) => id);
 };
 

@@ -23,8 +23,10 @@ export const readLastNumber = async (tx: Tx, type: DocumentType, prefix: string)
 
 export const readProfile = async (tx: Tx): Promise<BusinessProfile> => {
 	const rows = await tx.sql.select().from(profile).where(ne(profile.id, LOGO));
-	const set = Object.fromEntries(rows.map(({ id, json }) => [id, JSON.parse(json)]));
-	const details: BusinessProfile = { ...blankProfile(tx.localCurrency), ...set };
+	const { regionCurrency = tx.localCurrency, ...savedDetails } = Object.fromEntries(
+		rows.map(({ id, json }) => [id, JSON.parse(json)]),
+	);
+	const details: BusinessProfile = { ...blankProfile(regionCurrency), ...savedDetails };
 	for (const type of TYPES) {
 		const { prefix, next } = NUMBERING[type];
 		details[next] = Math.max(details[next], (await readLastNumber(tx, type, details[prefix])) + 1);
@@ -35,6 +37,17 @@ export const readProfile = async (tx: Tx): Promise<BusinessProfile> => {
 const setDetail = async (tx: Tx, id: string, value: unknown): Promise<void> => {
 	const json = JSON.stringify(value);
 	await tx.sql.insert(profile).values({ id, json }).onConflictDoUpdate({ target: profile.id, set: { json } });
+};
+
+/**
+ * Stores the region's currency with the first amount, so that a later region change cannot relabel saved prices.
+ * It is a separate row from `currency`, so a merge never replaces a chosen currency with a default.
+ */
+export const saveRegionCurrency = async (tx: Tx): Promise<void> => {
+	await tx.sql
+		.insert(profile)
+		.values({ id: 'regionCurrency', json: JSON.stringify(tx.localCurrency) })
+		.onConflictDoNothing();
 };
 
 /** Stores only the details that differ. */

@@ -1,8 +1,10 @@
 import { hasRoomForDocument, startDocument } from '@/db/documents/create';
 import { appendJob } from '@/db/documents/lines';
-import { capturedJob, NEW_JOB } from '@/store/capture';
+import { readDocument } from '@/db/documents/read';
+import { capturedJob, NEW_JOB, type CapturedJob } from '@/store/capture';
 import { prompt, type Question } from '@/store/prompts';
 import type { Outcome } from '@/types/basics';
+import { NO_CONTACT } from '@/types/customer';
 import { LIMITS } from '@/types/limits';
 import { applyChange } from './change';
 import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
@@ -37,6 +39,17 @@ const mayProceed = async (runtime: Runtime, key: string, way: DraftWay): Promise
 	return capturedJob(key).recordings.length === 0 || prompt('question', UNHEARD_RECORDING);
 };
 
+/** Returns the text to draft and the customer to redact. For an existing document, the customer is its snapshot. */
+export const readDraftInput = async ({ db }: Runtime, key: string): Promise<Pick<CapturedJob, 'text' | 'customer'>> => {
+	const { text, customer } = capturedJob(key);
+	const document = key === NEW_JOB ? null : await db.read((tx) => readDocument(tx, key));
+	if (!document) return { text, customer };
+
+	const contact = document.customerSnapshot ?? NO_CONTACT;
+	const address = [contact.address, document.jobAddress].filter(Boolean).join(', ');
+	return { text, customer: { ...contact, address, id: document.customerId } };
+};
+
 /** Turns the captured job into a document, or into more lines of one, and gives its ID. Short of that, the job is kept. */
 export const finishJob = async (
 	runtime: Runtime,
@@ -50,7 +63,7 @@ export const finishJob = async (
 	if (way !== 'manual' && jobText === '') return { ok: false, reason: 'no_text' };
 	if (jobText.length > LIMITS.longTextChars) return { ok: false, reason: 'too_long' };
 
-	const drafted = await DRAFTERS[way](runtime, { text, customer }, signal);
+	const drafted = await DRAFTERS[way](runtime, await readDraftInput(runtime, key), signal);
 	if (signal?.aborted) return STOPPED;
 	if (!drafted.ok) {
 		if (drafted.reason !== 'quota') return drafted;

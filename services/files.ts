@@ -24,7 +24,7 @@ export interface Printer {
 export interface ShareSheet {
 	/** The system does not say whether anything was sent. */
 	shareFile(file: LocalFile): Promise<void>;
-	/** False when the system says that the user backed out. */
-	shareText(text: string): Promise<boolean>;
+	/** Android does not report whether the text was shared, so there the result is always `unknown`. */
+	shareText(text: string): Promise<'shared' | 'dismissed' | 'unknown'>;
 	copyText(text: string): Promise<void>;
 }

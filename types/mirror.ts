@@ -14,7 +14,9 @@ import {
 import { priceItemSchema } from './priceItem';
 import { businessProfileSchema, logoSchema } from './profile';
 
-const profileDetailsSchema = businessProfileSchema.extend({ logo: logoSchema.nullable() }).partial();
+const profileDetailsSchema = businessProfileSchema
+	.extend({ logo: logoSchema.nullable(), regionCurrency: businessProfileSchema.shape.currency })
+	.partial();
 
 /** What travels of each table. A change here is a new `FORMAT_VERSION`. Parents come before their parts. */
 export const ROW_SCHEMAS = {

@@ -1,6 +1,7 @@
 import type { BookItem } from '@/types/api';
 import type { PriceItem, PriceItemFields } from '@/types/priceItem';
 import { toUnits } from './money';
+import { readUnit } from './text/units';
 
 /** The drafter and the backend count in whole currency units. */
 export const withWirePrice = (item: PriceItem): PriceItem & BookItem => ({
@@ -13,3 +14,6 @@ export const STARTER_ITEMS = {
 	serviceCall: { name: 'Service call', kind: 'fee', unit: '', aliases: ['trip charge', 'call out'] },
 	hourlyRate: { name: 'Labor', kind: 'labor', unit: 'hr', aliases: ['hourly rate'] },
 } satisfies Record<string, Omit<PriceItemFields, 'unitPriceCents'>>;
+
+/** Compares units by meaning: "hours" equals "hr", and a blank unit equals "each". */
+export const isSameUnit = (first: string, second: string): boolean => readUnit(first) === readUnit(second);

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SearchBox, Sheet, Text } from '@/components/ui';
+import { SearchBox, Text } from '@/components/ui';
 import type { Customer } from '@/types/customer';
 import type { Directory } from '@/utils/search';
 import { CustomerMatches } from './CustomerMatches';
@@ -10,20 +10,19 @@ const SHOWN = 30;
 interface CustomerChooserProps {
 	customers: Directory<Customer>;
 	onPick(customer: Customer): void;
-	onClose(): void;
 }
 
-export const CustomerChooser = ({ customers, onPick, onClose }: CustomerChooserProps): ReactNode => {
+export const CustomerChooser = ({ customers, onPick }: CustomerChooserProps): ReactNode => {
 	const [search, setSearch] = useState('');
 	const found = customers.find(search);
 	return (
-		<Sheet title='Choose a customer' onClose={onClose}>
+		<>
 			<SearchBox label='Search customers' value={search} onChange={setSearch} />
 			<View className='min-h-44'>
 				<CustomerMatches customers={found.slice(0, SHOWN)} onPick={onPick} />
 				{found.length === 0 && <Text look='caption'>No customer matches. Close this and type the new name.</Text>}
 			</View>
 			{found.length > SHOWN && <Text look='caption'>Search to find the other {found.length - SHOWN}.</Text>}
-		</Sheet>
+		</>
 	);
 };

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Input, Section, Split, Wrap } from '@/components/ui';
+import { Button, Card, Input, Section, Sheet, Split, Wrap } from '@/components/ui';
 import { useCustomers } from '@/hooks/customers/useCustomers';
 import { NO_CONTACT, type CustomerChoice } from '@/types/customer';
 import { LIMITS } from '@/types/limits';
@@ -78,7 +78,11 @@ export const CustomerSection = ({ value, onChange, correctableId }: CustomerSect
 					<CustomerMatches customers={matches} onPick={choose} />
 				</Card>
 			)}
-			{sheet === 'chooser' && customers && <CustomerChooser customers={customers} onPick={choose} onClose={close} />}
+			{sheet === 'chooser' && customers && (
+				<Sheet title='Choose a customer' onClose={close}>
+					<CustomerChooser customers={customers} onPick={choose} />
+				</Sheet>
+			)}
 			{sheet === 'details' && (
 				<ContactSheet customer={choice} onSave={(contact) => choose({ ...choice, ...contact })} onClose={close} />
 			)}

@@ -5,8 +5,9 @@ import { z } from 'zod';
 import { CustomerSection } from '@/components/Customers/CustomerSection';
 import { DateField, FormSheet } from '@/components/ui';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
-import { calendarDateSchema, idSchema } from '@/types/basics';
+import { calendarDateSchema, idSchema, type CalendarDate } from '@/types/basics';
 import { contactSchema } from '@/types/customer';
+import { daysBetween, plusDays } from '@/utils/dates';
 import type { EditorSheetProps } from './sheetTypes';
 
 const detailsSchema = z.object({
@@ -29,6 +30,18 @@ export const DetailsSheet = ({ document, onClose }: EditorSheetProps): ReactNode
 		},
 	});
 	const { control } = form;
+	const isInvoice = document.type === 'invoice';
+	const endDateField = isInvoice ? 'dueDate' : 'validUntil';
+
+	// The end date follows the issue date, which keeps the number of days between them.
+	const shiftEndDate = (newIssueDate: CalendarDate, oldIssueDate: CalendarDate): void => {
+		const endDate = form.getValues(endDateField);
+		if (endDate) form.setValue(endDateField, plusDays(endDate, daysBetween(oldIssueDate, newIssueDate)));
+	};
+
+	const clampIssueDate = (endDate: CalendarDate): void => {
+		if (endDate < form.getValues('issueDate')) form.setValue('issueDate', endDate);
+	};
 
 	return (
 		<FormSheet form={form} title='Customer and dates' onSave={changeDetails} onClose={onClose}>
@@ -39,12 +52,14 @@ export const DetailsSheet = ({ document, onClose }: EditorSheetProps): ReactNode
 					<CustomerSection value={field.value} onChange={field.onChange} correctableId={customerId} />
 				)}
 			/>
-			<DateField control={control} name='issueDate' label='Issue date' />
-			{document.type === 'invoice' ? (
-				<DateField control={control} name='dueDate' label='Due date' />
-			) : (
-				<DateField optional control={control} name='validUntil' label='Valid until' />
-			)}
+			<DateField control={control} name='issueDate' label='Issue date' onDateChange={shiftEndDate} />
+			<DateField
+				control={control}
+				name={endDateField}
+				label={isInvoice ? 'Due date' : 'Valid until'}
+				optional={!isInvoice}
+				onDateChange={clampIssueDate}
+			/>
 		</FormSheet>
 	);
 };

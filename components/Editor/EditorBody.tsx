@@ -80,7 +80,7 @@ export const EditorBody = memo(function EditorBody(props: EditorSectionProps): R
 							variant='outline'
 							icon='mic-outline'
 							label='Say more lines'
-							onPress={() => router.push(`/capture?into=${document.id}`)}
+							onPress={() => router.navigate(`/capture?into=${document.id}`)}
 						/>
 					)}
 					<PaymentList document={document} />

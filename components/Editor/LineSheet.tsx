@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ChoicesField, Field, FormSheet, MoneyField, NumberField, Toggle, ToggleField, Wrap } from '@/components/ui';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
 import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
@@ -12,6 +12,7 @@ import type { PriceItem } from '@/types/priceItem';
 import { KIND_LABELS } from '@/utils/documents/labels';
 import { applyPriceItem, editedLine, type NewLine } from '@/utils/documents/lines';
 import { lineCents } from '@/utils/money';
+import { isSameUnit } from '@/utils/priceBook';
 import { dotted } from '@/utils/wording';
 import { createAmountSchema, createLineSchema, type LineFormValues } from './lineForm';
 import { LineOrder } from './LineOrder';
@@ -34,7 +35,6 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 	// Holds the price source, which selecting a price book item replaces.
 	const [sourceLine, setSourceLine] = useState(initialLine);
 	const [isSaving, setIsSaving] = useState(false);
-	const bookItem = book?.all.find(({ id }) => id === sourceLine.priceItemId);
 
 	const initialCents = initialLine.unitPriceCents;
 	const schemas = useMemo(
@@ -57,10 +57,11 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 		},
 	});
 	const { control } = form;
-	const [kind, description, qty, unitPriceCents, taxable] = useWatch({
+	const [kind, description, qty, unit, unitPriceCents, taxable] = useWatch({
 		control,
-		name: ['kind', 'description', 'qty', 'unitPriceCents', 'taxable'],
+		name: ['kind', 'description', 'qty', 'unit', 'unitPriceCents', 'taxable'],
 	});
+	const bookItem = book?.all.find((item) => item.id === sourceLine.priceItemId && isSameUnit(item.unit, unit));
 	const amount = schemas.amount.safeParse({ qty, unitPriceCents }).data;
 	const lineTotal = amount && amount.unitPriceCents !== null && format.money(lineCents(amount), document.currency);
 
@@ -69,6 +70,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 		const itemValues = {
 			kind: item.kind,
 			description: item.name,
+			qty: unit === '' || isSameUnit(unit, item.unit) ? qty : '1',
 			unit: item.unit,
 			unitPriceCents: format.typedMoney(item.unitPriceCents),
 		};
@@ -79,6 +81,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 	const submitLine = async ({ updatesBook, ...values }: LineFormValues): Promise<boolean> => {
 		const line = editedLine(sourceLine, { ...values, taxable: values.taxable ?? taxableKinds[values.kind] });
 		const bookUpdate = bookItem ? 'remember' : 'add';
+		Keyboard.dismiss();
 		setIsSaving(true);
 		const isSaved = await saveLine({ lineId, line, book: updatesBook ? bookUpdate : undefined });
 		if (!isSaved) setIsSaving(false);

@@ -30,11 +30,18 @@ export const useEditorActions = ({ document, onOpenSheet }: EditorSectionProps):
 
 	// Drafted lines are approved before navigating, so the approval prompt never appears in the customer's hands.
 	const openAfterApproval = async (rule: DocumentAction, route: 'sign' | 'reminder'): Promise<void> => {
-		if (await changes.clearFor(rule)) router.push(`/document/${document.id}/${route}`);
+		if (await changes.clearFor(rule)) router.navigate(`/document/${document.id}/${route}`);
+	};
+
+	const confirmAndMarkUnpaid = async (): Promise<void> => {
+		const message = 'The last payment on it is removed.';
+		if (await ask({ title: `Mark ${document.number} unpaid?`, message, yes: 'Mark unpaid', destructive: true }))
+			await changes.markUnpaid();
 	};
 
 	const confirmAndVoid = async (): Promise<void> => {
-		const message = 'It keeps its number, and leaves your totals and notifications.';
+		const message =
+			'It keeps its number, and leaves your totals and notifications. Money already received still counts as collected.';
 		if (await ask({ title: `Void ${document.number}?`, message, yes: 'Void', destructive: true }))
 			await changes.setVoided(true);
 	};
@@ -79,7 +86,7 @@ export const useEditorActions = ({ document, onOpenSheet }: EditorSectionProps):
 			icon: 'chatbubble-outline',
 			onPress: () => openAfterApproval('remind', 'reminder'),
 		},
-		{ rule: 'unpay', label: 'Mark unpaid', icon: 'arrow-undo-outline', onPress: changes.markUnpaid },
+		{ rule: 'unpay', label: 'Mark unpaid', icon: 'arrow-undo-outline', onPress: confirmAndMarkUnpaid },
 		{ rule: 'unvoid', label: 'Undo void', icon: 'arrow-undo-outline', onPress: () => changes.setVoided(false) },
 		{ label: 'Duplicate', icon: 'copy-outline', onPress: changes.duplicate },
 		{

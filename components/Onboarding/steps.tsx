@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { RestoreOffer } from '@/components/Mirror/RestoreOffer';
-import { StarterFields, useStartersForm } from '@/components/PriceBook/StarterFields';
+import { StarterFields, type StartersForm } from '@/components/PriceBook/StarterFields';
 import { BusinessFields, useBusinessForm } from '@/components/Profile/BusinessFields';
 import { DefaultsFields, useDefaultsForm } from '@/components/Profile/DefaultsFields';
 import { usePriceBookChanges } from '@/hooks/priceBook/usePriceBookChanges';
@@ -35,8 +35,7 @@ export const DefaultsStep = (props: StepProps): ReactNode => {
 	);
 };
 
-export const PricesStep = (props: StepProps): ReactNode => {
-	const form = useStartersForm();
+export const PricesStep = ({ form, ...props }: StepProps & { form: StartersForm }): ReactNode => {
 	const priceBook = usePriceBookChanges();
 
 	const savePrices = async (): Promise<boolean> => {

@@ -64,7 +64,7 @@ export const Preview = ({ document }: DocumentProps): ReactNode => {
 							icon='add-circle-outline'
 							label='Add business details'
 							className='-mx-2'
-							onPress={() => router.push('/profile/business')}
+							onPress={() => router.navigate('/profile/business')}
 						/>
 					)}
 				</Split>

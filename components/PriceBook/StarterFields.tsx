@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import type { PriceItemFields } from '@/types/priceItem';
 import { startersFormSchema, type TypedStarters } from './priceForms';
 
-type StartersForm = UseFormReturn<TypedStarters, unknown, { items: PriceItemFields[] }>;
+export type StartersForm = UseFormReturn<TypedStarters, unknown, { items: PriceItemFields[] }>;
 
 export const useStartersForm = (): StartersForm =>
 	useForm({

@@ -15,11 +15,18 @@ import { dueOrPaidLabel, NO_CUSTOMER } from '@/utils/documents/labels';
 import { dotted } from '@/utils/wording';
 import { ReminderSource } from './ReminderSource';
 
+const LOG_QUESTION = {
+	title: 'Did you send it?',
+	message: 'Sent reminders are listed on the invoice.',
+	yes: 'Yes, log it',
+	no: 'Not yet',
+};
+
 export const Reminder = ({ document }: DocumentProps): ReactNode => {
 	const generated = useWrittenReminder(document);
 	const { logReminder } = useDocumentChanges(document.id);
 	const { shareSheet } = useServices();
-	const { toast } = usePrompts();
+	const { ask, toast } = usePrompts();
 	const { money } = useFormat();
 	const today = useToday();
 	const [editedText, setEditedText] = useState<string | null>(null);
@@ -33,8 +40,9 @@ export const Reminder = ({ document }: DocumentProps): ReactNode => {
 		isLogged || logReminder({ text, aiWritten: generated?.fallback === null });
 
 	const shareReminder = async (): Promise<void> => {
-		if (!(await shareSheet.shareText(text))) return;
-		if (await logOnce()) toast('Reminder logged');
+		const result = await shareSheet.shareText(text);
+		const isSent = result === 'unknown' ? await ask(LOG_QUESTION) : result === 'shared';
+		if (isSent && (await logOnce())) toast('Reminder logged');
 	};
 
 	const copyReminder = async (): Promise<void> => {

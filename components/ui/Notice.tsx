@@ -1,6 +1,7 @@
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Wrap } from './Split';
@@ -28,17 +29,20 @@ interface NoticeProps {
 }
 
 /** Something that the user should know, with what they can do about it. */
-export const Notice = ({ title, message, tone = 'link', icon = ICONS[tone], actions = [] }: NoticeProps): ReactNode => (
-	<View role={tone === 'danger' ? 'alert' : 'status'} aria-live='polite' className={notice({ tone })}>
-		<Icon name={icon} tone={tone} />
-		<View className='flex-1'>
-			<Text look='strong'>{title}</Text>
-			{!!message && <Text look='caption'>{message}</Text>}
-			{actions.some(Boolean) && (
-				<Wrap className='-mb-2 -ml-2 gap-y-0'>
-					{actions.map((action) => action && <Button key={action.label} variant='link' {...action} />)}
-				</Wrap>
-			)}
+export const Notice = ({ title, message, tone = 'link', icon = ICONS[tone], actions = [] }: NoticeProps): ReactNode => {
+	useAnnouncement(tone === 'danger' || tone === 'warning' ? title : undefined);
+	return (
+		<View role={tone === 'danger' ? 'alert' : 'status'} className={notice({ tone })}>
+			<Icon name={icon} tone={tone} />
+			<View className='flex-1'>
+				<Text look='strong'>{title}</Text>
+				{!!message && <Text look='caption'>{message}</Text>}
+				{actions.some(Boolean) && (
+					<Wrap className='-mb-2 -ml-2 gap-y-0'>
+						{actions.map((action) => action && <Button key={action.label} variant='link' {...action} />)}
+					</Wrap>
+				)}
+			</View>
 		</View>
-	</View>
-);
+	);
+};

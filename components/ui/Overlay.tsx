@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable } from 'react-native';
+import { Keyboard, Pressable } from 'react-native';
 import { create } from 'zustand';
+import { addBackListener } from './backButton';
 import { cn } from './cn';
 import { Layer } from './Layer';
 
@@ -17,7 +18,10 @@ interface OverlayProps {
 
 const useOverlays = create<Record<string, OverlayProps & { shown: boolean }>>(() => ({}));
 
-/** Draws its children over the whole app, for as long as the screen that it belongs to is in front. */
+/**
+ * Renders `children` above the whole app while the owning screen is focused.
+ * New props reach the children one commit late, so a text input's state must be held inside the overlay.
+ */
 export const Overlay = (props: OverlayProps): ReactNode => {
 	const id = useId();
 	const shown = useIsFocused() && !props.isHidden;
@@ -31,20 +35,6 @@ export const Overlay = (props: OverlayProps): ReactNode => {
 	return null;
 };
 
-/** Android's back key, and Escape in a browser. */
-const listenForBack = (goBack: () => unknown): (() => void) => {
-	if (Platform.OS !== 'web') {
-		const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-			goBack();
-			return true;
-		});
-		return () => listener.remove();
-	}
-	const onKey = ({ key }: KeyboardEvent): unknown => key === 'Escape' && goBack();
-	document.addEventListener('keyup', onKey);
-	return () => document.removeEventListener('keyup', onKey);
-};
-
 interface OverlayHostProps {
 	children: ReactNode;
 }
@@ -53,7 +43,7 @@ export const OverlayHost = ({ children }: OverlayHostProps): ReactNode => {
 	const overlays = useOverlays();
 	const top = Object.values(overlays).findLast(({ shown }) => shown);
 
-	useEffect(() => top && listenForBack(top.onClose), [top]);
+	useEffect(() => top && addBackListener(top.onClose), [top]);
 
 	return (
 		<>

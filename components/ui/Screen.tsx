@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/context/tokens';
+import { addBackListener } from './backButton';
 import { cn, COLUMN } from './cn';
 import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
@@ -26,35 +27,44 @@ interface ScreenProps {
 }
 
 /** A screen above the tabs: a centred header, its content, and its main action at the bottom. */
-export const Screen = ({ title, onBack = goBack, action, footer, fixed, children }: ScreenProps): ReactNode => (
-	<KeyboardFrame className='bg-page'>
-		<SafeAreaView edges={['top']}>
-			<View className={cn(COLUMN, 'min-h-14 flex-row items-center gap-1 px-2')}>
-				<View className='min-w-20 grow items-start'>
-					{onBack && (
-						<Tap className='flex-row items-center gap-0.5 rounded-lg pl-1 pr-2' onPress={onBack}>
-							<Icon name='chevron-back' size={22} />
-							<Text>Back</Text>
-						</Tap>
-					)}
+export const Screen = ({ title, onBack = goBack, action, footer, fixed, children }: ScreenProps): ReactNode => {
+	// The navigator handles the default. A custom `onBack` returns to an earlier step within this route.
+	const handlesBackButton = useIsFocused() && onBack !== null && onBack !== goBack;
+	const handleBackButton = useEffectEvent(() => onBack?.());
+	useEffect(() => {
+		if (handlesBackButton) return addBackListener(() => handleBackButton());
+	}, [handlesBackButton]);
+
+	return (
+		<KeyboardFrame className='bg-page'>
+			<SafeAreaView edges={['top']}>
+				<View className={cn(COLUMN, 'min-h-14 flex-row items-center gap-1 px-2')}>
+					<View className='min-w-20 grow items-start'>
+						{onBack && (
+							<Tap className='flex-row items-center gap-0.5 rounded-lg pl-1 pr-2' onPress={onBack}>
+								<Icon name='chevron-back' size={22} />
+								<Text>Back</Text>
+							</Tap>
+						)}
+					</View>
+					<Text role='heading' look='title' className='shrink text-center'>
+						{title}
+					</Text>
+					<View className='min-w-12 shrink-[999] grow basis-20 items-end'>{action}</View>
 				</View>
-				<Text role='heading' look='title' className='shrink text-center'>
-					{title}
-				</Text>
-				<View className='min-w-12 shrink-[999] grow basis-20 items-end'>{action}</View>
-			</View>
-		</SafeAreaView>
-		{fixed ? (
-			<View className='flex-1'>{children}</View>
-		) : (
-			<FormScrollView contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>{children}</FormScrollView>
-		)}
-		{footer ? (
-			<View style={SHADOWS.bar} className='bg-page'>
-				<Footer>{footer}</Footer>
-			</View>
-		) : (
-			<SafeAreaView edges={['bottom']} />
-		)}
-	</KeyboardFrame>
-);
+			</SafeAreaView>
+			{fixed ? (
+				<View className='flex-1'>{children}</View>
+			) : (
+				<FormScrollView contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>{children}</FormScrollView>
+			)}
+			{footer ? (
+				<View style={SHADOWS.bar} className='bg-page'>
+					<Footer>{footer}</Footer>
+				</View>
+			) : (
+				<SafeAreaView edges={['bottom']} />
+			)}
+		</KeyboardFrame>
+	);
+};

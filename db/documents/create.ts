@@ -1,3 +1,4 @@
+import { saveRegionCurrency } from '@/db/profile';
 import type { Tier } from '@/types/api';
 import type { CustomerChoice } from '@/types/customer';
 import type { DocumentType } from '@/types/document';
@@ -11,6 +12,7 @@ import { Refusal, type Tx } from '../transaction';
 import { insertLines, type DraftedJob } from './lines';
 import { takeNumber } from './numbers';
 import { documentFor, requireDocument } from './read';
+import { movePayments } from './remove';
 import { settleDocuments } from './settle';
 
 export const hasRoomForDocument = async (tx: Tx, tier: Tier): Promise<boolean> => {
@@ -27,6 +29,7 @@ const issue = async (
 	lines: readonly NewLine[],
 ): Promise<string> => {
 	if (!(await hasRoomForDocument(tx, tier))) throw new Refusal('document_limit');
+	await saveRegionCurrency(tx);
 	const profile = await readProfile(tx);
 	const id = tx.newId();
 	const number = await takeNumber(tx, facts.type, profile);
@@ -56,7 +59,17 @@ export const convertToInvoice = async (tx: Tx, tier: Tier, estimateId: string): 
 	const { invoice } = await requireDocument(tx, estimateId);
 	if (invoice) return invoice.id;
 	const estimate = await documentFor(tx, estimateId, 'convert');
-	return issue(tx, tier, { ...carriedOver(estimate), type: 'invoice', sourceEstimateId: estimateId }, estimate.lines);
+	const voidInvoices = await tx.sql
+		.select({ id: documents.id })
+		.from(documents)
+		.where(eq(documents.sourceEstimateId, estimateId));
+	const facts = { ...carriedOver(estimate), type: 'invoice', sourceEstimateId: estimateId } as const;
+	const invoiceId = await issue(tx, tier, facts, estimate.lines);
+
+	// Payments on a void invoice of the same estimate were for this job, so they count on its replacement.
+	for (const { id } of voidInvoices) await movePayments(tx, id, invoiceId);
+	if (voidInvoices.length > 0) await settleDocuments(tx, [estimateId]);
+	return invoiceId;
 };
 
 /** The same work again, with today's dates and the customer's details as they are now. */

@@ -3,6 +3,7 @@ import type { FullDocument, LineFields, LineItem } from '@/types/document';
 import { LIMITS } from '@/types/limits';
 import type { NewLine } from '@/utils/documents/lines';
 import { lineCents } from '@/utils/money';
+import { isSameUnit } from '@/utils/priceBook';
 import { insertRows } from '../bulk';
 import { addPriceItems, changePriceItem, readPriceItem } from '../priceItems';
 import { readProfile } from '../profile';
@@ -69,7 +70,7 @@ const withBookUpdated = async (tx: Tx, { line, book }: LineSave): Promise<LineFi
 	const { description: name, kind, unit, unitPriceCents, priceItemId } = line;
 	if (!book || unitPriceCents === null || unitPriceCents < 0) return line;
 	const item = book === 'remember' && priceItemId && (await readPriceItem(tx, priceItemId));
-	if (item) {
+	if (item && isSameUnit(item.unit, unit)) {
 		await changePriceItem(tx, item.id, { unitPriceCents });
 		return { ...line, priceSource: 'book', sourceText: item.name };
 	}

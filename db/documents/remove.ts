@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm/sql';
+import { readProfile } from '@/db/profile';
 import { documents, payments } from '../schema';
 import type { Tx } from '../transaction';
 import { readDocument, requireDocument } from './read';
@@ -22,5 +23,6 @@ export const discardIfEmpty = async (tx: Tx, id: string): Promise<void> => {
 	const document = await readDocument(tx, id);
 	if (!document) return;
 	const { lines, payments: received, jobText, notes, jobAddress } = document;
-	if ([lines, received, jobText, notes, jobAddress].every((part) => part.length === 0)) await removeDocument(tx, id);
+	const isEmpty = [lines, received, jobText, notes, jobAddress].every((part) => part.length === 0);
+	if (isEmpty && document.terms === (await readProfile(tx)).terms) await removeDocument(tx, id);
 };

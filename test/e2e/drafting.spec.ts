@@ -129,3 +129,33 @@ test('the job text survives a restart', async ({ app, page }) => {
 	await app.tap('New');
 	await expect(app.getField('Job description')).toHaveValue(JOB_TEXT);
 });
+
+test("more lines are redacted with the document's customer and job address", async ({ app }) => {
+	await app.launch();
+	await app.tap('New', 'Customer details');
+	await app.fill({ Name: 'Mark Stone', Address: '14 Larkspur Lane, Dripping Springs' });
+	await app.saveSheet();
+	await app.tap('Create manually');
+	await app.runEditorAction('Notes, terms and job address');
+	await app.fill({ 'Job address': '9 Wexford Court, Pflugerville' });
+	await app.saveSheet();
+	await app.tap('Say more lines');
+	await app.fill({ 'Job description': 'add a gate for mark 200, trip from larkspur to wexford in pflugerville 40' });
+	await app.tap('Draft with AI', 'Agree and send');
+	await expect(app.getTotal()).toBeVisible();
+
+	const [{ body }] = (await app.getDevState()).requests;
+	expect(body).toContain('gate');
+	expect(body).not.toMatch(/mark|larkspur|wexford|pflugerville/i);
+});
+
+test("a customer's New job does not take over another customer's unfinished job", async ({ app }) => {
+	await app.launch();
+	await app.createDocument('Estimate', undefined, 'Ann Lee');
+	await app.tap('Back', 'New');
+	await app.fill({ 'Customer name': 'Blue Door Cafe', 'Job description': JOB_TEXT });
+	await app.tap('Back');
+	await app.openTab('Customers');
+	await app.tap('Ann Lee', 'New job', 'Resume it');
+	await expect(app.getField('Customer name')).toHaveValue('Blue Door Cafe');
+});

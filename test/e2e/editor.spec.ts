@@ -142,3 +142,16 @@ test.describe('with two lines', () => {
 		await expect(app.getButton(/EST-0001/)).toBeVisible();
 	});
 });
+
+for (const [changedField, expectedButton] of [
+	['Issue date', 'Due date: March 15, 2020'],
+	['Due date', 'Issue date: March 1, 2020'],
+]) {
+	test(`changing the ${changedField} keeps the dates in order`, async ({ app }) => {
+		await app.launch();
+		await app.createDocument('Invoice', []);
+		await app.runEditorAction('Set due date');
+		await app.selectDate(changedField, '2020-03-01');
+		await expect(app.getButton(expectedButton)).toBeVisible();
+	});
+}

@@ -3,6 +3,7 @@ import type { CheckedLine } from '@/types/draft';
 import { LINE_KINDS } from '@/types/lineKind';
 import type { PriceItem } from '@/types/priceItem';
 import { toCents, toThreeDecimals } from '@/utils/money';
+import { isSameUnit } from '@/utils/priceBook';
 
 /** A line before the profile has said whether its kind is taxable. */
 export type NewLine = Omit<LineFields, 'taxable'> & { taxable?: boolean };
@@ -39,15 +40,20 @@ export const bookPrice = (item: PriceItem): PriceOrigin => ({
 	sourceText: item.name,
 });
 
-/** Replaces the line's kind, description, unit and price with those of `item`, and keeps its quantity. */
-export const applyPriceItem = (line: NewLine, item: PriceItem): NewLine => ({
-	...line,
-	...UNFLAGGED,
-	...bookPrice(item),
-	kind: item.kind,
-	description: item.name,
-	unit: item.unit,
-});
+/** Replaces the line's kind, description, unit and price with those of `item`. A new unit resets and flags the quantity. */
+export const applyPriceItem = (line: NewLine, item: PriceItem): NewLine => {
+	const pricedLine = {
+		...line,
+		...UNFLAGGED,
+		...bookPrice(item),
+		kind: item.kind,
+		description: item.name,
+		unit: item.unit,
+	};
+	return isSameUnit(line.unit, item.unit)
+		? pricedLine
+		: { ...pricedLine, qty: 1, flagged: true, flagReason: 'untraced_quantity' };
+};
 
 export const isCreditLine = ({ unitPriceCents }: NewLine): boolean => unitPriceCents !== null && unitPriceCents < 0;
 

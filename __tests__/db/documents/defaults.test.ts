@@ -1,10 +1,15 @@
 import { startDocument } from '@/db/documents/create';
-import { removeDocument } from '@/db/documents/remove';
-import { saveProfile } from '@/db/profile';
+import { changeDetails } from '@/db/documents/edit';
+import { saveLine } from '@/db/documents/lines';
+import { discardIfEmpty, removeDocument } from '@/db/documents/remove';
+import { addPriceItems, readPriceItem } from '@/db/priceItems';
+import { readProfile, saveProfile } from '@/db/profile';
+import { aLine } from '@/test/helpers/records';
 import { createTestRuntime } from '@/test/helpers/services';
 import { commitChange, createDocument, getDocument } from '@/test/helpers/storage';
 import { LINE_KINDS } from '@/types/lineKind';
 import { BLANK_LINE } from '@/utils/documents/lines';
+import { STARTER_ITEMS } from '@/utils/priceBook';
 
 let runtime;
 
@@ -58,4 +63,42 @@ test("a drafted line is taxable according to its kind's setting", async () => {
 		lines,
 	});
 	expect((await getDocument(runtime, id)).lines.map((line) => line.taxable)).toEqual([false, true, false]);
+});
+
+test.each([
+	['document', () => issueInvoice()],
+	['price', () => commitChange(runtime, addPriceItems, [{ ...STARTER_ITEMS.hourlyRate, unitPriceCents: 9500 }])],
+])('after the first %s, a region change leaves the currency unchanged', async (_, saveAmount) => {
+	await saveAmount();
+	Object.assign(runtime.services.device.region, { country: 'GB', currency: 'GBP' });
+	expect((await runtime.db.read(readProfile)).currency).toBe('USD');
+});
+
+test('entering the same customer twice saves one customer', async () => {
+	expect((await issueInvoice()).customerId).toBe((await issueInvoice()).customerId);
+});
+
+test('a document without lines is kept if its terms were edited', async () => {
+	const id = await commitChange(runtime, startDocument, 'pro', {
+		type: 'estimate',
+		customer: null,
+		jobText: '',
+		aiDrafted: false,
+		lines: [],
+	});
+	await commitChange(runtime, changeDetails, id, { terms: 'Half up front' });
+	await commitChange(runtime, discardIfEmpty, id);
+	expect((await getDocument(runtime, id)).terms).toBe('Half up front');
+});
+
+test.each([
+	['hours', 70_000],
+	['day', 9500],
+])('remembering 700.00 per %s leaves the hourly item at %i cents', async (unit, expectedCents) => {
+	const [priceItemId] = await commitChange(runtime, addPriceItems, [
+		{ ...STARTER_ITEMS.hourlyRate, unitPriceCents: 9500 },
+	]);
+	const line = aLine({ priceItemId, unit, unitPriceCents: 70_000 });
+	await commitChange(runtime, saveLine, (await issueInvoice()).id, { lineId: null, line, book: 'remember' });
+	expect((await commitChange(runtime, readPriceItem, priceItemId)).unitPriceCents).toBe(expectedCents);
 });

@@ -3,6 +3,7 @@ import { changeDetails } from '@/db/documents/edit';
 import { markPaid, markUnpaid, recordDeposit, recordPayment } from '@/db/documents/payments';
 import { documentFor } from '@/db/documents/read';
 import { removeDocument } from '@/db/documents/remove';
+import { setVoided } from '@/db/documents/status';
 import { createTestRuntime } from '@/test/helpers/services';
 import {
 	buildPayment,
@@ -94,4 +95,14 @@ describe('a deposit of 50.00 on an estimate of 150.00 plus 10% tax', () => {
 		await commitChange(runtime, removeDocument, estimateId);
 		expect((await getDocument(runtime, invoiceId)).balanceCents).toBe(11_500);
 	});
+});
+
+test('a payment on a void invoice counts on the next invoice of the same estimate', async () => {
+	const estimateId = await createAcceptedEstimate(runtime);
+	const voidedId = await commitChange(runtime, convertToInvoice, 'pro', estimateId);
+	await commitChange(runtime, recordPayment, voidedId, buildPayment(4000));
+	await commitChange(runtime, setVoided, voidedId, true);
+
+	const invoiceId = await commitChange(runtime, convertToInvoice, 'pro', estimateId);
+	expect((await getDocument(runtime, invoiceId)).balanceCents).toBe(11_000);
 });

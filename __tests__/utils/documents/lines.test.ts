@@ -1,5 +1,5 @@
 import { aLine } from '@/test/helpers/records';
-import { editedLine } from '@/utils/documents/lines';
+import { applyPriceItem, editedLine } from '@/utils/documents/lines';
 
 const BOOK_LINE = aLine({ priceSource: 'book', sourceText: 'Labor', unitPriceCents: 9500 });
 const AMBIGUOUS_LINE = aLine({
@@ -17,4 +17,12 @@ test.each([
 	['an offered reading is spoken', AMBIGUOUS_LINE, 1250, { priceSource: 'spoken', flagged: false }],
 ])('%s', (_, line, unitPriceCents, expected) => {
 	expect(editedLine(line, { ...line, unitPriceCents })).toMatchObject(expected);
+});
+
+test.each([
+	['square feet', { qty: 400, flagged: false }],
+	['room', { qty: 1, flagged: true }],
+])('applying an item priced per %s to a line of 400 sq ft gives %j', (unit, expected) => {
+	const item = { id: 'item', name: 'Paint walls', kind: 'labor', unit, unitPriceCents: 350 };
+	expect(applyPriceItem(aLine({ qty: 400, unit: 'sq ft' }), item)).toMatchObject(expected);
 });

@@ -1,10 +1,11 @@
 import { use, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { SchemeContext } from '@/context/scheme';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/app/useToday';
 import { usePalette } from '@/hooks/ui/usePalette';
+import type { CalendarDate } from '@/types/basics';
 import { longDate } from '@/utils/dates';
 import { IconButton } from '../Button';
 import { cn } from '../cn';
@@ -18,11 +19,13 @@ interface DateFieldProps<Typed extends FieldValues> extends Bound<Typed> {
 	label: string;
 	/** It may be left without a date. */
 	optional?: boolean;
+	onDateChange?(date: CalendarDate, previousDate: CalendarDate): void;
 }
 
 export const DateField = <Typed extends FieldValues>({
 	label,
 	optional,
+	onDateChange,
 	...bound
 }: DateFieldProps<Typed>): ReactNode => {
 	const { field, fieldState } = useController(bound);
@@ -31,6 +34,14 @@ export const DateField = <Typed extends FieldValues>({
 	const today = useToday();
 	const look = { scheme: use(SchemeContext), accent: usePalette().link };
 	const shown = field.value ? longDate(field.value) : 'None';
+
+	const handlePick = (date: CalendarDate | null): void => {
+		// The inline iOS calendar also reports each turn of its month and year wheels, so it stays open.
+		if (Platform.OS !== 'ios') setOpen(false);
+		if (!date) return;
+		onDateChange?.(date, field.value ?? date);
+		field.onChange(date);
+	};
 
 	return (
 		<Labelled label={label} error={fieldState.error?.message}>
@@ -50,17 +61,7 @@ export const DateField = <Typed extends FieldValues>({
 					<IconButton icon='close-circle' label={`Clear ${label}`} onPress={() => field.onChange(null)} />
 				)}
 			</View>
-			{open && (
-				<Calendar
-					{...look}
-					label={label}
-					value={field.value ?? today}
-					onPick={(date) => {
-						setOpen(false);
-						if (date) field.onChange(date);
-					}}
-				/>
-			)}
+			{open && <Calendar {...look} label={label} value={field.value ?? today} onPick={handlePick} />}
 		</Labelled>
 	);
 };

@@ -1,6 +1,7 @@
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { cn } from '../cn';
 import { Text } from '../Text';
 
@@ -26,20 +27,23 @@ export const Labelled = ({
 	error,
 	className,
 	children,
-}: LabelledProps & { children: ReactNode }): ReactNode => (
-	<View className={cn('max-w-full gap-1', className)}>
-		{!hideLabel && (
-			<Text aria-hidden look='caption'>
-				{label}
-			</Text>
-		)}
-		{children}
-		{error ? (
-			<Text role='alert' aria-live='polite' look='label' tone='danger'>
-				{error}
-			</Text>
-		) : (
-			!!hint && <Text look='caption'>{hint}</Text>
-		)}
-	</View>
-);
+}: LabelledProps & { children: ReactNode }): ReactNode => {
+	useAnnouncement(error && `${label}: ${error}`);
+	return (
+		<View className={cn('max-w-full gap-1', className)}>
+			{!hideLabel && (
+				<Text aria-hidden look='caption'>
+					{label}
+				</Text>
+			)}
+			{children}
+			{error ? (
+				<Text role='alert' look='label' tone='danger'>
+					{error}
+				</Text>
+			) : (
+				!!hint && <Text look='caption'>{hint}</Text>
+			)}
+		</View>
+	);
+};

@@ -35,7 +35,7 @@ export const browserShareSheet: ShareSheet = {
 	shareText: async (text) => {
 		addToLog('sharedTexts', text);
 		await shareSheet.copyText(text);
-		return true;
+		return 'shared';
 	},
 	copyText: shareSheet.copyText,
 };
