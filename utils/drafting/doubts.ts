@@ -1,5 +1,6 @@
-import { hasCurrency, hasRole, isFigure, isNaming, isPlural, roleTest } from '@/utils/text/terms';
-import { EACH } from '@/utils/text/units';
+import { hasCurrency, hasRole, isFigure, isNaming, isNoun, isPlural, roleTest } from '@/utils/text/terms';
+import { EACH, unitNamed } from '@/utils/text/units';
+import { getSingleEntry } from './book/match';
 import { getSubject } from './book/subject';
 import { amountsOf, isTask, isTimed, type Mention } from './job/mention';
 import type { Pricing } from './pricing';
@@ -28,13 +29,49 @@ const hasImplausiblePrice: Doubt = ({ match }, { amount, price, spoken: [value] 
 	return (amount?.value ?? 1) === 1 && value < MIN_BARE_PRICE && /^(\d|[a-z]+)$/.test(price.text);
 };
 
+/** "Lead test 1952", "five ballasts … $6 each": a spoken price far from the book's belongs to something else. */
+const contradictsBookPrice: Doubt = (mention, { amount, price, spoken: [value] }) => {
+	const entry = mention.match.full && !mention.match.byDefault ? getSingleEntry(mention.match) : null;
+	if (
+		!entry?.item.price ||
+		!price ||
+		!value ||
+		!getSubject(mention.terms).core.every(({ name, role }) => name ?? role !== 'thing')
+	)
+		return false;
+	if (isTask(mention) && entry.item.kind === 'material') return false;
+	const lumpCount = amount ? 1 : (amountsOf(mention)[0]?.value ?? (entry.unit === EACH ? 1 : NaN));
+	return (
+		getRatio(value, entry.item.price * lumpCount) > MAX_PRICE_RATIO &&
+		(amount !== null || !mention.terms.some((term) => isNoun(term) && isPlural(term)))
+	);
+};
+
+/** "Replaced five ballasts, twenty tubes at $6": two amounts and one unit price are two lines read as one. */
+const hasCompetingAmounts: Doubt = (mention, { amount, price }) => {
+	const [first] = amountsOf(mention);
+	return (
+		price !== null &&
+		amount !== null &&
+		first?.role === 'count' &&
+		first.value > 1 &&
+		first.start !== amount.start &&
+		first.unit !== null &&
+		!mention.terms.some(({ role, key }) => role === 'place' && key === first.unit)
+	);
+};
+
 /** "The system's 16 years old, 8,900", "Rosa was there from 9": a number in a remark, with no word that makes it a price. */
 const lacksPriceCue: Doubt = ({ terms, mood }, { price }) => {
-	if (!price || mood !== 'remark' || price.unit || hasCurrency(price)) return false;
+	if (!price || price.unit || hasCurrency(price)) return false;
 	const index = terms.indexOf(price);
 	const [lead, cue] = [terms.slice(0, index), terms[index - 1]];
 	const isIntroduced = isPriceCue(cue) || /^(for|to)$/.test(terms[index + 1]?.text ?? '') || cue?.text === 'for';
-	return !isIntroduced && hasRole(lead, 'talk', 'other', 'person') && !hasRole(lead, 'action', 'want');
+	if (cue?.role === 'preposition' && !/^(at|@|for|to|around|of)$/.test(cue.text) && lead.at(-2)?.role !== 'pronoun')
+		return !isIntroduced;
+	return (
+		mood === 'remark' && !isIntroduced && hasRole(lead, 'talk', 'other', 'person') && !hasRole(lead, 'action', 'want')
+	);
 };
 
 /** "The 50 receptacle is $24". */
@@ -68,11 +105,18 @@ const hasUnexplainedCount: Doubt = (mention, { amount, price }) =>
 			role === 'count' && value > 1 && !mention.terms.some((term) => term.key === unit && term.role === 'place'),
 	);
 
+/** "Dimmer 55 x 2" was read as a size that no item has. */
+const hasUnexplainedProduct: Doubt = ({ terms }, { amount, price }) => {
+	const last = terms.at(-1);
+	return !amount && !price && last?.role === 'size' && !last.name && /^\d+ x \d+$/.test(last.text);
+};
+
 /** "240 circuits", or a price run together with a count: "one fifty two cords". */
 const hasImplausibleCount: Doubt = (_, { amount, price, entry }) =>
-	amount?.role === 'count' &&
-	(amount.asCents !== null ||
-		(!price && entry?.unit === EACH && amount.value > MAX_PLAUSIBLE_COUNT && entry.item.price > MAX_BULK_PRICE));
+	amount !== null &&
+	!unitNamed(amount.unit) &&
+	((amount.role === 'count' && amount.asCents !== null) ||
+		(!price && entry !== null && amount.value > MAX_PLAUSIBLE_COUNT && entry.item.price > MAX_BULK_PRICE));
 
 /** "Wax rings", with no count. */
 const hasUncountedPlural: Doubt = ({ terms }, { amount, price, entry }) => {
@@ -97,6 +141,7 @@ const lacksRequest: Doubt = (mention, { price, entry }) => {
 		!price &&
 		entry?.item.kind === 'labor' &&
 		entry.unit === EACH &&
+		!(mention.terms[0]?.role === 'count' && hasRole(mention.terms, 'fault')) &&
 		!mention.match.full &&
 		!isTask(mention)
 	);
@@ -122,12 +167,15 @@ const hasUncountedPeriod: Doubt = ({ terms }, { amount, price }) =>
 const DOUBTS = [
 	hasNoSubject,
 	hasImplausiblePrice,
+	contradictsBookPrice,
+	hasCompetingAmounts,
 	lacksPriceCue,
 	countsSingularSubject,
 	hasImplausibleCount,
 	hasUnusedDuration,
 	hasUnusedCount,
 	hasUnexplainedCount,
+	hasUnexplainedProduct,
 	hasUncountedPlural,
 	isHypothetical,
 	lacksRequest,

@@ -12,7 +12,7 @@ export const MIN_BARE_PRICE = 5;
 export const MAX_BARE_COUNT = 30;
 
 /** "A tune-up on two units" is two tune-ups. */
-const GENERIC_COUNT_KEYS = keySet(['unit', 'system', 'visit']);
+const GENERIC_COUNT_KEYS = keySet(['unit', 'system', 'visit', 'apartment', 'house', 'condo', 'building', 'location']);
 
 export const getRatio = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other);
 
@@ -50,6 +50,20 @@ const countsWorkObjects = ({ terms, match }: Mention, amount: Figure): boolean =
 	);
 };
 
+/** "Flappers in all three toilets", "a flapper for each of the three toilets". */
+const countsRecipients = ({ terms }: Mention, amount: Figure): boolean => {
+	const lead = terms.slice(0, terms.indexOf(amount));
+	const { head } = getSubject(terms);
+	return (
+		hasRole(lead, 'each') ||
+		(head !== undefined &&
+			head === lead.at(-2) &&
+			isPlural(head) &&
+			/^(in|on|for)$/.test(lead.at(-1)?.text ?? '') &&
+			terms[lead.length + 1]?.role === 'thing')
+	);
+};
+
 /** The amount that a price is to be multiplied by. A count of something else ("a pump for two sinks") is not. */
 export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: string | null): Figure | undefined => {
 	const { core, head } = getSubject(mention.terms);
@@ -59,12 +73,14 @@ export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: st
 		unit === 'room' ||
 		GENERIC_COUNT_KEYS.has(amount.unit) ||
 		core.some(({ key }) => key === amount.unit) ||
-		countsWorkObjects(mention, amount);
+		countsWorkObjects(mention, amount) ||
+		countsRecipients(mention, amount);
 	const isItsSize = (amount: Figure): boolean =>
 		/^(gal|ton)$/.test(amount.unit ?? '') && !isPlural(amount) && WHOLE_THINGS.has(head?.key ?? '');
 	return (
 		amounts.find((amount) => amount.unit === unit && unit !== null) ??
 		amounts.find(({ role }) => role === 'duration' && unit !== EACH) ??
+		amounts.find((amount) => amounts[0]?.value === 1 && amount.role === 'count' && countsRecipients(mention, amount)) ??
 		amounts.find((amount) => (amount.role === 'count' || amount.role === 'bare') && countsIt(amount)) ??
 		amounts.find((amount) => amount.role !== 'count' && !isItsSize(amount))
 	);

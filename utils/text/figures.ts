@@ -23,12 +23,14 @@ const MAX_LUMBER_SIZE = 12;
 const ARTICLES = wordSet('a an');
 const BEFORE_UNIT = wordSet('a an of more extra additional solid good');
 const RANGE_WORDS = wordSet('to or -');
+const APPROXIMATIONS = wordSet('about around maybe like probably roughly');
 const GAUGE_JOINERS = wordSet('- + / slash over by');
 /** How far back "five dollars a window" looks for the windows. */
 const RECENT_TOKENS = 25;
 
 /** `2x4x8`, "twelve by sixteen". Not `3 x $12`, nor `2 x 20A`. */
 const readDimensions = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Found | null => {
+	if (first.money) return null;
 	const sides = [first.value];
 	let next = first.next;
 	while (textAt(tokens, next) === 'x' || textAt(tokens, next) === 'by') {
@@ -120,7 +122,15 @@ const withUnit = (tokens: readonly Token[], figure: Found): Found => {
 
 const readSaidNumber = (source: NumberedTokens, first: SaidNumber): Found => {
 	const { tokens, numbers } = source;
-	const upper = RANGE_WORDS.has(textAt(tokens, first.next)) ? numbers.get(first.next + 1) : undefined;
+	const follower = numbers.get(first.next + 1);
+	// "About 120, 130 feet".
+	const isLooseRange =
+		textAt(tokens, first.next) === ',' &&
+		APPROXIMATIONS.has(textAt(tokens, first.first - 1)) &&
+		follower !== undefined &&
+		follower.money === first.money &&
+		follower.value <= first.value * 1.5;
+	const upper = isLooseRange || RANGE_WORDS.has(textAt(tokens, first.next)) ? follower : undefined;
 	const isRange =
 		upper &&
 		upper.value > first.value &&
@@ -170,6 +180,9 @@ export const readFigure = (source: NumberedTokens, at: number): Found | null => 
 		);
 	const token = source.tokens[at];
 	if (token?.kind === 'digits') return { role: 'size', value: NaN, key: token.text, next: at + 1 };
+	const isCrewOf = /^(crew|team)$/.test(token?.text ?? '') && textAt(source.tokens, at + 1) === 'of';
+	const crewSize = isCrewOf ? source.numbers.get(at + 2) : undefined;
+	if (crewSize) return withUnit(source.tokens, { role: 'crew', value: crewSize.value, next: crewSize.next });
 	const crew = phraseAt(CREWS, source.tokens, at);
 	return crew ? { role: 'crew', value: crew.meaning, next: crew.next } : readUnnumbered(source, at);
 };

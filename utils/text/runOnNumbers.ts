@@ -1,5 +1,4 @@
-import { readNounPhrase } from './figureRoles/context';
-import { isFigure, isNoun, isPlural, type Figure, type Term } from './terms';
+import { isFigure, isNaming, isNoun, isPlural, type Figure, type Term } from './terms';
 
 /** The last word of a spelled number and any unit after it, with the "and" before it. */
 const TAIL =
@@ -17,7 +16,8 @@ const getTailValue = ({ value, asCents, text }: Figure): number | null => {
 /** True when the end of `figure` counts the goods in `following`. */
 const countsFollowingGoods = (figure: Figure, tailValue: number, following: readonly Term[]): boolean => {
 	if (figure.role === 'measure') return following[0]?.text === 'of' && !figure.unit?.endsWith('ft');
-	const phrase = readNounPhrase(following);
+	const end = following.findIndex((term, index) => !isNaming(term) || following.slice(0, index).some(isPlural));
+	const phrase = end < 0 ? following : following.slice(0, end);
 	const isSubject = following[phrase.length]?.role === 'link';
 	return figure.role === 'bare' && !isSubject && (tailValue === 1 ? phrase.length > 0 : phrase.some(isPlural));
 };

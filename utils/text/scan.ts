@@ -12,13 +12,20 @@ import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
 /** Matches a count in parentheses, "(2) valves", at the index of its opening parenthesis. */
 const isParenthesizedCount = (tokens: readonly Token[], index: number): boolean =>
-	textAt(tokens, index) === '(' && /^\d+$/.test(textAt(tokens, index + 1)) && textAt(tokens, index + 2) === ')';
+	textAt(tokens, index) === '(' && /^\d{1,3}$/.test(textAt(tokens, index + 1)) && textAt(tokens, index + 2) === ')';
 
 /** Matches the digits of a list marker, "1." or "2)", at the start of a line. */
 const isListMarker = (tokens: readonly Token[], index: number): boolean =>
 	(index === 0 || textAt(tokens, index - 1) === '\n') &&
 	/^\d\d?$/.test(textAt(tokens, index)) &&
 	/^[.)]$/.test(textAt(tokens, index + 1));
+
+/** Matches the dash of "2 - dimmers" at the start of a line. */
+const isCountDash = (tokens: readonly Token[], index: number): boolean =>
+	textAt(tokens, index) === '-' &&
+	(index === 1 || textAt(tokens, index - 2) === '\n') &&
+	/^\d\d?$/.test(textAt(tokens, index - 1)) &&
+	!tokens[index + 1]?.joined;
 
 /** Matches the "bed" of "3 bed 2 bath". */
 const isShortForBedroom = (tokens: readonly Token[], index: number): boolean =>
@@ -30,7 +37,7 @@ const normalizeMark = (token: Token, index: number, tokens: readonly Token[]): T
 	const [before, after] = [tokens[index - 1], tokens[index + 1]];
 	const isInnerHyphen = token.text === '-' && token.joined && after?.joined;
 	if (isInnerHyphen && (after.kind === 'word' || (before?.kind === 'word' && before.text.length < 4))) return [];
-	if (isParenthesizedCount(tokens, index) || isListMarker(tokens, index - 1)) return [];
+	if (isCountDash(tokens, index) || isParenthesizedCount(tokens, index) || isListMarker(tokens, index - 1)) return [];
 	if (isParenthesizedCount(tokens, index - 2)) return [{ ...token, text: 'qty' }];
 	const isSeparator = token.text === '/' && !token.joined && !after?.joined && !unitAt(tokens, index + 1);
 	return [isSeparator ? { ...token, text: ',' } : token];
@@ -39,6 +46,9 @@ const normalizeMark = (token: Token, index: number, tokens: readonly Token[]): T
 /** Expands an abbreviation, and splits the "'s" of "the tank's" into a token of its own. */
 const normalizeWord = (token: Token, index: number, tokens: readonly Token[]): Token[] => {
 	if (isShortForBedroom(tokens, index)) return [{ ...token, text: 'bedroom' }];
+	// "About the door" has a preposition, where "about an hour" has a filler.
+	if (token.text === 'about' && /^(the|his|her|their)$/.test(textAt(tokens, index + 1)))
+		return [{ ...token, text: 'regarding' }];
 	const expansion = ABBREVIATIONS.get(token.text);
 	if (expansion)
 		return expansion.split(' ').map((text, index) => ({

@@ -11,7 +11,7 @@ import {
 	type Word,
 	type WordRole,
 } from './terms';
-import { ATTRIBUTIVE_WORDS } from './vocabulary/smallTalk';
+import { ATTRIBUTIVE_WORDS, EVERYDAY_GOODS } from './vocabulary/smallTalk';
 import { ACTIONS_OR_THINGS } from './vocabulary/work';
 
 /** The terms on either side of a word, fillers aside. */
@@ -65,6 +65,10 @@ const describesNoun = (word: Word, { before, after }: Around): boolean =>
 	!/(ed|ing|[^a]s)$|^(other|same|last|own)$/.test(word.text) &&
 	(precedesNounPhrase(before) || ((!before || isBreak(before)) && ATTRIBUTIVE_WORDS.has(word.text)));
 
+/** True for an everyday noun that ends the name of goods: "exit sign 65", "a salt cell". */
+const endsNameOfGoods = (word: Word, { before, after }: Around): boolean =>
+	before?.role === 'thing' && !isPlural(before) && EVERYDAY_GOODS.has(word.text.replace(/s$/, '')) && !isArticle(after);
+
 /** The role of a word where it stands. */
 export const classifyWord = (word: Word, around: Around): WordRole => {
 	const { before, after, afterNext } = around;
@@ -78,6 +82,7 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 		return 'fault';
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
 	if (word.name) return word.role;
+	if (word.text === 'minimum' && before?.role === 'duration') return 'labor';
 	if (
 		word.role === 'action' &&
 		before &&
@@ -89,6 +94,8 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 	if (word.role === 'thing' && /^(he|she|they)$/.test(before?.text ?? '') && after?.role === 'preposition')
 		return 'talk';
 	if (word.role === 'talk' && describesNoun(word, around)) return 'quality';
+	if (word.role === 'talk' && endsNameOfGoods(word, around)) return 'thing';
+	if (word.role === 'person' && ATTRIBUTIVE_WORDS.has(word.text) && after?.role === 'thing') return 'quality';
 	if (word.role === 'thing' && word.text.endsWith('ed') && leadsVerb(before) && isEverydayWord(word.text))
 		return 'talk';
 	if (
@@ -122,6 +129,8 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 			return before?.role === 'preposition' || before?.role === 'particle' || before?.role === 'action'
 				? 'the'
 				: word.role;
+		case 'one':
+			return before?.role === 'each' ? 'filler' : word.role;
 		case 'runs':
 			return isNoun(before) && (!after || isBreak(after)) ? 'fault' : word.role;
 		case 'till':

@@ -48,6 +48,8 @@ const isOtherSort = (fit: Fit): boolean => {
 	if (extras.length > 0) return hasPart(unsaid, 'noun', 'quality');
 	const modifier = subject.core[subject.core.findIndex((term) => term === subject.head) - 1];
 	const [first] = name.parts.filter(({ role }) => role === 'noun' || role === 'quality');
+	// In "Outlet - GFCI" the first word is the general one.
+	if (/ - |, /.test(name.entry.item.name)) return false;
 	return modifier?.role === 'place' && !used.has(modifier) && first?.role === 'noun' && unsaid.includes(first);
 };
 

@@ -1,6 +1,6 @@
 import type { WireLine } from '@/types/api';
 import { isFigure, isNaming, type Term } from '@/utils/text/terms';
-import { DAY, HOUR, readUnit } from '@/utils/text/units';
+import { DAY, HOUR, readUnit, unitNamed } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
 import { getSingleEntry, matchBook, type Match } from '../book/match';
 import { BROAD } from '../book/names';
@@ -20,7 +20,11 @@ export interface Claim {
 
 export const isSameNumber = (first: number, second: number): boolean => Math.abs(first - second) < 0.005;
 
+const isContainer = (term: Term): boolean => term.role === 'measure' && unitNamed(term.unit)?.sort === 'container';
+
 const getTermWeight = (term: Term): number => {
+	// "Twenty tubes" may name its goods by their unit alone.
+	if (isContainer(term)) return 0.5;
 	if (!isNaming(term)) return term.role === 'fault' || term.role === 'talk' ? 0.25 : 0;
 	if (term.text === 'new') return 0;
 	return term.role === 'neutral' || term.role === 'place' || BROAD.has(term.key) ? 0.5 : 1;
@@ -30,7 +34,7 @@ export const weighWords = (terms: readonly Term[]): WordWeights =>
 	new Map(
 		terms
 			.filter((term) => getTermWeight(term) > 0)
-			.map((term) => [isFigure(term) ? String(term.value || term.key) : term.key, getTermWeight(term)]),
+			.map((term) => [term.role === 'size' ? String(term.value || term.key) : term.key, getTermWeight(term)]),
 	);
 
 /** The share of the weight of `words` that `otherWords` also holds, from 0 to 1. */

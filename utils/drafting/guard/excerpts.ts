@@ -14,9 +14,11 @@ const MIN_OVERLAP = 0.5;
 
 /** True when `term` is a word of the claim's description or item. */
 export const isClaimedWord = ({ words, match }: Claim, term: Term): boolean =>
-	isNaming(term) &&
-	!isFigure(term) &&
-	(words.has(term.key) || (match.full && match.entries.some(({ parts }) => parts.some(({ key }) => key === term.key))));
+	isFigure(term)
+		? term.role !== 'duration' && words.has(term.key)
+		: isNaming(term) &&
+			(words.has(term.key) ||
+				(match.full && match.entries.some(({ parts }) => parts.some(({ key }) => key === term.key))));
 
 /** True when `term` is a figure with the value of the claim's price or quantity. */
 export const isClaimedFigure = ({ line }: Claim, term: Term): boolean =>

@@ -45,6 +45,27 @@ export const dropHeadings = (job: Job): void => {
 	});
 };
 
+/** Drops the size of the home in "deep clean, [4 bed] 3 bath", which also fits the book's "Standard clean 4BR". */
+export const dropSiteDescriptions = ({ mentions }: Job): void => {
+	const verbKeys = new Set(
+		mentions
+			.filter(({ requested, terms }) => requested && !terms.some(({ text }) => text === 'add on'))
+			.flatMap(({ terms }) => getSubject(terms).actions.map(({ key }) => key)),
+	);
+	for (const mention of mentions) {
+		const { terms, match } = mention;
+		if (
+			match.full ||
+			!hasRole(terms, 'size') ||
+			!hasRole(terms, 'place') ||
+			hasRole(terms, 'thing', 'action', 'quality')
+		)
+			continue;
+		const repeatsVerb = match.entries.some(({ parts }) => parts.some(({ key }) => verbKeys.has(key)));
+		if (repeatsVerb && !isPriced(mention)) mention.requested = false;
+	}
+};
+
 /** Gives work that is sold by a measure the one such measure said in passing: "it's 2,400 square feet. Final clean." */
 export const lendMeasures = (job: Job): void => {
 	const spare = job.mentions

@@ -81,6 +81,18 @@ export const applyCorrection = (job: Job, clause: Mention, outright: boolean): b
 		return true;
 	}
 	const [last] = requested;
+	// "Twelve yards, no wait, she added the back bed, fourteen yards": the other words give the reason.
+	const amount = clause.terms.at(-1);
+	const restatesAmount =
+		isFigure(amount) &&
+		isAmount(amount) &&
+		amount.role !== 'count' &&
+		!isInBook(clause) &&
+		last?.terms.some((term) => isFigure(term) && isAmount(term) && term.unit === amount.unit);
+	if (last && restatesAmount) {
+		revise(job, last, clause, restated(last.terms, [amount]));
+		return true;
+	}
 	if (!last || !names || !outright || !(isInBook(clause) || isPriced(clause) || hasRole(clause.terms, 'a', 'the')))
 		return false;
 	replace(job, last, clause, last.terms);

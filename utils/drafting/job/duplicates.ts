@@ -19,6 +19,8 @@ const isRepetition = (earlier: Mention, later: Mention, between: readonly Mentio
 	if (!earlier.match.full && between.length === 0 && later.opener.some(({ text }) => text === 'so')) return true;
 	if (between.slice(-2).some(({ terms }) => hasRole(terms, 'correction', 'replacement'))) return true;
 	const [earlierAmount, laterAmount] = [amountsOf(earlier)[0], amountsOf(later)[0]];
+	// "Two in the kitchen and one in each bath, so four GFCIs".
+	if (laterAmount && (later.opener.at(-1)?.text === 'so' || hasRole(later.terms, 'lump', 'together'))) return true;
 	const changesLocation = [...between, later].some(({ terms }) =>
 		terms.some(({ role, name }) => role === 'place' && !name),
 	);

@@ -64,13 +64,15 @@ export const isHearsay = (clause: Clause): boolean => {
 export const isDoneByOthers = (terms: readonly Term[]): boolean => {
 	if (hasRole(terms, 'speaker') || terms.some(isAmount) || hasPrice(terms)) return false;
 	const personIndex = terms.findIndex(({ role, text }) => role === 'person' || text === "they're");
-	const verbIndex = terms.findIndex(({ role, text }) => role === 'action' || DOING_VERBS.has(text));
+	const verbIndex = terms.findIndex(
+		({ role, text }) => role === 'action' || DOING_VERBS.has(text) || text.startsWith('pull'),
+	);
 	if (personIndex < 0 || verbIndex < personIndex || terms[personIndex - 1]?.role === 'preposition') return false;
 
 	const subjectTerms = terms.slice(personIndex, verbIndex);
 	if (subjectTerms.some((term) => isNoun(term) || /^(wants?|needs?|asked)/.test(term.text))) return false;
 	const isFuture = subjectTerms.some(({ text }) => /'ll$|^(going to|gonna)$/.test(text));
-	const isOngoing = /^(doing|handling|taking care of)$/.test(terms[verbIndex]?.text ?? '');
+	const isOngoing = /^(doing|handling|taking care of|pulling .*permit)$/.test(terms[verbIndex]?.text ?? '');
 	// "Will" is a filler, so "owner will paint" arrives as a subject and a bare verb.
 	const hasBareVerb =
 		subjectTerms.slice(1).every(({ text }) => text === 'to') &&

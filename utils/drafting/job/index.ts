@@ -3,7 +3,7 @@ import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
 import { readTerms } from '../book/terms';
-import { dropHeadings, lendMeasures, matchByUnit, settleTwins } from './context';
+import { dropHeadings, dropSiteDescriptions, lendMeasures, matchByUnit, settleTwins } from './context';
 import { applyCorrection } from './corrections';
 import { applyDetail } from './details';
 import { dropRepetitions } from './duplicates';
@@ -12,6 +12,7 @@ import { applyStatedRate, separateHours, splitCrews } from './hours';
 import { mergeLumps } from './lumps';
 import { isPriced, namesGoods, type Job, type Mention } from './mention';
 import { getMood } from './mood';
+import { extendRefusals } from './refusalScope';
 import { isRequested } from './requests';
 import { applyRestatement } from './restatements';
 import { separateItems } from './separation';
@@ -67,7 +68,7 @@ const continuesRefusal = (clause: Mention, previous: Mention | undefined, job: J
 	if (job.mentions.at(-1)?.requested || clause.opener.some(({ text }) => text !== ',')) return false;
 	if (isPriced(clause))
 		return !clause.terms.some(isNaming) && !hasRole(clause.terms, 'want', 'replacement', 'duration');
-	return clause.opener.length === 0 && clause.terms[0]?.role === 'preposition';
+	return hasRole(previous.terms, 'not') && clause.opener.length === 0 && clause.terms[0]?.role === 'preposition';
 };
 
 /** "Permit [(the city charges 95)]": the price may or may not be the one to charge. */
@@ -111,6 +112,7 @@ export const readJob = (text: string, book: Book): Mention[] => {
 		.flatMap((clause) => separateHours(clause, book))
 		.flatMap((clause) => separateItems(clause, book))
 		.map((clause, index, all) => createMention(clause, all[index - 1], all[index + 1], book));
+	extendRefusals(clauses);
 	const job: Job = { book, mentions: [] };
 	clauses.forEach((clause, index) => {
 		const { terms } = clause;
@@ -128,6 +130,7 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	matchByUnit(job);
 	dropRepetitions(job);
 	dropHeadings(job);
+	dropSiteDescriptions(job);
 	applyStatedRate(job);
 	splitCrews(job);
 	return job.mentions;

@@ -10,6 +10,7 @@ import {
 	isPriced,
 	isTask,
 	isTimed,
+	namesGoods,
 	pricesOf,
 	revise,
 	type Job,
@@ -55,17 +56,29 @@ const sharesCost = (first: Mention, second: Mention): boolean => {
 const isJoinedTo = (first: Mention, second: Mention, inList: boolean): boolean => {
 	const [conjunction, ...otherOpeners] = second.opener;
 	const isLinked = otherOpeners.length === 0 && (conjunction?.role === 'and' || (inList && conjunction?.text === ','));
-	if (!isLinked || isFull(second) || !first.requested || first.unpriced || isPriced(first) || isTimed(first))
+	if (
+		!isLinked ||
+		isFull(second) ||
+		!(first.requested || (first.mood === 'list' && namesGoods(first) && isPriced(second))) ||
+		first.unpriced ||
+		isPriced(first) ||
+		isTimed(first)
+	)
 		return false;
 	return sharesObject(first, second) || sharesHourlyItem(first, second) || sharesCost(first, second);
 };
 
 /** "A fill valve and a flapper, [60 for both]". */
 const isCoveredBy = (first: Mention, second: Mention, merged: number): boolean => {
-	const cue = second.terms.find(({ role }) => role === 'together' || role === 'lump');
+	const cue = second.terms.find(
+		({ role, text }, index) =>
+			role === 'together' || role === 'lump' || (text === 'both' && second.terms[index + 1]?.text === 'for'),
+	);
 	if (!cue || !isPriced(second) || !first.requested || isPriced(first) || first.sentence < second.sentence - 1)
 		return false;
-	const isSeveral = merged === 0 && (amountsOf(second).length > 0 || getSubject(second.terms).core.some(isPlural));
+	const isSeveral =
+		merged === 0 &&
+		(amountsOf(second).some((amount) => amount !== cue) || getSubject(second.terms).core.some(isPlural));
 	if (/both|two/.test(cue.text)) return merged === 0 && !isSeveral;
 	return !hasRole(second.opener, 'stop') && (cue.role === 'together' || (cue.text === 'for all' && !isSeveral));
 };

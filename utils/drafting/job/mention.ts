@@ -27,6 +27,8 @@ export interface Mention extends Span {
 export interface Job {
 	book: Book;
 	mentions: Mention[];
+	/** The latest clause of an unfinished list of what a price includes. */
+	inclusion?: Mention;
 }
 
 const figures = (terms: readonly Term[]): Figure[] => terms.filter(isFigure);

@@ -2,7 +2,7 @@ import { isKnownWord, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { SUBORDINATORS } from '@/utils/text/vocabulary/grammar';
-import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
+import { CALENDAR_WORDS, REFERENCE_WORDS } from '@/utils/text/vocabulary/numberWords';
 import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
 import { PROJECT_WORDS, WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
 import { getSubject } from '../book/subject';
@@ -23,7 +23,7 @@ const saysCompleteName = ({ terms, match }: Mention): boolean => match.full && t
 /** "The evaporator fan is seized". */
 const isFailedPart = ({ terms, match }: Mention): boolean => {
 	const [entry, ...otherEntries] = match.entries;
-	if (!match.full || entry?.item.kind !== 'material' || entry.unit !== EACH || otherEntries.length > 0) return false;
+	if (entry?.item.kind !== 'material' || entry.unit !== EACH || otherEntries.length > 0) return false;
 	const { core, head } = getSubject(terms);
 	const isPart = core.filter(({ name }) => name).length > 1 || !WHOLE_THINGS.has(head?.key ?? '');
 	// "The relief valve is dripping too" adds to a list of parts.
@@ -56,6 +56,18 @@ const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention 
 	return !previous && separator.startsWith('.') && (isInBook(mention) ? hasRole(terms, 'place') : namesSite);
 };
 
+/** "Unit 4B", "gate code 1234". */
+const isReference = (mention: Mention): boolean => {
+	const index = mention.terms.findIndex(({ text }) => REFERENCE_WORDS.has(text));
+	const label = mention.terms.slice(index + 1);
+	return (
+		index >= 0 &&
+		!isInBook(mention) &&
+		label.some(isFigure) &&
+		label.every((term) => isFigure(term) || !isKnownWord(term.text))
+	);
+};
+
 const isRequestedOrder = (mention: Mention): boolean => {
 	if (isInBook(mention) || isTimed(mention) || isPriced(mention)) return true;
 	const hasEvidence =
@@ -67,7 +79,8 @@ const isRequestedListItem = (mention: Mention, previous: Mention | undefined, ne
 	const { terms, opener, sentence, match } = mention;
 	if (match.full || isPriced(mention) || isTimed(mention)) return true;
 	if (amountsOf(mention).length > 0) return namesWork(mention);
-	if (isNote(mention, previous) || isTopic(mention, previous, next) || !namesWork(mention)) return false;
+	if (isReference(mention) || isNote(mention, previous) || isTopic(mention, previous, next) || !namesWork(mention))
+		return false;
 	const isHeading = next?.sentence === sentence && next.opener.some(({ text }) => text === 'so' || text === ':');
 	// "[Termites on the north wall], so trench and treat" shares a word with "Termite inspection", and asks for none.
 	const isCause = isHeading && !isTask(mention) && match.entries.every(({ item }) => item.kind !== 'material');
@@ -88,7 +101,10 @@ const isRequestedReport = (mention: Mention): boolean => {
 		terms[1]?.role === 'the' &&
 		!WHOLE_THINGS.has(getSubject(terms).head?.key ?? '') &&
 		match.entries.every(({ item }) => item.kind === 'material');
-	if (isInBook(mention)) return hasAmount || ((match.full || isDiagnosis) && !hasRole(terms, 'person'));
+	// "That's a branch stoppage" names the item that the work is billed as.
+	const isBilledAs =
+		terms[0]?.text === "that's" && terms[1]?.role === 'a' && !hasRole(terms, 'talk', 'existing', 'neutral');
+	if (isInBook(mention)) return hasAmount || ((match.full || isDiagnosis || isBilledAs) && !hasRole(terms, 'person'));
 	return (
 		(isTask(mention) && !hasRole(terms, 'talk')) ||
 		saysNew(mention) ||
@@ -100,20 +116,23 @@ const isRequestedReport = (mention: Mention): boolean => {
 const isWorkTime = (mention: Mention): boolean => {
 	const { terms } = mention;
 	if (hasRole(terms, 'labor', 'action', 'crew')) return true;
+	// "Check rest of circuit 1 hr" is a list entry, and no sentence.
+	if (terms[0]?.role === 'thing' && terms.at(-1)?.role === 'duration' && terms.at(-2)?.role === 'thing') return true;
 	const talk = terms.filter(
-		({ role, text }) => role === 'talk' && !CALENDAR_WORDS.has(text) && !/^(was|were|worked|stayed)$/.test(text),
+		({ role, text }) =>
+			role === 'talk' && !CALENDAR_WORDS.has(text) && !/^(was|were|worked|stayed|job|project)$/.test(text),
 	);
 	if (talk.length > 0 || hasRole(terms, 'person', 'fault', 'unsure')) return false;
 	return terms[0]?.role === 'duration' || namesGoods(mention) || hasRole(terms, 'link', 'speaker');
 };
 
-/** True when a remark that names a price book item in full asks for that item. */
+/** True when a remark that names a price book item asks for that item. */
 const isRequestedItem = (mention: Mention): boolean => {
 	const { terms, match } = mention;
-	if (match.entries.every(({ item }) => item.kind === 'fee')) return !hasRole(terms, 'not');
+	if (match.full && match.entries.every(({ item }) => item.kind === 'fee')) return !hasRole(terms, 'not');
 	if (hasRole(terms, 'fault', 'existing', 'not')) return false;
 
-	const nameIndex = terms.findIndex(({ name }) => name);
+	const nameIndex = terms.findIndex((term) => (match.full ? term.name : isNaming(term)));
 	const [lead, rest] = [terms.slice(0, Math.max(nameIndex, 0)), terms.slice(Math.max(nameIndex, 0))];
 	const predicate = rest.filter(({ name }) => !name).slice(0, 2);
 	if (predicate.some(({ text }) => APPROVAL_WORDS.has(text) || text === 'was') && !isTask(mention)) return false;
@@ -124,14 +143,19 @@ const isRequestedItem = (mention: Mention): boolean => {
 	const isObjectOfVerb = hasRole(lead, 'want') || lead.some(({ text }) => WEAK_REQUEST_VERBS.has(text));
 	if (isObjectOfVerb) return !hasRole(lead, 'person', 'preposition');
 	// "Media filter every three months".
-	return lead.every(({ role }) => role === 'a') && rest.filter(({ name }) => name).length > 1 && !hasRole(rest, 'link');
+	return (
+		match.full &&
+		lead.every(({ role }) => role === 'a') &&
+		rest.filter(({ name }) => name).length > 1 &&
+		!hasRole(rest, 'link')
+	);
 };
 
 const isRequestedRemark = (mention: Mention): boolean => {
 	if (isPriced(mention) && (namesWork(mention) || hasRole(getSubject(mention.terms).core, 'labor', 'place')))
 		return true;
 	if (isTimed(mention)) return isWorkTime(mention) || (!mention.match.byDefault && saysCompleteName(mention));
-	return isInBook(mention) && (amountsOf(mention).length > 0 || (mention.match.full && isRequestedItem(mention)));
+	return isInBook(mention) && (amountsOf(mention).length > 0 || isRequestedItem(mention));
 };
 
 /** "If the tile cooperates", "where the plumber cut in": a subordinate clause with no figure gives a circumstance. */

@@ -1,4 +1,4 @@
-import { hasRole, isNaming } from '@/utils/text/terms';
+import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { getSingleEntry } from '../book/match';
 import { isInBook, isPriced, isTask, isTimed, recent, type Job, type Mention } from './mention';
 import { findAntecedent } from './references';
@@ -33,6 +33,17 @@ export const applyRefusal = (job: Job, clause: Mention): void => {
 			clause.terms.find(({ role }) => role === 'not')?.text ?? '',
 		);
 	if (target && isOutright) Object.assign(target, { requested: false, mood: 'refusal' });
+	// "The oven and [the fridge are included]" covers both.
+	const [first, second] = job.mentions.slice(-2);
+	const isPredicate = clause.opener.length === 0 && clause.terms[0]?.role === 'drop';
+	const sharesPredicate =
+		second !== undefined &&
+		second === target &&
+		hasRole(second.opener, 'and') &&
+		second.opener.length === 1 &&
+		(second.terms.at(-1)?.text === 'are' || first?.terms[0]?.text === 'with');
+	if (first && isPredicate && sharesPredicate && !first.terms.some(isFigure))
+		Object.assign(first, { requested: false, mood: 'refusal' });
 	if (!target && isOutright) job.mentions.push({ ...clause, requested: false });
 };
 

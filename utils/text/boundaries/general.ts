@@ -38,7 +38,7 @@ const startsStatement: BoundaryRule = (gap) => {
 	if (term.role === 'correction' || term.role === 'replacement')
 		return term.text !== 'instead' && !clause.every(opensStatement);
 	if (!opensStatement(term)) return false;
-	const isObject = isPersonal(term) && (needsComplement(last) || awaitsObject(gap));
+	const isObject = isPersonal(term) && (needsComplement(last) || last.text === 'new' || awaitsObject(gap));
 	const isAdjective = term.role === 'supplied' && last.role === 'person' && clause[0]?.role === 'action';
 	return !isObject && !isAdjective && (namesWork(clause) || clause.some(isFigure));
 };
@@ -100,6 +100,14 @@ const startsWithAmount: BoundaryRule = (gap) => {
 		return true;
 	if (namesOtherGoods && last.role === 'link' && hasRole(clause, 'thing') && !clause.some(({ name }) => name))
 		return true;
+	// "The staircase has | 42 spindles".
+	if (
+		term.role === 'count' &&
+		/^(has|have|got)$/.test(last.text) &&
+		hasRole(clause, 'thing') &&
+		findNextNoun(after)?.name
+	)
+		return true;
 	if (!isFigure(term) || !isAmount(term) || needsComplement(last) || awaitsObject(gap)) return false;
 
 	if (last.role === 'count' && term.role === 'duration' && gap.runOn && !clause.some(isNoun)) return true;
@@ -132,7 +140,7 @@ const followsPrice: BoundaryRule = ({ clause, last, term, runOn }) =>
 /** "A reset | with a new wax ring" */
 const startsAddition: BoundaryRule = ({ clause, term, after }) =>
 	(term.text === 'with' || term.text === 'w /') &&
-	namesWork(clause) &&
+	(namesWork(clause) || /^(free|included|no charge)$/.test(clause.at(-1)?.text ?? '')) &&
 	(findNextNoun(after)?.name !== undefined || isAmount(after[0]));
 
 /** The rules that apply to all text. */

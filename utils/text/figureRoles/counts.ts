@@ -41,21 +41,23 @@ export const isPartitiveCount: FigureTest = ({ next, after }) =>
 
 /** With no pause to go by, "tailpiece nine supply line" holds a price, and "tailpiece nine supply lines" a count. */
 export const countsNextNoun: FigureTest = (context) => {
-	const { figure, beforeLast, last, after, phrase, precedesPlural } = context;
+	const { figure, before, beforeLast, last, after, phrase, precedesPlural } = context;
 	if (phrase.length === 0 || !Number.isInteger(figure.value)) return false;
 	if (figure.value === 1) return true;
 	if (!couldBePrice(context)) return precedesPlural || figure.value < MIN_UNLIKELY_COUNT;
 
 	const isNounSubject = hasText(after[phrase.length], 'are', 'were', 'come to', 'came to', 'run');
+	const followsLocation = last?.role === 'place' && beforeLast?.role === 'the' && before[2]?.role === 'preposition';
 	const pricesPreviousNoun =
-		(isNoun(last) || isNoun(beforeLast)) && (isNounSubject || figure.value >= MIN_UNLIKELY_COUNT);
+		(isNoun(last) || isNoun(beforeLast)) && (isNounSubject || (figure.value >= MIN_UNLIKELY_COUNT && !followsLocation));
 	return precedesPlural && figure.asCents === null && !pricesPreviousNoun;
 };
 
 /** "There's six", "5 need replacing", "two in the kitchen", `9 @ 2.50`. */
 export const countsImpliedNoun: FigureTest = (context) => {
 	const { figure, last, next, after } = context;
-	if (figure.value === 1 || HAVING_WORDS.has(last?.text ?? '') || next?.text === '@') return true;
+	const isHad = HAVING_WORDS.has(last?.text ?? '') && (figure.value < MIN_UNLIKELY_COUNT || isNoun(next));
+	if (figure.value === 1 || isHad || next?.text === '@') return true;
 	if (hasText(next, 'are', 'were', 'need', 'have') && !couldBePrice(context)) return true;
 	const isLocated =
 		next?.role === 'preposition' && !hasText(next, 'for', 'to', 'with') && figure.value <= MAX_SMALL_COUNT;

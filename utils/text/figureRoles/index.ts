@@ -3,6 +3,7 @@ import {
 	isAmount,
 	isArticle,
 	isModifier,
+	isNaming,
 	isNoun,
 	isPlural,
 	type Figure,
@@ -31,6 +32,10 @@ import {
 	isVariant,
 } from './labels';
 
+/** "10 ea outlets", as on a supplier's order. */
+const isOrderCount: FigureTest = ({ last, next, after }) =>
+	(!last || last.role === 'stop') && next?.text === 'ea' && isNaming(after[1]);
+
 /** "12 each", `32 x 6.50`. */
 const isUnitPrice: FigureTest = ({ figure, beforeLast, last, next }) =>
 	next?.role === 'each' || (last?.text === 'x' && (isAmount(beforeLast) || /\.\d\d$/.test(figure.text)));
@@ -40,13 +45,22 @@ const isStatedPrice: FigureTest = ({ figure, last, next }) =>
 	last?.role === 'link' && next?.text === 'for' && figure.value > MAX_SMALL_COUNT;
 
 /** "For all three", "set to 72". */
-const isReference: FigureTest = ({ beforeLast, last }) =>
-	last?.text === 'for all' || (last?.text === 'to' && hasText(beforeLast, 'set', 'up', 'down'));
+const isReference: FigureTest = ({ before, beforeLast, last }) =>
+	last?.text === 'for all' ||
+	(last?.text === 'to' && hasText(beforeLast, 'set', 'up', 'down') && !before[2]?.name?.complete);
 
-/** "Tested at 44", "pressure's 110", "from 9 to 1". */
-const isReading: FigureTest = ({ beforeLast, before, figure, last, precedesPlural }) => {
+/** "Tested at 44", "pressure's 110", "it's 85 in the house", "from 9 to 1". */
+const isReading: FigureTest = ({ beforeLast, before, figure, last, next, after, precedesPlural }) => {
 	if (precedesPlural) return false;
 	if (last?.text === 'from' || (last?.text === 'to' && before[2]?.text === 'from')) return figure.value <= 12;
+	if (
+		hasText(last, "it's", 'was') &&
+		!isNoun(beforeLast) &&
+		hasText(next, 'in', 'inside', 'outside', 'out', 'upstairs') &&
+		after[1]?.role !== 'thing' &&
+		after[1]?.role !== 'labor'
+	)
+		return true;
 	const followsVerb = last?.text === 'at' || last?.role === 'link';
 	return followsVerb && READING_WORDS.has(beforeLast?.text ?? '');
 };
@@ -63,6 +77,7 @@ const isMarkedPrice: FigureTest = ({ last, next }) =>
 const BARE_FIGURE_RULES: readonly [FigureTest, FigureRole][] = [
 	[isRating, 'size'],
 	[countsRatedGoods, 'count'],
+	[isOrderCount, 'count'],
 	[isUnitPrice, 'price'],
 	[countsRemainder, 'count'],
 	[countsSmallTalk, 'other'],
@@ -121,6 +136,9 @@ const countsNothing: FigureTest = ({ figure, beforeLast, last, next, after }) =>
 const classifyMeasure = (context: FigureContext): FigureRole => {
 	const { figure, last, next } = context;
 	if (next?.text === 'from' && !isNoun(last)) return 'other';
+	// "9 foot ceilings".
+	if (figure.text.endsWith('foot') && next && isNoun(next) && isPlural(next) && next.name?.unit !== figure.unit)
+		return 'size';
 	const followsDeterminer = (isArticle(last) && last?.text !== 'another') || last?.role === 'count';
 	return precedesDimension(context) || (followsDeterminer && !isPlural(figure) && next?.text !== 'of')
 		? 'size'

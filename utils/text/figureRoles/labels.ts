@@ -9,7 +9,10 @@ const precedesTime = roleTest('other', 'talk', 'particle', 'link', 'person', 'sp
 /** "Built in 1978", "Tuesday at 9", "showed up at 10". */
 export const isDateOrTime: FigureTest = ({ figure, beforeLast, last, next, after, precedesPlural }) => {
 	if (precedesPlural && last?.role !== 'a') return false;
-	const opensPhrase = (!last || isBreak(last)) && (isNoun(next) || next?.role === 'neutral') && figure.value % 50 > 0;
+	const opensPhrase =
+		(!last || isBreak(last)) &&
+		(isNoun(next) || next?.role === 'neutral' || next?.text === ')') &&
+		figure.value % 50 > 0;
 	const isYear = /^(19[2-9]|20[0-3])\d$/.test(String(figure.value));
 	if (isYear && (opensPhrase || hasText(last, 'in', 'from', 'since', 'a', 'built'))) return true;
 

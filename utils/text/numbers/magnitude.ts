@@ -59,7 +59,8 @@ const readInfixUnit = (tokens: readonly Token[], whole: Reading): Reading => {
 const isPronoun = (tokens: readonly Token[], at: number): boolean =>
 	textAt(tokens, at) === 'one' &&
 	(POINTING_WORDS.has(textAt(tokens, at - 1)) || /^('s|is|was)$/.test(textAt(tokens, at + 1))) &&
-	!SIZE_WORDS.has(wordAt(tokens, at + 1));
+	!SIZE_WORDS.has(wordAt(tokens, at + 1)) &&
+	!(textAt(tokens, at - 1) === 'each' && WORK_TIME_WORDS.has(textAt(tokens, at + 1)));
 
 /** The longest number that starts at a token, apart from any currency. */
 export const readMagnitude = (tokens: readonly Token[], at: number): Reading | null => {

@@ -33,7 +33,8 @@ export const CUES = {
 		turned down, was going to, was gonna, were going to, decided against, not needed, not necessary, not required, not included, not this time, not today,
 		not now, not yet, included, under warranty, covered, reuse, reusing, keep the, keeping the, stays, can stay,
 		by owner, by the owner, by homeowner, by customer, by others, by gc, is on her, is on him, is on them, are on her,
-		are on him, are on them, don't bother, don't worry about, not bothering, take those off, take them off, leave those off,
+		are on him, are on them, i'll throw in, we'll throw in, throwing in, threw in, thrown in, 's on her, 's on him, 's on them, i'll eat,
+		don't bother, don't worry about, not bothering, take those off, take them off, leave those off,
 		gratis, complimentary, at no charge, omit, exclude, excluded, excluding, scrap`,
 	supplied: `
 		bought, buying, purchased, ordered, supplied, supplying, provided, providing, provides, furnished, picked up,
@@ -42,7 +43,8 @@ export const CUES = {
 		they supply, will supply, to supply, on hand, ( customer 's ), ( owner 's ), ( theirs ), ( hers ), ( his )`,
 	hearsay: `
 		quoted, quoted at, a quote, bid, wanted, paid, pays, paying, charged, was asking, was charging, were charging, budget, deposit, down payment, owes,
-		owe, discount, coupon, rebate, knock off, deductible, allowance, tax credit, financing, other guy, other guys, another guy, last guy, other company,
+		owe, discount, coupon, rebate, knock off, water bill, electric bill, gas bill, power bill, utility bill, is worth, 's worth, tipped,
+		deductible, allowance, tax credit, financing, other guy, other guys, another guy, last guy, other company,
 		another company, other outfit, another outfit, other plumber, another plumber, competitor, somebody else, someone else,
 		last time, last year, last month, last visit, last spring, last summer, last fall, last winter, previously, keep it under, stay under, spend`,
 	usually:
@@ -51,11 +53,11 @@ export const CUES = {
 		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, look that one up, look this one up, look into, check the price, check pricing, fill it in, fill that in,
 		fill in later, price it, price that, price those, price them, price out, price later, to be determined, to be priced,
 		get back to, call around, leave the price, leave the price open, leave the price blank, leave it blank, leave that blank, leave it open, leave that open,
-		leave blank, what to charge, price to follow, price to come, to be confirmed, might need, may need, possibly`,
+		leave blank, what to charge, price to follow, price to come, to be confirmed, half price, half off, at cost, at a discount, discounted, might need, may need, sub out, sub it out, sub that out, possibly`,
 	unsure:
 		'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
 	cost: 'price, prices, priced, pricing, cost, costs, charges, runs, go for, goes for, going for, how much, quote, a number',
-	each: 'each, ea, apiece, a piece, a pop, per each, per unit, each one',
+	each: 'each, ea, apiece, a piece, a pop, per each, per unit',
 	lump: `
 		flat, flat rate, flat fee, flat price, total, in total, lump, lump sum, all in, all told, for all, for the lot,
 		for the pair, for the set, for the job, for the day, out the door, for the whole set, for the whole lot, for the bunch,

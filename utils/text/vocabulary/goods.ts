@@ -30,7 +30,7 @@ export const PARTS = `
 	frost free, line set, p trap, o ring, t & p, drop cloth, quarter round, quarter turn, winter cover, appliance,
 	water heater stand, leak search, leak detection, leak check, leak test, service call, house call, emergency call, day rate,
 	same day, after hours, move out, move in, shut off, clean up, add on, flush mount, turn over, start up, pick up fee,
-	mini split, strike, split rail, slow close, kick plate
+	mini split, no hub, strike, split rail, slow close, kick plate
 `;
 
 /** Nouns that add nothing to the one before: a "dimmer switch" is a dimmer, and "PEX pipe" is PEX. */

@@ -17,7 +17,7 @@ export const GRAMMAR = {
 	preposition: `
 		in, on, at, @, for, of, to, with, w /, from, by, under, over, behind, around, along, near, into, onto, through, thru,
 		across, above, below, between, beside, next to, past, against, underneath, off of, out of, after, before, during,
-		as, than, per, throughout, within, beneath, beyond, upon, via, alongside, among, due to, because of, toward, towards, in front of, on top of`,
+		as, than, per, regarding, throughout, within, beneath, beyond, upon, via, alongside, among, due to, because of, toward, towards, in front of, on top of`,
 	particle: 'up, ups, out, outs, down, off, offs, away, together, /',
 	speaker: "i, we, me, us, myself, i'm, we're, i am, we are, i'd, we'd, i've, we've",
 	person: `

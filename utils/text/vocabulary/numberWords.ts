@@ -51,20 +51,24 @@ export const WORDS_AFTER_PRICE = wordSet('a an per each apiece for and plus');
 
 /** A number after one of these names something: "R 22", "schedule 40", "unit 12". */
 export const LABEL_WORDS = wordSet(`
-	r cat schedule sch merv type size number # model level grade series apt apartment suite code serial phase
+	r cat schedule sch merv type size number # model level grade series apt apartment suite code serial phase net
+	po wo ticket claim ref acct sku lockbox error
 `);
+
+/** Labels that identify the job or the site, and so name no goods. */
+export const REFERENCE_WORDS = wordSet('unit model serial code po wo ticket claim ref acct error zone');
 
 /** A number after one of these is a date, a time or a reading. */
 export const CALENDAR_WORDS = wordSet(`
 	january february march april may june july august september october november december jan feb aug sept oct nov dec
 	monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thurs fri sat sun tomorrow tonight
-	morning afternoon after before until till since by reading reads read showing start starting come back there home
+	yesterday morning afternoon after before until till since by reading reads read showing start starting come back there home
 `);
 
 /** A number after one of these and "at" or "is" was read from a gauge: "tested at 44", "pressure is 110". */
 export const READING_WORDS = wordSet(`
 	tested tests reading reads read sitting holding stuck set pressure temperature temp voltage humidity ph superheat
-	subcooling moisture hardness
+	subcooling suction amperage draw static moisture hardness
 `);
 
 /** A number after one of these is how many. */

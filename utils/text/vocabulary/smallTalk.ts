@@ -12,6 +12,7 @@ export const FAULTS = `
 	flooding pooling seeping sweating lukewarm overheating overheated jammed kinked crushed collapsed sunken leaning lifting
 	bubbling blistering flaking cracking chewed frayed shredded shattered dented scratched scuffed yellowed discolored mildewed
 	soggy spongy waterlogged infested shorted shorting trips flickers hums stinks smelly drafty uneven crooked outdated obsolete
+	expired bang bangs squeak squeaks rattle knocks
 `;
 
 /** Words for what is there already. */
@@ -65,5 +66,8 @@ export const TERMINAL_FAULTS = wordSet(
 
 /** Small talk words that can open the name of goods: "low voltage transformer". */
 export const ATTRIBUTIVE_WORDS = wordSet(
-	'high low dog city county street town quick phone christmas night weather tall wide walk stop',
+	'high low dog city county street town quick phone christmas night weather tall wide walk stop contractor builder baby storm hurricane',
 );
+
+/** Small talk words that can end the name of goods: "exit sign". */
+export const EVERYDAY_GOODS = wordSet('sign stop cell key code phone warranty plan walk project job');

@@ -45,6 +45,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	permit: 'pull a permit, pull the permit, pull permit, pulling a permit, pulling the permit',
 	material: 'mats',
 
+	stuck: 'stuck shut, stuck open, stuck closed, frozen open, frozen shut, painted shut',
+
 	small: 'little, smaller, tiny',
 	medium: 'mid size, midsize',
 	large: 'big, bigger, larger, huge',

@@ -61,9 +61,16 @@ export const UNITS: readonly Unit[] = [
 	{ name: 'mfd', sort: 'size', said: 'microfarad, uf' },
 	{ name: 'gauge', sort: 'size', said: 'ga, awg' },
 	{ name: 'story', sort: 'size', said: 'stories, storey' },
-	...plain('size', 'btu kw seer psi gpm gpf cfm mm cm mil grit gang way pole ply prong stage speed coat car tab'),
+	...plain(
+		'size',
+		'btu kw seer psi gpm gpf cfm mm cm mil grit gang way pole ply prong stage speed coat car tab grain lumen micron gph gpd rpm kva ah',
+	),
 
-	{ name: 'guy', sort: 'crew', said: 'man, men, person, people, of us, worker, tech, painter, cleaner, girl, ladies' },
+	{
+		name: 'guy',
+		sort: 'crew',
+		said: 'man, men, person, people, of us, worker, tech, painter, cleaner, girl, ladies, mover, laborer, plumber, electrician, installer, technician, carpenter, roofer',
+	},
 
 	{ name: 'percent', sort: 'other', said: '%, per cent' },
 	{ name: 'year', sort: 'other', said: 'yr' },
@@ -104,7 +111,11 @@ const COWORKERS = wordSet(
 );
 
 /** Ways to say that two people work, with no number in them. */
-export const CREWS_OF_TWO: readonly string[] = [...COWORKERS].flatMap((coworker) => [
-	`my ${coworker} and i`,
-	...['my', 'the', 'a', 'one', 'another', 'one other'].map((determiner) => `me and ${determiner} ${coworker}`),
-]);
+export const CREWS_OF_TWO: readonly string[] = [
+	'both of us',
+	'the pair of us',
+	...[...COWORKERS].flatMap((coworker) => [
+		`my ${coworker} and i`,
+		...['my', 'the', 'a', 'one', 'another', 'one other'].map((determiner) => `me and ${determiner} ${coworker}`),
+	]),
+];

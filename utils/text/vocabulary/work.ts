@@ -50,7 +50,7 @@ export const IMPLIED_OBJECTS: Readonly<Record<string, string>> = {
 
 /** Names for a worker's time. */
 export const LABOR_WORDS = `
-	labor, time, my rate, our rate, hourly, work, hours, hrs, hour, hr, journeyman, technician, tech, plumber, electrician, painter, handyman,
+	labor, time, my rate, our rate, regular rate, normal rate, usual rate, hourly, work, hours, hrs, hour, hr, journeyman, technician, tech, plumber, electrician, painter, handyman,
 	carpenter, mechanic, installer, roofer, crew
 `;
 

@@ -1,3 +1,4 @@
+import { CATEGORIES } from '@/utils/text/lexicon';
 import {
 	hasCurrency,
 	hasRole,
@@ -55,7 +56,7 @@ export const inheritUnit: DetailRule = (job, clause) => {
 	return false;
 };
 
-/** "Five bags, [maybe six]" restates the amount. */
+/** "Five bags, [maybe six]" restates the amount, and "two hours yesterday and [three today]" adds to it. */
 export const applyBareAmount: DetailRule = (job, clause) => {
 	const [number] = pricesOf(clause);
 	if (number?.role !== 'bare' || /\.\d\d/.test(number.text) || amountsOf(clause).length > 0) return false;
@@ -70,7 +71,8 @@ export const applyBareAmount: DetailRule = (job, clause) => {
 		isOpen(topic)
 	)
 		return false;
-	revise(job, topic, clause, replaceTerm(topic.terms, amount, { ...amount, value: number.value, from: null }));
+	const value = number.value + (hasRole(clause.opener, 'and') ? amount.value : 0);
+	revise(job, topic, clause, replaceTerm(topic.terms, amount, { ...amount, value, from: null }));
 	return true;
 };
 
@@ -90,7 +92,7 @@ const borrowSubject = (topic: Mention, clause: Mention): Term[] => {
 	return [
 		...core.filter(({ role }) => role === 'action'),
 		...clause.terms.filter((term) => isNaming(term) || isAmount(term)),
-		...core.filter(({ role }) => role === 'thing'),
+		...core.filter(({ role, name }) => role === 'thing' || (role === 'place' && name)),
 		...clause.terms.filter((term) => !isNaming(term) && !isAmount(term)),
 	];
 };
@@ -118,18 +120,37 @@ export const applyAmount: DetailRule = (job, clause) => {
 	const isInItemUnit =
 		isSoldBy(topic, amount.unit) && core.every(({ key, role }) => key === amount.unit || role === 'place');
 	const countsPlaces = hasRole(core, 'place') && amount.role === 'count' && amount.unit !== null;
+	// "Fertilizer, [four applications]".
+	const countsCategory = core.every(
+		({ key }) => CATEGORIES.has(key) && topic.match.entries.some(({ parts }) => parts.some((part) => part.key === key)),
+	);
 	const isBare =
-		namesNothing(clause) && !isInBook(clause) && (!countsPlaces || isOpen(topic) || isSoldBy(topic, 'room'));
-	if (isInItemUnit ? clause.match.full : !isBare) return false;
+		((namesNothing(clause) && !isInBook(clause)) || (core.length > 0 && countsCategory)) &&
+		(!countsPlaces || isOpen(topic) || isSoldBy(topic, 'room'));
+	if (isInItemUnit ? clause.match.full : !isBare || (isPriced(clause) && isInBook(topic))) return false;
 
 	const oldAmount = amountsOf(topic).find(({ role }) => role === amount.role);
+	// "Ran the camera. [There's a belly at 45 feet]" is a finding.
+	const isFinding =
+		amount.role === 'measure' &&
+		isInBook(topic) &&
+		!isInItemUnit &&
+		!isPriced(clause) &&
+		clause.mood !== 'list' &&
+		topic.match.entries.every(({ unit }) => unit === EACH);
+	if (isFinding && topic.requested) return false;
 	if (!oldAmount) return appendClause(job, topic, clause);
-	if (hasRole(clause.terms, 'size', 'quality')) {
+	const isLocation = ({ role, text }: Term): boolean => role === 'place' || /^(in|out)side$/.test(text);
+	if (
+		clause.terms.some(
+			(term) => hasRole([term], 'size', 'quality') && !(isLocation(term) && hasRole(topic.terms, 'place')),
+		)
+	) {
 		revise(job, clause, clause, borrowSubject(topic, clause));
 		return false;
 	}
 	const isElsewhere =
-		hasRole(topic.terms, 'place') && clause.terms.some(({ role, key }) => role === 'place' && key !== amount.unit);
+		hasRole(topic.terms, 'place') && clause.terms.some((term) => isLocation(term) && term.key !== amount.unit);
 	const isAdded = isAdditional(clause) || isElsewhere;
 	if (!isAdded && !isInItemUnit && isIncidental(topic, clause, amount)) return true;
 
@@ -170,13 +191,13 @@ export const inheritPricedCount: DetailRule = (job, clause) => {
 
 /** "Two circuits, [one for the fridge] and [one for the microwave]" adds nothing to the count. */
 export const skipAllocation: DetailRule = (job, clause) => {
-	const [count, preposition] = clause.terms;
-	if (count?.role !== 'count' || count.value !== 1 || preposition?.role !== 'preposition' || preposition.text === 'of')
-		return false;
+	const [count, next] = clause.terms;
+	const isAllocated = next?.role === 'preposition' ? next.text !== 'of' : /^(up|down)stairs$/.test(next?.text ?? '');
+	if (count?.role !== 'count' || !isAllocated || isInBook(clause)) return false;
 	const previous = job.mentions.at(-1);
 	if (!previous?.requested || previous.sentence !== clause.sentence || isPriced(clause)) return false;
 	return (
-		!hasRole(previous.terms, 'preposition') &&
-		amountsOf(previous).some(({ role, value }) => role === 'count' && value > 1)
+		!hasRole(previous.terms, 'preposition', 'place') &&
+		amountsOf(previous).some(({ role, value }) => role === 'count' && value > count.value)
 	);
 };

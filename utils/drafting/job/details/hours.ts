@@ -46,7 +46,7 @@ const isDurationOf = (job: Job, topic: Mention, clause: Mention): boolean => {
 
 /** "Two or three hours, [call it three hours]". */
 const restatesHours = (topic: Mention, clause: Mention): boolean => {
-	const isEstimate = clause.terms.some(({ text }) => /^call (it|that)$|say$/.test(text));
+	const isEstimate = clause.terms.some(({ text }) => /^call (it|that)$|say$|minimum/.test(text));
 	const isSameWork = topic.sentence === clause.sentence || !hasRole(clause.terms, 'labor');
 	return amountsOf(topic).some(({ from }) => from !== null) || (isEstimate && isSameWork);
 };
@@ -69,6 +69,16 @@ export const applyHours: DetailRule = (job, clause) => {
 			/^(,|or)$/.test(clause.opener.at(-1)?.text ?? '');
 		if (isRange) {
 			revise(job, topic, clause, restated(topic.terms, [{ ...laterHours, from: hours.value }]));
+			return true;
+		}
+		// "Two guys for three hours, [so six hours]" is the total.
+		if (
+			topic.sentence === clause.sentence &&
+			(clause.opener.at(-1)?.text === 'so' || clause.terms[0]?.text === "that's") &&
+			!hasRole(clause.terms, 'crew')
+		) {
+			const terms = topic.terms.filter(({ role }) => role !== 'crew' && role !== 'duration');
+			revise(job, topic, clause, [...terms, ...clause.terms]);
 			return true;
 		}
 		if (!restatesHours(topic, clause)) return false;

@@ -2,7 +2,7 @@ import { isFull } from '../mention';
 import { applyAmount, applyBareAmount, inheritCount, inheritPricedCount, inheritUnit, skipAllocation } from './amounts';
 import { applyHours, applyPurpose } from './hours';
 import { applyInclusion, applyLaborPrice, applyPrice } from './prices';
-import { applySecondObject, applyToBoth, applyVariant } from './subjects';
+import { applySecondObject, applyToBoth, applyVariant, inheritRefusedSubject } from './subjects';
 import type { DetailRule } from './topic';
 import { applyVerb, inheritVerb } from './verbs';
 
@@ -13,6 +13,7 @@ const RULES = [
 	inheritCount,
 	inheritPricedCount,
 	inheritVerb,
+	inheritRefusedSubject,
 	applySecondObject,
 	inheritUnit,
 	applyBareAmount,

@@ -1,4 +1,5 @@
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
+import { FEE_COLLECTORS } from '@/utils/text/vocabulary/parties';
 import { getSubject } from '../../book/subject';
 import { getRatio, isBareAmount } from '../../quantity';
 import { restated } from '../corrections';
@@ -21,12 +22,29 @@ import { appendClause, findTopic, namesNothing, type DetailRule } from './topic'
 /** A second price that is this many times off the first is more likely about something else than a change to it. */
 const MAX_CHANGE_RATIO = 2.5;
 
+/** "That includes the tank, [the pan] and [the haul away]". */
+const continuesInclusion = (inclusion: Mention | undefined, clause: Mention): boolean =>
+	inclusion?.sentence === clause.sentence &&
+	!hasRole(inclusion.opener, 'and') &&
+	clause.opener.every(({ role, text }) => role === 'and' || text === ',') &&
+	!hasRole(clause.terms, 'link', 'want', 'person');
+
 /** "$685 [including materials]": what a spoken price includes gives no line. */
 export const applyInclusion: DetailRule = (job, clause) => {
 	const previous = job.mentions.at(-1);
 	if (!previous?.requested || isPriced(clause) || hasRole(clause.terms, 'speaker')) return false;
 	const cue = clause.terms.slice(0, 2).find(({ text }) => /^(includ(es|ing)|covers)$/.test(text));
-	return cue !== undefined && (isPriced(previous) || (previous.match.full && cue.text === 'includes'));
+	const opensList =
+		cue === undefined
+			? clause.terms[0]?.text === "that's" && isPriced(previous) && hasRole(previous.terms, 'together', 'lump')
+			: isPriced(previous) || (previous.match.full && cue.text === 'includes');
+	const isIncluded = opensList || continuesInclusion(job.inclusion, clause);
+	// Without punctuation, nothing marks the end of the list.
+	job.inclusion =
+		isIncluded && (!opensList || hasRole(clause.opener, 'stop') || clause.opener.at(-1)?.text === '(')
+			? clause
+			: undefined;
+	return isIncluded;
 };
 
 /** "Build pergola, [$3,400 labor]". */
@@ -44,11 +62,20 @@ const pricesOtherWork = (topic: Mention, clause: Mention): boolean => {
 	const { terms } = clause;
 	// "They charge 50 for that" is somebody else's fee.
 	if (terms[0]?.role === 'person' && topic.sentence !== clause.sentence && topic.match.full) return true;
+	const isOtherFee = terms.some(({ text }) => FEE_COLLECTORS.has(text)) && hasRole(terms, 'cost');
+	if (isOtherFee && !isOpen(topic) && !topic.match.entries.some(({ item }) => item.kind === 'fee')) return true;
 	const opensWithPlace = hasRole(terms.slice(0, terms.findIndex(isFigure)), 'place');
 	const namesPlace = opensWithPlace || (hasRole(terms, 'place') && (isPriced(topic) || hasRole(terms, 'count')));
 	if (namesPlace && (!isOpen(topic) || isInBook(clause))) return true;
 	if (isTimed(clause) ? !isPlainLabor(topic) : isInBook(clause) && isInBook(topic)) return true;
-	if (amountsOf(clause).length === 0) return false;
+	const [amount] = amountsOf(clause);
+	// "350 for labor and [120 for the wood]".
+	if (!amount) return isPriced(topic) && hasRole(clause.opener, 'and') && terms.some(isNaming);
+	const isOtherUnit =
+		isInBook(topic) && amount.role === 'measure' && topic.match.entries.every(({ unit }) => unit !== amount.unit);
+	if (isOtherUnit && (amountsOf(topic).length > 0 || terms.some(({ text }) => text === 'of'))) return true;
+	if (hasRole(clause.opener, 'and') && amountsOf(topic).some(({ unit }) => amount.unit && unit !== amount.unit))
+		return true;
 	return isPriced(topic) ? terms.some(isNaming) : hasRole(terms, 'size', 'quality') && amountsOf(topic).length > 0;
 };
 

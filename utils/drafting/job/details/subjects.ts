@@ -1,7 +1,7 @@
-import { hasRole, isAmount, isNaming, isNoun, isPlural } from '@/utils/text/terms';
+import { hasRole, isAmount, isArticle, isNaming, isNoun, isPlural } from '@/utils/text/terms';
 import { getSingleEntry, matchBook } from '../../book/match';
 import { getSubject } from '../../book/subject';
-import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, recent, type Mention } from '../mention';
+import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, recent, revise, type Mention } from '../mention';
 import { appendClause, concatTerms, findTopic, namesNothing, type DetailRule } from './topic';
 
 /** "Standard clean, [four bedroom]", "windows, [interior only]". */
@@ -53,4 +53,16 @@ export const applyToBoth: DetailRule = (job, clause) => {
 	if (pair.length < 2 || !pair.every(namesOneThing)) return false;
 	for (const mention of pair) mention.requested = true;
 	return true;
+};
+
+/** "I was going to do a 40 gallon heater, but [she wants the 50]": the clause takes the nouns of the work ruled out. */
+export const inheritRefusedSubject: DetailRule = (job, clause) => {
+	const refused = job.mentions.at(-1);
+	if (refused?.mood !== 'refusal' || !namesNothing(clause) || !hasRole(clause.terms, 'size', 'quality')) return false;
+	if ((clause.mood !== 'order' && clause.mood !== 'list') || clause.match.full || !clause.terms.some(isArticle))
+		return false;
+	const terms = [...clause.terms, ...refused.terms.filter(({ role }) => role === 'thing')];
+	const entry = getSingleEntry(matchBook(terms, job.book));
+	if (entry && entry !== getSingleEntry(refused.match)) revise(job, clause, clause, terms);
+	return false;
 };

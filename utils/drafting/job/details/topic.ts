@@ -1,6 +1,17 @@
 import { hasRole, type Term } from '@/utils/text/terms';
 import { getSubject } from '../../book/subject';
-import { isInBook, isOpen, isPriced, isTimed, namesGoods, recent, revise, type Job, type Mention } from '../mention';
+import {
+	isInBook,
+	isOpen,
+	isPriced,
+	isTimed,
+	namesGoods,
+	pricesOf,
+	recent,
+	revise,
+	type Job,
+	type Mention,
+} from '../mention';
 
 /**
  * Applies a clause that continues an earlier mention. Returns true when it has consumed the clause. In the examples,
@@ -50,7 +61,12 @@ export const findTopic = (job: Job, clause: Mention): Mention | undefined => {
 		latest.terms[0]?.role === 'the' && hasRole(latest.terms, 'link') && !hasRole(latest.terms, 'existing', 'person');
 	const isOwnStatement =
 		opensStatement && hasRole(latest.opener.slice(-1), 'and', 'stop') && latest.sentence === clause.sentence;
-	if (isOwnStatement && isPriced(clause) && !(request && isOpen(request))) return latest;
+	// In "contractor bags, [$28]" the price directly follows a noun phrase.
+	const isListed =
+		clause.terms[0] === pricesOf(clause)[0] &&
+		latest.terms.at(-1)?.role === 'thing' &&
+		!hasRole(latest.terms, 'link', 'preposition', 'speaker');
+	if ((isOwnStatement || isListed) && isPriced(clause) && !(request && isOpen(request))) return latest;
 	if (request && isOpen(request) && request.sentence >= latest.sentence - 1) return request;
 	if (request?.sentence === latest.sentence && isDescription) return request;
 
