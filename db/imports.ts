@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm/sql';
 import { chunksOf } from '@/utils/lists';
 import { ROWS_PER_INSERT } from './bulk';
 import { saveRegionCurrency } from './profile';
-import type { customers, priceItems } from './schema';
+import { priceItems, type customers } from './schema';
 import type { Tx } from './transaction';
 
 /** Adds the rows that have no ID and updates those that have one, telling what share is done as it goes. */

@@ -23,6 +23,6 @@ export const captureStore = createPersistedStore<Jobs>('capture', {});
 export const capturedJob = (key: string, jobs: Jobs = captureStore.getState()): CapturedJob => jobs[key] ?? NOTHING_YET;
 
 export const changeJob = (key: string, changes: Partial<CapturedJob>): void =>
-	captureStore.setState({ [key]: { ...capturedJob(key), ...changes } });
+	void captureStore.setState({ [key]: { ...capturedJob(key), ...changes } });
 
-export const forgetJob = (key: string): void => captureStore.setState({ [key]: undefined });
+export const forgetJob = (key: string): void => void captureStore.setState({ [key]: undefined });

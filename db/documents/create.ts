@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { saveRegionCurrency } from '@/db/profile';
 import type { Tier } from '@/types/api';
 import type { CustomerChoice } from '@/types/customer';

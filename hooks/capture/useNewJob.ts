@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { startDocument } from '@/db/documents/create';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import type { Question } from '@/hooks/ui/useOpenPrompts';
 import { applyChange } from '@/operations/change';
 import { clearJob } from '@/operations/recordings';
 import { capturedJob, changeJob, NEW_JOB } from '@/store/capture';
-import { prompt } from '@/store/prompts';
+import { prompt, type Question } from '@/store/prompts';
 import type { CustomerChoice } from '@/types/customer';
 import type { DocumentType } from '@/types/document';
 
