@@ -1,6 +1,7 @@
 import { classifyFigure } from './figureRoles';
-import { isFigure, type Term } from './terms';
+import { hasRole, isFigure, type Term } from './terms';
 import { PHRASE_FINAL_FILLERS } from './vocabulary/grammar';
+import { CHOOSING_VERBS } from './vocabulary/smallTalk';
 import { classifyWord } from './wordRoles';
 
 /** How many terms to either side can bear on a figure. */
@@ -13,6 +14,16 @@ const removeFillers = (terms: readonly Term[]): Term[] =>
 		)
 		.filter(({ role }) => role !== 'filler');
 
+/** True when the term at `index` is the subject of a relative clause: "the fan [she] likes is $249". */
+const startsRelativeClause = (terms: readonly Term[], index: number): boolean =>
+	terms[index]?.role === 'person' &&
+	terms[index - 1]?.role === 'thing' &&
+	CHOOSING_VERBS.has(terms[index + 1]?.text ?? '') &&
+	hasRole(terms.slice(index + 2, index + 3), 'link', 'cost');
+
+const removeRelativeClauses = (terms: readonly Term[]): Term[] =>
+	terms.filter((_, index) => !startsRelativeClause(terms, index) && !startsRelativeClause(terms, index - 1));
+
 /** Settles each term in turn, so that it sees the settled roles of those before it. */
 const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly Term[]) => Term): Term[] => {
 	terms.forEach((term, at) => (terms[at] = settled(term, at, terms)));
@@ -21,7 +32,7 @@ const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly T
 
 /** Gives words, and then figures, the roles that they have in context, and drops the fillers. */
 export const settleRoles = (scanned: readonly Term[]): Term[] => {
-	const worded = settle(removeFillers(scanned), (term, at, all) =>
+	const worded = settle(removeRelativeClauses(removeFillers(scanned)), (term, at, all) =>
 		isFigure(term)
 			? term
 			: { ...term, role: classifyWord(term, { before: all[at - 1], after: all[at + 1], afterNext: all[at + 2] }) },

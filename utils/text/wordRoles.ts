@@ -25,7 +25,7 @@ const TWO_WAY = keySet(ACTIONS_OR_THINGS);
 const leadsVerb = roleTest('speaker', 'person', 'link', 'pronoun', 'not');
 const startsObject = roleTest('a', 'the', 'pronoun', 'particle');
 const isChange = roleTest('correction', 'replacement');
-const precedesNounPhrase = roleTest('a', 'the', 'action', 'neutral', 'price');
+const precedesNounPhrase = roleTest('a', 'the', 'action', 'neutral', 'price', 'measure');
 
 /** "Paint the fence" and "to paint", but not "two gallons of paint" or "trim plate". */
 const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean => {
@@ -47,7 +47,8 @@ const isUsedAsVerb = (word: Word, { before, after, afterNext }: Around): boolean
 
 /** A word that no list knows is a thing, unless it stands where only a verb or an adjective can. */
 const classifyUnknownWord = (word: Word, { before, after }: Around): WordRole => {
-	if (/..[^e]ed$/.test(word.text)) return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
+	if (/..[^e]ed$/.test(word.text) || (word.text.endsWith('ed') && after?.role === 'particle'))
+		return isNoun(after) || isFigure(before) ? 'thing' : 'talk';
 	if (word.text.endsWith('ing') && leadsVerb(before)) return 'talk';
 	// "Drops out", "shuts off".
 	if (isPlural(word) && /^(out|off|up|down)$/.test(after?.text ?? '') && isEverydayWord(word.text) && !isFigure(before))

@@ -1,4 +1,6 @@
+import { keyOf } from '@/utils/text/lexicon';
 import { isFigure, isNaming, isNoun, isPlural, roleTest, type Term } from '@/utils/text/terms';
+import { unitNamed } from '@/utils/text/units';
 import type { Book } from '.';
 
 /** Reads a number before a unit that only `book` knows as a count: "rekey 6 cylinder", "36 panes". */
@@ -23,6 +25,23 @@ export const splitCountsFromSizes = (terms: readonly Term[], book: Book): Term[]
 		return [
 			{ ...term, role: 'bare', text: countText, key: '', unit: null, value: Number(countText), end: term.start + 1 },
 			{ ...term, text: term.text.slice(2), value: size, start: term.start + 2 },
+		];
+	});
+
+/** Reads "8 cans" as a count of goods where `book` names an item by that word and sells nothing by it. */
+export const splitCountsFromGoods = (terms: readonly Term[], book: Book): Term[] =>
+	terms.flatMap((term, index): Term | Term[] => {
+		if (term.role !== 'measure' || unitNamed(term.unit)?.sort !== 'container') return term;
+		const next = terms[index + 1];
+		const noun = / ([a-z]+)$/.exec(term.text)?.[1];
+		if (!noun || isNaming(next) || next?.text === 'of' || isNoun(terms[index - 1])) return term;
+		const key = term.unit === 'can' ? keyOf('recessed') : term.key;
+		if (!book.byKey.has(key) || book.units.has(term.unit ?? '')) return term;
+
+		const start = term.end - noun.length;
+		return [
+			{ ...term, role: 'bare', text: term.text.slice(0, -noun.length - 1), key: '', unit: null, end: start - 1 },
+			{ role: 'thing', text: noun, key, start, end: term.end },
 		];
 	});
 

@@ -15,8 +15,13 @@ const areAlike = (one: string, other: string): boolean => one === other || [one,
 /** The words that describe the thing and are not in the name. */
 const extrasOf = ({ subject, used }: Fit): Term[] =>
 	subject.core.filter(
-		(term) =>
-			!used.has(term) && /^(thing|quality)$/.test(term.role) && term.text.length > 1 && !CATEGORIES.has(term.key),
+		(term, index) =>
+			// In "the break room fridge" the first word describes the room.
+			subject.core[index + 1]?.text !== 'room' &&
+			!used.has(term) &&
+			/^(thing|quality)$/.test(term.role) &&
+			term.text.length > 1 &&
+			!CATEGORIES.has(term.key),
 	);
 
 /** "A 50 gallon heater" is not "Heater 40 gal". */
@@ -67,7 +72,10 @@ const isIdentifiedWithoutNouns = (fit: Fit): boolean => {
 const isIdentifiedByModifier = ({ said, subject }: Fit): boolean => {
 	const modifiers = said.filter(isSpecificPart);
 	const isVague =
-		said.length === 1 && !hasRole(subject.terms, 'a', 'count') && modifiers.every(({ text }) => isEverydayWord(text));
+		said.length === 1 &&
+		subject.terms.length > 1 &&
+		!hasRole(subject.terms, 'a', 'count') &&
+		modifiers.every(({ text }) => isEverydayWord(text));
 	const isUsedAsGoods = (key: string): boolean =>
 		subject.terms.every(
 			(term) => term.key !== key || term.role === 'thing' || term.role === 'action' || isFigure(term),

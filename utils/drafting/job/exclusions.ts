@@ -71,7 +71,7 @@ export const isDoneByOthers = (terms: readonly Term[]): boolean => {
 
 	const subjectTerms = terms.slice(personIndex, verbIndex);
 	if (subjectTerms.some((term) => isNoun(term) || /^(wants?|needs?|asked)/.test(term.text))) return false;
-	const isFuture = subjectTerms.some(({ text }) => /'ll$|^(going to|gonna)$/.test(text));
+	const isFuture = subjectTerms.some(({ text }) => /'ll$|^(going to|gonna|got to|has to)$/.test(text));
 	const isOngoing = /^(doing|handling|taking care of|pulling .*permit)$/.test(terms[verbIndex]?.text ?? '');
 	// "Will" is a filler, so "owner will paint" arrives as a subject and a bare verb.
 	const hasBareVerb =

@@ -120,7 +120,8 @@ export const readJob = (text: string, book: Book): Mention[] => {
 		if (applyToEarlier(job, clauses, index, clause)) return;
 		// A rule may have completed the clause with words from an earlier one.
 		if (clause.terms !== terms) clause.requested = isRequested(clause, clauses[index - 1], clauses[index + 1]);
-		if (clause.requested || clause.terms.some(isNaming) || hasRole(clause.terms, 'crew')) job.mentions.push(clause);
+		if (clause.requested || clause.terms.some(isNaming) || hasRole(clause.terms, 'crew', 'duration'))
+			job.mentions.push(clause);
 	});
 
 	const remarks = clauses.filter(({ requested, mood }) => !requested && mood !== 'refusal');

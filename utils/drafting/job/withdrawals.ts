@@ -69,7 +69,12 @@ export const applySupplied = (job: Job, clause: Mention): void => {
 /** "I'll have to get a price on that". */
 export const applyUnpriced = (job: Job, clause: Mention): boolean => {
 	const names = hasRole(clause.terms, 'thing');
-	const [last, ...earlier] = recent(job).filter((mention) => mention.requested || hasRole(mention.terms, 'thing'));
+	const [last, ...earlier] = recent(job).filter(
+		(mention) =>
+			mention.requested ||
+			hasRole(mention.terms, 'thing') ||
+			(mention.sentence === clause.sentence && mention.mood === 'list' && hasRole(mention.opener, 'stop')),
+	);
 	const latest = last?.requested
 		? last
 		: (earlier.find(({ requested, sentence }) => requested && sentence === last?.sentence) ?? last);

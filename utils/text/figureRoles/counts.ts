@@ -36,13 +36,15 @@ export const isMarkedCount: FigureTest = ({ last, next }) =>
 	COUNT_WORDS.has(last?.text ?? '') || hasText(next, 'x', 'times');
 
 /** "3 for $30", "three of those", "two more". */
-export const isPartitiveCount: FigureTest = ({ next, after }) =>
-	next?.text === 'of' || next?.role === 'more' || (next?.text === 'for' && isPriceLike(after[1]) && !isNoun(after[2]));
+export const isPartitiveCount: FigureTest = ({ figure, next, after, precedesPlural }) =>
+	next?.text === 'of' ||
+	(next?.role === 'more' && (precedesPlural || figure.value < MAX_SMALL_COUNT / 2)) ||
+	(next?.text === 'for' && isPriceLike(after[1]) && !isNoun(after[2]));
 
 /** With no pause to go by, "tailpiece nine supply line" holds a price, and "tailpiece nine supply lines" a count. */
 export const countsNextNoun: FigureTest = (context) => {
 	const { figure, before, beforeLast, last, after, phrase, precedesPlural } = context;
-	if (phrase.length === 0 || !Number.isInteger(figure.value)) return false;
+	if (phrase.every(({ role }) => role === 'more') || !Number.isInteger(figure.value)) return false;
 	if (figure.value === 1) return true;
 	if (!couldBePrice(context)) return precedesPlural || figure.value < MIN_UNLIKELY_COUNT;
 

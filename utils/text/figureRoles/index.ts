@@ -1,3 +1,4 @@
+import { WHOLE_THINGS } from '../lexicon';
 import {
 	hasRole,
 	isAmount,
@@ -139,6 +140,8 @@ const classifyMeasure = (context: FigureContext): FigureRole => {
 	// "9 foot ceilings".
 	if (figure.text.endsWith('foot') && next && isNoun(next) && isPlural(next) && next.name?.unit !== figure.unit)
 		return 'size';
+	const isCapacity = figure.text.endsWith('ton') && WHOLE_THINGS.has(context.phrase.at(-1)?.key ?? '') && !isNoun(last);
+	if (isCapacity) return 'size';
 	const followsDeterminer = (isArticle(last) && last?.text !== 'another') || last?.role === 'count';
 	return precedesDimension(context) || (followsDeterminer && !isPlural(figure) && next?.text !== 'of')
 		? 'size'

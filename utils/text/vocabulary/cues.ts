@@ -53,7 +53,7 @@ export const CUES = {
 		tbd, tba, tbc, ? ?, $ ?, look up, look it up, look that up, look those up, look them up, look that one up, look this one up, look into, check the price, check pricing, fill it in, fill that in,
 		fill in later, price it, price that, price those, price them, price out, price later, to be determined, to be priced,
 		get back to, call around, leave the price, leave the price open, leave the price blank, leave it blank, leave that blank, leave it open, leave that open,
-		leave blank, what to charge, price to follow, price to come, to be confirmed, half price, half off, at cost, at a discount, discounted, might need, may need, sub out, sub it out, sub that out, possibly`,
+		leave blank, what to charge, price to follow, price to come, to be confirmed, half price, half off, at cost, at a discount, discounted, will quote, to be quoted, will price, will advise, might need, may need, sub out, sub it out, sub that out, possibly`,
 	unsure:
 		'no idea, no clue, not sure, unsure, unknown, find out, waiting, pending, check on, check with, figure out, later',
 	cost: 'price, prices, priced, pricing, cost, costs, charges, runs, go for, goes for, going for, how much, quote, a number',

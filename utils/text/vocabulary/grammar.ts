@@ -17,7 +17,7 @@ export const GRAMMAR = {
 	preposition: `
 		in, on, at, @, for, of, to, with, w /, from, by, under, over, behind, around, along, near, into, onto, through, thru,
 		across, above, below, between, beside, next to, past, against, underneath, off of, out of, after, before, during,
-		as, than, per, regarding, throughout, within, beneath, beyond, upon, via, alongside, among, due to, because of, toward, towards, in front of, on top of`,
+		as, than, per, regarding, full of, throughout, within, beneath, beyond, upon, via, alongside, among, due to, because of, toward, towards, in front of, on top of`,
 	particle: 'up, ups, out, outs, down, off, offs, away, together, /',
 	speaker: "i, we, me, us, myself, i'm, we're, i am, we are, i'd, we'd, i've, we've",
 	person: `
@@ -37,7 +37,8 @@ export const GRAMMAR = {
 		takes, took, should take, will take, it'll take, that'll take, going to take, gonna take, take me, take about,
 		measures, measured, call it, call that, let's say, say, i'd say, i said, i told her, i told him, i told them,
 		told her, told him, told them, i promised her, i promised him, i promised them, coupon price, discount price, sale price,
-		special price, i quoted, we quoted, i'm at, we're at, i'm thinking, has, have, got, having`,
+		special price, i quoted, we quoted, i'm at, we're at, i'm thinking, i'm guessing, i'd guess, i estimate,
+		i'd estimate, i'm estimating, i reckon, i expect, plan on, planning on, allow, has, have, got, having`,
 	filler: `
 		also, uh, um, er, ah, oh, hmm, well, yeah, yep, yes, hey, like, just, only, about, roughly, approximately, approx, maybe,
 		probably, prob, really, pretty, very, too, all, even, still, now, here, there, again, first, first off, next, please,

@@ -71,3 +71,6 @@ export const ATTRIBUTIVE_WORDS = wordSet(
 
 /** Small talk words that can end the name of goods: "exit sign". */
 export const EVERYDAY_GOODS = wordSet('sign stop cell key code phone warranty plan walk project job');
+
+/** Verbs for a customer's choice of goods: "the fan she picked". */
+export const CHOOSING_VERBS = wordSet('likes liked wants want wanted picked chose needs need');

@@ -60,6 +60,7 @@ export const applyHours: DetailRule = (job, clause) => {
 		return lacksCrew && appendClause(job, topic, clause);
 	}
 	if (isTimed(topic)) {
+		if (!topic.requested) return false;
 		// "An hour, [hour and a half]" is a range.
 		const [hours, laterHours] = [topic.terms.at(-1), clause.terms[0]];
 		const isRange =

@@ -70,10 +70,12 @@ const pricesOtherWork = (topic: Mention, clause: Mention): boolean => {
 	if (isTimed(clause) ? !isPlainLabor(topic) : isInBook(clause) && isInBook(topic)) return true;
 	const [amount] = amountsOf(clause);
 	// "350 for labor and [120 for the wood]".
-	if (!amount) return isPriced(topic) && hasRole(clause.opener, 'and') && terms.some(isNaming);
+	if (!amount)
+		return isPriced(topic) && hasRole(clause.opener, 'and') && (terms.some(isNaming) || hasRole(terms, 'a', 'more'));
 	const isOtherUnit =
 		isInBook(topic) && amount.role === 'measure' && topic.match.entries.every(({ unit }) => unit !== amount.unit);
-	if (isOtherUnit && (amountsOf(topic).length > 0 || terms.some(({ text }) => text === 'of'))) return true;
+	if (isOtherUnit && (amountsOf(topic).length > 0 || terms.some(({ role, text }) => role === 'size' || text === 'of')))
+		return true;
 	if (hasRole(clause.opener, 'and') && amountsOf(topic).some(({ unit }) => amount.unit && unit !== amount.unit))
 		return true;
 	return isPriced(topic) ? terms.some(isNaming) : hasRole(terms, 'size', 'quality') && amountsOf(topic).length > 0;

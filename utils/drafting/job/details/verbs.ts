@@ -66,7 +66,9 @@ const lacksObject = (clause: Mention): boolean => {
 /** True when the verb of `clause` says what to do with `topic`, and is not further work. */
 const completesTopic = (topic: Mention, clause: Mention): boolean => {
 	if (!topic.requested) return true;
-	if (isTask(topic)) return false;
+	const isVerbSubject =
+		clause.terms[0]?.role === 'action' && clause.terms[1]?.role === 'link' && clause.opener.length === 0;
+	if (isTask(topic) || isVerbSubject) return false;
 	const isPredicate = clause.opener.length === 0 && clause.mood === 'order' && !isTimed(clause);
 	return (isOpen(topic) && !hasRole(clause.opener, 'and')) || (isPredicate && !isPriced(topic) && !topic.unpriced);
 };
