@@ -1,25 +1,25 @@
 import type { BookItem } from '@/types/api';
-import { isFigure, type Term } from '@/utils/text/terms';
-import { findCandidateNames, readBook, type Book } from './book';
-import { saysPart } from './book/covering';
-import { readTerms } from './book/terms';
-import { readJob } from './job';
+import { memoize } from '@/utils/text/memoize';
+import { HOUR, readUnit } from '@/utils/text/units';
+import type { Keyword } from './keywords';
+import { searchItems, type SearchHit } from './search';
 
 const MAX_ITEMS_SENT = 150;
+/** The hourly rates and fees get this many of `MAX_ITEMS_SENT`, however many other items the text names. */
+const RESERVED_ITEM_COUNT = 50;
 /** Stops one vague word that fits hundreds of items from displacing the rest. */
-const MAX_ITEMS_PER_MENTION = 3;
+const MAX_ITEMS_PER_KEYWORD = 3;
 
-/** The items that share an index key with `terms`, the most fully said first. */
-const rankItems = (terms: readonly Term[], book: Book): BookItem[] => {
-	const keys = new Set(terms.map(({ key }) => key));
-	const figures = terms.filter(isFigure);
-	const scored = [...findCandidateNames(terms, book)].map(({ entry, parts }) => {
-		const said = parts.filter((part) =>
-			part.size ? figures.some((_, index) => saysPart(figures, index, part)) : keys.has(part.key),
-		);
-		return { item: entry.item, score: said.length / parts.length + said.length / 100 };
+const isHourlyUnit = memoize((unit) => readUnit(unit) === HOUR);
+
+/** The items of `hits` that are among the best few for some word of the text. */
+const getBestItems = <Item>(hits: readonly SearchHit<Item>[]): Item[] => {
+	const itemCounts = new Map<Keyword, number>();
+	return hits.flatMap(({ item, keywords }) => {
+		const openKeywords = keywords.filter((keyword) => (itemCounts.get(keyword) ?? 0) < MAX_ITEMS_PER_KEYWORD);
+		for (const keyword of new Set(openKeywords)) itemCounts.set(keyword, (itemCounts.get(keyword) ?? 0) + 1);
+		return openKeywords.length > 0 ? [item] : [];
 	});
-	return [...new Set(scored.sort((one, other) => other.score - one.score).map(({ item }) => item))];
 };
 
 /** What a flagged line offers, nearest first. */
@@ -27,28 +27,28 @@ export const nearestItems = <Item extends BookItem>(
 	description: string,
 	items: readonly Item[],
 	count: number,
-): Item[] => {
-	const book = readBook(items);
-	return rankItems(readTerms(description, book), book).slice(0, count) as Item[];
-};
+): Item[] =>
+	searchItems(description, items)
+		.slice(0, count)
+		.map(({ item }) => item);
 
 /** The part of a large price book that a job may need, in the book's order. */
 export const likelyItems = <Item extends BookItem>(text: string, items: readonly Item[]): Item[] => {
 	if (items.length <= MAX_ITEMS_SENT) return [...items];
-	const book = readBook(items);
-	const mentions = readJob(text, book);
-	const requestedItems = mentions
-		.filter(({ requested }) => requested)
-		.flatMap(({ match }) => match.entries.slice(0, MAX_ITEMS_PER_MENTION).map(({ item }) => item));
-	const hourlyItems = book.hourly.map(({ entry }) => entry.item);
-	const feeItems = items.filter(({ kind }) => kind === 'fee');
-	const requiredItems = new Set([...requestedItems, ...hourlyItems, ...feeItems]);
-	const terms = mentions.flatMap((mention) => mention.terms);
-	const nearItems = requiredItems.size < MAX_ITEMS_SENT ? rankItems(terms, book) : [];
-	const chosen = [...new Set([...requiredItems, ...nearItems])].slice(0, MAX_ITEMS_SENT);
+	const hits = searchItems(text, items);
+	const ratesAndFees = [
+		...items.filter(({ unit }) => isHourlyUnit(unit)),
+		...items.filter(({ kind }) => kind === 'fee'),
+	];
+	const rankedItems = new Set([
+		...ratesAndFees.slice(0, RESERVED_ITEM_COUNT),
+		...getBestItems(hits),
+		...ratesAndFees,
+		...hits.map(({ item }) => item),
+	]);
 
 	// Two items of one name are a doubt, which is lost if only one of them is sent.
-	const nameOf = ({ name }: BookItem): string => name.trim().toLowerCase();
-	const names = new Set(chosen.map(nameOf));
-	return items.filter((item) => names.has(nameOf(item)));
+	const getName = ({ name }: BookItem): string => name.trim().toLowerCase();
+	const names = new Set([...rankedItems].slice(0, MAX_ITEMS_SENT).map(getName));
+	return items.filter((item) => names.has(getName(item)));
 };

@@ -114,4 +114,4 @@ const HYPERNYM_KEYS = new Map(
 );
 
 /** The key of the general noun for `term`: "tree" for "birch". */
-export const getHypernymKey = ({ key }: Term): string | undefined => HYPERNYM_KEYS.get(key);
+export const getHypernymKey = ({ key }: Pick<Term, 'key'>): string | undefined => HYPERNYM_KEYS.get(key);

@@ -9,7 +9,7 @@ const MIN_ABBREVIATION_LENGTH = 3;
 
 const isDictionaryWord = memoize((word) => isKnownWord(word) || isEverydayWord(word));
 const sortLetters = (word: string): string => [...word].sort().join('');
-const removeVowels = (word: string): string => word.replace(/(?<=.)[aeiou]/g, '').replace(/(.)\1/g, '$1');
+const removeVowels = memoize((word) => word.replace(/(?<=.)[aeiou]/g, '').replace(/(.)\1/g, '$1'));
 
 /** True for a dropped, doubled or transposed letter, or a phonetic spelling. False for "stair" and "stain". */
 const isMisspelling = (word: string, bookWord: string): boolean => {
@@ -27,15 +27,19 @@ const isAbbreviation = (word: string, bookWord: string): boolean =>
 	word.length >= MIN_ABBREVIATION_LENGTH &&
 	(bookWord.startsWith(word) ? !isKnownWord(bookWord.slice(word.length)) : word === removeVowels(bookWord));
 
+const getSingular = (word: string): string => (/[^s]s$/.test(word) ? word.slice(0, -1) : word);
+
+/** True when `word` is in no dictionary, and misspells or abbreviates `bookWord`. */
+export const isSpellingVariant = (word: string, bookWord: string): boolean => {
+	if (bookWord[0] !== word[0] || isDictionaryWord(word)) return false;
+	const [singular, bookSingular] = [word.replace(/s$/, ''), getSingular(bookWord)];
+	return isMisspelling(singular, bookSingular) || isAbbreviation(singular, bookSingular);
+};
+
 /** Returns the word of `book` that an unknown `word` misspells or abbreviates, or else `word` itself. */
 export const correctSpelling = (word: string, book: Book): string => {
 	if (book.words.has(word) || isDictionaryWord(word) || book.byKey.has(keyOf(word))) return word;
-	const singular = word.replace(/s$/, '');
-	for (const bookWord of book.words) {
-		if (bookWord[0] !== word[0]) continue;
-		const bookSingular = bookWord.replace(/(?<!s)s$/, '');
-		if (isMisspelling(singular, bookSingular) || isAbbreviation(singular, bookSingular))
-			return singular === word ? bookSingular : `${bookSingular}s`;
-	}
+	for (const bookWord of book.words)
+		if (isSpellingVariant(word, bookWord)) return getSingular(bookWord) + (word.endsWith('s') ? 's' : '');
 	return word;
 };

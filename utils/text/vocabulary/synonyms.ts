@@ -72,7 +72,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	outlet: 'receptacle, recep, recept',
 	gfci: 'gfi, ground fault',
 	afci: 'arc fault',
-	recessed: 'recessed light, recessed can, can light, pot light, high hat, downlight, down light',
+	recessed: 'recessed light, recessed can, can light, cans, pot light, high hat, downlight, down light',
 	detector: 'alarm',
 	disposal: 'garbage disposal, disposer',
 	fridge: 'refrigerator',
