@@ -1,5 +1,4 @@
 import type { BookItem } from '@/types/api';
-import { memoize } from '@/utils/text/memoize';
 import { HOUR, readUnit } from '@/utils/text/units';
 import type { Keyword } from './keywords';
 import { searchItems, type SearchHit } from './search';
@@ -9,8 +8,6 @@ const MAX_ITEMS_SENT = 150;
 const RESERVED_ITEM_COUNT = 50;
 /** Stops one vague word that fits hundreds of items from displacing the rest. */
 const MAX_ITEMS_PER_KEYWORD = 3;
-
-const isHourlyUnit = memoize((unit) => readUnit(unit) === HOUR);
 
 /** The items of `hits` that are among the best few for some word of the text. */
 const getBestItems = <Item>(hits: readonly SearchHit<Item>[]): Item[] => {
@@ -37,7 +34,7 @@ export const likelyItems = <Item extends BookItem>(text: string, items: readonly
 	if (items.length <= MAX_ITEMS_SENT) return [...items];
 	const hits = searchItems(text, items);
 	const ratesAndFees = [
-		...items.filter(({ unit }) => isHourlyUnit(unit)),
+		...items.filter(({ unit }) => readUnit(unit) === HOUR),
 		...items.filter(({ kind }) => kind === 'fee'),
 	];
 	const rankedItems = new Set([

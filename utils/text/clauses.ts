@@ -9,7 +9,7 @@ export interface Clause {
 	/** Clauses of one sentence share this number. */
 	sentence: number;
 	/** The surrounding text has no punctuation, so the clause may hold a boundary that was missed. */
-	runOn?: boolean;
+	runOn: boolean;
 }
 
 /** More terms than this without a mark, and the speaker's pauses were not written down. */
@@ -35,11 +35,11 @@ const findRunOns = (terms: readonly Term[]): ReadonlySet<Term> => {
 export const splitClauses = (terms: readonly Term[]): Clause[] => {
 	const runOns = findRunOns(terms);
 	const clauses: Clause[] = [];
-	let clause: Clause = { terms: [], opener: [], sentence: 0 };
+	let clause: Clause = { terms: [], opener: [], sentence: 0, runOn: false };
 	const close = (): void => {
 		if (clause.terms.length === 0) return;
 		clauses.push(clause);
-		clause = { terms: [], opener: [], sentence: clause.sentence };
+		clause = { terms: [], opener: [], sentence: clause.sentence, runOn: false };
 	};
 
 	terms.forEach((term, at) => {

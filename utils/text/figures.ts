@@ -137,7 +137,7 @@ const readSaidNumber = (source: NumberedTokens, first: SaidNumber): Found => {
 		upper.value <= first.value * 3 &&
 		(first.money || !upper.money || tokens[upper.first]?.kind !== 'mark');
 	const { value, asCents, next, money } = isRange ? upper : first;
-	const figure = { value, asCents, next, from: isRange ? first.value : null };
+	const figure: Found = { role: 'bare', value, asCents, next, from: isRange ? first.value : null, unit: null, key: '' };
 
 	const rate = value < 1 && !money && tokens[first.first]?.kind === 'word' ? null : readRate(tokens, next);
 	if (rate || money || first.money) return { ...figure, role: 'price', ...rate };
@@ -145,8 +145,8 @@ const readSaidNumber = (source: NumberedTokens, first: SaidNumber): Found => {
 
 	// "Hour and a half" holds its unit.
 	const inner = next - first.first > 3 && textAt(tokens, next - 3) === 'and' ? unitAt(tokens, next - 4) : null;
-	if (inner) return { ...withUnit(tokens, { ...figure, role: 'bare', next: next - 4 }), next };
-	return withUnit(tokens, { ...figure, role: 'bare' });
+	if (inner) return { ...withUnit(tokens, { ...figure, next: next - 4 }), next };
+	return withUnit(tokens, figure);
 };
 
 /** Amounts with no number in them: "an hour", "box of", "a couple of", "both". */

@@ -57,8 +57,11 @@ const listed = [
 	...entries('pause', [',']),
 ];
 
+/** Where a phrase is listed twice, the first sense holds. */
+const listedSenses = new Map([...listed].reverse());
+
 const synonyms = Object.entries(SYNONYMS).flatMap(([word, others]) => {
-	const sense = listed.find(([phrase]) => phrase === word)?.[1] ?? { role: 'thing', key: keyOf(word) };
+	const sense = listedSenses.get(word) ?? { role: 'thing', key: keyOf(word) };
 	return [word, ...phraseList(others)].map((phrase): Entry => [phrase, sense]);
 });
 

@@ -17,17 +17,23 @@ export const phraseTable = <Meaning>(entries: Iterable<readonly [string, Meaning
 	return table;
 };
 
-/** The longest phrase that starts at a token. The last word of a longer phrase may be plural. */
+/** True when the tokens after `index` say the rest of `words`. The last word may be plural. */
+const continuesPhrase = (words: readonly string[], tokens: readonly Token[], index: number): boolean => {
+	for (let offset = 1; offset < words.length; offset++) {
+		const word = words[offset] ?? '';
+		const said = textAt(tokens, index + offset);
+		const canBePlural = offset === words.length - 1 && word.length > 1 && said.length === word.length + 1;
+		if (said !== word && !(canBePlural && said === `${word}s`)) return false;
+	}
+	return true;
+};
+
+/** The longest phrase that starts at a token. */
 export const phraseAt = <Meaning>(
 	table: PhraseTable<Meaning>,
 	tokens: readonly Token[],
-	at: number,
+	index: number,
 ): { meaning: Meaning; next: number } | null => {
-	const found = table.get(textAt(tokens, at))?.find(({ words }) =>
-		words.every((word, offset) => {
-			const said = textAt(tokens, at + offset);
-			return said === word || (offset === words.length - 1 && word.length > 1 && said === `${word}s`);
-		}),
-	);
-	return found ? { meaning: found.meaning, next: at + found.words.length } : null;
+	const found = table.get(textAt(tokens, index))?.find(({ words }) => continuesPhrase(words, tokens, index));
+	return found ? { meaning: found.meaning, next: index + found.words.length } : null;
 };

@@ -32,11 +32,11 @@ const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly T
 
 /** Gives words, and then figures, the roles that they have in context, and drops the fillers. */
 export const settleRoles = (scanned: readonly Term[]): Term[] => {
-	const worded = settle(removeRelativeClauses(removeFillers(scanned)), (term, at, all) =>
-		isFigure(term)
-			? term
-			: { ...term, role: classifyWord(term, { before: all[at - 1], after: all[at + 1], afterNext: all[at + 2] }) },
-	);
+	const worded = settle(removeRelativeClauses(removeFillers(scanned)), (term, index, all) => {
+		if (isFigure(term)) return term;
+		const role = classifyWord(term, { before: all[index - 1], after: all[index + 1], afterNext: all[index + 2] });
+		return role === term.role ? term : { ...term, role };
+	});
 	const figured = settle(removeFillers(worded), (term, at, all) =>
 		isFigure(term)
 			? classifyFigure(term, all.slice(Math.max(0, at - 3), at).reverse(), all.slice(at + 1, at + REACH))

@@ -30,8 +30,8 @@ const countsFollowingGoods = (figure: Figure, tailValue: number, following: read
 export const splitRunOnNumbers = (terms: readonly Term[]): Term[] =>
 	terms.flatMap((term, index) => {
 		if (!isFigure(term) || !Number.isInteger(term.value)) return term;
-		const [tail, tailText] = TAIL.exec(term.text) ?? [];
 		const tailValue = getTailValue(term);
+		const [tail, tailText] = (tailValue && TAIL.exec(term.text)) || [];
 		if (!tail || !tailText || tailValue === null) return term;
 
 		const previous = terms[terms[index - 1]?.role === 'filler' ? index - 2 : index - 1];

@@ -98,6 +98,7 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 		return word === token.text ? token : { ...token, text: word };
 	});
 
+	// Every term starts with all of its properties. Adding one later changes its shape and slows each rule that reads it.
 	const terms: Term[] = [];
 	let index = 0;
 	for (let token = tokens[index]; token; token = tokens[index]) {
@@ -106,11 +107,25 @@ export const scanTerms = (text: string, correctWord = (word: string): string => 
 		if (figure) {
 			const { role, value, from = null, asCents = null, unit = null, key = '', next } = figure;
 			const end = tokens[next - 1]?.end ?? start;
-			terms.push({ role, text: text.slice(start, end).toLowerCase(), key, start, end, value, from, asCents, unit });
+			const phrase = text.slice(start, end).toLowerCase();
+			terms.push({
+				role,
+				text: phrase,
+				key,
+				start,
+				end,
+				name: undefined,
+				endsPhrase: false,
+				value,
+				from,
+				asCents,
+				unit,
+			});
 			index = next;
 		} else {
 			const { role, key, text: phrase, next } = senseAt(tokens, token, index);
-			terms.push({ role, text: phrase, key, start, end: tokens[next - 1]?.end ?? start });
+			const end = tokens[next - 1]?.end ?? start;
+			terms.push({ role, text: phrase, key, start, end, name: undefined, endsPhrase: false });
 			index = next;
 		}
 	}

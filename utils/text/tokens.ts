@@ -49,4 +49,5 @@ export const tokenize = (text: string): Token[] => {
 };
 
 /** Empty past either end. */
-export const textAt = (tokens: readonly Token[], index: number): string => tokens[index]?.text ?? '';
+export const textAt = (tokens: readonly Token[], index: number): string =>
+	index < 0 ? '' : (tokens[index]?.text ?? '');

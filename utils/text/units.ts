@@ -1,4 +1,5 @@
 import { senseAt } from './lexicon';
+import { memoize } from './memoize';
 import { phraseAt, phraseTable } from './phrases';
 import { textAt, tokenize, type Token } from './tokens';
 import { phraseList, wordSet } from './vocabulary/lists';
@@ -27,10 +28,10 @@ export const unitAt = (tokens: readonly Token[], at: number): { meaning: Unit; n
 };
 
 /** A unit as a price book or a model writes it ("per Hour", "SF", "rooms"), in the form that figures carry. */
-export const readUnit = (written: string): string => {
+export const readUnit = memoize((written): string => {
 	const tokens = tokenize(written).filter(({ kind, text }) => kind === 'word' && text !== 'per');
 	const [first] = tokens;
 	if (!first || WHOLE.has(first.text)) return EACH;
 	if (first.text === 'hourly') return HOUR;
 	return phraseAt(SPELLINGS, tokens, 0)?.meaning.name ?? senseAt(tokens, first, 0).key;
-};
+});

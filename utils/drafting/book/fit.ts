@@ -41,15 +41,24 @@ const abbreviates = (term: Term, part: Part): boolean =>
 	!WHOLE_THINGS.has(term.key) &&
 	!WHOLE_THINGS.has(part.key);
 
-/** Adds the `terms` that satisfy `isMatch` to `used`, and returns whether there were any. */
-const collectTerms = (
-	terms: readonly Term[],
-	used: Set<Term>,
-	isMatch: (term: Term, index: number) => boolean,
-): boolean => {
-	if (!terms.some(isMatch)) return false;
-	for (const term of terms.filter(isMatch)) used.add(term);
-	return true;
+/** Adds the `terms` that say `part` word for word to `used`, and returns whether there were any. */
+const collectExactTerms = (terms: readonly Term[], part: Part, used: Set<Term>): boolean => {
+	let isSaid = false;
+	for (let index = 0; index < terms.length; index++) {
+		const term = terms[index];
+		if (!term || !saysPart(terms, index, part)) continue;
+		used.add(term);
+		isSaid = true;
+	}
+	return isSaid;
+};
+
+/** Like `collectExactTerms`, for the unused terms that abbreviate `part` or, with `isWork`, are a kind of it. */
+const collectInexactTerms = (terms: readonly Term[], part: Part, used: Set<Term>, isWork: boolean): boolean => {
+	const usedCount = used.size;
+	for (const term of terms)
+		if (abbreviates(term, part) || (isWork && getHypernymKey(term) === part.key)) used.add(term);
+	return used.size > usedCount;
 };
 
 export const compareName = (subject: Subject, name: Name): Fit => {
@@ -57,28 +66,19 @@ export const compareName = (subject: Subject, name: Name): Fit => {
 	const { parts, entry } = name;
 	const used = new Set<Term>();
 	const isWork = entry.item.kind === 'labor' && subject.actions.length > 0;
-	const exactParts = parts.filter((part) => collectTerms(terms, used, (_, index) => saysPart(terms, index, part)));
-	const said = parts.filter(
-		(part) =>
-			exactParts.includes(part) ||
-			collectTerms(
-				terms,
-				used,
-				(term) => (abbreviates(term, part) || (isWork && getHypernymKey(term) === part.key)) && !used.has(term),
-			),
-	);
+	const exactParts = parts.filter((part) => collectExactTerms(terms, part, used));
+	const said = parts.filter((part) => exactParts.includes(part) || collectInexactTerms(terms, part, used, isWork));
 	const unsaid = parts.filter((part) => part.role !== 'minor' && !said.includes(part));
 	// A word of one alias may be said together with another alias: "descale the tankless".
 	if (said.length > 0 && entry.parts.length > parts.length)
-		collectTerms(
-			terms,
-			used,
-			(term) =>
-				entry.parts.some(({ key }) => key === term.key) &&
+		for (const term of terms)
+			if (
 				isNaming(term) &&
 				term.role !== 'action' &&
-				term.role !== 'size',
-		);
+				term.role !== 'size' &&
+				entry.parts.some(({ key }) => key === term.key)
+			)
+				used.add(term);
 	const sameUnit =
 		entry.unit !== EACH && terms.some((term) => isFigure(term) && term.role !== 'size' && term.unit === entry.unit);
 	return { name, subject, said, unsaid, used, sameUnit };

@@ -2,7 +2,7 @@ import type { BookItem } from '@/types/api';
 import type { LineKind } from '@/types/lineKind';
 import { getHypernymKey } from '@/utils/text/lexicon';
 import { memoize } from '@/utils/text/memoize';
-import { isAmount, isFigure, type Term } from '@/utils/text/terms';
+import { isAmount, isFigure, roleTest, type Term } from '@/utils/text/terms';
 import { DAY, EACH, HOUR, readUnit } from '@/utils/text/units';
 import { compoundsOf, expandAlternatives, isSpecificPart, readName, type Part } from './names';
 
@@ -26,6 +26,7 @@ export interface Book {
 	hourly: Name[];
 	daily: Entry[];
 	byKey: ReadonlyMap<string, Name[]>;
+	entries: Entry[];
 	/** Every word of the names, aliases and units, in lower case. */
 	words: ReadonlySet<string>;
 	units: ReadonlySet<string>;
@@ -108,6 +109,7 @@ export const readBook = (items: readonly BookItem[]): Book => {
 	return {
 		names,
 		byKey,
+		entries,
 		words,
 		hourly: names.filter(({ entry }) => entry.unit === HOUR),
 		daily: entries.filter(({ unit }) => unit === DAY),
@@ -115,11 +117,14 @@ export const readBook = (items: readonly BookItem[]): Book => {
 	};
 };
 
+const isFunctionWord = roleTest('stop', 'pause', 'and', 'joiner', 'a', 'the', 'link', 'speaker', 'price');
+
 /** The names that share an index key with `terms`. */
 export const findCandidateNames = (terms: readonly Term[], book: Book): Set<Name> => {
 	const candidates = new Set<Name>();
 	const amountUnit = terms.filter(isFigure).find(isAmount)?.unit;
 	terms.forEach((term, index) => {
+		if (isFunctionWord(term)) return;
 		const otherKeys = isFigure(term)
 			? [sizeKey(term.value, term.unit)]
 			: compoundsOf(term, undefined, terms[index + 1]);

@@ -4,7 +4,7 @@ import { DAY, HOUR } from '@/utils/text/units';
 import { phraseList } from '@/utils/text/vocabulary/lists';
 import { LABOR_WORDS, SPECIAL_RATES, TRADES } from '@/utils/text/vocabulary/work';
 import { findCandidateNames, type Book, type Entry, type Name } from '.';
-import { compareName, scoreFit, type Fit } from './fit';
+import { compareName, hasPart, scoreFit, type Fit } from './fit';
 import { BROAD, type Part } from './names';
 import { hasOtherSize, isSound } from './objections';
 import { getSubject, type Subject } from './subject';
@@ -47,6 +47,20 @@ const topScoring = <Candidate>(
 	return candidates.filter((_, index) => scores[index] === top);
 };
 
+/** The sound fits with the highest score. Soundness costs more than the score, so it is tested only where it decides. */
+const findBestFits = (fits: readonly Fit[]): Fit[] => {
+	let bestFits: Fit[] = [];
+	let bestScore = -Infinity;
+	for (const fit of fits) {
+		const score = scoreFit(fit);
+		if (score < bestScore || !isSound(fit)) continue;
+		if (score > bestScore) bestFits = [];
+		bestFits.push(fit);
+		bestScore = score;
+	}
+	return bestFits;
+};
+
 const matchOf = (fits: readonly Fit[], byDefault = false): Match => ({
 	entries: [...new Set(fits.map(({ name }) => name.entry))],
 	full: fits.some(({ unsaid }) => unsaid.every(({ role }) => role === 'note')),
@@ -78,23 +92,32 @@ const isTradeRate = (name: Name): boolean =>
 	!isSpecialRate(name) &&
 	distinctive(name.parts).every(({ key }) => TRADE_KEYS.has(key));
 
+const ordinaryRateCache = new WeakMap<Book, Name[]>();
+
+/** The hourly rates of `book` with the plainest names. */
+const getOrdinaryRates = (book: Book): Name[] => {
+	const cached = ordinaryRateCache.get(book);
+	if (cached) return cached;
+	const plainRates = book.hourly.filter(isOrdinary);
+	// A book with no plain labor item names its rate after the trade: "Landscaping".
+	const candidates = plainRates.length > 0 ? plainRates : book.hourly.filter(isTradeRate);
+	const rates = topScoring(candidates, ({ parts }) => -distinctive(parts).length);
+	ordinaryRateCache.set(book, rates);
+	return rates;
+};
+
 const matchHours = (subject: Subject, book: Book): Match => {
-	const fits = [...findCandidateNames(subject.terms, book)]
+	const distinctiveTerms = subject.terms.filter(({ role }) => role !== 'labor');
+	const fits = [...findCandidateNames(distinctiveTerms, book)]
 		.filter(({ entry }) => entry.unit === HOUR)
 		.map((name) => compareName(subject, name));
 	const weight = (parts: readonly Part[]): number =>
 		distinctive(parts).reduce((sum, { key }) => sum + (SPECIAL.has(key) ? 2 : 1), 0);
 	const named = topScoring(fits.filter(namesRate), ({ said, unsaid }) => weight(said) - weight(unsaid) / 10);
 	if (named.length > 0) return matchOf(named);
-	const plainRates = book.hourly.filter(isOrdinary);
-	// A book with no plain labor item names its rate after the trade: "Landscaping".
-	const ordinaryRates = plainRates.length > 0 ? plainRates : book.hourly.filter(isTradeRate);
-	const ordinary = ordinaryRates.map((name) => compareName(subject, name));
+	const ordinary = getOrdinaryRates(book).map((name) => compareName(subject, name));
 	return matchOf(
-		topScoring(
-			ordinary,
-			({ name, said }) => said.filter(({ key }) => key !== 'labor').length / 10 - distinctive(name.parts).length,
-		),
+		topScoring(ordinary, ({ said }) => said.filter(({ key }) => key !== 'labor').length),
 		true,
 	);
 };
@@ -125,10 +148,7 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 				subject.head !== undefined &&
 				fit.used.has(subject.head),
 		);
-	const best = topScoring(
-		fits.filter((fit) => isSound(fit) && !(isUnlistedGoods && fit.unsaid.some(({ role }) => role === 'action'))),
-		scoreFit,
-	);
+	const best = findBestFits(isUnlistedGoods ? fits.filter(({ unsaid }) => !hasPart(unsaid, 'action')) : fits);
 
 	const isBareLabor =
 		best.length === 0 && subject.core.length > 0 && subject.core.every(({ role }) => role === 'labor');
@@ -148,5 +168,5 @@ export const matchBook = (terms: readonly Term[], book: Book, hourly = false): M
 export const matchLabor = (terms: readonly Term[], book: Book): Match => {
 	const subject = getSubject(terms);
 	const names = [...findCandidateNames(terms, book)].filter(({ entry }) => entry.item.kind === 'labor');
-	return matchOf(topScoring(names.map((name) => compareName(subject, name)).filter(isSound), scoreFit));
+	return matchOf(findBestFits(names.map((name) => compareName(subject, name))));
 };

@@ -1,5 +1,8 @@
 import type { WireLine } from '@/types/api';
-import { isFigure, isNaming, type Term } from '@/utils/text/terms';
+import { memoize } from '@/utils/text/memoize';
+import { settleRoles } from '@/utils/text/roles';
+import { scanTerms } from '@/utils/text/scan';
+import { isNaming, type Term } from '@/utils/text/terms';
 import { DAY, HOUR, readUnit, unitNamed } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
 import { getSingleEntry, matchBook, type Match } from '../book/match';
@@ -47,20 +50,19 @@ export const getOverlap = (words: WordWeights, otherWords: WordWeights): number 
 	return sharedWeight && sharedWeight / totalWeight;
 };
 
+const weighItemName = memoize((name) => weighWords(settleRoles(scanTerms(name))));
+
 export const readClaim = (line: WireLine, book: Book): Claim => {
-	const terms = readTerms(line.description, book);
 	const hourly = readUnit(line.unit) === HOUR;
-	const match = matchBook(terms, book, hourly);
 	// A description that is an item's name means that item, even when the name holds only everyday words.
-	const namedEntries = match.full
-		? []
-		: book.names.filter(({ entry }) => entry.item.name === line.description).map(({ entry }) => entry);
-	return {
-		line,
-		words: weighWords(terms),
-		hourly,
-		match: namedEntries.length > 0 ? { entries: [...new Set(namedEntries)], full: true, byDefault: false } : match,
-	};
+	const entries = book.entries.filter(({ item }) => item.name === line.description);
+	const namedMatch = { entries, full: true, byDefault: false };
+	if (entries.some(({ unit }) => unit !== HOUR))
+		return { line, words: weighItemName(line.description), hourly, match: namedMatch };
+
+	const terms = readTerms(line.description, book);
+	const match = matchBook(terms, book, hourly);
+	return { line, words: weighWords(terms), hourly, match: match.full || entries.length === 0 ? match : namedMatch };
 };
 
 /** Zero when nothing but its figures or its quote ties `claim` to `source`. */

@@ -3,7 +3,7 @@ import type { CheckedLine } from '@/types/draft';
 import type { Book } from '../book';
 import { getJobReading } from '../reading';
 import { readClaim, traceClaims } from './claims';
-import { checkLine, flagLine, sanitizeLine } from './line';
+import { checkLine, flagLine, sanitizeDescription } from './line';
 import { recheckFlaggedLines, type CheckResult } from './recheck';
 import { findSources, type Source } from './sources';
 
@@ -17,7 +17,7 @@ const markRepeat = (result: CheckResult, usedSources: readonly Source[], text: s
 /** The price guard: returns `lines` in order, each with a price that `text` or `priceBook` gives it, or with a flag. */
 export const checkDraft = (lines: readonly WireLine[], text: string, priceBook: readonly BookItem[]): CheckedLine[] => {
 	const { book, mentions } = getJobReading(text, priceBook);
-	const claims = lines.map((line) => readClaim({ ...line, description: sanitizeLine(line).description }, book));
+	const claims = lines.map((line) => readClaim({ ...line, description: sanitizeDescription(line) }, book));
 	const sources = findSources(text, mentions);
 	const sourceByClaim = traceClaims(claims, sources, text);
 	const firstResults = claims.map((claim): CheckResult => {

@@ -20,10 +20,13 @@ export const flagLine = (line: CheckedLine, flagReason: FlagReason): CheckedLine
 	flagReason,
 });
 
+export const sanitizeDescription = ({ description }: WireLine): string =>
+	shortened(withoutPlaceholders(description), LIMITS.nameChars);
+
 /** A copy of `line` that is safe to store and show, with its price and its claims removed. */
-export const sanitizeLine = (line: WireLine): CheckedLine => ({
+const sanitizeLine = (line: WireLine): CheckedLine => ({
 	kind: line.kind,
-	description: shortened(withoutPlaceholders(line.description), LIMITS.nameChars),
+	description: sanitizeDescription(line),
 	qty: isUsableQty(line.qty) ? toThreeDecimals(line.qty) : 1,
 	unit: shortened(withoutPlaceholders(line.unit), LIMITS.unitChars),
 	unitPrice: null,

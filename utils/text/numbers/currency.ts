@@ -41,5 +41,5 @@ export const readAmount = (tokens: readonly Token[], at: number): Amount | null 
 	const signsNextNumber = CURRENCY_SIGNS.has(follower) && !tokens[next]?.joined && tokens[next + 1]?.kind === 'digits';
 	if (CURRENCY_WORDS.has(follower) && !signsNextNumber)
 		return { ...withCents(tokens, { value, next: next + 1 }), money: true };
-	return { ...number, money: signed || textAt(tokens, next - 1) === 'grand' };
+	return { value, next, asCents: number.asCents, money: signed || textAt(tokens, next - 1) === 'grand' };
 };
