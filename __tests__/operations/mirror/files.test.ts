@@ -58,8 +58,8 @@ it('keeps changes pending if the write fails', async () => {
 	jest.spyOn(phone.folder, 'write').mockRejectedValueOnce(new Error('No space'));
 
 	await expect(saveWaiting(phone)).rejects.toThrow('No space');
-	// The invoice, its customer and the invoice counter.
-	expect(await phone.db.read((tx) => countRecords(tx, null))).toBe(3);
+	// The invoice, its customer, the invoice counter and the region currency.
+	expect(await phone.db.read((tx) => countRecords(tx, null))).toBe(4);
 });
 
 it('saves rows again if the app exited before writing their file', async () => {
