@@ -3,6 +3,7 @@ import { memoize } from '@/utils/text/memoize';
 import { settleRoles } from '@/utils/text/roles';
 import { scanTerms } from '@/utils/text/scan';
 import { isNaming, type Term } from '@/utils/text/terms';
+import type { Span } from '@/utils/text/tokens';
 import { DAY, HOUR, readUnit, unitNamed } from '@/utils/text/units';
 import type { Book, Entry } from '../book';
 import { getSingleEntry, matchBook, type Match } from '../book/match';
@@ -97,6 +98,14 @@ const getLookupKeys = (description: string, words: WordWeights, match: Match, ho
 	...(hourly ? [HOUR] : []),
 ];
 
+const BLOCK_LENGTH = 256;
+
+/** The indexes of the blocks of the text that a span touches. A quote is compared only with the sources in its blocks. */
+const getBlockIndexes = ({ start, end }: Span): number[] => {
+	const firstIndex = Math.floor(start / BLOCK_LENGTH);
+	return Array.from({ length: Math.floor(end / BLOCK_LENGTH) - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+};
+
 const MAX_CANDIDATES_PER_KEY = 40;
 
 /** At most `MAX_CANDIDATES_PER_KEY` of `values`, around `position` (0 to 1). This keeps tracing linear on long texts. */
@@ -110,10 +119,11 @@ const sliceAround = <Value>(values: readonly Value[], position: number): readonl
 export const traceClaims = (claims: readonly Claim[], sources: readonly Source[], text: string): Map<Claim, Source> => {
 	const lowerCaseText = text.toLowerCase();
 	const candidates = sources.map((source) => ({ source, words: weighWords(source.mention.terms) }));
-	const candidatesByKey = new Map<string | Entry, typeof candidates>();
+	const candidatesByKey = new Map<string | Entry | number, typeof candidates>();
 	for (const candidate of candidates) {
 		const { mention, description } = candidate.source;
-		for (const key of getLookupKeys(description, candidate.words, mention.match, isTimed(mention))) {
+		const keys = getLookupKeys(description, candidate.words, mention.match, isTimed(mention));
+		for (const key of [...keys, ...getBlockIndexes(mention)]) {
 			if (!candidatesByKey.has(key)) candidatesByKey.set(key, []);
 			candidatesByKey.get(key)?.push(candidate);
 		}
@@ -122,10 +132,10 @@ export const traceClaims = (claims: readonly Claim[], sources: readonly Source[]
 	const pairs = claims.flatMap((claim, claimIndex) => {
 		const quote = claim.line.quote?.trim().toLowerCase() ?? '';
 		const quoteStart = quote ? lowerCaseText.indexOf(quote) : -1;
-		const quoted = candidates.filter(
-			({ source: { mention } }) =>
-				mention.requested && quoteStart >= 0 && quoteStart < mention.end && quoteStart + quote.length > mention.start,
-		);
+		const quoteEnd = quoteStart + quote.length;
+		const quoted = (quoteStart < 0 ? [] : getBlockIndexes({ start: quoteStart, end: quoteEnd }))
+			.flatMap((blockIndex) => candidatesByKey.get(blockIndex) ?? [])
+			.filter(({ source: { mention } }) => mention.requested && quoteStart < mention.end && quoteEnd > mention.start);
 		const similar = getLookupKeys(claim.line.description, claim.words, claim.match, claim.hourly).flatMap((key) =>
 			sliceAround(candidatesByKey.get(key) ?? [], claimIndex / claims.length),
 		);
