@@ -68,7 +68,8 @@ const chooseWording = (text: string, mention: Mention, pricing: Pricing): string
 		const label = getSingleEntry(match)?.unit === DAY ? name : 'Labor';
 		return isLabor ? `${label}: ${job}` : job;
 	}
-	const saysOnlyName = match.full && getSubject(terms).core.every((term) => term.name ?? term.role !== 'thing');
+	const saysOnlyName =
+		match.full && getSubject(terms).core.every((term) => term.name ?? !hasRole([term], 'thing', 'place'));
 	const isItem = pricing.spoken.length > 0 ? saysOnlyName && !hasRole(terms, 'neutral') : pricing.entry !== null;
 	return (
 		(isItem && name) ||

@@ -105,6 +105,12 @@ const hasUnexplainedCount: Doubt = (mention, { amount, price }) =>
 			role === 'count' && value > 1 && !mention.terms.some((term) => term.key === unit && term.role === 'place'),
 	);
 
+/** "A flood light over each door" is an unstated number of lights. */
+const isUncountedDistribution: Doubt = ({ terms }, { amount, price }) =>
+	(amount?.value ?? 1) === 1 &&
+	!price &&
+	terms.some(({ role }, index) => role === 'each' && terms[index - 1]?.role === 'preposition');
+
 /** "Dimmer 55 x 2" was read as a size that no item has. */
 const hasUnexplainedProduct: Doubt = ({ terms }, { amount, price }) => {
 	const last = terms.at(-1);
@@ -143,6 +149,7 @@ const lacksRequest: Doubt = (mention, { price, entry }) => {
 		entry.unit === EACH &&
 		!(mention.terms[0]?.role === 'count' && hasRole(mention.terms, 'fault')) &&
 		!mention.match.full &&
+		(entry.parts.some(({ role }) => role === 'action') || !hasRole(mention.terms, 'count')) &&
 		!isTask(mention)
 	);
 };
@@ -176,6 +183,7 @@ const DOUBTS = [
 	hasUnusedCount,
 	hasUnexplainedCount,
 	hasUnexplainedProduct,
+	isUncountedDistribution,
 	hasUncountedPlural,
 	isHypothetical,
 	lacksRequest,

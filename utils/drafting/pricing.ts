@@ -6,7 +6,16 @@ import type { Entry } from './book';
 import { getSingleEntry } from './book/match';
 import { getSubject } from './book/subject';
 import { amountsOf, isTask, pricesOf, type Mention } from './job/mention';
-import { amountFor, convertAmount, fitsUnit, getRatio, isBareAmount, MAX_BARE_COUNT, qtyOf } from './quantity';
+import {
+	amountFor,
+	convertAmount,
+	fitsUnit,
+	getRatio,
+	isBareAmount,
+	isItemSize,
+	MAX_BARE_COUNT,
+	qtyOf,
+} from './quantity';
 
 /** What the words and the price book say that a mention costs. The drafter writes it down, and the guard checks against it. */
 export interface Pricing {
@@ -70,7 +79,7 @@ const getPriceBasis = (price: Figure, mention: Mention, amount: Figure): 'each' 
 
 export const getPricing = (mention: Mention): Pricing => {
 	const bareAmounts = pricesOf(mention).filter((figure) => isBareAmount(figure, mention));
-	const amounts = [...amountsOf(mention), ...bareAmounts];
+	const amounts = [...amountsOf(mention).filter((amount) => !isItemSize(amount, mention)), ...bareAmounts];
 	const isInItemName = ({ role, value }: Figure): boolean =>
 		role === 'bare' &&
 		!mention.match.full &&

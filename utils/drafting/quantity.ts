@@ -3,6 +3,7 @@ import { hasRole, isPlural, type Figure } from '@/utils/text/terms';
 import { DAY, EACH } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
+import { saysPart } from './book/covering';
 import { isHalfDayRate } from './book/match';
 import { getSubject } from './book/subject';
 import { amountsOf, pricesOf, type Mention } from './job/mention';
@@ -32,6 +33,13 @@ export const isBareAmount = (figure: Figure, mention: Mention): boolean => {
 	const isSoldAsWhole = /s\b/i.test(name) && (kind !== 'labor' || price > MAX_BARE_COUNT / 2);
 	return figure.value < price / 3 || !isSoldAsWhole;
 };
+
+/** "Forty gallon gas" is one "Water heater 40 gal gas". */
+export const isItemSize = (amount: Figure, { match }: Mention): boolean =>
+	amount.role === 'measure' &&
+	match.entries.some(
+		({ unit, parts }) => unit !== amount.unit && parts.some((part) => part.size?.unit && saysPart([amount], 0, part)),
+	);
 
 export const fitsUnit = (amount: Figure, unit: string): boolean =>
 	amount.unit === unit ||

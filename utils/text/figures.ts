@@ -61,7 +61,8 @@ const readGauge = ({ tokens, numbers }: NumberedTokens, first: SaidNumber): Foun
 	if (!second || first.money || second.value < 2 || second.value > 10 || second.value >= first.value) return null;
 	const before = textAt(tokens, first.first - 1);
 	const isHyphenated = textAt(tokens, first.next) === '-' && tokens[first.next]?.joined && tokens[second.first]?.joined;
-	const isIntroduced = isHyphenated || before === 'of' || ARTICLES.has(before) || GAUGED_WORDS.has(before);
+	const isIntroduced =
+		isHyphenated || before === 'of' || before === 'feet' || ARTICLES.has(before) || GAUGED_WORDS.has(before);
 	const isGauge = GAUGED_WORDS.has(textAt(tokens, second.next)) || (isIntroduced && !unitAt(tokens, second.next));
 	return isGauge ? { role: 'size', value: NaN, key: `${first.value}/${second.value}`, next: second.next } : null;
 };

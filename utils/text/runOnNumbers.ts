@@ -1,3 +1,4 @@
+import { WHOLE_THINGS } from './lexicon';
 import { hasRole, isFigure, isNaming, isNoun, isPlural, type Figure, type Term } from './terms';
 
 /** The last word of a spelled number and any unit after it, with the "and" before it. */
@@ -10,7 +11,7 @@ const NOUN_PHRASE_LENGTH = 5;
 
 /** The value of the count that may end `figure`. Prices that end in 5 or 9 are too common to split. */
 const getTailValue = ({ role, value, asCents, text }: Figure): number | null => {
-	if (role === 'duration') return value > MAX_LIKELY_HOURS && value < 100 ? value % 10 || null : null;
+	if (role === 'duration') return value > MAX_TAIL_VALUE && value < 100 ? value % 10 || null : null;
 	if (asCents !== null) return value % 100 > MAX_TAIL_VALUE && ![0, 5, 9].includes(value % 10) ? value % 10 : null;
 	const tailValue = value % 100;
 	return /hundred|thousand/.test(text) && tailValue > 0 && tailValue <= MAX_TAIL_VALUE ? tailValue : null;
@@ -26,6 +27,19 @@ const countsFollowingGoods = (figure: Figure, tailValue: number, following: read
 	return figure.role === 'bare' && !isSubject && (tailValue === 1 ? phrase.length > 0 : phrase.some(isPlural));
 };
 
+/** True when the words before `duration` need a price more than they need that many hours. */
+const followsGoods = (duration: Figure, preceding: readonly Term[]): boolean => {
+	if (duration.value > MAX_LIKELY_HOURS) return hasRole(preceding.slice(-2), 'thing');
+	const last = preceding.at(-1);
+	return (
+		last?.role === 'thing' &&
+		!isPlural(last) &&
+		!WHOLE_THINGS.has(last.key) &&
+		!hasRole(preceding, 'action', 'the') &&
+		!last.text.endsWith('ing')
+	);
+};
+
 /** Splits a spoken price from the count that follows it: "three hundred and two wax rings", "five fifty four columns". */
 export const splitRunOnNumbers = (terms: readonly Term[]): Term[] =>
 	terms.flatMap((term, index) => {
@@ -39,7 +53,7 @@ export const splitRunOnNumbers = (terms: readonly Term[]): Term[] =>
 			previous?.role === 'link' ||
 			/^(for|at|charge)$/.test(previous?.text ?? '') ||
 			(isNoun(previous) && (term.asCents !== null || term.value > 200 || term.role === 'duration'));
-		const isLaborTime = term.role === 'duration' && !hasRole(terms.slice(Math.max(0, index - 2), index), 'thing');
+		const isLaborTime = term.role === 'duration' && !followsGoods(term, terms.slice(Math.max(0, index - 4), index));
 		if (
 			!canBePrice ||
 			isLaborTime ||

@@ -63,7 +63,7 @@ const classifyUnknownWord = (word: Word, { before, after }: Around): WordRole =>
 /** True for an everyday word that is part of the name of goods: "a dog door", "hang Christmas lights". */
 const describesNoun = (word: Word, { before, after }: Around): boolean =>
 	after?.role === 'thing' &&
-	!/(ed|ing|[^a]s)$|^(other|same|last|own)$/.test(word.text) &&
+	!/(ed|ing|[^a]s)$|^(other|same|last|own|found|had|saw|went|ran|said|told|left|made|kept)$/.test(word.text) &&
 	(precedesNounPhrase(before) || ((!before || isBreak(before)) && ATTRIBUTIVE_WORDS.has(word.text)));
 
 /** True for an everyday noun that ends the name of goods: "exit sign 65", "a salt cell". */
@@ -82,6 +82,13 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 	)
 		return 'fault';
 	if (word.role === 'action' && TWO_WAY.has(word.key)) return isUsedAsVerb(word, around) ? 'action' : 'thing';
+	// "The countertop guys" are people.
+	if (
+		word.role === 'thing' &&
+		before?.role === 'the' &&
+		/^(guys?|company|people|contractor|lady)$/.test(after?.text ?? '')
+	)
+		return 'person';
 	if (word.name) return word.role;
 	if (word.text === 'minimum' && before?.role === 'duration') return 'labor';
 	if (

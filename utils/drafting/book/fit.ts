@@ -61,12 +61,28 @@ const collectInexactTerms = (terms: readonly Term[], part: Part, used: Set<Term>
 	return used.size > usedCount;
 };
 
+/** Adds a term that holds the initials of consecutive `parts` to `used`, and returns those: "TR" for "tamper-resistant". */
+const collectInitials = (terms: readonly Term[], parts: readonly Part[], used: Set<Term>): Part[] => {
+	const term = terms.find((other) => other.role === 'thing' && /^[a-z]{2,3}$/.test(other.text) && !used.has(other));
+	const index = term
+		? parts
+				.map(({ text }) => text.charAt(0))
+				.join('')
+				.indexOf(term.text)
+		: -1;
+	if (!term || index < 0) return [];
+	used.add(term);
+	return parts.slice(index, index + term.text.length);
+};
+
 export const compareName = (subject: Subject, name: Name): Fit => {
 	const { terms } = subject;
 	const { parts, entry } = name;
 	const used = new Set<Term>();
 	const isWork = entry.item.kind === 'labor' && subject.actions.length > 0;
 	const exactParts = parts.filter((part) => collectExactTerms(terms, part, used));
+	if (exactParts.length > 0 && parts.length > exactParts.length + 1)
+		exactParts.push(...collectInitials(terms, parts, used));
 	const said = parts.filter((part) => exactParts.includes(part) || collectInexactTerms(terms, part, used, isWork));
 	const unsaid = parts.filter((part) => part.role !== 'minor' && !said.includes(part));
 	// A word of one alias may be said together with another alias: "descale the tankless".

@@ -89,7 +89,10 @@ const isUnderspecified = (fit: Fit): boolean => {
 	// A plural category noun stands for the item: "cables" for "Lift cables".
 	if (said.some(({ role, text }) => role === 'minor' && text.endsWith('s') && subject.head?.text === text))
 		return false;
-	if (said.every(({ role }) => role === 'minor' || role === 'note')) return true;
+	if (said.every(({ role }) => role === 'minor' || role === 'note'))
+		return !(
+			sameUnit && said.some(({ key }) => key === subject.head?.key && key !== name.entry.unit && !CATEGORIES.has(key))
+		);
 	if (!hasPart(unsaid, 'noun', 'action')) return false;
 	if (!said.some(isSpecificPart)) return !isIdentifiedWithoutNouns(fit);
 	if (hasPart(unsaid, 'noun') && [...used].every(({ role }) => role === 'place')) return true;
@@ -143,6 +146,10 @@ export const isSound = (fit: Fit): boolean => !OBJECTIONS.some((objects) => obje
 export const isContradicted = (fit: Fit): boolean => {
 	const { said, subject } = fit;
 	const sharesAction = said.some(({ role, key }) => role === 'action' && !BROAD.has(key));
+	// "Surge protector" may be a "Whole-home surge", whose last word is no thing by itself.
+	const lastPart = fit.name.parts.at(-1);
+	const isClippedName = lastPart?.role === 'noun' && said.includes(lastPart) && !isKnownWord(lastPart.text);
+	if (isClippedName && !isKnownWord(subject.head?.text ?? '')) return hasOtherSize(fit) || isOtherWork(fit);
 	const namesOtherGoods = hasOtherHead(fit) && (said.length > 0 || isKnownWord(subject.head?.text ?? ''));
 	// "Install their Ring doorbell" may be a "Video doorbell install".
 	const namesSameWork =

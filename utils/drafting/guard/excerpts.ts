@@ -13,12 +13,11 @@ export type TermTest = (term: Term) => boolean;
 const MIN_OVERLAP = 0.5;
 
 /** True when `term` is a word of the claim's description or item. */
-export const isClaimedWord = ({ words, match }: Claim, term: Term): boolean =>
-	isFigure(term)
-		? term.role !== 'duration' && words.has(term.key)
-		: isNaming(term) &&
-			(words.has(term.key) ||
-				(match.full && match.entries.some(({ parts }) => parts.some(({ key }) => key === term.key))));
+export const isClaimedWord = ({ words, match }: Claim, term: Term): boolean => {
+	if (words.has(term.key)) return term.role !== 'duration';
+	if (!match.full || !isNaming(term) || isFigure(term)) return false;
+	return match.entries.some(({ parts }) => parts.some(({ key }) => key === term.key));
+};
 
 /** True when `term` is a figure with the value of the claim's price or quantity. */
 export const isClaimedFigure = ({ line }: Claim, term: Term): boolean =>
@@ -61,7 +60,7 @@ const findFollowingPrice = (claim: Claim, { mention, next }: Source, isTaken: Te
 	const isApposition =
 		isOpen(mention) &&
 		!hasRole(next.opener, 'and', 'joiner') &&
-		(isPlainLabor(next) || (isAmount(terms[0]) && !isInBook(next)));
+		(isPlainLabor(next) || ((isAmount(terms[0]) || next.opener.length === 0) && !isInBook(next)));
 	return terms.includes(price) && (isApposition || !namesOtherWork) ? terms : [];
 };
 

@@ -1,8 +1,8 @@
-import { WHOLE_THINGS } from '@/utils/text/lexicon';
+import { keyOf, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure } from '@/utils/text/terms';
 import type { Entry } from '../book';
 import { saysPart } from '../book/covering';
-import { getSingleEntry } from '../book/match';
+import { getSingleEntry, matchBook } from '../book/match';
 import { CONSUMING_VERBS } from '../book/objections';
 import { getSubject } from '../book/subject';
 import {
@@ -114,4 +114,32 @@ export const matchByUnit = ({ mentions, book }: Job): void => {
 		if (namesOnlyUnit && entries.length === 1 && entries[0]?.item.kind === 'material')
 			mention.match = { entries, full: false, byDefault: false };
 	}
+};
+
+/** Adds the goods to "install a 50 gallon water heater" where the book sells both that size and its installation. */
+export const addInstalledGoods = (job: Job): void => {
+	const settledEntries = new Set(
+		job.mentions.filter(({ requested, mood }) => requested || mood !== 'remark').flatMap(({ match }) => match.entries),
+	);
+	if (job.mentions.some(({ terms }) => hasRole(terms, 'supplied'))) return;
+	job.mentions = job.mentions.flatMap((mention) => {
+		const { actions, core } = getSubject(mention.terms);
+		const isInstallation =
+			getSingleEntry(mention.match)?.item.kind === 'labor' && actions.some(({ key }) => key === keyOf('install'));
+		if (
+			!mention.requested ||
+			!isInstallation ||
+			isPriced(mention) ||
+			isTimed(mention) ||
+			!hasRole(core, 'size') ||
+			hasRole(mention.terms, 'the')
+		)
+			return mention;
+		const terms = mention.terms.filter((term) => !actions.includes(term));
+		const match = matchBook(terms, job.book);
+		const entry = match.full ? getSingleEntry(match) : null;
+		const isSizedGoods =
+			entry?.item.kind === 'material' && entry.parts.some(({ size }) => size) && !settledEntries.has(entry);
+		return isSizedGoods ? [{ ...mention, terms, match }, mention] : mention;
+	});
 };

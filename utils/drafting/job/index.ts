@@ -3,7 +3,14 @@ import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
 import { readTerms } from '../book/terms';
-import { dropHeadings, dropSiteDescriptions, lendMeasures, matchByUnit, settleTwins } from './context';
+import {
+	addInstalledGoods,
+	dropHeadings,
+	dropSiteDescriptions,
+	lendMeasures,
+	matchByUnit,
+	settleTwins,
+} from './context';
 import { applyCorrection } from './corrections';
 import { applyDetail } from './details';
 import { dropRepetitions } from './duplicates';
@@ -132,6 +139,7 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	dropRepetitions(job);
 	dropHeadings(job);
 	dropSiteDescriptions(job);
+	addInstalledGoods(job);
 	applyStatedRate(job);
 	splitCrews(job);
 	return job.mentions;

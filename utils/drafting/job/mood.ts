@@ -55,8 +55,10 @@ const isSetting = ({ lead, rest }: Halves): boolean => {
 const hasPredicate = ({ rest }: Halves, next: Clause | undefined): boolean => {
 	const [nextTerm, secondTerm] = next?.opener.length === 0 ? next.terms : [];
 	if (
-		/^(needs?|gets|wants|requires|doesn'?t|won'?t|isn'?t|not|has to)$/.test(nextTerm?.text ?? '') &&
-		(nextTerm?.text !== 'need' || (rest.length === 1 && !rest[0]?.name))
+		/^(needs?|gets|wants|requires|doesn'?t|won'?t|isn'?t|wasn'?t|aren'?t|didn'?t|wouldn'?t|not|has to)$/.test(
+			nextTerm?.text ?? '',
+		) &&
+		(nextTerm?.text !== 'need' || (rest.filter(({ role }) => role !== 'place').length === 1 && !rest.at(-1)?.name))
 	)
 		return true;
 	if (nextTerm?.role === 'correction' && secondTerm?.role === 'talk') return true;

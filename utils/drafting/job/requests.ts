@@ -11,7 +11,10 @@ import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mentio
 const namesWork = (mention: Mention): boolean => {
 	const { core } = getSubject(mention.terms);
 	return (
-		isInBook(mention) || hasRole(core, 'thing', 'action') || (hasRole(core, 'place') && hasRole(mention.terms, 'count'))
+		isInBook(mention) ||
+		hasRole(core, 'thing', 'action') ||
+		core.some(({ text }) => text === 'labor') ||
+		(hasRole(core, 'place') && hasRole(mention.terms, 'count'))
 	);
 };
 
@@ -88,7 +91,7 @@ const isRequestedListItem = (mention: Mention, previous: Mention | undefined, ne
 
 	const continuesTalk =
 		previous?.requested === false && previous.sentence === sentence && opener.length === 1 && hasRole(opener, 'and');
-	return !continuesTalk && !isHeading && (namesGoods(mention) || isTask(mention) || hasRole(terms, 'a'));
+	return !continuesTalk && !isHeading && (namesGoods(mention) || isTask(mention) || hasRole(terms, 'a', 'labor'));
 };
 
 const isRequestedReport = (mention: Mention): boolean => {
@@ -103,7 +106,8 @@ const isRequestedReport = (mention: Mention): boolean => {
 		match.entries.every(({ item }) => item.kind === 'material');
 	// "That's a branch stoppage" names the item that the work is billed as.
 	const isBilledAs =
-		terms[0]?.text === "that's" && terms[1]?.role === 'a' && !hasRole(terms, 'talk', 'existing', 'neutral');
+		((terms[0]?.text === "that's" && terms[1]?.role === 'a') || mention.opener.at(-1)?.text === 'so') &&
+		!hasRole(terms, 'talk', 'existing', 'neutral');
 	if (isInBook(mention)) return hasAmount || ((match.full || isDiagnosis || isBilledAs) && !hasRole(terms, 'person'));
 	return (
 		(isTask(mention) && !hasRole(terms, 'talk')) ||

@@ -67,6 +67,16 @@ const findSavedNumberStart = (words: readonly Word[], nameIndex: number, houseNu
 	return nameIndex;
 };
 
+/** The index at which another house number on the same street starts, as in "at 816 Juniper", or else `nameIndex`. */
+const findOtherNumberStart = (words: readonly Word[], nameIndex: number, nextIndex: number): number => {
+	const startIndex = findNumberStart(words, nameIndex);
+	const after = wordAt(words, nextIndex);
+	const describesWork = after.sense === 'job' && runsOn(after);
+	return wordAt(words, startIndex - 1).key === 'at' && wordAt(words, nameIndex).capital && !describesWork
+		? startIndex
+		: nameIndex;
+};
+
 /** Whether `matched`, the address parts found from `index` up to `nextIndex`, refer to the place and not to the job. */
 const refersToPlace = (
 	words: readonly Word[],
@@ -106,7 +116,10 @@ const findAddress = (words: readonly Word[], { parts, chosen }: SavedAddress): F
 		if (chosen ? !canStartMatch(word) : word.key !== house.key) continue;
 		const [matched, nextIndex] = matchFrom(words, index, parts);
 		if (matched.length < (chosen ? 1 : 2)) continue;
-		const startIndex = findSavedNumberStart(words, index, house.key);
+		const startIndex = Math.min(
+			findSavedNumberStart(words, index, house.key),
+			findOtherNumberStart(words, index, nextIndex),
+		);
 		const hasNumber = startIndex < index || (matched[0] === house && isDigits(house));
 		const isPlace = refersToPlace(words, [index, nextIndex], matched, hasNumber ? house.key : null);
 		const isWhole = matched.length > 2 || (matched.length === 2 && parts.length === 2);

@@ -10,6 +10,7 @@ const LEAD_REACH = 5;
 const MAX_EXTENSION_WORDS = 3;
 
 const TOLL_FREE_WITH_LETTERS = /\b(?:1-)?8(\d)\1-[A-Z\d](?:-?[A-Z\d]){6,9}\b/g;
+const LABELLED_AREA_CODE = /\barea code (?:is )?\d{3}\b/gi;
 
 /** "part number", "model #" or "serial no." directly precedes the word at `index`. */
 const hasCodeLabel = (words: readonly Word[], index: number): boolean => {
@@ -124,7 +125,7 @@ const createFinding = (words: readonly Word[], head: DigitGroup, tail: DigitGrou
 /** Every phone number, written or spoken. A saved one goes however it is grouped. */
 export const findPhones = (text: string, words: readonly Word[], saved: SavedPhones): Finding[] => {
 	const findings: Finding[] = [];
-	for (const { 0: phone, index } of text.matchAll(TOLL_FREE_WITH_LETTERS))
+	for (const { 0: phone, index } of [...text.matchAll(TOLL_FREE_WITH_LETTERS), ...text.matchAll(LABELLED_AREA_CODE)])
 		findings.push({ kind: 'phone', start: index, end: index + phone.length });
 	for (const run of findDigitRuns(words))
 		for (let first = 0; first < run.length;) {

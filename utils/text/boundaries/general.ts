@@ -85,7 +85,7 @@ const measuresNextThing: BoundaryRule = ({ clause, term, after, runOn }) => {
 	const isWorkAmount = previousName?.unit === unit && clause.at(-1)?.role === 'action' && !nextName;
 	if (next?.text === 'of') return after[1]?.role !== 'pronoun' && !isWorkAmount;
 	if (term.role === 'count') return isNaming(next) || isModifier(next);
-	if (next?.role === 'labor') return true;
+	if (next?.role === 'labor') return term.role === 'duration';
 	if (previousName?.unit === unit) return false;
 	if (term.role === 'duration' && previousName) return true;
 	return isNaming(next) && (nextName ? nextName.unit === unit : runOn && previousName !== undefined);

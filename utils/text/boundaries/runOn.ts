@@ -99,18 +99,22 @@ const startsWithGoods: BoundaryRule = ({ clause, last, term }) => {
 	if (!namesWork(clause)) return false;
 	const followsAmount =
 		isAmount(last) && last.role !== 'count' && clause.some(isNoun) && !needsComplement(clause.at(-2));
-	const followsPlural = isNoun(last) && isPlural(last) && term.role === 'thing' && hasRole(clause, 'count');
-	return followsAmount || followsPlural || last.role === 'talk' || (last.role === 'fault' && hasRole(clause, 'link'));
+	const followsPlural =
+		isNoun(last) &&
+		isPlural(last) &&
+		(term.role === 'thing' || (term.role === 'place' && last.role === 'place' && !/stairs$/.test(term.text))) &&
+		hasRole(clause, 'count');
+	const followsTalk = last.role === 'talk' && !/^(other|same|last)$/.test(last.text);
+	return followsAmount || followsPlural || followsTalk || (last.role === 'fault' && hasRole(clause, 'link'));
 };
 
 /** "Service call | faucet part" */
-const followsCompleteName: BoundaryRule = ({ last, term, after: [next] }) =>
+const followsCompleteName: BoundaryRule = ({ clause, last, term, after: [next] }) =>
 	last.name?.complete === true &&
 	!term.name &&
 	isNaming(term) &&
-	last.role !== 'action' &&
-	term.role !== 'size' &&
-	(term.role !== 'place' || next?.role === 'thing') &&
+	(last.role !== 'action' || (clause.at(-2)?.name === last.name && term.role === 'thing')) &&
+	((term.role !== 'size' && term.role !== 'place') || next?.role === 'thing') &&
 	term.key !== last.name.unit &&
 	// "Install door knob" is not "Install door".
 	!(WHOLE_THINGS.has(last.key) && !isPlural(last) && term.role === 'thing' && !isNoun(next)) &&
@@ -124,6 +128,8 @@ const startsWithName: BoundaryRule = ({ clause, last, term }) => {
 	if (last.role === 'duration')
 		return clause.some(isNoun) || (last.unit !== name.unit && term.role !== 'action' && term.role !== 'labor');
 	if (last.role === 'measure') return clause.some(isNoun);
+	if (last.key === name.unit && clause.at(-2)?.role === 'count') return clause.length > 2;
+	if (last.role === 'place' && clause.some((other) => other.name)) return true;
 	if (last.role === 'action') return name.complete && hasRole(clause, 'quality', 'duration');
 	if (!isNoun(last))
 		return hasRole([last], 'talk', 'pronoun', 'other') || (last.role === 'person' && term.role !== 'action');
@@ -140,6 +146,15 @@ const followsPhraseEnd: BoundaryRule = ({ clause, last, term, after }) => {
 	return isNaming(term) || (isAmount(term) && (isNaming(after[0]) || after[0]?.text === 'of'));
 };
 
+/** "… three flood lights on the barn | lift rental two fifty" */
+const followsLocation: BoundaryRule = ({ clause, last, term, after }) =>
+	last.role === 'place' &&
+	term.role === 'thing' &&
+	!WHOLE_THINGS.has(term.key) &&
+	hasRole(clause.slice(-4), 'preposition') &&
+	clause.some(({ name }) => name) &&
+	isPriceLike(after.find(({ role }) => role !== 'thing' && role !== 'link'));
+
 /** The rules that apply only to text without punctuation. */
 export const RUN_ON_RULES = [
 	startsWithPronoun,
@@ -151,4 +166,5 @@ export const RUN_ON_RULES = [
 	followsCompleteName,
 	startsWithName,
 	followsPhraseEnd,
+	followsLocation,
 ];

@@ -31,9 +31,9 @@ export const countsSmallTalk: FigureTest = ({ beforeLast, last, next }) => {
 	return (next?.role === 'talk' || next?.role === 'person') && isPlural(next) && !isNoun(last) && !leadsPrice(last);
 };
 
-/** `x2`, `qty 2`, "4 times". */
-export const isMarkedCount: FigureTest = ({ last, next }) =>
-	COUNT_WORDS.has(last?.text ?? '') || hasText(next, 'x', 'times');
+/** `x2`, `qty 2`, "4 times", "two dozen". */
+export const isMarkedCount: FigureTest = ({ figure, last, next }) =>
+	figure.text.endsWith('dozen') || COUNT_WORDS.has(last?.text ?? '') || hasText(next, 'x', 'times');
 
 /** "3 for $30", "three of those", "two more". */
 export const isPartitiveCount: FigureTest = ({ figure, next, after, precedesPlural }) =>

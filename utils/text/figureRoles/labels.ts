@@ -66,9 +66,10 @@ export const isRating: FigureTest = ({ figure, beforeLast, last, precedesPlural 
 export const isFractionalSize: FigureTest = ({ figure, phrase }) =>
 	/\/|half|quarter|eighth/.test(figure.text) && (phrase.length > 0 || figure.value < 2);
 
-/** "The 40", "three bedroom". */
+/** "The 40", "three bedroom", "zero VOC". */
 export const isVariant: FigureTest = ({ figure, last, next, precedesPlural }) => {
 	if (precedesPlural) return false;
+	if (figure.value === 0) return isNoun(next);
 	if (isArticle(last) && last?.text !== 'another') return true;
 	const opensName = figure.name !== undefined && figure.name !== last?.name;
 	return next?.role === 'place' && (figure.value > 1 || opensName) && figure.value < 8;

@@ -47,7 +47,7 @@ export const GRAMMAR = {
 		on top, on there, on it, in there, on this one, on this job, for this one, for this job, for now, whew, boy, gosh,
 		usual, as usual, book price, regular price, usual price, normal price, standard price, book rate, from the book,
 		out of the book, will, would, should, might, may, could, can, worth, done, stuff, etc, whole, entire, way,
-		afterwards, afterward, beforehand, meanwhile, overall, eh, huh, mm, umm, uhh, hm, wow, yup, everywhere, anywhere, somewhere, forever, nonstop, anyways, indeed, perhaps, kinda, sorta, lol, btw, fyi, pls, plz,
+		always, afterwards, afterward, beforehand, meanwhile, overall, eh, huh, mm, umm, uhh, hm, wow, yup, everywhere, anywhere, somewhere, forever, nonstop, anyways, indeed, perhaps, kinda, sorta, lol, btw, fyi, pls, plz,
 		no problem, no big deal, no rush, not bad, while i'm in there, while i'm there, while i'm here, while i'm at it,
 		while we're at it, while we're there, might as well, that's it, that's all, that's everything, that covers it, that should do it, that'll do it, that does it,
 		that's about it, to be honest, i'll be honest, in the meantime, and whatnot, and such, and so on, by the way, just in case,

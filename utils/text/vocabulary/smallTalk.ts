@@ -35,7 +35,7 @@ export const SMALL_TALK = `
 	reads read checked tested arrived headed heading wrapped learn bet swear afford happy glad nice sweet great good fine
 	decent perfect beautiful lovely friendly picky cheap expensive fancy easy simple quick tough tricky tight rough
 	terrible awful horrible ugly crazy nuts weird funny sick tired busy ready empty able worse worst better best enough
-	much many most lots bunch bit super quite real honestly almost already always ever sometimes often once soon
+	much many most lots bunch bit super quite real honestly almost already ever sometimes often once soon
 	early late ago far how why whether else other others same different such own rest mess shape condition problem
 	problems issue issues trouble deal idea reason story news note notes list punch walkthrough estimate invoice
 	appointment job project place situation morning afternoon evening night tonight tomorrow yesterday noon day days

@@ -21,7 +21,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	redo: 'redid, redone',
 	'blow out': 'blew out, blown out, blowing out',
 	connect: 'hook up, hooking up, hooked up, hookup, hook it up',
-	haul: 'haul away, haul off, hauling away, hauling off, hauled away, hauled off, haulaway, take away, cart off',
+	haul: `
+		haul away, haul off, hauling away, hauling off, hauled away, hauled off, haulaway, take away, taking away, cart off,
+		cart away, take it away, take them away, take the old one away, take the old ones away, take old one away`,
 	demo: 'demolish, demolition',
 	assemble: 'put together, putting together, assembly',
 	snake: 'auger, unclog, unstop, cable the, cabled the, rod out',

@@ -21,7 +21,7 @@ export const OTHER_ACTIONS = `
 	rough in, sand, sanitize, seal, secure, seed, service, set up, sharpen, shovel, skim, solder, splice, stain, straighten,
 	tape, test, texture, thaw, tie in, tighten, tile, till, touch up, trace, transplant, treat, trench, troubleshoot, tune up,
 	waterproof, wax, weed, weld, whitewash, winterize, wrap, fold, mask, cap off, pump out, track down, tuckpoint,
-	retrofit, fog, fumigate, encapsulate, bolt down, screw down, tie down, scarify, topdress, declutter, unjam,
+	retrofit, upsize, downsize, fog, fumigate, encapsulate, bolt down, screw down, tie down, scarify, topdress, declutter, unjam,
 	unstick, reprogram, reverse, fabricate, braze, evacuate, commission, abandon, terminate, bypass, raise, enclose,
 	widen, shorten, shave, shim, spackle, lacquer, varnish, etch, limewash, launder, defrost, unpack, deadhead, thin out
 `;

@@ -5,6 +5,7 @@ import { getRatio, isBareAmount } from '../../quantity';
 import { restated } from '../corrections';
 import {
 	amountsOf,
+	isAdditional,
 	isInBook,
 	isOpen,
 	isPlainLabor,
@@ -64,14 +65,22 @@ const pricesOtherWork = (topic: Mention, clause: Mention): boolean => {
 	if (terms[0]?.role === 'person' && topic.sentence !== clause.sentence && topic.match.full) return true;
 	const isOtherFee = terms.some(({ text }) => FEE_COLLECTORS.has(text)) && hasRole(terms, 'cost');
 	if (isOtherFee && !isOpen(topic) && !topic.match.entries.some(({ item }) => item.kind === 'fee')) return true;
+	// "Deep clean, [plus 20 for the porch]".
+	const isAdded = clause.opener.at(-1)?.text === 'plus' || isAdditional(clause) || terms[0]?.text === 'add';
+	if (isAdded && topic.requested && !isOpen(topic) && hasRole(terms, 'the') && !isTimed(clause)) return true;
 	const opensWithPlace = hasRole(terms.slice(0, terms.findIndex(isFigure)), 'place');
-	const namesPlace = opensWithPlace || (hasRole(terms, 'place') && (isPriced(topic) || hasRole(terms, 'count')));
+	const namesPlace =
+		opensWithPlace || (hasRole(terms, 'place') && (isPriced(topic) || hasRole(terms, 'count') || isAdded));
 	if (namesPlace && (!isOpen(topic) || isInBook(clause))) return true;
 	if (isTimed(clause) ? !isPlainLabor(topic) : isInBook(clause) && isInBook(topic)) return true;
 	const [amount] = amountsOf(clause);
 	// "350 for labor and [120 for the wood]".
 	if (!amount)
-		return isPriced(topic) && hasRole(clause.opener, 'and') && (terms.some(isNaming) || hasRole(terms, 'a', 'more'));
+		return (
+			isPriced(topic) &&
+			hasRole(clause.opener, 'and') &&
+			(terms.some(isNaming) || hasRole(terms, 'a', 'more') || terms[0]?.role === 'talk')
+		);
 	const isOtherUnit =
 		isInBook(topic) && amount.role === 'measure' && topic.match.entries.every(({ unit }) => unit !== amount.unit);
 	if (isOtherUnit && (amountsOf(topic).length > 0 || terms.some(({ role, text }) => role === 'size' || text === 'of')))

@@ -69,6 +69,11 @@ const completesTopic = (topic: Mention, clause: Mention): boolean => {
 	const isVerbSubject =
 		clause.terms[0]?.role === 'action' && clause.terms[1]?.role === 'link' && clause.opener.length === 0;
 	if (isTask(topic) || isVerbSubject) return false;
+	// "The disposal, [110 to mount it]" is one line, unless the book sells the disposal.
+	const isFronted =
+		topic.terms[0]?.role === 'the' && hasRole(topic.opener, 'stop') && clause.opener.at(-1)?.text === ',';
+	const isSoldAsGoods = topic.match.entries.some(({ item }) => item.kind === 'material');
+	if (isFronted && !isSoldAsGoods && !isPriced(topic) && hasRole(clause.terms, 'pronoun')) return true;
 	const isPredicate = clause.opener.length === 0 && clause.mood === 'order' && !isTimed(clause);
 	return (isOpen(topic) && !hasRole(clause.opener, 'and')) || (isPredicate && !isPriced(topic) && !topic.unpriced);
 };
