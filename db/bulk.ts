@@ -4,7 +4,7 @@ import { chunksOf } from '@/utils/lists';
 import type { Tx } from './transaction';
 
 /** Keeps the widest table's insert well under SQLite's 32,766 parameters. */
-export const ROWS_PER_INSERT = 250;
+const ROWS_PER_INSERT = 250;
 
 export const insertRows = async <Table extends SQLiteTable>(
 	tx: Tx,

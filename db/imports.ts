@@ -5,7 +5,7 @@ import { saveRegionCurrency } from './profile';
 import { priceItems, type customers } from './schema';
 import type { Tx } from './transaction';
 
-const ROWS_PER_PROGRESS_STEP = 1000;
+export const ROWS_PER_PROGRESS_STEP = 1000;
 
 /** Inserts the rows without an `id` and updates the others. `onProgress` receives the completed fraction. */
 export const importRows = async (

@@ -1,9 +1,8 @@
 import { readBackup, restoreBackup } from '@/db/backup';
-import { ROWS_PER_INSERT } from '@/db/bulk';
 import { convertToInvoice, startDocument } from '@/db/documents/create';
 import { markPaid } from '@/db/documents/payments';
 import { removeDocument } from '@/db/documents/remove';
-import { importRows } from '@/db/imports';
+import { importRows, ROWS_PER_PROGRESS_STEP } from '@/db/imports';
 import { mergeFile } from '@/db/mirror/files';
 import { priceItems } from '@/db/schema';
 import { nodeSqlite } from '@/dev/nodeSqlite';
@@ -52,7 +51,8 @@ const SCENARIOS = {
 	},
 	import: async (device) => {
 		const item = { name: 'Valve', kind: 'material', unit: '', unitPriceCents: 100, aliases: [] };
-		return () => commitChange(device, importRows, priceItems, Array(2 * ROWS_PER_INSERT + 1).fill(item), jest.fn());
+		return () =>
+			commitChange(device, importRows, priceItems, Array(2 * ROWS_PER_PROGRESS_STEP + 1).fill(item), jest.fn());
 	},
 	merge: async (device, files) => {
 		const tablet = await createDevice('tablet', files);

@@ -17,6 +17,9 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'g
 /** Lets the last row scroll clear of the floating button. */
 const CONTENT_STYLE = { paddingBottom: 76 };
 
+/** Points rendered beyond the viewport. Each extra row adds to the cost of a filter or a search key. */
+const DRAW_DISTANCE = 150;
+
 /** FlashList anchors to the previous first row by default, which would hide a row inserted above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -31,6 +34,7 @@ export const List = <Item extends { id: string }>({
 		{...KEYBOARD_SCROLLING}
 		{...props}
 		data={items}
+		drawDistance={DRAW_DISTANCE}
 		keyExtractor={({ id }) => id}
 		renderItem={({ item }) => <View className={cn(COLUMN, 'pb-2.5')}>{row(item)}</View>}
 		ListHeaderComponent={<View className={cn(COLUMN, 'gap-2.5 pb-2.5 pt-1')}>{header}</View>}

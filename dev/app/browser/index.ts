@@ -1,3 +1,4 @@
+import './inactiveScreens.css';
 import { createDevice } from '@/platform/device';
 import type { PhoneServices } from '@/platform/phone';
 import { pickLogo } from '@/platform/pickLogo';
