@@ -15,8 +15,8 @@ export const BusinessStep = (props: StepProps): ReactNode => {
 			heading='Welcome to Sayso'
 			description='Say the job and hand over an estimate before you leave. These details go at the top of it. No account needed.'
 			onSubmit={() => form.trigger()}>
-			<BusinessFields form={form} />
 			<RestoreOffer />
+			<BusinessFields form={form} />
 		</StepScreen>
 	);
 };

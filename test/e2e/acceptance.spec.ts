@@ -140,7 +140,7 @@ test('10. a remembered price is used by the next draft', async ({ app }) => {
 	await app.draftWithAi('2 hours labor');
 	await app.tap(/^Labor/);
 	await app.fill({ 'Unit price': '105' });
-	await app.toggleSwitch('Remember this price');
+	await app.pressSwitch('Remember this price');
 	await app.saveSheet('Save · $210.00');
 	await app.tap('Back');
 

@@ -51,7 +51,7 @@ test('"Add to price book" saves the line as an item', async ({ app }) => {
 	await app.launch();
 	await app.tap('New manually', 'Add material');
 	await app.fill({ Description: 'Wax ring', 'Unit price': '$1,250.50' });
-	await app.toggleSwitch('Add to price book');
+	await app.pressSwitch('Add to price book');
 	await app.saveSheet();
 	await app.tap('Back');
 	await app.openTab('Price book');
@@ -108,7 +108,7 @@ test.describe('with two lines', () => {
 
 	test('the PDF can hide quantities and rates', async ({ app, page }) => {
 		await app.tap('Export PDF');
-		await app.toggleSwitch('Hide quantities and rates');
+		await app.pressSwitch('Hide quantities and rates');
 		await expect(page.getByRole('switch')).toBeChecked();
 		const text = await pdfText((await app.downloadFile(app.getButton('Share PDF'))).bytes);
 		expect(text).toContain('Paint $200.00');

@@ -48,7 +48,7 @@ test("a painter's job goes from signature to paid, and every figure agrees", asy
 	await app.fill({ Instructions: 'Check to True Coat', 'Payment link': 'pay.example.com/truecoat' });
 	await app.tap('Done', /^Defaults/);
 	await app.fill({ 'Tax rate': '8.25' });
-	await app.toggleSwitch('Labor');
+	await app.pressSwitch('Labor');
 	await app.tap('Done');
 	await app.openTab('Home');
 

@@ -19,7 +19,7 @@ const addRepairInvoice = async (app, customerName, price) => {
 
 const toggleSync = async (app) => {
 	await app.openTab('Settings');
-	await app.toggleSwitch('iCloud sync');
+	await app.pressSwitch('iCloud sync');
 	await app.openTab('Home');
 };
 

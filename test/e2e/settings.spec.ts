@@ -61,7 +61,7 @@ test('a used number cannot become the next one', async ({ app }) => {
 
 test('denied notification permission leaves the toggle off, with the reason', async ({ app, page }) => {
 	await app.launch({ dev: { noticePermission: 'denied' }, path: '/settings' });
-	await app.toggleSwitch('Due-date notification');
+	await app.pressSwitch('Due-date notification');
 	await expect(app.getText('Notifications are off for Sayso')).toBeVisible();
 	await expect(page.getByRole('switch', { name: 'Due-date notification' })).not.toBeChecked();
 });

@@ -98,7 +98,7 @@ export class AppDriver {
 		return this.page.getByRole('radio', { name, exact: true }).click();
 	}
 
-	toggleSwitch(name: string) {
+	pressSwitch(name: string) {
 		return this.page.getByRole('switch', { name }).click();
 	}
 
