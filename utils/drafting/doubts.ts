@@ -192,4 +192,5 @@ const DOUBTS = [
 ];
 
 /** True when the reading of `mention` is too weak for the drafter to price it. The guard still accepts a model that agrees with it. */
-export const isDoubtful: Doubt = (mention, pricing) => DOUBTS.some((hasDoubt) => hasDoubt(mention, pricing));
+export const isDoubtful: Doubt = (mention, pricing) =>
+	mention.uncertain || DOUBTS.some((hasDoubt) => hasDoubt(mention, pricing));

@@ -1,5 +1,5 @@
 import { classifyFigure } from './figureRoles';
-import { hasRole, isFigure, type Term } from './terms';
+import { hasRole, isFigure, roleTest, type Term } from './terms';
 import { PHRASE_FINAL_FILLERS } from './vocabulary/grammar';
 import { CHOOSING_VERBS } from './vocabulary/smallTalk';
 import { classifyWord } from './wordRoles';
@@ -14,15 +14,25 @@ const removeFillers = (terms: readonly Term[]): Term[] =>
 		)
 		.filter(({ role }) => role !== 'filler');
 
-/** True when the term at `index` is the subject of a relative clause: "the fan [she] likes is $249". */
-const startsRelativeClause = (terms: readonly Term[], index: number): boolean =>
-	terms[index]?.role === 'person' &&
-	terms[index - 1]?.role === 'thing' &&
-	CHOOSING_VERBS.has(terms[index + 1]?.text ?? '') &&
-	hasRole(terms.slice(index + 2, index + 3), 'link', 'cost');
+const MAX_RELATIVE_CLAUSE_LENGTH = 6;
+const continuesRelativeClause = roleTest('particle', 'preposition', 'place');
 
-const removeRelativeClauses = (terms: readonly Term[]): Term[] =>
-	terms.filter((_, index) => !startsRelativeClause(terms, index) && !startsRelativeClause(terms, index - 1));
+/** The length of the relative clause at `index`, or 0: "the fan [she picked out at Lowe's] is $249". */
+const measureRelativeClause = (terms: readonly Term[], index: number): number => {
+	const isSubject = terms[index]?.role === 'person' && terms[index - 1]?.role === 'thing';
+	if (!isSubject || !CHOOSING_VERBS.has(terms[index + 1]?.text ?? '')) return 0;
+	const following = terms.slice(index, index + MAX_RELATIVE_CLAUSE_LENGTH + 1);
+	const length = following.findIndex((term, offset) => offset > 1 && !continuesRelativeClause(term));
+	return length > 0 && hasRole(following.slice(length, length + 1), 'link', 'cost') ? length : 0;
+};
+
+const removeRelativeClauses = (terms: readonly Term[]): Term[] => {
+	let clauseEnd = 0;
+	return terms.filter((_, index) => {
+		clauseEnd = Math.max(clauseEnd, index + measureRelativeClause(terms, index));
+		return index >= clauseEnd;
+	});
+};
 
 /** Settles each term in turn, so that it sees the settled roles of those before it. */
 const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly Term[]) => Term): Term[] => {

@@ -11,7 +11,7 @@ import {
 	type Word,
 	type WordRole,
 } from './terms';
-import { ATTRIBUTIVE_WORDS, EVERYDAY_GOODS } from './vocabulary/smallTalk';
+import { ATTRIBUTIVE_WORDS, EVERYDAY_GOODS, PURPOSE_VERBS } from './vocabulary/smallTalk';
 import { ACTIONS_OR_THINGS } from './vocabulary/work';
 
 /** The terms on either side of a word, fillers aside. */
@@ -53,7 +53,11 @@ const classifyUnknownWord = (word: Word, { before, after }: Around): WordRole =>
 	// "Drops out", "shuts off".
 	if (isPlural(word) && /^(out|off|up|down)$/.test(after?.text ?? '') && isEverydayWord(word.text) && !isFigure(before))
 		return 'talk';
-	if (/^(i|we)'?ll$/.test(before?.text ?? '') && startsObject(after)) return 'action';
+	const followsModal = /^(i|we)'?ll$|^(have|had|got|going) to$/.test(before?.text ?? '');
+	if (followsModal && (startsObject(after) || (isFigure(after) && after.value > 1))) return 'action';
+
+	// "A PRV to protect the heater" gives a purpose.
+	if (before?.text === 'to' && after?.role === 'the' && PURPOSE_VERBS.has(word.text)) return 'preposition';
 
 	const followsSubject = before !== undefined && /^(i|we|he|she|they|you)('\w+)?$/.test(before.text);
 	const isPredicate = before !== undefined && /^(is|are|'s|was|were|it's)$/.test(before.text) && !isNoun(after);
@@ -76,7 +80,10 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 	if (word.name && (word.name === before?.name || word.name === after?.name)) return word.role;
 	if (
 		word.text === 'running' &&
-		(isFigure(before) || isArticle(before) || before?.role === 'link') &&
+		(isFigure(before) ||
+			isArticle(before) ||
+			before?.role === 'link' ||
+			(isNoun(before) && (!after || isBreak(after)))) &&
 		!isArticle(after) &&
 		!isFigure(after)
 	)
@@ -90,6 +97,8 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 	)
 		return 'person';
 	if (word.name) return word.role;
+	// "Parts and labor, 420" is a line when no work comes before it.
+	if (word.role === 'lump' && word.text.includes('labor') && !before) return 'thing';
 	if (word.text === 'minimum' && before?.role === 'duration') return 'labor';
 	if (
 		word.role === 'action' &&

@@ -40,7 +40,11 @@ export const hasOtherSize = ({ unsaid, subject, used, name }: Fit): boolean =>
 /** "A toilet seat" is not "Toilet". */
 const hasOtherHead = ({ subject: { head }, used, name, sameUnit, unsaid }: Fit): boolean => {
 	if (!head || used.has(head) || (sameUnit && !hasPart(unsaid, 'noun', 'action'))) return false;
-	return hasPart(name.parts, 'noun') || name.parts.every(({ role, key }) => role === 'minor' || BROAD.has(key));
+	return (
+		hasPart(name.parts, 'noun') ||
+		hasPart(unsaid, 'action') ||
+		name.parts.every(({ role, key }) => role === 'minor' || BROAD.has(key))
+	);
 };
 
 /** "A check valve" is not "Fill valve", nor "the garage door" an "Interior door". */

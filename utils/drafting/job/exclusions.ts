@@ -1,6 +1,6 @@
 import type { Clause } from '@/utils/text/clauses';
 import { isKnownWord } from '@/utils/text/lexicon';
-import { hasRole, isAmount, isNaming, isNoun, isPriceLike, roleTest, type Term } from '@/utils/text/terms';
+import { hasRole, isAmount, isFigure, isNaming, isNoun, isPriceLike, roleTest, type Term } from '@/utils/text/terms';
 import { FEE_COLLECTORS, QUOTING_VERBS, THIRD_PARTIES } from '@/utils/text/vocabulary/parties';
 import { DOING_VERBS, WAITING_VERBS } from '@/utils/text/vocabulary/work';
 
@@ -47,6 +47,8 @@ const isThirdPartyPrice = (terms: readonly Term[]): boolean => {
 /** True when `clause` is about somebody else's price or about an earlier job. */
 export const isHearsay = (clause: Clause): boolean => {
 	const { terms } = clause;
+	// "The faucet was 160, [not 140]".
+	if (terms.length === 2 && terms[0]?.role === 'not' && isFigure(terms[1])) return true;
 	const cueIndex = terms.findIndex(
 		({ role, text }) => role === 'hearsay' || (text === 'cost me' && !terms.some(isNaming)),
 	);

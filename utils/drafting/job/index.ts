@@ -23,6 +23,7 @@ import { extendRefusals } from './refusalScope';
 import { isRequested } from './requests';
 import { applyRestatement } from './restatements';
 import { separateItems } from './separation';
+import { markUncertainPrices } from './uncertainty';
 import { applyRefusal, applySupplied, applyUnpriced } from './withdrawals';
 
 /** How many clauses after "no, wait" the correction itself may come. */
@@ -43,6 +44,7 @@ const createMention = (clause: Clause, previous: Clause | undefined, next: Claus
 		match,
 		requested: false,
 		unpriced: mood === 'unpriced',
+		uncertain: false,
 	};
 };
 
@@ -142,5 +144,6 @@ export const readJob = (text: string, book: Book): Mention[] => {
 	addInstalledGoods(job);
 	applyStatedRate(job);
 	splitCrews(job);
+	markUncertainPrices(job);
 	return job.mentions;
 };

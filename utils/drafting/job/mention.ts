@@ -18,6 +18,8 @@ export interface Mention extends Span {
 	requested: boolean;
 	/** The speaker said that its price is still to be found. */
 	unpriced: boolean;
+	/** Its spoken price may belong to the words next to it. */
+	uncertain: boolean;
 	opener: Clause['opener'];
 	/** The last sentence that spoke of it. */
 	sentence: number;

@@ -156,7 +156,12 @@ const isRequestedItem = (mention: Mention): boolean => {
 };
 
 const isRequestedRemark = (mention: Mention): boolean => {
-	if (isPriced(mention) && (namesWork(mention) || hasRole(getSubject(mention.terms).core, 'labor', 'place')))
+	const { terms } = mention;
+	// "The little one's 180", "250 to put it all in".
+	const impliesWork =
+		(terms[0]?.role === 'the' && terms[1]?.role === 'quality') ||
+		(terms[0]?.role === 'bare' && terms[1]?.text === 'to');
+	if (isPriced(mention) && (impliesWork || namesWork(mention) || hasRole(getSubject(terms).core, 'labor', 'place')))
 		return true;
 	if (isTimed(mention)) return isWorkTime(mention) || (!mention.match.byDefault && saysCompleteName(mention));
 	return isInBook(mention) && (amountsOf(mention).length > 0 || isRequestedItem(mention));

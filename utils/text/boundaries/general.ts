@@ -141,7 +141,9 @@ const followsPrice: BoundaryRule = ({ clause, last, term, runOn }) =>
 const startsAddition: BoundaryRule = ({ clause, term, after }) =>
 	(term.text === 'with' || term.text === 'w /') &&
 	(namesWork(clause) || /^(free|included|no charge)$/.test(clause.at(-1)?.text ?? '')) &&
-	(findNextNoun(after)?.name !== undefined || isAmount(after[0]));
+	(findNextNoun(after)?.name !== undefined ||
+		isAmount(after[0]) ||
+		(after[0]?.role === 'a' && after[1]?.role === 'price'));
 
 /** The rules that apply to all text. */
 export const GENERAL_RULES = [

@@ -33,7 +33,8 @@ export const GRAMMAR = {
 		is, 's, are, be, been, being, =, it's, that's, they're, there's, here's, that'll be, it'll be, will be, would be,
 		that'd be, going to be, gonna be, should be, comes to, come to, came to, comes out to, came out to, works out to,
 		comes in at, come in at, comes in around, come in around, come out to, work out to, adds up to, add up to, totals,
-		ends up being, ended up being, will run, going to run, gonna run, that'll run, it'll run, run you, run her, run him, run about,
+		ended up costing, costing, agreed on, talked me down to, on sale for, on sale at, set her back, set him back,
+		set them back, ends up being, ended up being, will run, going to run, gonna run, that'll run, it'll run, run you, run her, run him, run about,
 		takes, took, should take, will take, it'll take, that'll take, going to take, gonna take, take me, take about,
 		measures, measured, call it, call that, let's say, say, i'd say, i said, i told her, i told him, i told them,
 		told her, told him, told them, i promised her, i promised him, i promised them, coupon price, discount price, sale price,
@@ -52,7 +53,7 @@ export const GRAMMAR = {
 		while we're at it, while we're there, might as well, that's it, that's all, that's everything, that covers it, that should do it, that'll do it, that does it,
 		that's about it, to be honest, i'll be honest, in the meantime, and whatnot, and such, and so on, by the way, just in case,
 		to be safe, while i'm up there, while i was there, while i'm down there, while we're here, can't forget that,
-		ought to, ought to cover it, ought to do it, should cover it, should do it, will cover it, will do it, should be enough,
+		in the neighborhood of, in the ballpark of, ballpark, somewhere around, and change, ought to, ought to cover it, ought to do it, should cover it, should do it, will cover it, will do it, should be enough,
 		should be plenty, must, shall`,
 } as const;
 

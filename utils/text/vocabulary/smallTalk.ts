@@ -74,3 +74,6 @@ export const EVERYDAY_GOODS = wordSet('sign stop cell key code phone warranty pl
 
 /** Verbs for a customer's choice of goods: "the fan she picked". */
 export const CHOOSING_VERBS = wordSet('likes liked wants want wanted picked chose needs need');
+
+/** Verbs that say what goods are for, and name no work: "to protect the heater". */
+export const PURPOSE_VERBS = wordSet('protect match prevent avoid reach support fit feed serve catch satisfy pass');

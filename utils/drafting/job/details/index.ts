@@ -1,8 +1,16 @@
 import { isFull } from '../mention';
 import { applyAmount, applyBareAmount, inheritCount, inheritPricedCount, inheritUnit, skipAllocation } from './amounts';
 import { applyHours, applyPurpose } from './hours';
-import { applyInclusion, applyLaborPrice, applyPrice } from './prices';
-import { applySecondObject, applyToBoth, applyVariant, inheritRefusedSubject } from './subjects';
+import { applyInclusion } from './inclusions';
+import { applyLaborPrice, applyNamedRate, applyPrice } from './prices';
+import {
+	applyKind,
+	applySecondObject,
+	applyToBoth,
+	applyVariant,
+	inheritGoods,
+	inheritRefusedSubject,
+} from './subjects';
 import type { DetailRule } from './topic';
 import { applyVerb, inheritVerb } from './verbs';
 
@@ -14,6 +22,7 @@ const RULES = [
 	inheritPricedCount,
 	inheritVerb,
 	inheritRefusedSubject,
+	inheritGoods,
 	applySecondObject,
 	inheritUnit,
 	applyBareAmount,
@@ -22,6 +31,8 @@ const RULES = [
 	applyLaborPrice,
 	applyPrice,
 	applyVariant,
+	applyNamedRate,
+	applyKind,
 	applyAmount,
 	applyVerb,
 ];

@@ -66,3 +66,31 @@ export const inheritRefusedSubject: DetailRule = (job, clause) => {
 	if (entry && entry !== getSingleEntry(refused.match)) revise(job, clause, clause, terms);
 	return false;
 };
+
+/** "A wax ring, [the jumbo kind]" describes the mention before it. */
+export const applyKind: DetailRule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	const isKind =
+		isArticle(clause.terms[0]) && /^(kind|type|style|version|ones?)$/.test(clause.terms.at(-1)?.text ?? '');
+	const isApposition = clause.opener.length === 1 && clause.opener[0]?.text === ',';
+	return (
+		previous?.requested === true &&
+		isKind &&
+		isApposition &&
+		!isInBook(clause) &&
+		appendClause(job, previous, clause, [])
+	);
+};
+
+/** "The big sink is 220 and [the little one's 180]": "one" stands for the goods before it. */
+export const inheritGoods: DetailRule = (job, clause) => {
+	const previous = job.mentions.at(-1);
+	const index = clause.terms.findIndex(
+		({ text }, termIndex) => /^ones?$/.test(text) && hasRole(clause.terms.slice(0, termIndex), 'quality', 'place'),
+	);
+	if (!previous?.requested || !isPriced(previous) || !isPriced(clause) || !namesNothing(clause) || index < 0)
+		return false;
+	const goods = getSubject(previous.terms).core.filter(({ role }) => role === 'thing');
+	revise(job, clause, clause, [...clause.terms.slice(0, index), ...goods, ...clause.terms.slice(index + 1)]);
+	return false;
+};
