@@ -36,7 +36,7 @@ const contradictsBookPrice: Doubt = (mention, { amount, price, spoken: [value] }
 		!entry?.item.price ||
 		!price ||
 		!value ||
-		!getSubject(mention.terms).core.every(({ name, role }) => name ?? role !== 'thing')
+		!getSubject(mention.terms).core.every(({ name, role }) => name ?? (role !== 'thing' && role !== 'place'))
 	)
 		return false;
 	if (isTask(mention) && entry.item.kind === 'material') return false;
@@ -69,6 +69,9 @@ const lacksPriceCue: Doubt = ({ terms, mood }, { price }) => {
 	const isIntroduced = isPriceCue(cue) || /^(for|to)$/.test(terms[index + 1]?.text ?? '') || cue?.text === 'for';
 	if (cue?.role === 'preposition' && !/^(at|@|for|to|around|of)$/.test(cue.text) && lead.at(-2)?.role !== 'pronoun')
 		return !isIntroduced;
+	// "Sister joist 60" is a list entry.
+	if (lead.length <= 3 && cue?.role === 'thing') return false;
+	if (mood === 'report' && isNoun(cue) && hasRole(lead, 'place') && !hasRole(lead, 'a', 'action')) return !isIntroduced;
 	return (
 		mood === 'remark' && !isIntroduced && hasRole(lead, 'talk', 'other', 'person') && !hasRole(lead, 'action', 'want')
 	);

@@ -1,5 +1,6 @@
+import { removeAsides } from './asides';
 import { classifyFigure } from './figureRoles';
-import { hasRole, isFigure, roleTest, type Term } from './terms';
+import { isFigure, type Term } from './terms';
 import { PHRASE_FINAL_FILLERS } from './vocabulary/grammar';
 import { CHOOSING_VERBS } from './vocabulary/smallTalk';
 import { classifyWord } from './wordRoles';
@@ -14,26 +15,6 @@ const removeFillers = (terms: readonly Term[]): Term[] =>
 		)
 		.filter(({ role }) => role !== 'filler');
 
-const MAX_RELATIVE_CLAUSE_LENGTH = 6;
-const continuesRelativeClause = roleTest('particle', 'preposition', 'place');
-
-/** The length of the relative clause at `index`, or 0: "the fan [she picked out at Lowe's] is $249". */
-const measureRelativeClause = (terms: readonly Term[], index: number): number => {
-	const isSubject = terms[index]?.role === 'person' && terms[index - 1]?.role === 'thing';
-	if (!isSubject || !CHOOSING_VERBS.has(terms[index + 1]?.text ?? '')) return 0;
-	const following = terms.slice(index, index + MAX_RELATIVE_CLAUSE_LENGTH + 1);
-	const length = following.findIndex((term, offset) => offset > 1 && !continuesRelativeClause(term));
-	return length > 0 && hasRole(following.slice(length, length + 1), 'link', 'cost') ? length : 0;
-};
-
-const removeRelativeClauses = (terms: readonly Term[]): Term[] => {
-	let clauseEnd = 0;
-	return terms.filter((_, index) => {
-		clauseEnd = Math.max(clauseEnd, index + measureRelativeClause(terms, index));
-		return index >= clauseEnd;
-	});
-};
-
 /** Settles each term in turn, so that it sees the settled roles of those before it. */
 const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly Term[]) => Term): Term[] => {
 	terms.forEach((term, at) => (terms[at] = settled(term, at, terms)));
@@ -42,7 +23,7 @@ const settle = (terms: Term[], settled: (term: Term, at: number, all: readonly T
 
 /** Gives words, and then figures, the roles that they have in context, and drops the fillers. */
 export const settleRoles = (scanned: readonly Term[]): Term[] => {
-	const worded = settle(removeRelativeClauses(removeFillers(scanned)), (term, index, all) => {
+	const worded = settle(removeAsides(removeFillers(scanned)), (term, index, all) => {
 		if (isFigure(term)) return term;
 		const role = classifyWord(term, { before: all[index - 1], after: all[index + 1], afterNext: all[index + 2] });
 		return role === term.role ? term : { ...term, role };

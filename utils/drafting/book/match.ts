@@ -4,7 +4,7 @@ import { DAY, HOUR } from '@/utils/text/units';
 import { phraseList } from '@/utils/text/vocabulary/lists';
 import { LABOR_WORDS, SPECIAL_RATES, TRADES } from '@/utils/text/vocabulary/work';
 import { findCandidateNames, type Book, type Entry, type Name } from '.';
-import { compareName, hasPart, scoreFit, type Fit } from './fit';
+import { compareName, familyOf, hasPart, scoreFit, type Fit } from './fit';
 import { BROAD, type Part } from './names';
 import { hasOtherSize, isSound } from './objections';
 import { getSubject, type Subject } from './subject';
@@ -76,6 +76,9 @@ const namesRate = (fit: Fit): boolean => {
 	const [said, unsaid] = [distinctive(fit.said), distinctive(fit.unsaid)];
 	if (said.length === 0) return false;
 	if (unsaid.length === 0 || said.some(({ key }) => SPECIAL.has(key))) return true;
+	// "Strip the wallpaper border" is "Wallpaper removal".
+	const verbs = fit.subject.actions.map(familyOf);
+	if (unsaid.every((part) => part.role === 'action' && verbs.includes(familyOf(part)))) return true;
 	return (
 		!unsaid.some(({ key }) => SPECIAL.has(key)) &&
 		(isSound(fit) || said.some(({ role, key }) => role === 'action' && !BROAD.has(key)))

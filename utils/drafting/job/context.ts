@@ -109,7 +109,9 @@ export const matchByUnit = ({ mentions, book }: Job): void => {
 	for (const mention of mentions) {
 		const unit = amountsOf(mention)[0]?.unit;
 		if (!unit || !book.units.has(unit) || !isOpen(mention)) continue;
-		const namesOnlyUnit = getSubject(mention.terms).core.every(({ key }) => key === unit || CONSUMING_VERBS.has(key));
+		const namesOnlyUnit = getSubject(mention.terms).core.every(
+			({ key }) => key === unit || key === keyOf('refrigerant') || CONSUMING_VERBS.has(key),
+		);
 		const entries = book.entries.filter((entry) => entry.unit === unit);
 		if (namesOnlyUnit && entries.length === 1 && entries[0]?.item.kind === 'material')
 			mention.match = { entries, full: false, byDefault: false };

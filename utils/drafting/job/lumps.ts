@@ -47,7 +47,15 @@ const sharesCost = (first: Mention, second: Mention): boolean => {
 	const [opening] = second.terms;
 	if (isFigure(opening) && !(isTask(first) && opening.role === 'count' && isTimed(second))) return false;
 	if (!isTask(first))
-		return !isArticle(opening) && !isTask(second) && !first.terms.some(isAmount) && !hasRole(first.terms, 'a');
+		return (
+			!isArticle(opening) &&
+			!isTask(second) &&
+			!first.terms.some(isAmount) &&
+			!(
+				hasRole(first.terms, 'a') &&
+				(isInBook(first) || isInBook(second) || !isPriced(second) || hasRole(second.terms, 'link'))
+			)
+		);
 	if (isTask(second)) return opening?.role === 'action' && !isInBook(first);
 	return !hasRole(second.terms, 'link') && (isTimed(second) || !hasRole(second.terms, 'a'));
 };

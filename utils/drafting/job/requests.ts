@@ -1,4 +1,4 @@
-import { isKnownWord, WHOLE_THINGS } from '@/utils/text/lexicon';
+import { isKnownWord, keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
 import { SUBORDINATORS } from '@/utils/text/vocabulary/grammar';
@@ -7,6 +7,8 @@ import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTa
 import { PROJECT_WORDS, WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
 import { getSubject } from '../book/subject';
 import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mention } from './mention';
+
+const TERMINAL_FAULT_KEYS = keySet(TERMINAL_FAULTS);
 
 const namesWork = (mention: Mention): boolean => {
 	const { core } = getSubject(mention.terms);
@@ -31,7 +33,7 @@ const isFailedPart = ({ terms, match }: Mention): boolean => {
 	const isPart = core.filter(({ name }) => name).length > 1 || !WHOLE_THINGS.has(head?.key ?? '');
 	// "The relief valve is dripping too" adds to a list of parts.
 	const hasFailed = terms.some(
-		({ role, text, endsPhrase }) => TERMINAL_FAULTS.has(text) || (role === 'fault' && endsPhrase),
+		({ role, key, endsPhrase }) => role === 'fault' && (TERMINAL_FAULT_KEYS.has(key) || endsPhrase),
 	);
 	return isPart && hasFailed && !hasRole(terms, 'not', 'person');
 };

@@ -52,6 +52,7 @@ const startsWithPronoun: BoundaryRule = ({ clause, last, term, after: [next] }) 
 /** "… fifty five degrees | evaporator fan is seized" */
 const startsWithSubject: BoundaryRule = ({ clause, last, term, after }) => {
 	if (last.text === 'costs') return isNaming(term);
+	if (last.role === 'size' && clause.at(-2)?.text === 'of') return term.role === 'action' && isFiniteVerb(after[0]);
 	if (!isGoods(term) || needsComplement(last) || !isFiniteVerb(after.find((other) => !continuesNounPhrase(other))))
 		return false;
 	if (last.role === 'count' || last.role === 'each' || last.role === 'action' || isModifier(last)) return false;

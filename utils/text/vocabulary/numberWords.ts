@@ -52,7 +52,7 @@ export const WORDS_AFTER_PRICE = wordSet('a an per each apiece for and plus');
 /** A number after one of these names something: "R 22", "schedule 40", "unit 12". */
 export const LABEL_WORDS = wordSet(`
 	r cat schedule sch merv type size number # model level grade series apt apartment suite code serial phase net
-	po wo ticket claim ref acct sku lockbox error
+	po wo ticket claim ref acct sku lockbox error route highway hwy interstate
 `);
 
 /** Labels that identify the job or the site, and so name no goods. */

@@ -7,5 +7,5 @@ export const PLACES = `
 	condo, apartment, townhouse, duplex, ranch, cabin, building, site, upstairs, downstairs, front, back, rear, side, sides, top,
 	bottom, corner, upper, lower, inner, outer, end, middle, area, spot, hole, master, primary, guest, spare, north, south, east, west, island, suite, studio,
 	restaurant, lobby, storefront, store, church, supply house, supplier, home depot, lowes, lowe's, ikea, amazon, costco,
-	truck, van, first floor, second floor, main floor
+	playroom, workshop, break room, rec room, bonus room, breezeway, lanai, stairway, trailer, warehouse, truck, van, first floor, second floor, main floor
 `;

@@ -48,6 +48,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	permit: 'pull a permit, pull the permit, pull permit, pulling a permit, pulling the permit',
 	material: 'mats',
 
+	failed:
+		'came apart, fell apart, gave out, went bad, gone bad, going bad, burned out, burnt out, wore out, quit, died',
 	stuck: 'stuck shut, stuck open, stuck closed, frozen open, frozen shut, painted shut',
 
 	small: 'little, smaller, tiny',

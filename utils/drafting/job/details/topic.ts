@@ -64,7 +64,7 @@ export const findTopic = (job: Job, clause: Mention): Mention | undefined => {
 	// In "contractor bags, [$28]" the price directly follows a noun phrase.
 	const isListed =
 		clause.terms[0] === pricesOf(clause)[0] &&
-		latest.terms.at(-1)?.role === 'thing' &&
+		(latest.terms.at(-1)?.role === 'thing' || clause.opener.at(-1)?.text === '+') &&
 		!hasRole(latest.terms, 'link', 'preposition', 'speaker');
 	if ((isOwnStatement || isListed) && isPriced(clause) && !(request && isOpen(request))) return latest;
 	if (request && isOpen(request) && request.sentence >= latest.sentence - 1) return request;

@@ -97,7 +97,7 @@ export const applyVerb: DetailRule = (job, clause) => {
 
 	if (completesTopic(topic, clause)) {
 		const hasObject = actions.length > 0 ? nouns.length > 0 : hasRole(nouns, 'thing');
-		const losesItem = !topic.requested && isInBook(clause) && match.entries.length === 0;
+		const losesItem = !topic.requested && isInBook(clause) && !isPriced(clause) && match.entries.length === 0;
 		if (!hasObject || losesItem || clause.sentence - topic.sentence > 1) return false;
 		revise(job, topic, clause, [...amountsOf(topic), ...terms]);
 		topic.requested = true;
