@@ -22,14 +22,18 @@ export const readLastNumber = async (tx: Tx, type: DocumentType, prefix: string)
 };
 
 export const readProfile = async (tx: Tx): Promise<BusinessProfile> => {
-	const rows = await tx.sql.select().from(profile).where(ne(profile.id, LOGO));
+	const [rows, counterRows] = await Promise.all([
+		tx.sql.select().from(profile).where(ne(profile.id, LOGO)),
+		tx.sql.select().from(counters),
+	]);
 	const { regionCurrency = tx.localCurrency, ...savedDetails } = Object.fromEntries(
 		rows.map(({ id, json }) => [id, JSON.parse(json)]),
 	);
 	const details: BusinessProfile = { ...blankProfile(regionCurrency), ...savedDetails };
 	for (const type of TYPES) {
 		const { prefix, next } = NUMBERING[type];
-		details[next] = Math.max(details[next], (await readLastNumber(tx, type, details[prefix])) + 1);
+		const lastNumber = counterRows.find(({ id }) => id === counterId(type, details[prefix]))?.last ?? 0;
+		details[next] = Math.max(details[next], lastNumber + 1);
 	}
 	return details;
 };

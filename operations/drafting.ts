@@ -51,6 +51,13 @@ export const draftFromBook = async (runtime: Runtime, job: Job): Promise<DraftOu
 	return check(draftFromText(request.redactedText, request.priceBook));
 };
 
+/** Loads the price book, the customers and the vocabulary before the first draft. A failure recurs in that draft. */
+export const warmUpDrafting = async (runtime: Runtime): Promise<void> => {
+	await draftFromBook(runtime, { text: 'service call, 2 hours labor, valve 40', customer: null }).catch(
+		() => undefined,
+	);
+};
+
 export const hasDraftsLeft = (runtime: Runtime): boolean =>
 	draftsLeft(usageStore.getState(), currentTier(runtime), runtime.services.device.now().getTime()) > 0;
 

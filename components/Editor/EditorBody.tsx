@@ -16,7 +16,7 @@ import { TextSections } from './TextSections';
 import { TotalsCard } from './TotalsCard';
 
 const INITIAL_ROW_COUNT = 10;
-const RENDERED_SCREEN_COUNT = 5;
+const RENDERED_SCREEN_COUNT = 3;
 
 interface GroupHeading {
 	id: LineKind;

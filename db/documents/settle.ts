@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm/sql';
+import { eq, inArray, or } from 'drizzle-orm/sql';
 import type { DocumentFacts } from '@/types/document';
 import { searchTextOf, standingOf } from '@/utils/documents/standing';
 import { chunksOf } from '@/utils/lists';
@@ -12,15 +12,14 @@ const DOCUMENTS_AT_ONCE = 500;
 
 /** A deposit ties an estimate to its invoices, so a change to one of them can move the others' balance. */
 const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> => {
-	const sources = await tx.sql
+	const sourceEstimateIds = tx.sql
 		.select({ id: documents.sourceEstimateId })
 		.from(documents)
 		.where(among(documents.id, ids));
-	const estimateIds = [...ids, ...sources.flatMap(({ id }) => id ?? [])];
 	const invoices = await tx.sql
 		.select({ id: documents.id })
 		.from(documents)
-		.where(among(documents.sourceEstimateId, estimateIds));
+		.where(or(among(documents.sourceEstimateId, ids), inArray(documents.sourceEstimateId, sourceEstimateIds)));
 	return [...new Set([...ids, ...invoices.map(({ id }) => id)])];
 };
 

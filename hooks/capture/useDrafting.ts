@@ -3,13 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { finishJob, type CaptureFailure, type DraftWay } from '@/operations/capture';
-import { customersQuery, priceBookQuery } from '@/operations/queries';
+import { warmUpDrafting } from '@/operations/drafting';
 import { NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
 
 export type { CaptureFailure, DraftWay };
 
 const SLOW_AFTER_MS = 5000;
+/** Long enough for the screen transition to finish. */
+const WARM_UP_DELAY_MS = 400;
 
 export interface Drafting {
 	working: DraftWay | null;
@@ -35,10 +37,11 @@ export const useDrafting = (key: string): Drafting => {
 	}, [waiting]);
 
 	useEffect(() => {
-		void runtime.queries.prefetchQuery(priceBookQuery(runtime.db));
-		void runtime.queries.prefetchQuery(customersQuery(runtime.db));
-		return () => attempt.current?.abort();
+		const timer = setTimeout(() => void warmUpDrafting(runtime), WARM_UP_DELAY_MS);
+		return () => clearTimeout(timer);
 	}, [runtime]);
+
+	useEffect(() => () => attempt.current?.abort(), []);
 
 	const start = async (way: DraftWay): Promise<void> => {
 		attempt.current?.abort();
