@@ -11,6 +11,7 @@ import {
 	convertAmount,
 	fitsUnit,
 	getRatio,
+	getSizeAmounts,
 	isBareAmount,
 	isItemSize,
 	MAX_BARE_COUNT,
@@ -79,7 +80,11 @@ const getPriceBasis = (price: Figure, mention: Mention, amount: Figure): 'each' 
 
 export const getPricing = (mention: Mention): Pricing => {
 	const bareAmounts = pricesOf(mention).filter((figure) => isBareAmount(figure, mention));
-	const amounts = [...amountsOf(mention).filter((amount) => !isItemSize(amount, mention)), ...bareAmounts];
+	const amounts = [
+		...getSizeAmounts(mention),
+		...amountsOf(mention).filter((amount) => !isItemSize(amount, mention)),
+		...bareAmounts,
+	];
 	const isInItemName = ({ role, value }: Figure): boolean =>
 		role === 'bare' &&
 		!mention.match.full &&

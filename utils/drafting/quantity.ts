@@ -1,6 +1,6 @@
 import { keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
-import { hasRole, isPlural, type Figure } from '@/utils/text/terms';
-import { DAY, EACH } from '@/utils/text/units';
+import { hasRole, isFigure, isPlural, type Figure } from '@/utils/text/terms';
+import { DAY, EACH, unitNamed } from '@/utils/text/units';
 import { METERED_UNITS } from '@/utils/text/vocabulary/units';
 import type { Entry } from './book';
 import { saysPart } from './book/covering';
@@ -41,6 +41,15 @@ export const isItemSize = (amount: Figure, { match }: Mention): boolean =>
 		({ unit, parts }) => unit !== amount.unit && parts.some((part) => part.size?.unit && saysPart([amount], 0, part)),
 	);
 
+/** The sizes in a unit that the item is sold by: a 36" stump where grinding is priced by the inch. */
+export const getSizeAmounts = ({ terms, match }: Mention): Figure[] =>
+	terms
+		.filter(isFigure)
+		.filter(
+			({ role, unit, name }) =>
+				role === 'size' && !name && unitNamed(unit)?.sort === 'size' && match.entries[0]?.unit === unit,
+		);
+
 export const fitsUnit = (amount: Figure, unit: string): boolean =>
 	amount.unit === unit ||
 	amount.role === 'bare' ||
@@ -80,7 +89,7 @@ export const amountFor = (mention: Mention, amounts: readonly Figure[], unit: st
 		amount.unit === unit ||
 		unit === 'room' ||
 		GENERIC_COUNT_KEYS.has(amount.unit) ||
-		core.some(({ key }) => key === amount.unit) ||
+		core.some(({ key, text }) => key === amount.unit && text !== 'zones') ||
 		countsWorkObjects(mention, amount) ||
 		countsRecipients(mention, amount);
 	const isItsSize = (amount: Figure): boolean =>

@@ -2,7 +2,6 @@ import { removeAsides } from './asides';
 import { classifyFigure } from './figureRoles';
 import { isFigure, type Term } from './terms';
 import { PHRASE_FINAL_FILLERS } from './vocabulary/grammar';
-import { CHOOSING_VERBS } from './vocabulary/smallTalk';
 import { classifyWord } from './wordRoles';
 
 /** How many terms to either side can bear on a figure. */

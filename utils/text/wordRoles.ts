@@ -92,7 +92,7 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 	// "The countertop guys" are people.
 	if (
 		word.role === 'thing' &&
-		before?.role === 'the' &&
+		(!before || isBreak(before) || before.role === 'the') &&
 		/^(guys?|company|people|contractor|lady)$/.test(after?.text ?? '')
 	)
 		return 'person';

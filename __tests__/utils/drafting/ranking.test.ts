@@ -20,6 +20,15 @@ describe('likelyItems', () => {
 		expect(getNames(likelyItems('a gasket and a flapper', largeBook))).toContain('Flapper');
 	});
 
+	it.each([
+		['a misspelling', 'flaper', 'Flapper'],
+		['a synonym', 'unclog the tub', 'Snake drain'],
+		['an abbreviation', '50 gal wh', 'Water heater 50 gal'],
+		['a spoken number', 'gasket number ninety two', 'Gasket 92'],
+	])('finds an item by %s', (_, text, name) => {
+		expect(getNames(likelyItems(text, [...largeBook].reverse()))).toContain(name);
+	});
+
 	it('always keeps the hourly rates and fees', () => {
 		expect(getNames(likelyItems('a gasket', largeBook))).toEqual(
 			expect.arrayContaining(['Labor', 'Helper', 'Service call', 'Permit']),

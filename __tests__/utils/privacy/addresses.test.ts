@@ -4,6 +4,7 @@ describe('the chosen customer’s address', () => {
 	it.each([
 		['2209 North Caldwell Avenue, Apt 4B', '2209 N Caldwell Ave apt 4B, fan 90', '[ADDRESS], fan 90'],
 		['56 Winterberry Lane', 'the house on winter berry', 'the house on [ADDRESS]'],
+		['812 Juniper Street', 'the neighbor at 816 Juniper pays', 'the neighbor at [ADDRESS] pays'],
 		['7 Maple St', 'over on maple, fan 90', 'over on [ADDRESS], fan 90'],
 		['105 Copper Creek Dr', 'one hundred and five copper creek drive', '[ADDRESS]'],
 		['1818 NE 65th St', 'eighteen eighteen northeast sixty fifth', '[ADDRESS]'],
@@ -15,6 +16,7 @@ describe('the chosen customer’s address', () => {
 
 	it.each([
 		['12 Oak Street', '12 oak treads'],
+		['340 Alder Street', 'take down a dead alder'],
 		['20 Second Way', 'membrane at twenty two hundred'],
 		['100 Center Dr, Bath', '3 bedrooms, 1 bath'],
 		['15 Birch Ln, Unit 3', 'outdoor unit, 3 ton'],

@@ -38,3 +38,7 @@ it.each([
 it('removes a saved number that is grouped like prices', () => {
 	expect(redactJobText('fan 90, 350 1100', null, [{ phone: '(614) 350-1100' }]).text).toBe('fan 90, [PHONE]');
 });
+
+it('removes an area code that is given apart from its number', () => {
+	expect(redactJobText('area code 305, then 555-0145', null).text).toBe('[PHONE], then [PHONE]');
+});

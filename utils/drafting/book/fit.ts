@@ -111,8 +111,15 @@ export const scoreFit = (fit: Fit): number => {
 	const lacksWord = hasPart(unsaid, 'noun', 'quality');
 	const head = name.parts.findLast(({ role }) => role === 'noun');
 	const lacksHead = head !== undefined && unsaid.includes(head) && !/[,(-]/.test(name.entry.item.name);
+	const isSaidByKind = said.some(
+		({ key }) =>
+			subject.terms.some((term) => getHypernymKey(term) === key) && !subject.terms.some((term) => term.key === key),
+	);
 	const shortfall =
-		(lacksWord ? 6 : hasPart(unsaid, 'size') ? 2 : 0) + (hasPart(unsaid, 'action') ? 3 : 0) + (lacksHead ? 1 : 0);
+		(isSaidByKind ? 0.25 : 0) +
+		(lacksWord ? 6 : hasPart(unsaid, 'size') ? 2 : 0) +
+		(hasPart(unsaid, 'action') ? 3 : 0) +
+		(lacksHead ? 1 : 0);
 	return (
 		explained - shortfall + (sameUnit ? 7 : 0) + (isAskedFor ? 4 : 0) + (isWordForWord && unsaid.length === 0 ? 0.5 : 0)
 	);

@@ -1,5 +1,5 @@
 import type { BookItem } from '@/types/api';
-import { CATEGORIES, isKnownWord, keyOf, keySet } from '@/utils/text/lexicon';
+import { CATEGORIES, isEverydayWord, isKnownWord, keyOf, keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { scanTerms } from '@/utils/text/scan';
 import { isFigure, roleTest, type Figure, type Term } from '@/utils/text/terms';
 import { wordSet } from '@/utils/text/vocabulary/lists';
@@ -59,6 +59,17 @@ const ALTERNATIVES = /\b([a-z]{2,})(?: ?\/ ?| or )([a-z]{2,})\b/i;
 export const expandAlternatives = (label: string): string[] =>
 	ALTERNATIVES.test(label) ? [label, label.replace(ALTERNATIVES, '$1'), label.replace(ALTERNATIVES, '$2')] : [label];
 
+/** A "dimmer switch" is a dimmer, but a "gate valve" is no gate and a "zone valve" no zone. */
+const isRedundantCategory = (term: Term, previous: Term | undefined): boolean => {
+	if (!CATEGORIES.has(term.key)) return false;
+	if (!previous || !/^(valve|switch)/.test(term.text)) return true;
+	return !(
+		isEverydayWord(previous.text) ||
+		WHOLE_THINGS.has(previous.key) ||
+		/^(zone|pressure|limit)$/.test(previous.text)
+	);
+};
+
 /** Reads one name or alias of an item. */
 export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 	const terms = scanTerms(written);
@@ -71,7 +82,13 @@ export const readName = (written: string, kind: BookItem['kind']): Part[] => {
 	const isPaintFinish = ({ text }: Term): boolean => text === 'flat' && kind === 'material';
 	const roleOf = (term: Term, at: number): Part['role'] => {
 		const isImplied = terms.some(({ key }) => IMPLYING_ACTIONS.get(term.key)?.has(key));
-		if (at > unitFrom || isImplied || CATEGORIES.has(term.key) || term.text === 'new' || term.role === 'existing')
+		if (
+			at > unitFrom ||
+			isImplied ||
+			isRedundantCategory(term, terms[at - 1]) ||
+			term.text === 'new' ||
+			term.role === 'existing'
+		)
 			return 'minor';
 		if (term.text === 'labor' && terms.some(({ role }) => role === 'action')) return 'minor';
 		if (at > notesFrom) return 'note';

@@ -2,6 +2,7 @@ import { CATEGORIES, isEverydayWord, isKnownWord, keyOf, keySet, WHOLE_THINGS } 
 import { hasRole, isFigure, isNaming, type Term } from '@/utils/text/terms';
 import { UPGRADES } from '@/utils/text/vocabulary/goods';
 import { wordSet } from '@/utils/text/vocabulary/lists';
+import { NUMBERED_LOCATIONS } from '@/utils/text/vocabulary/numberWords';
 import { CONSUMING_ACTIONS } from '@/utils/text/vocabulary/work';
 import { isSizeLike } from './covering';
 import { familyOf, hasPart, type Fit } from './fit';
@@ -68,7 +69,7 @@ const usesEveryWord = ({ subject, used }: Fit): boolean =>
 /** True when words other than its nouns identify the item: "deep clean", "148 ft cedar", "12/2". */
 const isIdentifiedWithoutNouns = (fit: Fit): boolean => {
 	const { said, sameUnit } = fit;
-	if (usesEveryWord(fit) && (sameUnit || (hasPart(said, 'quality') && hasPart(said, 'action')))) return true;
+	if (usesEveryWord(fit) && (sameUnit || (hasPart(said, 'quality') && hasPart(said, 'action', 'size')))) return true;
 	return said.some(({ size }) => Number.isNaN(size?.high)) || (sameUnit && hasPart(said, 'quality', 'size'));
 };
 
@@ -84,7 +85,10 @@ const isIdentifiedByModifier = ({ said, subject }: Fit): boolean => {
 		subject.terms.every(
 			(term) => term.key !== key || term.role === 'thing' || term.role === 'action' || isFigure(term),
 		);
-	return !isVague && modifiers.some(({ key }) => !WHOLE_THINGS.has(key) && isUsedAsGoods(key));
+	return (
+		!isVague &&
+		modifiers.some(({ key, text }) => !WHOLE_THINGS.has(key) && !NUMBERED_LOCATIONS.has(text) && isUsedAsGoods(key))
+	);
 };
 
 /** "A toilet" is not "Toilet seat", and "install" or "large" alone names no item. */

@@ -2,17 +2,14 @@ import type { WireLine } from '@/types/api';
 import { memoize } from '@/utils/text/memoize';
 import { settleRoles } from '@/utils/text/roles';
 import { scanTerms } from '@/utils/text/scan';
-import { isNaming, type Term } from '@/utils/text/terms';
-import type { Span } from '@/utils/text/tokens';
-import { DAY, HOUR, readUnit, unitNamed } from '@/utils/text/units';
-import type { Book, Entry } from '../book';
-import { getSingleEntry, matchBook, type Match } from '../book/match';
+import { isAmount, isFigure, isNaming, isPriceLike, type Term } from '@/utils/text/terms';
+import { HOUR, readUnit, unitNamed } from '@/utils/text/units';
+import type { Book } from '../book';
+import { matchBook, type Match } from '../book/match';
 import { BROAD } from '../book/names';
 import { readTerms } from '../book/terms';
-import { isTimed } from '../job/mention';
-import type { Source } from './sources';
 
-type WordWeights = ReadonlyMap<string, number>;
+export type WordWeights = ReadonlyMap<string, number>;
 
 /** A drafted line, read as the job text is read. Only its description says what it is about. */
 export interface Claim {
@@ -66,93 +63,16 @@ export const readClaim = (line: WireLine, book: Book): Claim => {
 	return { line, words: weighWords(terms), hourly, match: match.full || entries.length === 0 ? match : namedMatch };
 };
 
-/** Zero when nothing but its figures or its quote ties `claim` to `source`. */
-const scoreSimilarity = (claim: Claim, { mention, description }: Source, sourceWords: WordWeights): number => {
-	const { match } = claim;
-	const sharesItem = !match.byDefault && mention.match.entries.some((entry) => match.entries.includes(entry));
-	return (
-		getOverlap(claim.words, sourceWords) +
-		getOverlap(sourceWords, claim.words) / 2 +
-		(mention.requested && description === claim.line.description ? 2 : 0) +
-		(sharesItem ? (match.full && getSingleEntry(mention.match) ? 1 : 0.2) : 0) +
-		((claim.hourly || match.entries.some(({ unit }) => unit === DAY)) && isTimed(mention) ? 0.6 : 0)
+/** True when `term` is a word of the claim's description or item. */
+export const isClaimedWord = ({ words, match }: Claim, term: Term): boolean => {
+	if (words.has(term.key)) return term.role !== 'duration';
+	if (!match.full || isFigure(term) || getTermWeight(term) === 0) return false;
+	return match.entries.some(({ parts }) =>
+		parts.some(({ key, text }) => key === term.key || text.startsWith(`${term.text} `)),
 	);
 };
 
-/** Breaks ties between similar sources. The price weighs little, because it is the value under test. */
-const scoreAgreement = ({ line, hourly }: Claim, { mention, pricing }: Source): number => {
-	const price = pricing.spoken[0] ?? pricing.entry?.item.price ?? null;
-	const qtyWeight = hourly && isTimed(mention) ? 3 : line.qty === 1 ? 0.3 : 0.6;
-	return (
-		(mention.requested ? 1 : 0) +
-		(isSameNumber(pricing.qty, line.qty) ? qtyWeight : 0) +
-		(price === line.unitPrice ? 0.7 : 0)
-	);
-};
-
-/** A claim and a source have a similarity above zero only if they share one of these keys. */
-const getLookupKeys = (description: string, words: WordWeights, match: Match, hourly: boolean): (string | Entry)[] => [
-	description,
-	...words.keys(),
-	...match.entries,
-	...(hourly ? [HOUR] : []),
-];
-
-const BLOCK_LENGTH = 256;
-
-/** The indexes of the blocks of the text that a span touches. A quote is compared only with the sources in its blocks. */
-const getBlockIndexes = ({ start, end }: Span): number[] => {
-	const firstIndex = Math.floor(start / BLOCK_LENGTH);
-	return Array.from({ length: Math.floor(end / BLOCK_LENGTH) - firstIndex + 1 }, (_, offset) => firstIndex + offset);
-};
-
-const MAX_CANDIDATES_PER_KEY = 40;
-
-/** At most `MAX_CANDIDATES_PER_KEY` of `values`, around `position` (0 to 1). This keeps tracing linear on long texts. */
-const sliceAround = <Value>(values: readonly Value[], position: number): readonly Value[] => {
-	const centeredStart = Math.round(position * values.length - MAX_CANDIDATES_PER_KEY / 2);
-	const start = Math.max(0, Math.min(centeredStart, values.length - MAX_CANDIDATES_PER_KEY));
-	return values.slice(start, start + MAX_CANDIDATES_PER_KEY);
-};
-
-/** Assigns each claim the source that it is about. The best pairs are assigned first, and no source is used twice. */
-export const traceClaims = (claims: readonly Claim[], sources: readonly Source[], text: string): Map<Claim, Source> => {
-	const lowerCaseText = text.toLowerCase();
-	const candidates = sources.map((source) => ({ source, words: weighWords(source.mention.terms) }));
-	const candidatesByKey = new Map<string | Entry | number, typeof candidates>();
-	for (const candidate of candidates) {
-		const { mention, description } = candidate.source;
-		const keys = getLookupKeys(description, candidate.words, mention.match, isTimed(mention));
-		for (const key of [...keys, ...getBlockIndexes(mention)]) {
-			if (!candidatesByKey.has(key)) candidatesByKey.set(key, []);
-			candidatesByKey.get(key)?.push(candidate);
-		}
-	}
-
-	const pairs = claims.flatMap((claim, claimIndex) => {
-		const quote = claim.line.quote?.trim().toLowerCase() ?? '';
-		const quoteStart = quote ? lowerCaseText.indexOf(quote) : -1;
-		const quoteEnd = quoteStart + quote.length;
-		const quoted = (quoteStart < 0 ? [] : getBlockIndexes({ start: quoteStart, end: quoteEnd }))
-			.flatMap((blockIndex) => candidatesByKey.get(blockIndex) ?? [])
-			.filter(({ source: { mention } }) => mention.requested && quoteStart < mention.end && quoteEnd > mention.start);
-		const similar = getLookupKeys(claim.line.description, claim.words, claim.match, claim.hourly).flatMap((key) =>
-			sliceAround(candidatesByKey.get(key) ?? [], claimIndex / claims.length),
-		);
-		return [...new Set([...similar, ...quoted])].map((candidate) => {
-			const { source, words } = candidate;
-			const score =
-				scoreSimilarity(claim, source, words) + scoreAgreement(claim, source) + (quoted.includes(candidate) ? 0.1 : 0);
-			return { claim, source, score };
-		});
-	});
-
-	const sourceByClaim = new Map<Claim, Source>();
-	const usedSources = new Set<Source>();
-	for (const { claim, source } of pairs.sort((first, second) => second.score - first.score)) {
-		if (sourceByClaim.has(claim) || usedSources.has(source)) continue;
-		sourceByClaim.set(claim, source);
-		usedSources.add(source);
-	}
-	return sourceByClaim;
-};
+/** True when `term` is a figure with the value of the claim's price or quantity. */
+export const isClaimedFigure = ({ line }: Claim, term: Term): boolean =>
+	isFigure(term) &&
+	(isPriceLike(term) ? term.value === line.unitPrice : isAmount(term) && isSameNumber(term.value, line.qty));

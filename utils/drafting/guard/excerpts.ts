@@ -1,28 +1,27 @@
-import { hasRole, isAmount, isFigure, isNaming, isNoun, isPriceLike, type Figure, type Term } from '@/utils/text/terms';
+import {
+	hasRole,
+	isAmount,
+	isFigure,
+	isNaming,
+	isNoun,
+	isPriceLike,
+	roleTest,
+	type Figure,
+	type Term,
+} from '@/utils/text/terms';
 import { EACH, readUnit, unitNamed } from '@/utils/text/units';
 import type { Book } from '../book';
 import { matchBook } from '../book/match';
 import { isInBook, isOpen, isPlainLabor, type Mention } from '../job/mention';
-import { getOverlap, isSameNumber, weighWords, type Claim } from './claims';
+import { getOverlap, isClaimedFigure, isClaimedWord, isSameNumber, weighWords, type Claim } from './claims';
 import type { Source } from './sources';
 
-/** Tests whether a term belongs to another line of the draft. */
 export type TermTest = (term: Term) => boolean;
 
 /** The share of a description's words that an excerpt must hold, unless it names the same book item. */
 const MIN_OVERLAP = 0.5;
 
-/** True when `term` is a word of the claim's description or item. */
-export const isClaimedWord = ({ words, match }: Claim, term: Term): boolean => {
-	if (words.has(term.key)) return term.role !== 'duration';
-	if (!match.full || !isNaming(term) || isFigure(term)) return false;
-	return match.entries.some(({ parts }) => parts.some(({ key }) => key === term.key));
-};
-
-/** True when `term` is a figure with the value of the claim's price or quantity. */
-export const isClaimedFigure = ({ line }: Claim, term: Term): boolean =>
-	isFigure(term) &&
-	(isPriceLike(term) ? term.value === line.unitPrice : isAmount(term) && isSameNumber(term.value, line.qty));
+const namesWork = roleTest('thing', 'action', 'labor', 'place');
 
 /** The runs of `terms` between those that `isSeparator` matches. */
 const splitTerms = (terms: readonly Term[], isSeparator: TermTest): Term[][] => {
@@ -34,34 +33,59 @@ const splitTerms = (terms: readonly Term[], isSeparator: TermTest): Term[][] => 
 	return runs.filter((run) => run.length > 0);
 };
 
-/** Gives a number with no unit or currency the role that the claim reads it in: "rotors 6", "trap nine supply lines". */
-const applyClaimedRoles = ({ line }: Claim, terms: readonly Term[]): Term[] =>
+/** True when the term at `index` only locates other work: "a flapper for the [toilet]". */
+const isLocation = (terms: readonly Term[], index: number): boolean => {
+	const articleIndex = terms.slice(0, index).findLastIndex((term) => !isNaming(term));
+	const preposition = terms[articleIndex - 1];
+	return (
+		terms[articleIndex]?.role === 'the' && preposition?.role === 'preposition' && !/of$|^with$/.test(preposition.text)
+	);
+};
+
+/** Drops the subject before the term at `index`: "[the mower got] two rotors", "[one leg of] the meter socket". */
+const dropSubject = (terms: readonly Term[], index: number): Term[] => {
+	const lead = terms.slice(0, index);
+	const verbIndex = lead.findLastIndex(
+		({ role, text }, termIndex) => role === 'link' || (text === 'of' && lead[termIndex - 1]?.role === 'thing'),
+	);
+	return terms.slice(lead.slice(0, verbIndex + 1).some(isPriceLike) ? 0 : verbIndex + 1);
+};
+
+/** Gives an ambiguous term the role that the claim reads it in: "rotors 6", `stump 36"`, "200 feet of drip". */
+const applyClaimedRoles = (claim: Claim, terms: readonly Term[]): Term[] =>
 	terms.map((term, index) => {
-		if (!isFigure(term) || unitNamed(term.unit)) return term;
-		if (term.role !== 'price' && !term.name && term.value === line.qty && term.value !== line.unitPrice)
-			return { ...term, role: 'count', unit: null };
+		const { qty, unit, unitPrice } = claim.line;
+		if (!isFigure(term))
+			return claim.match.full && !isNaming(term) && isClaimedWord(claim, term) ? { ...term, role: 'thing' } : term;
+		const isQty = term.role !== 'price' && !term.name && term.value === qty && qty !== unitPrice;
+		if (unitNamed(term.unit))
+			return isQty && term.role === 'size' && term.unit === readUnit(unit) ? { ...term, role: 'measure' } : term;
+		if (isQty) return { ...term, role: 'count', unit: null };
 		const endsNounPhrase = index === terms.length - 1 && isNoun(terms[index - 1]);
-		if (term.role === 'count' && endsNounPhrase && term.value === line.unitPrice && term.value !== line.qty)
-			return { ...term, role: 'bare', unit: null };
-		return term;
+		const isPrice = term.role === 'count' && endsNounPhrase && term.value === unitPrice && qty !== unitPrice;
+		return isPrice ? { ...term, role: 'bare', unit: null } : term;
 	});
 
-/** The claim's price where the next mention opens with it: "move-out clean but [I'm charging 450] shampoo the carpets". */
-const findFollowingPrice = (claim: Claim, { mention, next }: Source, isTaken: TermTest): Term[] => {
-	const priceIndex = next?.terms.findIndex(isPriceLike) ?? -1;
-	const price = next?.terms[priceIndex];
-	if (next?.sentence !== mention.sentence || !price || !isClaimedFigure(claim, price)) return [];
-	const takenIndex = next.terms.findIndex(isTaken);
-	const terms = next.terms.slice(0, takenIndex < 0 ? undefined : takenIndex);
-	const namesOtherWork = terms.some(
-		(term) => hasRole([term], 'thing', 'action', 'labor', 'place') && !isClaimedWord(claim, term),
-	);
-	// In "window cleaning, [24 panes at $6]" and "build a ramp, [labor is 600]" the next mention spells this one out.
-	const isApposition =
-		isOpen(mention) &&
-		!hasRole(next.opener, 'and', 'joiner') &&
-		(isPlainLabor(next) || ((isAmount(terms[0]) || next.opener.length === 0) && !isInBook(next)));
-	return terms.includes(price) && (isApposition || !namesOtherWork) ? terms : [];
+/** True when `next` spells `mention` out: "window cleaning, [24 panes at $6]", "build a ramp, [labor is 600]". */
+const isApposition = (mention: Mention, next: Mention | undefined): boolean =>
+	next?.sentence === mention.sentence &&
+	(isOpen(mention) || (mention.mood === 'list' && !isInBook(mention))) &&
+	!hasRole(next.opener, 'and', 'joiner') &&
+	(isPlainLabor(next) || ((isAmount(next.terms[0]) || next.opener.length === 0) && !isInBook(next)));
+
+/** The terms from `offset` up to the claim's price, if no other work is named first: "move-out clean but [I'm charging 450]". */
+const findFollowingPrice = (claim: Claim, source: Source, offset: number, isTaken: TermTest): Term[] => {
+	const { mention, neighbors, next } = source;
+	const following = [...neighbors, ...(next ? [next] : [])]
+		.filter(({ sentence }) => sentence === mention.sentence)
+		.flatMap(({ terms }) => terms.filter(({ start }) => start >= offset))
+		.sort((first, second) => first.start - second.start);
+	const takenIndex = following.findIndex(isTaken);
+	const terms = following.slice(0, takenIndex < 0 ? undefined : takenIndex);
+	const price = terms.find(isPriceLike);
+	if (!price || !isClaimedFigure(claim, price)) return [];
+	const namesOtherWork = terms.some((term) => namesWork(term) && !isClaimedWord(claim, term));
+	return !namesOtherWork || isApposition(mention, next) ? terms : [];
 };
 
 /** The claim's quantity where a nearby mention gives it: "the deck is [320 square feet]. Wash it and stain it." */
@@ -79,8 +103,8 @@ const isAboutClaim = (claim: Claim, excerpt: Mention): boolean =>
 	(isInBook(excerpt) && excerpt.match.entries.every((entry) => claim.match.entries.includes(entry)));
 
 /**
- * The parts of `source` that are about `claim` once the terms of other lines are taken out. They are the evidence for a
- * right line where the drafter has put a clause boundary in the wrong position.
+ * The parts of `source` that are about `claim` once the terms that `isTaken` gives to other lines are left out. They are
+ * the evidence for a right line where the drafter has put a clause boundary in the wrong position.
  */
 export const findExcerpts = (claim: Claim, source: Source, isTaken: TermTest, book: Book): Mention[] => {
 	const { mention } = source;
@@ -91,12 +115,14 @@ export const findExcerpts = (claim: Claim, source: Source, isTaken: TermTest, bo
 
 	return splitTerms(mention.terms, isTaken)
 		.filter((run) => run.some(isEvidence))
-		.map((run): Mention => {
-			const endsMention = run.at(-1) === mention.terms.at(-1);
-			const terms = applyClaimedRoles(claim, run);
-			if (endsMention && !terms.some(isPriceLike)) terms.push(...findFollowingPrice(claim, source, isTaken));
+		.flatMap((run): Mention | [] => {
+			const evidenceIndex = run.findIndex(isEvidence);
+			const terms = applyClaimedRoles(claim, dropSubject(run, evidenceIndex));
+			if (!terms.some(isPriceLike)) terms.push(...findFollowingPrice(claim, source, run.at(-1)?.end ?? 0, isTaken));
+			if (isLocation(run, evidenceIndex) && !terms.some(isPriceLike)) return [];
 			if (!terms.some(isAmount)) terms.unshift(...findNearbyAmount(claim, source, isTaken));
-			return { ...mention, terms, match: matchBook(terms, book), unpriced: mention.unpriced && endsMention };
+			const unpriced = mention.unpriced && run.at(-1) === mention.terms.at(-1);
+			return { ...mention, terms, match: matchBook(terms, book), unpriced };
 		})
 		.filter((excerpt) => isAboutClaim(claim, excerpt));
 };

@@ -2,10 +2,11 @@ import type { BookItem, WireLine } from '@/types/api';
 import type { CheckedLine } from '@/types/draft';
 import type { Book } from '../book';
 import { getJobReading } from '../reading';
-import { readClaim, traceClaims } from './claims';
+import { readClaim } from './claims';
 import { checkLine, flagLine, sanitizeDescription } from './line';
 import { recheckFlaggedLines, type CheckResult } from './recheck';
 import { findSources, type Source } from './sources';
+import { traceClaims } from './tracing';
 
 /** Returns the line of `result`, flagged as a repeat when it would pass against the source of another line. */
 const markRepeat = (result: CheckResult, usedSources: readonly Source[], text: string, book: Book): CheckedLine => {

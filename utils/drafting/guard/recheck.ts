@@ -1,8 +1,8 @@
 import type { CheckedLine } from '@/types/draft';
 import type { Book } from '../book';
 import { pricesOf } from '../job/mention';
-import type { Claim } from './claims';
-import { findExcerpts, isClaimedFigure, isClaimedWord, type TermTest } from './excerpts';
+import { isClaimedFigure, isClaimedWord, type Claim } from './claims';
+import { findExcerpts, type TermTest } from './excerpts';
 import { checkLine } from './line';
 import { createSource, type Source } from './sources';
 

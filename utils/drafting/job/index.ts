@@ -67,7 +67,7 @@ const isBare = ({ terms }: Mention): boolean => !hasRole(terms, 'thing', 'action
 /** "The other outfit gave her a number, [1,900]". */
 const continuesHearsay = (clause: Mention, previous: Mention | undefined): boolean => {
 	if (previous?.mood !== 'hearsay' || previous.sentence !== clause.sentence) return false;
-	if (isPriced(previous) || hasRole(clause.terms, 'speaker')) return false;
+	if (isPriced(previous) || hasRole(clause.terms, 'speaker') || clause.opener.at(-1)?.text === 'so') return false;
 	return isBare(clause) ? !hasRole(clause.terms, 'want') : clause.opener.length === 0 && isPriced(clause);
 };
 

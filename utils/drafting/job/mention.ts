@@ -18,7 +18,7 @@ export interface Mention extends Span {
 	requested: boolean;
 	/** The speaker said that its price is still to be found. */
 	unpriced: boolean;
-	/** Its spoken price may belong to the words next to it. */
+	/** Its price or amount may belong to the words next to it. */
 	uncertain: boolean;
 	opener: Clause['opener'];
 	/** The last sentence that spoke of it. */
@@ -42,6 +42,12 @@ export const isPriced = (mention: Mention): boolean => pricesOf(mention).length 
 export const isTimed = (mention: Mention): boolean => hasRole(mention.terms, 'duration');
 export const isInBook = ({ match }: Mention): boolean => match.entries.length > 0;
 export const isTask = ({ terms }: Mention): boolean => getSubject(terms).actions.length > 0;
+
+export const saysNew = ({ terms }: Mention): boolean => getSubject(terms).core.some(({ text }) => text === 'new');
+
+/** True when the clause holds the whole name of a task or a fee. */
+export const saysCompleteName = ({ terms, match }: Mention): boolean =>
+	match.full && terms.some(({ name }) => name?.complete);
 
 /** "Two more hours", "another wax ring". */
 export const isAdditional = ({ terms }: Mention): boolean =>

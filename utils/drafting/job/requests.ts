@@ -1,12 +1,22 @@
 import { isKnownWord, keySet, WHOLE_THINGS } from '@/utils/text/lexicon';
 import { hasRole, isFigure, isNaming } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
-import { SUBORDINATORS } from '@/utils/text/vocabulary/grammar';
-import { CALENDAR_WORDS, REFERENCE_WORDS } from '@/utils/text/vocabulary/numberWords';
+import { CALENDAR_WORDS } from '@/utils/text/vocabulary/numberWords';
 import { APPROVAL_WORDS, TERMINAL_FAULTS } from '@/utils/text/vocabulary/smallTalk';
-import { PROJECT_WORDS, WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
+import { WEAK_REQUEST_VERBS } from '@/utils/text/vocabulary/work';
 import { getSubject } from '../book/subject';
-import { amountsOf, isInBook, isPriced, isTask, isTimed, namesGoods, type Mention } from './mention';
+import { isNote, isTopic, isReference, isCircumstance, isTitle } from './background';
+import {
+	amountsOf,
+	isInBook,
+	isPriced,
+	isTask,
+	isTimed,
+	namesGoods,
+	saysCompleteName,
+	saysNew,
+	type Mention,
+} from './mention';
 
 const TERMINAL_FAULT_KEYS = keySet(TERMINAL_FAULTS);
 
@@ -20,11 +30,6 @@ const namesWork = (mention: Mention): boolean => {
 	);
 };
 
-const saysNew = ({ terms }: Mention): boolean => getSubject(terms).core.some(({ text }) => text === 'new');
-
-/** True when the clause holds the whole name of a task or a fee. */
-const saysCompleteName = ({ terms, match }: Mention): boolean => match.full && terms.some(({ name }) => name?.complete);
-
 /** "The evaporator fan is seized". */
 const isFailedPart = ({ terms, match }: Mention): boolean => {
 	const [entry, ...otherEntries] = match.entries;
@@ -36,41 +41,6 @@ const isFailedPart = ({ terms, match }: Mention): boolean => {
 		({ role, key, endsPhrase }) => role === 'fault' && (TERMINAL_FAULT_KEYS.has(key) || endsPhrase),
 	);
 	return isPart && hasFailed && !hasRole(terms, 'not', 'person');
-};
-
-/** A noun phrase in parentheses, or one that only ends a remark: "the granules are all in [the gutters]". */
-const isNote = ({ opener, terms, sentence }: Mention, previous: Mention | undefined): boolean => {
-	const continuesRemark = previous?.requested === false && previous.mood === 'remark' && previous.sentence === sentence;
-	return opener.at(-1)?.text === '(' || (continuesRemark && opener.length === 0 && terms[0]?.role === 'the');
-};
-
-/** A noun phrase that opens a sentence only to say what follows is about: "[Main room], I'm counting ten lights". */
-const isTopic = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {
-	const { terms, sentence } = mention;
-	if (!next || hasRole(terms, 'a', 'action') || saysNew(mention)) return false;
-	const separator = next.opener.map(({ text }) => text).join('');
-	const namesSite = hasRole(terms, 'place') || WHOLE_THINGS.has(getSubject(terms).head?.key ?? '');
-	if (/^[-:]/.test(separator))
-		return (
-			mention.opener.at(-1)?.text !== separator &&
-			(namesSite || (isInBook(next) && !isInBook(mention))) &&
-			hasRole(next.terms, 'thing')
-		);
-	if (previous?.sentence === sentence) return false;
-	if (next.sentence === sentence) return separator === ',' && hasRole(next.terms.slice(0, 1), 'speaker', 'person');
-	return !previous && separator.startsWith('.') && (isInBook(mention) ? hasRole(terms, 'place') : namesSite);
-};
-
-/** "Unit 4B", "gate code 1234". */
-const isReference = (mention: Mention): boolean => {
-	const index = mention.terms.findIndex(({ text }) => REFERENCE_WORDS.has(text));
-	const label = mention.terms.slice(index + 1);
-	return (
-		index >= 0 &&
-		!isInBook(mention) &&
-		label.some(isFigure) &&
-		label.every((term) => isFigure(term) || !isKnownWord(term.text))
-	);
 };
 
 const isRequestedOrder = (mention: Mention): boolean => {
@@ -103,7 +73,7 @@ const isRequestedReport = (mention: Mention): boolean => {
 	// "It's the ECM motor" names the part to replace.
 	const isDiagnosis =
 		terms[0]?.text === "it's" &&
-		terms[1]?.role === 'the' &&
+		(terms[1]?.role === 'the' || (terms[2]?.role === 'size' && terms.at(-1)?.role === 'quality')) &&
 		!WHOLE_THINGS.has(getSubject(terms).head?.key ?? '') &&
 		match.entries.every(({ item }) => item.kind === 'material');
 	// "That's a branch stoppage" names the item that the work is billed as.
@@ -153,7 +123,7 @@ const isRequestedItem = (mention: Mention): boolean => {
 		match.full &&
 		lead.every(({ role }) => role === 'a') &&
 		rest.filter(({ name }) => name).length > 1 &&
-		!hasRole(rest, 'link')
+		!rest.some(({ role, text }) => role === 'link' || (role === 'talk' && text.endsWith('ed')))
 	);
 };
 
@@ -168,21 +138,6 @@ const isRequestedRemark = (mention: Mention): boolean => {
 	if (isTimed(mention)) return isWorkTime(mention) || (!mention.match.byDefault && saysCompleteName(mention));
 	return isInBook(mention) && (amountsOf(mention).length > 0 || isRequestedItem(mention));
 };
-
-/** "If the tile cooperates", "where the plumber cut in": a subordinate clause with no figure gives a circumstance. */
-const isCircumstance = (mention: Mention): boolean => {
-	const { terms, opener } = mention;
-	const isSubordinate = SUBORDINATORS.has(opener.at(-1)?.text ?? '');
-	return isSubordinate && !terms.some(isFigure) && !hasRole(terms, 'want') && !saysCompleteName(mention);
-};
-
-/** "Kitchen remodel." at the start of a job is its title. */
-const isTitle = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean =>
-	!previous &&
-	next !== undefined &&
-	next.terms.some(isNaming) &&
-	!isInBook(mention) &&
-	PROJECT_WORDS.has(mention.terms.at(-1)?.text ?? '');
 
 /** True when `mention` asks for work or goods, and false when it only talks about them. */
 export const isRequested = (mention: Mention, previous: Mention | undefined, next: Mention | undefined): boolean => {

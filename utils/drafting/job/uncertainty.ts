@@ -32,11 +32,20 @@ const followsFragment = (mention: Mention, previous: Mention | undefined): boole
 	!isTask(mention) &&
 	!mention.match.full;
 
-/** Marks the mentions whose spoken price may belong to the words next to them. */
+/** "[A thermostat for it] thirty two hours labor": the first word of the number may be the missing price. */
+const absorbsPrice = ({ terms: [first], opener }: Mention, previous: Mention | undefined): boolean =>
+	previous !== undefined &&
+	isOpen(previous) &&
+	opener.length === 0 &&
+	first?.role === 'duration' &&
+	/^\w+ty \w+ hours/.test(first.text);
+
+/** Marks the mentions whose number may belong to the words next to them. */
 export const markUncertainPrices = ({ mentions }: Job): void => {
 	mentions.forEach((mention, index) => {
-		if (pricesOf(mention).length === 0) return;
 		const [previous, next] = [mentions[index - 1], mentions[index + 1]];
+		mention.uncertain ||= absorbsPrice(mention, previous);
+		if (pricesOf(mention).length === 0) return;
 		mention.uncertain ||=
 			crossesRemark(mention, next) || precedesFragment(mention, next) || followsFragment(mention, previous);
 	});

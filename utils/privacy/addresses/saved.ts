@@ -1,3 +1,5 @@
+import { HYPERNYMS } from '@/utils/text/vocabulary/hypernyms';
+import { phraseList } from '@/utils/text/vocabulary/lists';
 import { SMALL_NUMBERS } from '@/utils/text/vocabulary/numberWords';
 import { isAlike } from '../likeness';
 import { digitsOf, findDigitRuns } from '../phones/digitRuns';
@@ -11,6 +13,7 @@ export interface SavedAddress {
 	chosen: boolean;
 }
 
+const TREES = new Set(phraseList(HYPERNYMS.tree ?? ''));
 const ORDINAL_DIGITS = new Map([...ORDINALS].map((ordinal, index) => [ordinal, `${index + 1}`]));
 
 /** One spelling for `St` and `street`, and for `5` and `fifth`. */
@@ -91,6 +94,10 @@ const refersToPlace = (
 			hasOrdinal && matched.length > 1 && matched.some((part) => DIRECTIONS.has(inFull(part)) || isStreetType(part))
 		);
 	}
+	// "A dead alder" is a tree, even at Alder Street.
+	const articleIndex = wordAt(words, index - 1).sense === 'job' ? index - 2 : index - 1;
+	const isIndefinite = /^an?$/.test(wordAt(words, articleIndex).key) && runsOn(wordAt(words, index));
+	if (isIndefinite && matched.length === 1 && TREES.has(wordAt(words, index).key)) return false;
 	if (names.some(({ sense }) => sense === 'unknown') || matched.some(isStreetType)) return true;
 	const [word, after] = [wordAt(words, index), wordAt(words, nextIndex)];
 	const hasPreposition = runsOn(word) && LOCATIVE_PREPOSITIONS.has(wordAt(words, index - 1).key);

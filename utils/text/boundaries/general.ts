@@ -11,7 +11,7 @@ import {
 	isPriceLike,
 	roleTest,
 } from '../terms';
-import { BROAD_ACTIONS } from '../vocabulary/work';
+import { BROAD_ACTIONS, OCCASION_WORDS } from '../vocabulary/work';
 import { awaitsObject, endsPricing, findNextNoun, namesWork, needsComplement, type BoundaryRule } from './gap';
 
 const opensStatement = roleTest(
@@ -84,6 +84,14 @@ const measuresNextThing: BoundaryRule = ({ clause, term, after, runOn }) => {
 	// "Sand and finish 850 square feet of oak" is one piece of work.
 	const isWorkAmount = previousName?.unit === unit && clause.at(-1)?.role === 'action' && !nextName;
 	if (next?.text === 'of') return after[1]?.role !== 'pronoun' && !isWorkAmount;
+	// "Snow plowing 3 visits" counts the work before it.
+	if (
+		term.role === 'count' &&
+		OCCASION_WORDS.has(next?.text ?? '') &&
+		!isNaming(after[1]) &&
+		!hasRole(clause, 'price', 'bare')
+	)
+		return false;
 	if (term.role === 'count') return isNaming(next) || isModifier(next);
 	if (next?.role === 'labor') return term.role === 'duration';
 	if (previousName?.unit === unit) return false;

@@ -1,4 +1,4 @@
-import { hasRole, isAttributivePrice, isBreak, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
+import { hasRole, isAttributivePrice, isBreak, isNaming, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
 import { COUNT_WORDS, HAVING_WORDS } from '../vocabulary/numberWords';
 import { hasText, readNounPhrase, type FigureTest } from './context';
 
@@ -65,3 +65,11 @@ export const countsImpliedNoun: FigureTest = (context) => {
 		next?.role === 'preposition' && !hasText(next, 'for', 'to', 'with') && figure.value <= MAX_SMALL_COUNT;
 	return isLocated && (!last || isBreak(last) || after[1]?.role === 'price' || next.text === 'at');
 };
+
+/** "10 ea outlets", as on a supplier's order. */
+export const isOrderCount: FigureTest = ({ last, next, after }) =>
+	(!last || last.role === 'stop') && next?.text === 'ea' && isNaming(after[1]);
+
+/** "Rekey the other three". */
+export const countsRemainder: FigureTest = ({ last, before }) =>
+	last?.text === 'other' && hasRole(before.slice(2), 'action', 'want');

@@ -4,7 +4,6 @@ import {
 	isAmount,
 	isArticle,
 	isModifier,
-	isNaming,
 	isNoun,
 	isPlural,
 	type Figure,
@@ -12,30 +11,31 @@ import {
 	type Term,
 } from '../terms';
 import { EACH } from '../units';
-import { DIMENSION_WORDS, READING_WORDS } from '../vocabulary/numberWords';
+import { DIMENSION_WORDS } from '../vocabulary/numberWords';
 import { createFigureContext, hasText, readNounPhrase, type FigureContext, type FigureTest } from './context';
 import {
 	countsImpliedNoun,
 	countsNextNoun,
 	countsRatedGoods,
+	countsRemainder,
 	countsSmallTalk,
 	isMarkedCount,
+	isOrderCount,
 	isPartitiveCount,
 	MAX_SMALL_COUNT,
 } from './counts';
 import {
 	continuesLabelList,
+	isClockRange,
 	isDateOrTime,
 	isFractionalSize,
+	isGaugeReading,
 	isHouseNumber,
 	isModelNumber,
 	isRating,
+	isTemperature,
 	isVariant,
 } from './labels';
-
-/** "10 ea outlets", as on a supplier's order. */
-const isOrderCount: FigureTest = ({ last, next, after }) =>
-	(!last || last.role === 'stop') && next?.text === 'ea' && isNaming(after[1]);
 
 /** "12 each", `32 x 6.50`. */
 const isUnitPrice: FigureTest = ({ figure, beforeLast, last, next }) =>
@@ -43,32 +43,12 @@ const isUnitPrice: FigureTest = ({ figure, beforeLast, last, next }) =>
 
 /** "It's 850 for labor". */
 const isStatedPrice: FigureTest = ({ figure, last, next }) =>
-	last?.role === 'link' && next?.text === 'for' && figure.value > MAX_SMALL_COUNT;
+	last?.role === 'link' && hasText(next, 'for', 'to') && figure.value > MAX_SMALL_COUNT;
 
 /** "For all three", "set to 72". */
 const isReference: FigureTest = ({ before, beforeLast, last }) =>
 	last?.text === 'for all' ||
 	(last?.text === 'to' && hasText(beforeLast, 'set', 'up', 'down') && !before[2]?.name?.complete);
-
-/** "Tested at 44", "pressure's 110", "it's 85 in the house", "from 9 to 1". */
-const isReading: FigureTest = ({ beforeLast, before, figure, last, next, after, precedesPlural }) => {
-	if (precedesPlural) return false;
-	if (last?.text === 'from' || (last?.text === 'to' && before[2]?.text === 'from')) return figure.value <= 12;
-	if (
-		hasText(last, "it's", 'was') &&
-		!isNoun(beforeLast) &&
-		hasText(next, 'in', 'inside', 'outside', 'out', 'upstairs') &&
-		after[1]?.role !== 'thing' &&
-		after[1]?.role !== 'labor'
-	)
-		return true;
-	const followsVerb = last?.text === 'at' || last?.role === 'link';
-	return followsVerb && READING_WORDS.has(beforeLast?.text ?? '');
-};
-
-/** "Rekey the other three". */
-const countsRemainder: FigureTest = ({ last, before }) =>
-	last?.text === 'other' && hasRole(before.slice(2), 'action', 'want');
 
 /** "For 40", "600 flat". */
 const isMarkedPrice: FigureTest = ({ last, next }) =>
@@ -88,7 +68,9 @@ const BARE_FIGURE_RULES: readonly [FigureTest, FigureRole][] = [
 	[continuesLabelList, 'size'],
 	[isHouseNumber, 'other'],
 	[isDateOrTime, 'other'],
-	[isReading, 'other'],
+	[isClockRange, 'other'],
+	[isTemperature, 'other'],
+	[isGaugeReading, 'other'],
 	[isPartitiveCount, 'count'],
 	[isFractionalSize, 'size'],
 	[isVariant, 'size'],

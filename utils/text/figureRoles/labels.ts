@@ -1,5 +1,11 @@
-import { isArticle, isBreak, isNaming, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
-import { CALENDAR_WORDS, NUMBERED_LOCATIONS, STREET_WORDS } from '../vocabulary/numberWords';
+import { hasRole, isArticle, isBreak, isNaming, isNoun, isPlural, isPriceLike, roleTest } from '../terms';
+import {
+	CALENDAR_WORDS,
+	MEASURED_QUANTITIES,
+	NUMBERED_LOCATIONS,
+	READING_VERBS,
+	STREET_WORDS,
+} from '../vocabulary/numberWords';
 import { hasText, type FigureTest } from './context';
 
 const MAX_LABEL_STEP = 15;
@@ -73,4 +79,25 @@ export const isVariant: FigureTest = ({ figure, last, next, precedesPlural }) =>
 	if (isArticle(last) && last?.text !== 'another') return true;
 	const opensName = figure.name !== undefined && figure.name !== last?.name;
 	return next?.role === 'place' && (figure.value > 1 || opensName) && figure.value < 8;
+};
+
+/** "From 9 to 1". */
+export const isClockRange: FigureTest = ({ figure, before, last, precedesPlural }) =>
+	figure.value <= 12 &&
+	!precedesPlural &&
+	(last?.text === 'from' || (last?.text === 'to' && before[2]?.text === 'from'));
+
+/** "It's 85 in the house", but not "it's 85 in parts". */
+export const isTemperature: FigureTest = ({ beforeLast, last, next, after }) =>
+	hasText(last, "it's", 'was') &&
+	!isNoun(beforeLast) &&
+	hasText(next, 'in', 'inside', 'outside', 'out', 'upstairs') &&
+	!hasRole(after.slice(1, 2), 'thing', 'labor');
+
+/** "Tested at 44", "pressure's 110". */
+export const isGaugeReading: FigureTest = ({ before, beforeLast, last, precedesPlural }) => {
+	if (precedesPlural || !beforeLast) return false;
+	const isSetting = beforeLast.text === 'set' && before[2]?.role === 'link';
+	if (last?.text === 'at' && (isSetting || READING_VERBS.has(beforeLast.text))) return true;
+	return (last?.text === 'at' || last?.role === 'link') && MEASURED_QUANTITIES.has(beforeLast.text);
 };

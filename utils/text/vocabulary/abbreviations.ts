@@ -23,7 +23,7 @@ const ABBREVIATIONS_BY_WORD: Readonly<Record<string, string>> = {
 	cabinet: 'cab',
 	condenser: 'cond',
 	copper: 'cu',
-	downspout: 'ds',
+	downspout: 'ds, dspout',
 	equipment: 'equip, eqpt',
 	fixture: 'fixt, fxtr',
 	outlet: 'rcpt',

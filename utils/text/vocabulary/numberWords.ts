@@ -65,10 +65,12 @@ export const CALENDAR_WORDS = wordSet(`
 	yesterday morning afternoon after before until till since by reading reads read showing start starting come back there home
 `);
 
-/** A number after one of these and "at" or "is" was read from a gauge: "tested at 44", "pressure is 110". */
-export const READING_WORDS = wordSet(`
-	tested tests reading reads read sitting holding stuck set pressure temperature temp voltage humidity ph superheat
-	subcooling suction amperage draw static moisture hardness
+/** A number after one of these and "at" was read from a gauge: "tested at 44". */
+export const READING_VERBS = wordSet('tested reading reads read sitting holding stuck');
+
+/** A number given for one of these was read from a gauge: "pressure is 110". */
+export const MEASURED_QUANTITIES = wordSet(`
+	pressure temperature temp voltage humidity ph superheat subcooling suction amperage draw static moisture hardness
 `);
 
 /** A number after one of these is how many. */

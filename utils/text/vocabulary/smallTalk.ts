@@ -12,7 +12,7 @@ export const FAULTS = `
 	flooding pooling seeping sweating lukewarm overheating overheated jammed kinked crushed collapsed sunken leaning lifting
 	bubbling blistering flaking cracking chewed frayed shredded shattered dented scratched scuffed yellowed discolored mildewed
 	soggy spongy waterlogged infested shorted shorting trips flickers hums stinks smelly drafty uneven crooked outdated obsolete
-	expired bang bangs squeak squeaks rattle knocks
+	rocking wobbling expired bang bangs squeak squeaks rattle knocks
 `;
 
 /** Words for what is there already. */

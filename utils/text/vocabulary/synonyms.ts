@@ -38,7 +38,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 	lubricate: 'lube',
 	'pressure wash': 'power wash, powerwash, power washing, pressure washing, power washed, pressure washed',
 	'tune up': 'tune',
-	'service call': 'service fee, service charge, call out, callout,  s / c',
+	'service call': 'service fee, service charge, call out, callout, s / c',
 	'after hours': 'after hrs, after hour, off hours',
 	labor: 'labour',
 
@@ -68,6 +68,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 
 	bathroom: 'bath, ba, restroom',
 	bedroom: 'br, bd',
+	hallway: 'hall',
 
 	ac: 'a / c, air conditioner, air conditioning',
 	thermostat: 'tstat, t stat, stat',

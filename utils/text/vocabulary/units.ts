@@ -95,6 +95,7 @@ export const WHOLE_UNITS = 'each ea unit item job flat fixed lot ls lump piece p
 /** Nobody sells one of these without saying so. */
 export const METERED_UNITS: readonly string[] = [
 	'hr',
+	'inch',
 	'ft',
 	'sq ft',
 	'sq yd',

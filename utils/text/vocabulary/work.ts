@@ -88,3 +88,6 @@ export const TRADES = wordSet(
 
 /** Names for a whole job, which its lines then spell out. */
 export const PROJECT_WORDS = wordSet('remodel redo renovation reno makeover refresh rehab addition buildout changeout');
+
+/** Plurals that count how often work is done. */
+export const OCCASION_WORDS = wordSet('visits applications treatments sessions cuts cleanings');

@@ -1,17 +1,6 @@
 import { CATEGORIES } from '@/utils/text/lexicon';
-import {
-	hasCurrency,
-	hasRole,
-	isAmount,
-	isFigure,
-	isNaming,
-	isPlural,
-	isPriceLike,
-	type Figure,
-	type Term,
-} from '@/utils/text/terms';
+import { hasRole, isAmount, isNaming, isPlural, type Figure, type Term } from '@/utils/text/terms';
 import { EACH } from '@/utils/text/units';
-import { getSingleEntry, matchBook } from '../../book/match';
 import { getSubject } from '../../book/subject';
 import {
 	amountsOf,
@@ -19,42 +8,16 @@ import {
 	isInBook,
 	isOpen,
 	isPriced,
-	isTask,
 	pricesOf,
 	recent,
 	revise,
 	type Job,
 	type Mention,
 } from '../mention';
-import { appendClause, findTopic, namesNothing, type DetailRule } from './topic';
-
-const replaceTerm = (terms: readonly Term[], oldTerm: Term, newTerm: Term): Term[] =>
-	terms.map((term) => (term === oldTerm ? newTerm : term));
+import { appendClause, findTopic, namesNothing, replaceTerm, type DetailRule } from './topic';
 
 const isSoldBy = (mention: Mention, unit: string | null): boolean =>
 	unit !== null && [...mention.match.entries, ...pricesOf(mention)].some((seller) => seller.unit === unit);
-
-/** "Four hours for me, [four for my helper]": a number takes the unit before it when its own item is sold by that unit. */
-export const inheritUnit: DetailRule = (job, clause) => {
-	const [figure, ...otherFigures] = clause.terms.filter(isFigure).filter(({ role }) => role !== 'size');
-	const topic = findTopic(job, clause);
-	const amount = topic && amountsOf(topic).findLast(({ role }) => role !== 'count');
-	if (!figure || !amount || otherFigures.length > 0 || !clause.terms.some(isNaming)) return false;
-	const isUnitless = figure.role === 'count' || (isPriceLike(figure) && !figure.unit && !hasCurrency(figure));
-	if (!isUnitless) return false;
-
-	const terms = replaceTerm(clause.terms, figure, { ...figure, role: amount.role, unit: amount.unit });
-	const match = matchBook(terms, job.book);
-	const entry = getSingleEntry(match);
-	const keepsItem = !isInBook(clause) || clause.match.entries.some((other) => other === entry);
-	if (entry?.unit !== amount.unit || match.byDefault || !keepsItem) return false;
-	const isAmountLike =
-		figure.role === 'count'
-			? !getSubject(clause.terms).core.some(isPlural)
-			: figure.value <= Math.max(amount.role === 'duration' ? amount.value : 0, entry.item.price / 3);
-	if (isAmountLike) revise(job, clause, clause, terms);
-	return false;
-};
 
 /** "Five bags, [maybe six]" restates the amount, and "two hours yesterday and [three today]" adds to it. */
 export const applyBareAmount: DetailRule = (job, clause) => {
@@ -85,6 +48,14 @@ const isIncidental = (topic: Mention, { terms, opener }: Mention, amount: Figure
 	const isSubject = hasRole(terms.slice(terms.indexOf(amount)), 'link');
 	return !isSubset && (isReason || isSubject || hasRole(terms, 'place', 'preposition', 'talk', 'fault'));
 };
+
+/** "Ran the camera. [There's a belly at 45 feet]" measures nothing that is sold. */
+const isFinding = (topic: Mention, clause: Mention, amount: Figure): boolean => {
+	const isSoldWhole = topic.requested && isInBook(topic) && topic.match.entries.every(({ unit }) => unit === EACH);
+	return isSoldWhole && amount.role === 'measure' && clause.mood !== 'list' && !isPriced(clause);
+};
+
+const isLocation = ({ role, text }: Term): boolean => role === 'place' || /^(in|out)side$/.test(text);
 
 /** Completes "three small patches and [one large]" with the verbs and nouns of `topic`. */
 const borrowSubject = (topic: Mention, clause: Mention): Term[] => {
@@ -130,22 +101,10 @@ export const applyAmount: DetailRule = (job, clause) => {
 	if (isInItemUnit ? clause.match.full : !isBare || (isPriced(clause) && isInBook(topic))) return false;
 
 	const oldAmount = amountsOf(topic).find(({ role }) => role === amount.role);
-	// "Ran the camera. [There's a belly at 45 feet]" is a finding.
-	const isFinding =
-		amount.role === 'measure' &&
-		isInBook(topic) &&
-		!isInItemUnit &&
-		!isPriced(clause) &&
-		clause.mood !== 'list' &&
-		topic.match.entries.every(({ unit }) => unit === EACH);
-	if (isFinding && topic.requested) return false;
+	if (!isInItemUnit && isFinding(topic, clause, amount)) return false;
 	if (!oldAmount) return appendClause(job, topic, clause);
-	const isLocation = ({ role, text }: Term): boolean => role === 'place' || /^(in|out)side$/.test(text);
-	if (
-		clause.terms.some(
-			(term) => hasRole([term], 'size', 'quality') && !(isLocation(term) && hasRole(topic.terms, 'place')),
-		)
-	) {
+	const qualifiers = clause.terms.filter((term) => !(isLocation(term) && hasRole(topic.terms, 'place')));
+	if (hasRole(qualifiers, 'size', 'quality')) {
 		revise(job, clause, clause, borrowSubject(topic, clause));
 		return false;
 	}
@@ -158,35 +117,6 @@ export const applyAmount: DetailRule = (job, clause) => {
 	const unit = isInItemUnit ? amount.unit : oldAmount.unit;
 	revise(job, topic, clause, replaceTerm(topic.terms, oldAmount, { ...oldAmount, value, from: amount.from, unit }));
 	return true;
-};
-
-/** "Replace both fans and put [a timer on each]": the clause takes the count of the mention before it. */
-export const inheritCount: DetailRule = (job, clause) => {
-	const { terms } = clause;
-	const isDistributed = terms.some(
-		({ role }, index) => role === 'each' && /^(on|for|in|with|they|)$/.test(terms[index - 1]?.text ?? ''),
-	);
-	const isOnePerItem =
-		(isDistributed && hasRole(terms, 'a')) ||
-		(terms[0]?.text === 'their' && terms.some(isPlural) && hasRole(clause.opener, 'and'));
-	if (!isOnePerItem || terms.some(isAmount) || !hasRole(terms, 'thing')) return false;
-	const count = recent(job)
-		.slice(0, 2)
-		.flatMap(amountsOf)
-		.find(({ role }) => role === 'count');
-	if (count) revise(job, clause, clause, [{ ...count, unit: null }, ...terms]);
-	return false;
-};
-
-/** "Install two locksets, [the locks were 38 each]": a price for each of some known things takes their count. */
-export const inheritPricedCount: DetailRule = (job, clause) => {
-	const { terms } = clause;
-	const previous = recent(job).find(({ requested }) => requested);
-	const count = previous && amountsOf(previous).find(({ role, value }) => role === 'count' && value > 1);
-	if (!count || terms.some(isAmount) || pricesOf(clause).at(-1)?.unit !== EACH || namesNothing(clause)) return false;
-	const isTheirGoods = isTask(previous) && (terms[0]?.role === 'the' || terms.some(({ key }) => key === count.unit));
-	if (isTheirGoods && terms.some(isPlural)) revise(job, clause, clause, [{ ...count, unit: null }, ...terms]);
-	return false;
 };
 
 /** "Two circuits, [one for the fridge] and [one for the microwave]" adds nothing to the count. */

@@ -1,6 +1,7 @@
 import { isFull } from '../mention';
-import { applyAmount, applyBareAmount, inheritCount, inheritPricedCount, inheritUnit, skipAllocation } from './amounts';
+import { applyAmount, applyBareAmount, skipAllocation } from './amounts';
 import { applyHours, applyPurpose } from './hours';
+import { inheritUnit, inheritCount, inheritPricedCount } from './impliedAmounts';
 import { applyInclusion } from './inclusions';
 import { applyLaborPrice, applyNamedRate, applyPrice } from './prices';
 import {

@@ -22,6 +22,9 @@ export type DetailRule = (job: Job, clause: Mention) => boolean;
 export const namesNothing = ({ terms }: Mention): boolean =>
 	!hasRole(getSubject(terms).core, 'thing', 'action', 'labor');
 
+export const replaceTerm = (terms: readonly Term[], oldTerm: Term, newTerm: Term): Term[] =>
+	terms.map((term) => (term === oldTerm ? newTerm : term));
+
 /** The terms of a mention followed by `addedTerms`. The pause between them keeps the additions out of its subject. */
 export const concatTerms = ({ terms, end }: Mention, addedTerms: readonly Term[]): Term[] => [
 	...terms,
