@@ -84,6 +84,8 @@ const findFollowingPrice = (claim: Claim, source: Source, offset: number, isTake
 	const terms = following.slice(0, takenIndex < 0 ? undefined : takenIndex);
 	const price = terms.find(isPriceLike);
 	if (!price || !isClaimedFigure(claim, price)) return [];
+	// In "a $45 processing fee" the price describes the words after it.
+	if (terms[terms.indexOf(price) - 1]?.text === 'a') return [];
 	const namesOtherWork = terms.some((term) => namesWork(term) && !isClaimedWord(claim, term));
 	return !namesOtherWork || isApposition(mention, next) ? terms : [];
 };

@@ -22,6 +22,15 @@ const getUsedOffsets = ({ claim, source }: CheckResult): number[] => {
 	return [...terms, pricing.price, pricing.amount].flatMap((term) => term?.start ?? []);
 };
 
+/** Only the sources that request the claim's item by its full name, or else all of `sources`. */
+const getCandidateSources = ({ match, hourly }: Claim, sources: readonly Source[]): readonly Source[] => {
+	const itemSources = sources.filter(
+		({ mention }) =>
+			mention.requested && mention.match.full && mention.match.entries.some((entry) => match.entries.includes(entry)),
+	);
+	return match.full && !hourly && itemSources.length > 0 ? itemSources : sources;
+};
+
 /**
  * Checks each flagged line again, against the terms that no other line accounts for. Each figure serves one line, and
  * a line passes only when every spoken price of its mention is then on a passed line.
@@ -45,7 +54,7 @@ export const recheckFlaggedLines = (
 		const isTaken: TermTest = (term) =>
 			usedOffsets.has(term.start) ||
 			(!isClaimedBy(claim)(term) && flaggedClaims.some((other) => isClaimedBy(other)(term)));
-		for (const origin of sources)
+		for (const origin of getCandidateSources(claim, sources))
 			for (const excerpt of findExcerpts(claim, origin, isTaken, book)) {
 				const source = createSource(text, excerpt, [], undefined);
 				const line = checkLine(claim, source, book);
