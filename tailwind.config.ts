@@ -9,6 +9,7 @@ const text = (size: number, line: number): [string, string] => [`${size / 16}rem
 export default {
 	content: { relative: true, files: ['./App.tsx', './{app,components,context}/**/*.tsx', './dev/app/**/*.tsx'] },
 	darkMode: 'class',
+	// eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module typings.
 	presets: [require('nativewind/preset')],
 	theme: {
 		colors: {

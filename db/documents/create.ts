@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { saveRegionCurrency } from '@/db/profile';
+import { saveRegionCurrency, readProfile } from '@/db/profile';
 import type { Tier } from '@/types/api';
 import type { CustomerChoice } from '@/types/customer';
 import type { DocumentType } from '@/types/document';
@@ -7,7 +7,6 @@ import { blankDocument, carriedOver, type NewDocument } from '@/utils/documents/
 import type { NewLine } from '@/utils/documents/lines';
 import { PLAN_LIMITS } from '@/utils/plan/limits';
 import { customerFacts, readCustomer } from '../customers';
-import { readProfile } from '../profile';
 import { documents } from '../schema';
 import { Refusal, type Tx } from '../transaction';
 import { insertLines, type DraftedJob } from './lines';
