@@ -33,7 +33,7 @@ const isRight = (line: CheckedLine, expected: ExpectedLine): boolean =>
 	(expected.unitPrice === null || !line.flagged);
 
 /** Matches a checked draft one to one with `expectedLines`. */
-export const compareDraft = (draft: readonly CheckedLine[], expectedLines: readonly ExpectedLine[]): Comparison => {
+const compareDraft = (draft: readonly CheckedLine[], expectedLines: readonly ExpectedLine[]): Comparison => {
 	const unmatched = new Set(draft);
 	const missed = expectedLines.filter((expected) => {
 		const match = [...unmatched].find((line) => isRight(line, expected));
