@@ -17,6 +17,8 @@ describe('splitClauses', () => {
 		'a float switch | she wants a filter',
 		"it's not terrible | it needs four heads",
 		'leave those | two dumpsters',
+		'an hour and a half | permit fee seventy five',
+		'two guys half a day | dumpster three fifty',
 		'four couplings at six bucks apiece | two hours',
 	])('finds the missing pause in "%s"', (markedText) => {
 		const expected = markedText.split(' | ');

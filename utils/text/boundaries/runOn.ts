@@ -11,6 +11,7 @@ import {
 	roleTest,
 	type Term,
 } from '../terms';
+import { HOUR } from '../units';
 import { awaitsObject, endsPricing, namesWork, needsComplement, type BoundaryRule } from './gap';
 
 const SUBJECT_PRONOUN = /^(i|we|he|she|they)('| |$)/;
@@ -156,6 +157,13 @@ const followsLocation: BoundaryRule = ({ clause, last, term, after }) =>
 	clause.some(({ name }) => name) &&
 	isPriceLike(after.find(({ role }) => role !== 'thing' && role !== 'link'));
 
+/** "… an hour and a half | permit fee seventy five". A price without a unit is not a rate for the duration. */
+const followsWorkDuration: BoundaryRule = ({ clause, last, term, after }) => {
+	if (last.role !== 'duration' || term.role !== 'thing' || term.name?.unit === last.unit) return false;
+	const next = after.find(({ role }) => role !== 'thing');
+	return (last.unit === HOUR || hasRole(clause, 'crew')) && isFigure(next) && isPriceLike(next) && next.unit === null;
+};
+
 /** The rules that apply only to text without punctuation. */
 export const RUN_ON_RULES = [
 	startsWithPronoun,
@@ -168,4 +176,5 @@ export const RUN_ON_RULES = [
 	startsWithName,
 	followsPhraseEnd,
 	followsLocation,
+	followsWorkDuration,
 ];
