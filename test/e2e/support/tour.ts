@@ -59,6 +59,9 @@ const visitListScreens = async (app: AppDriver, inspect: InspectScreen) => {
 	await app.launch();
 	await app.addSampleData();
 	await app.openTab('Invoices');
+	await inspect('home-backup-reminder');
+	const backup = await app.downloadFile(app.getButton('Back up now'));
+	await expect(app.getButton('Back up now')).toHaveCount(0);
 	await inspect('home');
 	await app.tap('Search');
 	await app.fill({ 'Customer, number or line': 'dana' });
@@ -89,6 +92,14 @@ const visitListScreens = async (app: AppDriver, inspect: InspectScreen) => {
 	await app.openTab('Year');
 	await app.tap('Previous year');
 	await inspect('income-year');
+	await app.openTab('Settings');
+	await app.uploadFile(app.getButton(/^Restore from a backup file/), {
+		name: backup.name,
+		mimeType: 'application/json',
+		buffer: backup.bytes,
+	});
+	await expect(app.getButton('Restore')).toBeVisible();
+	await inspect('restore-sheet');
 };
 
 /** Drafts an estimate and visits each editor sheet. */
