@@ -26,7 +26,7 @@ export const TabScreen = ({ title, action, main, fixed, children }: TabScreenPro
 	return (
 		<Layer covered={!useIsFocused()} className='flex-1 bg-page' style={{ paddingTop: useSafeAreaInsets().top + 8 }}>
 			<KeyboardFrame>
-				<View className={cn(COLUMN, 'min-h-13 flex-row flex-wrap items-center justify-end pr-2')}>
+				<View className={cn(COLUMN, 'min-h-13 flex-row flex-wrap content-center items-center justify-end pr-2')}>
 					<Text role='heading' look='display' numberOfLines={2} className='shrink grow basis-[9rem]'>
 						{title}
 					</Text>
