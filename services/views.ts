@@ -12,7 +12,7 @@ export interface CalendarProps {
 	value: CalendarDate;
 	scheme: 'light' | 'dark';
 	accent: string;
-	/** Null when the user backs out. The caller removes the calendar either way. */
+	/** `date` is null when the picker is dismissed. The inline iOS calendar calls this on every change. */
 	onPick(date: CalendarDate | null): void;
 }
 

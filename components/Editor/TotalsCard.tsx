@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { AmountRow, Card } from '@/components/ui';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { discountLabel, taxLabel } from '@/utils/documents/labels';
+import { discountLabel, formatDepositLabel, taxLabel } from '@/utils/documents/labels';
 import { depositAskedCents } from '@/utils/documents/standing';
 import { canEdit } from '@/utils/documents/status';
 import type { EditorSectionProps, PortionName } from './sheetTypes';
 
 export const TotalsCard = ({ document, onOpenSheet }: EditorSectionProps): ReactNode => {
-	const { money, locale, number } = useFormat();
-	const { discountType, depositType, depositValue, totalCents, balanceCents } = document;
+	const { money, locale } = useFormat();
+	const { discountType, depositType, totalCents, balanceCents } = document;
 	const isEditable = canEdit(document);
 	const formatMoney = (cents: number): string => money(cents, document.currency);
 	const getPressHandler = (name: PortionName | 'tax'): (() => void) | undefined =>
@@ -33,7 +33,7 @@ export const TotalsCard = ({ document, onOpenSheet }: EditorSectionProps): React
 			<AmountRow isTotal label='Total' value={formatMoney(totalCents)} />
 			{depositType !== 'none' && (
 				<AmountRow
-					label={depositType === 'pct' ? `Deposit requested ${number(depositValue)}%` : 'Deposit requested'}
+					label={formatDepositLabel(document, locale)}
 					value={formatMoney(depositAskedCents(document))}
 					onPress={getPressHandler('deposit')}
 				/>

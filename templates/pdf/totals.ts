@@ -1,8 +1,8 @@
 import type { FullDocument } from '@/types/document';
 import { longDate } from '@/utils/dates';
-import { discountLabel, PAYMENT_METHOD_LABELS, taxLabel } from '@/utils/documents/labels';
+import { discountLabel, formatDepositLabel, PAYMENT_METHOD_LABELS, taxLabel } from '@/utils/documents/labels';
 import { depositAskedCents } from '@/utils/documents/standing';
-import { moneyText, numberText } from '@/utils/money';
+import { moneyText } from '@/utils/money';
 import { markup, type Markup } from './markup';
 
 /** False is a row that this document does not need. */
@@ -22,10 +22,9 @@ const balanceSums = ({ balanceCents }: FullDocument, label: string, look: 'stron
 
 const estimateSums = (estimate: FullDocument, locale: string): Sum[] => {
 	const askedCents = depositAskedCents(estimate);
-	const percent = estimate.depositType === 'pct' ? ` ${numberText(estimate.depositValue, locale)}%` : '';
 	return [
 		['Total', estimate.totalCents, 'final'],
-		askedCents > 0 && [`Deposit requested${percent}`, askedCents],
+		askedCents > 0 && [formatDepositLabel(estimate, locale), askedCents],
 		...paymentSums(estimate),
 		...(estimate.payments.length > 0 ? balanceSums(estimate, 'Remaining after deposit', 'strong') : []),
 	];

@@ -39,3 +39,6 @@ export const dueOrPaidLabel = ({ status, dueDate, paidDate }: DocumentSummary, n
 /** Formats a quantity with its unit, such as "2 hr". The unit "each" is omitted. */
 export const formatQuantity = ({ qty, unit }: Pick<LineItem, 'qty' | 'unit'>, locale: string): string =>
 	`${numberText(qty, locale)} ${/^(each|ea\.?)$/i.test(unit) ? '' : unit}`.trim();
+
+export const formatDepositLabel = ({ depositType, depositValue }: JobDocument, locale: string): string =>
+	depositType === 'pct' ? `Deposit requested ${numberText(depositValue, locale)}%` : 'Deposit requested';
