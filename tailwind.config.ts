@@ -1,5 +1,5 @@
 import type { Config } from 'tailwindcss';
-import { PALETTES } from './context/tokens';
+import { COLUMN_WIDTH, PALETTES } from './context/tokens';
 
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 17, 20, 24, 28, 32, 40, 44];
 
@@ -9,6 +9,8 @@ const text = (size: number, line: number): [string, string] => [`${size / 16}rem
 export default {
 	content: { relative: true, files: ['./App.tsx', './{app,components,context}/**/*.tsx', './dev/app/**/*.tsx'] },
 	darkMode: 'class',
+	// By default, every element declares some fifty unused variables.
+	experimental: { optimizeUniversalDefaults: true },
 	// eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module typings.
 	presets: [require('nativewind/preset')],
 	theme: {
@@ -28,6 +30,6 @@ export default {
 			xl: text(22, 28),
 			'2xl': text(26, 32),
 		},
-		extend: { maxWidth: { column: '640px', dialog: '400px' } },
+		extend: { maxWidth: { column: `${COLUMN_WIDTH}px`, dialog: '400px' } },
 	},
 } satisfies Config;

@@ -49,6 +49,9 @@ const dark: Palette = {
 export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
+/** The maximum content width in points, which keeps text readable on a tablet. */
+export const COLUMN_WIDTH = 640;
+
 export const SHADOWS = {
 	card: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.14)' },
 	floating: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.24)' },

@@ -1,11 +1,13 @@
+import type { Month } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
+import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
 import type { CalendarDate } from '@/types/basics';
 
 /** The day that the wall calendar shows at that moment. */
-export const calendarDateOf = (moment: Date | number): CalendarDate => format(moment, 'yyyy-MM-dd');
+export const calendarDateOf = (moment: Date | number): CalendarDate => lightFormat(moment, 'yyyy-MM-dd');
 
 /** The local midnight that starts the day. */
 export const startOf = (date: CalendarDate): Date => parseISO(date);
@@ -17,14 +19,25 @@ export const plusDays = (date: CalendarDate, days: number): CalendarDate =>
 export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
 	differenceInCalendarDays(startOf(to), startOf(from));
 
+type MonthWidth = 'wide' | 'abbreviated';
+
+// These run for every list row, so they read the date's fields directly instead of parsing it and a format pattern.
+const formatMonth = (date: CalendarDate, width: MonthWidth): string =>
+	enUS.localize.month((Number(date.slice(5, 7)) - 1) as Month, { width });
+
+const getYear = (date: CalendarDate): string => date.slice(0, 4);
+
+const formatCalendarDate = (date: CalendarDate, width: MonthWidth, near?: CalendarDate): string => {
+	const monthAndDay = `${formatMonth(date, width)} ${Number(date.slice(8))}`;
+	return near && getYear(near) === getYear(date) ? monthAndDay : `${monthAndDay}, ${getYear(date)}`;
+};
+
 /** January 7, 2027. The year is left out when `near` is in the same one. */
-export const longDate = (date: CalendarDate, near?: CalendarDate): string => dateText(date, 'MMMM d', near);
+export const longDate = (date: CalendarDate, near?: CalendarDate): string => formatCalendarDate(date, 'wide', near);
 
 /** Jan 7, 2027. The year is left out when `near` is in the same one. */
-export const shortDate = (date: CalendarDate, near?: CalendarDate): string => dateText(date, 'MMM d', near);
+export const shortDate = (date: CalendarDate, near?: CalendarDate): string =>
+	formatCalendarDate(date, 'abbreviated', near);
 
 /** January 2027 */
-export const monthTitle = (date: CalendarDate): string => format(startOf(date), 'MMMM yyyy');
-
-const dateText = (date: CalendarDate, pattern: string, near?: CalendarDate): string =>
-	format(startOf(date), near?.slice(0, 4) === date.slice(0, 4) ? pattern : `${pattern}, yyyy`);
+export const monthTitle = (date: CalendarDate): string => `${formatMonth(date, 'wide')} ${getYear(date)}`;

@@ -31,7 +31,7 @@ interface CaptureProps {
 
 export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode => {
 	const key = documentId ?? NEW_JOB;
-	const job = useCapturedJob(key);
+	const { job, changeJob, clearJob } = useCapturedJob(key);
 	const dictation = useDictation(key);
 	const drafting = useDrafting(key);
 	const { ask } = usePrompts();
@@ -43,11 +43,12 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 	const draft = async (way: DraftWay): Promise<void> => {
 		if (await dictation.finish()) await drafting.start(way);
 	};
+	const recordingCount = job.recordings.length;
 	const textProblem = drafting.failure === 'no_text' && job.text ? null : drafting.failure;
 
 	const recorder = (
 		<>
-			<RecordingNotices dictation={dictation} waiting={job.recordings.length} />
+			<RecordingNotices dictation={dictation} waiting={recordingCount} />
 			{dictation.available !== false && (
 				<RecorderCard dictation={dictation} startAtOnce={speakAtOnce} disabled={drafting.working !== null} />
 			)}
@@ -60,14 +61,14 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 			action={
 				job.text !== '' &&
 				!drafting.working && (
-					<Button variant='link' label='Clear' onPress={async () => (await ask(START_OVER)) && job.clear()} />
+					<Button variant='link' label='Clear' onPress={async () => (await ask(START_OVER)) && clearJob()} />
 				)
 			}
 			footer={<DraftActions drafting={drafting} manual={!documentId} onDraft={draft} />}>
 			{!documentId && (
 				<>
-					<Choices label='Document' options={TYPE_LABELS} value={job.type} onChange={(type) => job.change({ type })} />
-					<CustomerSection value={job.customer} onChange={(customer) => job.change({ customer })} />
+					<Choices label='Document' options={TYPE_LABELS} value={job.type} onChange={(type) => changeJob({ type })} />
+					<CustomerSection value={job.customer} onChange={(customer) => changeJob({ customer })} />
 				</>
 			)}
 			{isShortScreen && recorder}
@@ -81,7 +82,7 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 					readOnly={drafting.working !== null}
 					value={job.text}
 					error={textProblem ? TEXT_PROBLEMS[textProblem] : undefined}
-					onChangeText={(text) => job.change({ text })}
+					onChangeText={(text) => changeJob({ text })}
 				/>
 			</Section>
 			<Tap className='-my-2.5 flex-row items-center gap-2 rounded-md' onPress={() => setShowingOutgoing(true)}>

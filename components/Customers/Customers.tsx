@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Button, EmptyState, List, SearchBox, TabScreen, TapCard } from '@/components/ui';
+import { Button, EmptyState, List, SearchBox, TabScreen } from '@/components/ui';
 import { useCustomerChanges } from '@/hooks/customers/useCustomerChanges';
 import { useCustomers } from '@/hooks/customers/useCustomers';
 import { NO_CONTACT } from '@/types/customer';
 import { ContactSheet } from './ContactSheet';
-import { ContactSummary } from './ContactSummary';
+import { CustomerRow } from './CustomerRow';
 
 export const Customers = (): ReactNode => {
 	const customers = useCustomers();
@@ -23,11 +23,7 @@ export const Customers = (): ReactNode => {
 			<List
 				items={useMemo(() => customers?.find(search), [customers, search])}
 				header={!none && <SearchBox label='Search customers' value={search} onChange={setSearch} />}
-				row={(customer) => (
-					<TapCard className='flex-row items-center gap-3' onPress={() => router.navigate(`/customer/${customer.id}`)}>
-						<ContactSummary contact={customer} />
-					</TapCard>
-				)}
+				row={(customer) => <CustomerRow customer={customer} />}
 				empty={
 					none ? (
 						<EmptyState

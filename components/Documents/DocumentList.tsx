@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { List, Section } from '@/components/ui';
+import { List, LIST_ROW, SectionHeading } from '@/components/ui';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import type { DocumentListing, DocumentSummary } from '@/types/document';
 import { monthTitle } from '@/utils/dates';
@@ -23,14 +23,21 @@ interface DocumentListProps {
 	empty: ReactNode;
 }
 
-export const DocumentList = ({ listing, ...props }: DocumentListProps): ReactNode => {
+export const DocumentList = ({ listing, header, empty }: DocumentListProps): ReactNode => {
 	const [documents, loadMore] = useDocumentList(listing);
 	return (
 		<List
-			{...props}
+			header={header}
+			empty={empty}
 			items={useMemo(() => documents && underMonths(documents), [documents])}
 			getItemType={(row) => (isDocument(row) ? 'document' : 'month')}
-			row={(row) => (isDocument(row) ? <DocumentRow document={row} /> : <Section title={monthTitle(row.id)} />)}
+			row={(row) =>
+				isDocument(row) ? (
+					<DocumentRow document={row} />
+				) : (
+					<SectionHeading title={monthTitle(row.id)} className={LIST_ROW} />
+				)
+			}
 			onEndReached={loadMore}
 		/>
 	);

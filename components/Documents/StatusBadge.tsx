@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { Badge, type BadgeVariant } from '@/components/ui';
-import { useToday } from '@/hooks/app/useToday';
-import type { DocumentStatus, DocumentSummary } from '@/types/document';
-import { isOverdue } from '@/utils/documents/status';
+import type { DisplayStatus } from '@/utils/documents/status';
 
-const BADGES: Record<DocumentStatus | 'overdue', { label: string; variant: BadgeVariant }> = {
+const BADGES: Record<DisplayStatus, { label: string; variant: BadgeVariant }> = {
 	draft: { label: 'Draft', variant: 'plain' },
 	sent: { label: 'Sent', variant: 'info' },
 	accepted: { label: 'Accepted', variant: 'success' },
@@ -16,9 +14,7 @@ const BADGES: Record<DocumentStatus | 'overdue', { label: string; variant: Badge
 };
 
 interface StatusBadgeProps {
-	document: DocumentSummary;
+	status: DisplayStatus;
 }
 
-export const StatusBadge = ({ document }: StatusBadgeProps): ReactNode => (
-	<Badge {...BADGES[isOverdue(document, useToday()) ? 'overdue' : document.status]} />
-);
+export const StatusBadge = ({ status }: StatusBadgeProps): ReactNode => <Badge {...BADGES[status]} />;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { DocumentProps } from '@/components/Documents/WithDocument';
 import { IconButton, Screen } from '@/components/ui';
-import { useHomeType } from '@/hooks/documents/useHomeType';
+import { setHomeState } from '@/hooks/documents/useHomeState';
 import { ActiveSheet } from './ActiveSheet';
 import { EditorBody } from './EditorBody';
 import { EditorFooter } from './EditorFooter';
@@ -11,8 +11,7 @@ export const Editor = ({ document }: DocumentProps): ReactNode => {
 	// A line sheet stays mounted and hidden while it saves, so the next sheet can open before the last one has closed.
 	const [sheets, setSheets] = useState<{ key: number; sheet: EditorSheet }[]>([]);
 	const nextSheetKey = useRef(0);
-	const [, setHomeType] = useHomeType();
-	useEffect(() => setHomeType(document.type), [setHomeType, document.type]);
+	useEffect(() => setHomeState({ type: document.type }), [document.type]);
 
 	const openSheet = (sheet: EditorSheet): void => {
 		const key = nextSheetKey.current++;

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { Button, cn, Icon, Split, Text, Wrap, YIELDS } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
-import type { DocumentStatus, FullDocument } from '@/types/document';
+import type { FullDocument } from '@/types/document';
 import type { RefusalReason } from '@/types/refusal';
 import { REFUSAL_MESSAGES } from '@/utils/documents/refusals';
-import { isOverdue, type DocumentAction } from '@/utils/documents/status';
+import { getDisplayStatus, type DisplayStatus, type DocumentAction } from '@/utils/documents/status';
 import { counted } from '@/utils/wording';
 import type { EditorSectionProps } from './sheetTypes';
 import { useEditorActions } from './useEditorActions';
 
 /** The secondary and the primary footer action for each status. */
-const FOOTER_RULES: Record<DocumentStatus | 'overdue', [DocumentAction, DocumentAction]> = {
+const FOOTER_RULES: Record<DisplayStatus, [DocumentAction, DocumentAction]> = {
 	draft: ['send', 'export'],
 	sent: ['accept', 'export'],
 	accepted: ['export', 'convert'],
@@ -35,7 +35,7 @@ export const EditorFooter = memo(function EditorFooter(props: EditorSectionProps
 	const { money } = useFormat();
 	const today = useToday();
 	const allActions = useEditorActions(props);
-	const rules = FOOTER_RULES[isOverdue(document, today) ? 'overdue' : document.status];
+	const rules = FOOTER_RULES[getDisplayStatus(document, today)];
 	const actions = rules.flatMap((rule) => allActions.find((action) => action.rule === rule) ?? []);
 	const refusal = actions.find((action) => action.refusal !== null)?.refusal;
 	const showsBalance = document.status === 'unpaid' && document.payments.length > 0;

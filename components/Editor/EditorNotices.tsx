@@ -15,6 +15,7 @@ const buildOpenAction = ({ id, number }: DocumentLink): ButtonProps => ({
 export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
 	const { money } = useFormat();
 	const { invoice, estimate, signature, status, balanceCents, currency } = document;
+	const awaitsPayment = status === 'unpaid' && document.lines.length > 0;
 	const isOverpaid = document.payments.length > 0 && balanceCents < 0;
 
 	return (
@@ -46,7 +47,7 @@ export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
 					message='The payments are more than the total.'
 				/>
 			)}
-			{status === 'unpaid' && document.lines.length > 0 && <DueNotificationOffer />}
+			{awaitsPayment && <DueNotificationOffer />}
 			{estimate && (
 				<Button
 					{...buildOpenAction(estimate)}

@@ -1,21 +1,32 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DocumentList } from '@/components/Documents/DocumentList';
 import { cn, COLUMN, IconButton, SearchBox, TabScreen } from '@/components/ui';
 import { useNewJob } from '@/hooks/capture/useNewJob';
-import { useHomeType } from '@/hooks/documents/useHomeType';
+import { setHomeState, useHomeState } from '@/hooks/documents/useHomeState';
 import { useProfile } from '@/hooks/profile/useProfile';
-import type { InvoiceFilter } from '@/types/document';
 import { HomeHeader } from './HomeHeader';
 import { NoDocuments } from './NoDocuments';
 
+const HomeSearch = (): ReactNode => (
+	<View className={cn(COLUMN, 'pb-1.5 pt-1')}>
+		<SearchBox
+			autoFocus
+			label='Customer, number or line'
+			value={useHomeState('search')}
+			onChange={(search) => setHomeState({ search })}
+		/>
+	</View>
+);
+
+const HomeList = (): ReactNode => {
+	const listing = { type: useHomeState('type'), filter: useHomeState('filter'), search: useHomeState('search') };
+	return <DocumentList listing={listing} header={<HomeHeader />} empty={<NoDocuments />} />;
+};
+
 export const Home = (): ReactNode => {
-	const [type, setType] = useHomeType();
-	const [filter, setFilter] = useState<InvoiceFilter>('all');
-	const [search, setSearch] = useState<string | null>(null);
-	const newJob = useNewJob(type);
-	const listing = { type, filter, search: search ?? '' };
-	const searching = search !== null;
+	const isSearching = useHomeState('isSearching');
+	const newJob = useNewJob(useHomeState('type'));
 
 	return (
 		<TabScreen
@@ -23,22 +34,14 @@ export const Home = (): ReactNode => {
 			title={useProfile().name || 'Sayso'}
 			action={
 				<IconButton
-					icon={searching ? 'close' : 'search-outline'}
-					label={searching ? 'Close search' : 'Search'}
-					onPress={() => setSearch(searching ? null : '')}
+					icon={isSearching ? 'close' : 'search-outline'}
+					label={isSearching ? 'Close search' : 'Search'}
+					onPress={() => setHomeState({ isSearching: !isSearching, search: '' })}
 				/>
 			}
 			main={{ label: 'New', icon: 'mic', onPress: () => newJob.capture() }}>
-			{searching && (
-				<View className={cn(COLUMN, 'pb-1.5 pt-1')}>
-					<SearchBox autoFocus label='Customer, number or line' value={search} onChange={setSearch} />
-				</View>
-			)}
-			<DocumentList
-				listing={listing}
-				header={<HomeHeader {...{ type, filter, searching }} onType={setType} onFilter={setFilter} />}
-				empty={<NoDocuments {...listing} />}
-			/>
+			{isSearching && <HomeSearch />}
+			<HomeList />
 		</TabScreen>
 	);
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, EmptyState } from '@/components/ui';
 import { useNewJob } from '@/hooks/capture/useNewJob';
+import { useHomeState } from '@/hooks/documents/useHomeState';
 import type { DocumentType, InvoiceFilter } from '@/types/document';
 
 const INVITATIONS: Record<DocumentType, string> = {
@@ -14,13 +15,10 @@ const FILTERED: Record<Exclude<InvoiceFilter, 'all'>, string> = {
 	paid: 'An invoice shows here once you mark it paid.',
 };
 
-interface NoDocumentsProps {
-	type: DocumentType;
-	filter: InvoiceFilter;
-	search: string;
-}
-
-export const NoDocuments = ({ type, filter, search }: NoDocumentsProps): ReactNode => {
+export const NoDocuments = (): ReactNode => {
+	const type = useHomeState('type');
+	const filter = useHomeState('filter');
+	const search = useHomeState('search');
 	const newJob = useNewJob(type);
 	if (search.trim()) {
 		return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from './cn';
-import { Split, YIELDS } from './Split';
+import { SPLIT, YIELDS } from './Split';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -16,22 +16,22 @@ interface AmountRowProps {
 
 export const AmountRow = ({ label, value, isTotal, onPress }: AmountRowProps): ReactNode => {
 	const content = (
-		<Split>
+		<>
 			<Text look={isTotal ? 'strong' : 'body'} className={YIELDS}>
 				{label}
 			</Text>
 			<Text look={isTotal || onPress ? 'strong' : 'body'} tone={onPress ? 'link' : 'ink'}>
 				{value}
 			</Text>
-		</Split>
+		</>
 	);
 
 	return onPress ? (
-		<Tap className='-mx-2 justify-center rounded-md px-2' onPress={onPress}>
+		<Tap className={cn(SPLIT, '-mx-2 content-center rounded-md px-2')} onPress={onPress}>
 			{content}
 		</Tap>
 	) : (
-		<View accessible className={cn('py-2.5', isTotal && 'border-t border-rule')}>
+		<View accessible className={cn(SPLIT, 'py-2.5', isTotal && 'border-t border-rule')}>
 			{content}
 		</View>
 	);

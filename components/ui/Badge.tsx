@@ -1,6 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text, type Tone } from './Text';
 
 const badge = cva('rounded-full border px-2.5 py-0.5', {
@@ -31,9 +30,7 @@ interface BadgeProps {
 }
 
 export const Badge = ({ label, variant }: BadgeProps): ReactNode => (
-	<View className={badge({ variant })}>
-		<Text look='badge' tone={TONES[variant]}>
-			{label}
-		</Text>
-	</View>
+	<Text look='badge' tone={TONES[variant]} className={badge({ variant })}>
+		{label}
+	</Text>
 );

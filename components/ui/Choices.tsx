@@ -15,7 +15,7 @@ const target = cva('max-w-full', {
 const face = cva('grow items-center justify-center', {
 	variants: {
 		variant: { switcher: 'rounded-md px-2', chips: 'rounded-full border px-3' },
-		chosen: { true: 'border-ink bg-ink', false: 'border-outline' },
+		isSelected: { true: 'border-ink bg-ink', false: 'border-outline' },
 	},
 });
 
@@ -30,6 +30,34 @@ interface ChoicesProps<Value extends string> {
 	tabs?: boolean;
 }
 
+interface ChoiceProps<Value extends string> extends Pick<
+	ChoicesProps<Value>,
+	'label' | 'onChange' | 'variant' | 'tabs'
+> {
+	value: Value;
+	isSelected: boolean;
+}
+
+const Choice = <Value extends string>({
+	label,
+	value,
+	isSelected,
+	onChange,
+	variant,
+	tabs,
+}: ChoiceProps<Value>): ReactNode => (
+	<Tap
+		{...(tabs ? { role: 'tab', 'aria-selected': isSelected } : { role: 'radio', 'aria-checked': isSelected })}
+		className={target({ variant })}
+		onPress={() => void onChange(value)}>
+		<View className={face({ variant, isSelected })}>
+			<Text look={variant === 'chips' ? 'label' : 'strong'} tone={isSelected ? 'page' : 'soft'}>
+				{label}
+			</Text>
+		</View>
+	</Tap>
+);
+
 /** One of a few: the two- or three-way switcher, or a row of chips. */
 export const Choices = <Value extends string>({
 	label,
@@ -40,21 +68,14 @@ export const Choices = <Value extends string>({
 	tabs,
 }: ChoicesProps<Value>): ReactNode => (
 	<View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} className={group({ variant })}>
-		{(Object.keys(options) as Value[]).map((option) => {
-			const chosen = option === value;
-			return (
-				<Tap
-					key={option}
-					{...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
-					className={target({ variant })}
-					onPress={() => void onChange(option)}>
-					<View className={face({ variant, chosen })}>
-						<Text look={variant === 'chips' ? 'label' : 'strong'} tone={chosen ? 'page' : 'soft'}>
-							{options[option]}
-						</Text>
-					</View>
-				</Tap>
-			);
-		})}
+		{(Object.keys(options) as Value[]).map((option) => (
+			<Choice
+				key={option}
+				label={options[option]}
+				value={option}
+				isSelected={option === value}
+				{...{ onChange, variant, tabs }}
+			/>
+		))}
 	</View>
 );

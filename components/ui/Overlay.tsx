@@ -30,7 +30,12 @@ export const Overlay = (props: OverlayProps): ReactNode => {
 		Keyboard.dismiss();
 		return () => useOverlays.setState(({ [id]: _closed, ...others }) => others, true);
 	}, [id]);
-	useLayoutEffect(() => useOverlays.setState({ [id]: { ...props, shown } }));
+	useLayoutEffect(() => {
+		// A hidden overlay keeps its last props, so that it is not re-rendered until it is shown again.
+		const current = useOverlays.getState()[id];
+		if (shown || !current) useOverlays.setState({ [id]: { ...props, shown } });
+		else if (current.shown) useOverlays.setState({ [id]: { ...current, shown } });
+	});
 
 	return null;
 };

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { cn } from './cn';
 
-/** Its children at the two ends of a line, or one under the other when large text leaves no room. */
+/** Places children at the two ends of a line, or one under the other when large text leaves no room. */
+export const SPLIT = 'flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5';
+
 export const Split = ({ className, ...props }: ViewProps): ReactNode => (
-	<View className={cn('flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5', className)} {...props} />
+	<View className={cn(SPLIT, className)} {...props} />
 );
 
 /** Its children side by side, on as many lines as they need. */
@@ -14,3 +16,6 @@ export const Wrap = ({ className, ...props }: ViewProps): ReactNode => (
 
 /** For the text in a `Split` that gives way to an amount, down to a few words' width. */
 export const YIELDS = 'shrink grow basis-[6rem]';
+
+/** Like `YIELDS`, but starts a new line, since two such children never fit on one. It saves a `Split` per line. */
+export const STARTS_LINE = 'shrink grow basis-1/2';

@@ -5,7 +5,7 @@ import { searchWords } from '@/utils/search';
 import { documents } from '../schema';
 import type { Tx } from '../transaction';
 
-export const PAGE_SIZE = 30;
+export const PAGE_SIZE = 20;
 
 const { id, type, number, customerSnapshot, status, issueDate, dueDate, paidDate, createdAt } = documents;
 const { currency, totalCents, balanceCents, flaggedCount } = documents;

@@ -5,16 +5,17 @@ import { capturedJob, captureStore, changeJob, type CapturedJob } from '@/store/
 
 export { NEW_JOB } from '@/store/capture';
 
-interface JobInProgress extends CapturedJob {
-	change(changes: Partial<CapturedJob>): void;
-	clear(): Promise<void>;
+interface JobInProgress {
+	job: CapturedJob;
+	changeJob(changes: Partial<CapturedJob>): void;
+	clearJob(): Promise<void>;
 }
 
 export const useCapturedJob = (key: string): JobInProgress => {
 	const runtime = useRuntime();
 	return {
-		...useStore(captureStore, (jobs) => capturedJob(key, jobs)),
-		change: (changes) => void changeJob(key, changes),
-		clear: () => clearJob(runtime, key),
+		job: useStore(captureStore, (jobs) => capturedJob(key, jobs)),
+		changeJob: (changes) => changeJob(key, changes),
+		clearJob: () => clearJob(runtime, key),
 	};
 };

@@ -3,26 +3,28 @@ import { prompt } from '@/store/prompts';
 
 const FAILED = { title: 'Something went wrong', message: 'Your work is safe. Please try again.' };
 
-/** Runs a press one at a time, however fast the taps come, and says so if it fails. */
-export const usePress = (onPress: () => unknown): [press: () => void, busy: boolean] => {
-	const running = useRef(false);
-	const [busy, setBusy] = useState(false);
+/** Work that ends sooner shows no spinner, which would only flicker. */
+const BUSY_DELAY_MS = 200;
 
-	const press = async (): Promise<void> => {
-		if (running.current) return;
-		running.current = true;
+/** Ignores presses while the previous one is running, and shows a dialog if `onPress` fails. */
+export const usePress = (onPress: () => unknown): [press: () => void, isBusy: boolean] => {
+	const isRunning = useRef(false);
+	const [isBusy, setIsBusy] = useState(false);
+
+	const handlePress = async (): Promise<void> => {
+		if (isRunning.current) return;
+		isRunning.current = true;
+		const busyTimer = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
 		try {
-			const work = onPress();
-			if (work instanceof Promise) {
-				setBusy(true);
-				await work;
-			}
+			const result = onPress();
+			if (result instanceof Promise) await result;
 		} catch {
 			void prompt('question', FAILED);
 		}
-		running.current = false;
-		setBusy(false);
+		clearTimeout(busyTimer);
+		isRunning.current = false;
+		setIsBusy(false);
 	};
 
-	return [() => void press(), busy];
+	return [() => void handlePress(), isBusy];
 };

@@ -5,6 +5,13 @@ import type { RefusalReason } from '@/types/refusal';
 export const isOverdue = (invoice: Pick<JobDocument, 'status' | 'dueDate'>, today: CalendarDate): boolean =>
 	invoice.status === 'unpaid' && invoice.dueDate !== null && invoice.dueDate < today;
 
+export type DisplayStatus = DocumentStatus | 'overdue';
+
+export const getDisplayStatus = (
+	document: Pick<JobDocument, 'status' | 'dueDate'>,
+	today: CalendarDate,
+): DisplayStatus => (isOverdue(document, today) ? 'overdue' : document.status);
+
 interface Rule {
 	from: DocumentStatus[];
 	/** It puts the amounts before the customer, so they must be whole and approved. */

@@ -32,16 +32,18 @@ WholeCents.RM = Big.roundHalfUp;
 // Adding zero turns -0 into 0.
 const divide = (amount: Big, by: Big | number): number => new WholeCents(amount).div(by).toNumber() + 0;
 
+const roundToCents = (amount: Big): number => amount.round(0, Big.roundHalfUp).toNumber() + 0;
+
 export const sumCents = (amounts: readonly number[]): number => amounts.reduce((sum, cents) => sum + cents, 0);
 
 /** A line with no price counts as nothing. */
 export const lineCents = (line: Omit<PricedLine, 'taxable'>): number =>
-	divide(new Big(line.qty).times(line.unitPriceCents ?? 0), 1);
+	roundToCents(new Big(line.qty).times(line.unitPriceCents ?? 0));
 
 /** A discount or a deposit in cents: never below zero, and never above the amount that it is taken from. */
 export const portionCents = (type: PortionType, value: number, ofCents: number): number => {
 	if (type === 'none' || value <= 0 || ofCents <= 0) return 0;
-	const cents = type === 'pct' ? divide(new Big(ofCents).times(value), 100) : divide(new Big(value), 1);
+	const cents = type === 'pct' ? divide(new Big(ofCents).times(value), 100) : roundToCents(new Big(value));
 	return Math.min(cents, ofCents);
 };
 
