@@ -1,7 +1,7 @@
 import { hasRoomForDocument, startDocument } from '@/db/documents/create';
-import { appendJob } from '@/db/documents/lines';
-import { readDocument } from '@/db/documents/read';
-import { capturedJob, NEW_JOB, type CapturedJob } from '@/store/capture';
+import { appendJob, type DraftedJob } from '@/db/documents/lines';
+import { readDocument, requireDocument } from '@/db/documents/read';
+import { capturedJob, forgetJob, NEW_JOB, type CapturedJob } from '@/store/capture';
 import { prompt, type Question } from '@/store/prompts';
 import type { Outcome } from '@/types/basics';
 import { NO_CONTACT } from '@/types/customer';
@@ -10,7 +10,7 @@ import { applyChange } from './change';
 import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
 import { currentTier } from './entitlement';
 import { documentQuery } from './queries';
-import { clearJob } from './recordings';
+import { dropRecordings } from './recordings';
 import type { Runtime } from './runtime';
 
 export type DraftWay = 'ai' | 'book' | 'manual';
@@ -50,6 +50,21 @@ export const readDraftInput = async ({ db }: Runtime, key: string): Promise<Pick
 	return { text, customer: { ...contact, address, id: document.customerId } };
 };
 
+/** Saves the lines and caches the document, so that the editor opens without a loading state. Returns its ID. */
+const saveJob = async (runtime: Runtime, key: string, job: DraftedJob): Promise<Outcome<string, 'stopped'>> => {
+	// Read after drafting, since the user can change both while waiting.
+	const { type, customer } = capturedJob(key);
+	const saved = await applyChange(runtime, async (tx, tier) => {
+		if (key === NEW_JOB) return startDocument(tx, tier, { ...job, type, customer });
+		await appendJob(tx, key, job);
+		return requireDocument(tx, key);
+	});
+	if (!saved.ok) return saved;
+
+	runtime.queries.setQueryData(documentQuery(runtime.db, saved.value.id).queryKey, saved.value);
+	return { ok: true, value: saved.value.id };
+};
+
 /** Turns the captured job into a document, or into more lines of one, and gives its ID. Short of that, the job is kept. */
 export const finishJob = async (
 	runtime: Runtime,
@@ -58,8 +73,7 @@ export const finishJob = async (
 	signal?: AbortSignal,
 ): Promise<Outcome<string, CaptureFailure>> => {
 	if (!(await mayProceed(runtime, key, way))) return STOPPED;
-	const { type, customer, text } = capturedJob(key);
-	const jobText = text.trim();
+	const jobText = capturedJob(key).text.trim();
 	if (way !== 'manual' && jobText === '') return { ok: false, reason: 'no_text' };
 	if (jobText.length > LIMITS.longTextChars) return { ok: false, reason: 'too_long' };
 
@@ -70,14 +84,11 @@ export const finishJob = async (
 		return (await prompt('paywall', 'drafts')) ? finishJob(runtime, key, way, signal) : STOPPED;
 	}
 
-	const job = { jobText, lines: drafted.value, aiDrafted: way === 'ai' };
-	const saved = await applyChange(runtime, (tx, tier) =>
-		key === NEW_JOB ? startDocument(tx, tier, { ...job, type, customer }) : appendJob(tx, key, job).then(() => key),
-	);
+	const saved = await saveJob(runtime, key, { jobText, lines: drafted.value, aiDrafted: way === 'ai' });
 	if (!saved.ok) return saved;
 
-	// With the document cached, the editor opens without a loading state.
-	await runtime.queries.prefetchQuery(documentQuery(runtime.db, saved.value));
-	await clearJob(runtime, key);
+	await dropRecordings(runtime, key);
+	// Deferred, so that Capture is not re-rendered empty just before the editor replaces it.
+	setTimeout(() => forgetJob(key));
 	return saved;
 };

@@ -3,9 +3,8 @@ import { usageStore } from '@/store/usage';
 import type { DraftRequest, WireLine } from '@/types/api';
 import type { Outcome } from '@/types/basics';
 import { draftedLine, type NewLine } from '@/utils/documents/lines';
-import { checkDraft, draftFromText, likelyItems } from '@/utils/drafting';
+import { checkDraft, draftFromText, getJobReading, likelyItems } from '@/utils/drafting';
 import { afterDraft, afterQuotaSpent, draftsLeft } from '@/utils/plan/drafts';
-import { withWirePrice } from '@/utils/priceBook';
 import { redactBook, redactJobText } from '@/utils/privacy';
 import { checkEntitlement, currentTier } from './entitlement';
 import { customersQuery, priceBookQuery } from './queries';
@@ -14,6 +13,9 @@ import { clearToUpload, type UploadFailure } from './uploads';
 
 export type DraftFailure = UploadFailure | 'no_lines';
 export type DraftOutcome = Outcome<NewLine[], DraftFailure>;
+
+/** Long enough for the request to have been sent. */
+const READING_DELAY_MS = 100;
 
 type Job = Pick<CapturedJob, 'text' | 'customer'>;
 
@@ -29,7 +31,7 @@ export const prepareDraft = async ({ db, queries }: Runtime, { text, customer }:
 	const customers = await queries.fetchQuery(customersQuery(db));
 
 	const redactedText = redactJobText(text, customer, customers.all).text.trim();
-	const items = likelyItems(text, book.all.map(withWirePrice));
+	const items = likelyItems(text, book.all);
 	const bare = items.map(({ name, kind, unit, price, aliases }) => ({ name, kind, unit, price, aliases }));
 	const priceBook = redactBook(bare, customer, customers.all);
 
@@ -67,7 +69,10 @@ export const draftWithAi = async (runtime: Runtime, job: Job, signal?: AbortSign
 	if (!clear.ok) return clear;
 
 	const { request, check } = await prepareDraft(runtime, job);
+	// The guard reuses this reading, so it is computed while the request is in flight.
+	const readingTimer = setTimeout(() => getJobReading(request.redactedText, request.priceBook), READING_DELAY_MS);
 	const answer = await runtime.services.api.draft(request, signal);
+	clearTimeout(readingTimer);
 	if (!answer.ok) {
 		// Which quota is spent depends on the tier that the backend saw, and that may have just lapsed.
 		const tier = answer.reason === 'quota' && (await checkEntitlement(runtime));

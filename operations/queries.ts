@@ -16,10 +16,12 @@ import {
 	reminders,
 	signatures,
 } from '@/db/schema';
+import type { BookItem } from '@/types/api';
 import type { Customer } from '@/types/customer';
 import type { FullDocument } from '@/types/document';
 import type { PriceItem } from '@/types/priceItem';
 import type { BusinessProfile } from '@/types/profile';
+import { withWirePrice } from '@/utils/priceBook';
 import { directoryOf, type Directory } from '@/utils/search';
 
 export const ENTITLEMENT_KEY = 'entitlement';
@@ -60,9 +62,9 @@ export const logoQuery = (db: Database): LiveQuery<string | null> => liveQuery(d
 export const documentQuery = (db: Database, id: string): LiveQuery<FullDocument | null> =>
 	liveQuery(db, ['document', id], [documents, lines, payments, reminders, signatures], (tx) => readDocument(tx, id));
 
-export const priceBookQuery = (db: Database): LiveQuery<Directory<PriceItem>> =>
+export const priceBookQuery = (db: Database): LiveQuery<Directory<PriceItem & BookItem>> =>
 	liveQuery(db, ['priceBook'], [priceItems], async (tx) =>
-		directoryOf(await readPriceItems(tx), (item) => item.aliases),
+		directoryOf((await readPriceItems(tx)).map(withWirePrice), (item) => item.aliases),
 	);
 
 export const customersQuery = (db: Database): LiveQuery<Directory<Customer>> =>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { List, LIST_ROW, SectionHeading } from '@/components/ui';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import type { DocumentListing, DocumentSummary } from '@/types/document';
@@ -9,7 +9,7 @@ import { DocumentRow } from './DocumentRow';
 /** A month's heading has the month's first day as its ID. */
 type Row = DocumentSummary | { id: string };
 
-const underMonths = (documents: DocumentSummary[]): Row[] =>
+const insertMonthHeadings = (documents: DocumentSummary[]): Row[] =>
 	[...groupedBy(documents, ({ issueDate }) => `${issueDate.slice(0, 7)}-01`)].flatMap(([id, rows]) => [
 		{ id },
 		...rows,
@@ -25,11 +25,13 @@ interface DocumentListProps {
 
 export const DocumentList = ({ listing, header, empty }: DocumentListProps): ReactNode => {
 	const [documents, loadMore] = useDocumentList(listing);
+	// Matches are spread over many months, so a heading for each would fill the space above the keyboard.
+	const showsMonths = !('search' in listing) || listing.search.trim() === '';
 	return (
 		<List
 			header={header}
 			empty={empty}
-			items={useMemo(() => documents && underMonths(documents), [documents])}
+			items={documents && showsMonths ? insertMonthHeadings(documents) : documents}
 			getItemType={(row) => (isDocument(row) ? 'document' : 'month')}
 			row={(row) =>
 				isDocument(row) ? (

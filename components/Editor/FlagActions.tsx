@@ -7,7 +7,6 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import type { LineFields, LineItem } from '@/types/document';
 import { applyPriceItem, editedLine } from '@/utils/documents/lines';
 import { nearestItems } from '@/utils/drafting';
-import { withWirePrice } from '@/utils/priceBook';
 import { dotted } from '@/utils/wording';
 
 const MAX_NEAREST_ITEMS = 3;
@@ -30,7 +29,7 @@ export const FlagActions = ({ line, currency }: FlagActionsProps): ReactNode => 
 	const book = usePriceBook();
 	const needsPrice = line.unitPriceCents === null;
 	const nearest = useMemo(
-		() => (book && needsPrice ? nearestItems(line.description, book.all.map(withWirePrice), MAX_NEAREST_ITEMS) : []),
+		() => (book && needsPrice ? nearestItems(line.description, book.all, MAX_NEAREST_ITEMS) : []),
 		[book, needsPrice, line.description],
 	);
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH } from '@/context/tokens';
 import { KEYBOARD_SCROLLING } from './KeyboardFrame';
@@ -26,8 +26,14 @@ const CONTENT_STYLE = {
 	paddingBottom: 76,
 } as const;
 
-/** Points rendered beyond the viewport. Each extra row adds to the cost of a filter or a search key. */
-const DRAW_DISTANCE = 150;
+/**
+ * Points rendered beyond the viewport. A filter or a search key re-renders every mounted row, so a list at rest at its
+ * top mounts only the next row, which a screen reader needs.
+ */
+const DRAW_DISTANCE = { atTop: 8, scrolled: 250 };
+
+/** Cells kept for recycling stay mounted, and are re-rendered with the rest. */
+const RECYCLE_POOL_SIZE = 2;
 
 /** FlashList anchors to the previous first row by default, which would hide a row inserted above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -38,17 +44,22 @@ export const List = <Item extends { id: string }>({
 	header,
 	empty,
 	...props
-}: ListProps<Item>): ReactNode => (
-	<FlashList
-		{...KEYBOARD_SCROLLING}
-		{...props}
-		data={items}
-		drawDistance={DRAW_DISTANCE}
-		keyExtractor={({ id }) => id}
-		renderItem={({ item }) => row(item)}
-		ListHeaderComponent={<View className='gap-2.5 pb-2.5 pt-1'>{header}</View>}
-		ListEmptyComponent={<View>{items ? empty : <Waiting />}</View>}
-		contentContainerStyle={CONTENT_STYLE}
-		maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-	/>
-);
+}: ListProps<Item>): ReactNode => {
+	const [isAtTop, setIsAtTop] = useState(true);
+	return (
+		<FlashList
+			{...KEYBOARD_SCROLLING}
+			{...props}
+			data={items}
+			drawDistance={isAtTop ? DRAW_DISTANCE.atTop : DRAW_DISTANCE.scrolled}
+			maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
+			onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => row(item)}
+			ListHeaderComponent={<View className='gap-2.5 pb-2.5 pt-1'>{header}</View>}
+			ListEmptyComponent={<View>{items ? empty : <Waiting />}</View>}
+			contentContainerStyle={CONTENT_STYLE}
+			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+		/>
+	);
+};

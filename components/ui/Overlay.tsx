@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable } from 'react-native';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { addBackListener } from './backButton';
 import { cn } from './cn';
 import { Layer } from './Layer';
@@ -16,7 +16,22 @@ interface OverlayProps {
 	children: ReactNode;
 }
 
-const useOverlays = create<Record<string, OverlayProps & { shown: boolean }>>(() => ({}));
+interface OverlayEntry extends OverlayProps {
+	isScreenFocused: boolean;
+}
+
+const overlayStore = createStore<Record<string, OverlayEntry>>(() => ({}));
+
+const isShown = ({ isScreenFocused, isHidden }: OverlayEntry): boolean => isScreenFocused && !isHidden;
+
+const updateOverlay = (id: string, entry: OverlayEntry): void => {
+	const current = overlayStore.getState()[id];
+	// While it is not shown, an overlay keeps its last children, so that they are not re-rendered.
+	const { children } = current && !isShown(entry) ? current : entry;
+	overlayStore.setState({ [id]: { ...entry, children } });
+};
+
+const removeOverlay = (id: string): void => overlayStore.setState(({ [id]: _removed, ...others }) => others, true);
 
 /**
  * Renders `children` above the whole app while the owning screen is focused.
@@ -24,47 +39,57 @@ const useOverlays = create<Record<string, OverlayProps & { shown: boolean }>>(()
  */
 export const Overlay = (props: OverlayProps): ReactNode => {
 	const id = useId();
-	const shown = useIsFocused() && !props.isHidden;
+	const isScreenFocused = useIsFocused();
 
 	useLayoutEffect(() => {
 		Keyboard.dismiss();
-		return () => useOverlays.setState(({ [id]: _closed, ...others }) => others, true);
+		return () => removeOverlay(id);
 	}, [id]);
-	useLayoutEffect(() => {
-		// A hidden overlay keeps its last props, so that it is not re-rendered until it is shown again.
-		const current = useOverlays.getState()[id];
-		if (shown || !current) useOverlays.setState({ [id]: { ...props, shown } });
-		else if (current.shown) useOverlays.setState({ [id]: { ...current, shown } });
-	});
+	useLayoutEffect(() => updateOverlay(id, { ...props, isScreenFocused }));
 
 	return null;
 };
+
+interface OverlayLayerProps {
+	id: string;
+	isVisible: boolean;
+	isCovered: boolean;
+	children: ReactNode;
+}
+
+const OverlayLayer = ({ id, isVisible, isCovered, children }: OverlayLayerProps): ReactNode => (
+	<Layer covered={isCovered} className={cn('absolute inset-0', !isVisible && 'hidden')}>
+		<Pressable
+			aria-hidden
+			tabIndex={-1}
+			className='absolute inset-0 bg-scrim'
+			onPress={() => overlayStore.getState()[id]?.onClose()}
+		/>
+		{children}
+	</Layer>
+);
 
 interface OverlayHostProps {
 	children: ReactNode;
 }
 
 export const OverlayHost = ({ children }: OverlayHostProps): ReactNode => {
-	const overlays = useOverlays();
-	const top = Object.values(overlays).findLast(({ shown }) => shown);
+	const overlays = useStore(overlayStore);
+	const top = Object.values(overlays).findLast(isShown);
+	// A hidden overlay may return, so a screen reader's focus does not move beneath it until it has closed.
+	const isScreenCovered = Object.values(overlays).some(({ isScreenFocused }) => isScreenFocused);
 
 	useEffect(() => top && addBackListener(top.onClose), [top]);
 
 	return (
 		<>
-			<Layer covered={top !== undefined} className='flex-1'>
+			<Layer covered={isScreenCovered} className='flex-1'>
 				{children}
 			</Layer>
 			{Object.entries(overlays).map(([id, overlay]) => (
-				<Layer key={id} covered={overlay !== top} className={cn('absolute inset-0', !overlay.shown && 'hidden')}>
-					<Pressable
-						aria-hidden
-						tabIndex={-1}
-						className='absolute inset-0 bg-scrim'
-						onPress={() => overlay.onClose()}
-					/>
+				<OverlayLayer key={id} id={id} isVisible={isShown(overlay)} isCovered={overlay !== top}>
 					{overlay.children}
-				</Layer>
+				</OverlayLayer>
 			))}
 		</>
 	);

@@ -35,11 +35,13 @@ export type Tone = NonNullable<VariantProps<typeof text>['tone']>;
 interface TextProps extends NativeTextProps, VariantProps<typeof text> {}
 
 /** A caption is soft unless it is given a tone. */
-export const Text = ({
-	look = 'body',
-	tone = look === 'caption' ? 'soft' : 'ink',
-	className,
-	...props
-}: TextProps): ReactNode => (
-	<NativeText maxFontSizeMultiplier={2} className={cn(text({ look, tone }), className)} {...props} />
-);
+export const Text = ({ look = 'body', tone, className, ...props }: TextProps): ReactNode => {
+	const defaultTone = look === 'caption' ? 'soft' : 'ink';
+	return (
+		<NativeText
+			maxFontSizeMultiplier={2}
+			className={cn(text({ look, tone: tone ?? defaultTone }), className)}
+			{...props}
+		/>
+	);
+};

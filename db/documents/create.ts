@@ -2,18 +2,19 @@ import { eq } from 'drizzle-orm';
 import { saveRegionCurrency, readProfile } from '@/db/profile';
 import type { Tier } from '@/types/api';
 import type { CustomerChoice } from '@/types/customer';
-import type { DocumentType } from '@/types/document';
+import type { DocumentFacts, DocumentType, FullDocument } from '@/types/document';
 import { blankDocument, carriedOver, type NewDocument } from '@/utils/documents/defaults';
-import type { NewLine } from '@/utils/documents/lines';
+import { inPrintOrder, type NewLine } from '@/utils/documents/lines';
 import { PLAN_LIMITS } from '@/utils/plan/limits';
+import { insertRows } from '../bulk';
 import { customerFacts, readCustomer } from '../customers';
-import { documents } from '../schema';
+import { documents, lines } from '../schema';
 import { Refusal, type Tx } from '../transaction';
-import { insertLines, type DraftedJob } from './lines';
+import { buildLineRows, type DraftedJob } from './lines';
 import { takeNumber } from './numbers';
 import { documentFor, requireDocument } from './read';
 import { movePayments } from './remove';
-import { settleDocuments } from './settle';
+import { computeDerivedColumns, settleDocuments } from './settle';
 
 export const hasRoomForDocument = async (tx: Tx, tier: Tier): Promise<boolean> => {
 	if (tier === 'pro') return true;
@@ -21,29 +22,32 @@ export const hasRoomForDocument = async (tx: Tx, tier: Tier): Promise<boolean> =
 	return held.length < PLAN_LIMITS.freeDocuments;
 };
 
-/** The one way that a document comes to be. Gives its ID. */
-const issue = async (
+/**
+ * Inserts a document with its lines and totals, and returns it as stored. Every document is created here.
+ * An invoice with a source estimate must then be settled, since the estimate may hold a deposit.
+ */
+const insertDocument = async (
 	tx: Tx,
 	tier: Tier,
-	facts: Partial<NewDocument> & { type: DocumentType },
-	lines: readonly NewLine[],
-): Promise<string> => {
+	initialFacts: Partial<NewDocument> & { type: DocumentType },
+	newLines: readonly NewLine[],
+): Promise<FullDocument> => {
 	if (!(await hasRoomForDocument(tx, tier))) throw new Refusal('document_limit');
 	await saveRegionCurrency(tx);
 	const profile = await readProfile(tx);
-	const id = tx.newId();
-	const number = await takeNumber(tx, facts.type, profile);
-	await tx.sql.insert(documents).values({
-		...blankDocument(facts.type, profile, tx.today),
-		...facts,
-		id,
-		number,
+	const facts: DocumentFacts = {
+		...blankDocument(initialFacts.type, profile, tx.today),
+		...initialFacts,
+		id: tx.newId(),
+		number: await takeNumber(tx, initialFacts.type, profile),
 		createdAt: tx.now,
 		updatedAt: tx.now,
-	});
-	await insertLines(tx, { id, lines: [] }, lines);
-	await settleDocuments(tx, [id]);
-	return id;
+	};
+	const lineRows = inPrintOrder(buildLineRows(tx, { id: facts.id, lines: [] }, newLines, profile));
+	const row = { ...facts, ...computeDerivedColumns(facts, lineRows, []) };
+	await insertRows(tx, documents, [row]);
+	await insertRows(tx, lines, lineRows);
+	return { ...row, lines: lineRows, payments: [], reminders: [], signature: null, invoice: null, estimate: null };
 };
 
 interface NewJob extends DraftedJob {
@@ -51,8 +55,17 @@ interface NewJob extends DraftedJob {
 	customer: CustomerChoice | null;
 }
 
-export const startDocument = async (tx: Tx, tier: Tier, { customer, lines, ...job }: NewJob): Promise<string> =>
-	issue(tx, tier, { ...job, ...(await customerFacts(tx, customer)), needsReview: lines.length > 0 }, lines);
+export const startDocument = async (
+	tx: Tx,
+	tier: Tier,
+	{ customer, lines: newLines, ...job }: NewJob,
+): Promise<FullDocument> =>
+	insertDocument(
+		tx,
+		tier,
+		{ ...job, ...(await customerFacts(tx, customer)), needsReview: newLines.length > 0 },
+		newLines,
+	);
 
 /** Gives the ID of the estimate's invoice, which it makes only once. */
 export const convertToInvoice = async (tx: Tx, tier: Tier, estimateId: string): Promise<string> => {
@@ -64,11 +77,11 @@ export const convertToInvoice = async (tx: Tx, tier: Tier, estimateId: string): 
 		.from(documents)
 		.where(eq(documents.sourceEstimateId, estimateId));
 	const facts = { ...carriedOver(estimate), type: 'invoice', sourceEstimateId: estimateId } as const;
-	const invoiceId = await issue(tx, tier, facts, estimate.lines);
+	const { id: invoiceId } = await insertDocument(tx, tier, facts, estimate.lines);
 
 	// Payments on a void invoice of the same estimate were for this job, so they count on its replacement.
 	for (const { id } of voidInvoices) await movePayments(tx, id, invoiceId);
-	if (voidInvoices.length > 0) await settleDocuments(tx, [estimateId]);
+	await settleDocuments(tx, [estimateId]);
 	return invoiceId;
 };
 
@@ -78,5 +91,6 @@ export const duplicateDocument = async (tx: Tx, tier: Tier, id: string): Promise
 	const { type, depositType, depositValue, customerId } = original;
 	const customer = customerId && (await readCustomer(tx, customerId));
 	const facts = { ...carriedOver(original), ...(customer && (await customerFacts(tx, customer))) };
-	return issue(tx, tier, { ...facts, type, depositType, depositValue }, original.lines);
+	const copy = await insertDocument(tx, tier, { ...facts, type, depositType, depositValue }, original.lines);
+	return copy.id;
 };

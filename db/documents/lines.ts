@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 import type { FullDocument, LineFields, LineItem } from '@/types/document';
 import { LIMITS } from '@/types/limits';
+import type { BusinessProfile } from '@/types/profile';
 import type { NewLine } from '@/utils/documents/lines';
 import { lineCents } from '@/utils/money';
 import { isSameUnit } from '@/utils/priceBook';
@@ -22,25 +23,30 @@ const checkSize = (line: NewLine): void => {
 	if (Math.abs(lineCents(line)) > LIMITS.lineCents) throw new Refusal('amount_too_large');
 };
 
-export const insertLines = async (
+type LineOwner = Pick<FullDocument, 'id' | 'lines'>;
+
+/** Checks `added` against the limits, and returns them as rows that follow the document's existing lines. */
+export const buildLineRows = (
 	tx: Tx,
-	document: Pick<FullDocument, 'id' | 'lines'>,
+	document: LineOwner,
 	added: readonly NewLine[],
-): Promise<void> => {
+	{ taxableKinds }: BusinessProfile,
+): LineItem[] => {
 	if (document.lines.length + added.length > LIMITS.linesPerDocument) throw new Refusal('too_many_lines');
 	added.forEach(checkSize);
 
-	const { taxableKinds } = await readProfile(tx);
 	const firstSort = Math.max(-1, ...document.lines.map(({ sort }) => sort)) + 1;
-	const rows = added.map((line, index) => ({
+	return added.map((line, index) => ({
 		...line,
 		id: tx.newId(),
 		documentId: document.id,
 		taxable: line.taxable ?? taxableKinds[line.kind],
 		sort: firstSort + index,
 	}));
-	await insertRows(tx, lines, rows);
 };
+
+const insertLines = async (tx: Tx, document: LineOwner, added: readonly NewLine[]): Promise<void> =>
+	insertRows(tx, lines, buildLineRows(tx, document, added, await readProfile(tx)));
 
 export const appendJob = (tx: Tx, id: string, job: DraftedJob): Promise<void> =>
 	editDocument(tx, id, async (document) => {

@@ -1,5 +1,5 @@
 import { eq, inArray, or } from 'drizzle-orm/sql';
-import type { DocumentFacts } from '@/types/document';
+import type { DocumentFacts, DocumentStanding, LineItem, ReceivedPayment } from '@/types/document';
 import { searchTextOf, standingOf } from '@/utils/documents/standing';
 import { chunksOf } from '@/utils/lists';
 import { among } from '../bulk';
@@ -9,6 +9,15 @@ import type { Tx } from '../transaction';
 import { readWithParts } from './parts';
 
 const DOCUMENTS_AT_ONCE = 500;
+
+export const computeDerivedColumns = (
+	facts: DocumentFacts,
+	lines: LineItem[],
+	payments: ReceivedPayment[],
+): DocumentStanding & { searchText: string } => ({
+	...standingOf(facts, lines, payments),
+	searchText: searchTextOf(facts, lines),
+});
 
 /** A deposit ties an estimate to its invoices, so a change to one of them can move the others' balance. */
 const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> => {
@@ -30,10 +39,7 @@ const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> 
 export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {
 	for (const chunk of chunksOf(await withRelatives(tx, ids), DOCUMENTS_AT_ONCE)) {
 		const changed = (await readWithParts(tx, chunk)).flatMap((document) => {
-			const settled = {
-				...standingOf(document, document.lines, document.payments),
-				searchText: searchTextOf(document, document.lines),
-			};
+			const settled = computeDerivedColumns(document, document.lines, document.payments);
 			const stale = Object.entries(settled).some(([key, value]) => document[key as keyof typeof settled] !== value);
 			return stale ? { ...settled, id: document.id } : [];
 		});

@@ -1,6 +1,7 @@
 import { insertRows } from '@/db/bulk';
 import { addCustomers } from '@/db/customers';
 import { raiseCounter } from '@/db/documents/numbers';
+import { computeDerivedColumns } from '@/db/documents/settle';
 import { addPriceItems } from '@/db/priceItems';
 import { readProfile, saveProfile } from '@/db/profile';
 import { documents, lines, payments } from '@/db/schema';
@@ -13,7 +14,7 @@ import { plusDays, startOf } from '@/utils/dates';
 import { blankDocument } from '@/utils/documents/defaults';
 import { BLANK_LINE, bookPrice, inPrintOrder } from '@/utils/documents/lines';
 import { documentNumber, NUMBERING } from '@/utils/documents/numbering';
-import { searchTextOf, standingOf } from '@/utils/documents/standing';
+import { standingOf } from '@/utils/documents/standing';
 import { chunksOf } from '@/utils/lists';
 import { FINISHES, FIRST_NAMES, FITTINGS, LAST_NAMES, PLUMBING_BOOK, STREETS } from './words';
 
@@ -110,8 +111,7 @@ export const fillWithSample = async (tx: Tx, size: SampleSize): Promise<void> =>
 	for (const chunk of chunksOf(times(size.documents, documentAt), 500)) {
 		const rows = chunk.map(({ facts, items, received }) => ({
 			...facts,
-			...standingOf(facts, items, received),
-			searchText: searchTextOf(facts, items),
+			...computeDerivedColumns(facts, items, received),
 		}));
 		await insertRows(tx, documents, rows);
 		await insertRows(

@@ -58,14 +58,10 @@ const buildPayment = ({ tx, serial }: EditContext): PaymentFields => ({
 	note: '',
 });
 
-const createDocument = (context: EditContext, type: DocumentType): Promise<string> =>
-	startDocument(context.tx, 'pro', {
-		type,
-		customer: null,
-		jobText: '',
-		aiDrafted: false,
-		lines: [buildLine(context)],
-	});
+const createDocument = async (context: EditContext, type: DocumentType): Promise<string> => {
+	const job = { type, customer: null, jobText: '', aiDrafted: false, lines: [buildLine(context)] };
+	return (await startDocument(context.tx, 'pro', job)).id;
+};
 
 const updateLine = async (context: EditContext, changes: Partial<LineFields>): Promise<void> => {
 	const document = await requireDocument(context.tx, pickId(context, 'documents'));

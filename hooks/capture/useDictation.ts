@@ -5,6 +5,7 @@ import { dropRecordings, transcribeRecordings, type SpeechFailure } from '@/oper
 import { healthQuery } from '@/operations/uploads';
 import { capturedJob, changeJob } from '@/store/capture';
 import { LIMITS } from '@/types/limits';
+import { useRecorder } from './useRecorder';
 
 export type DictationProblem = SpeechFailure | 'denied' | 'failed' | 'silent';
 
@@ -30,7 +31,7 @@ export interface Dictation {
 
 export const useDictation = (key: string): Dictation => {
 	const runtime = useRuntime();
-	const { useRecorder, recordings } = runtime.services;
+	const { recordings } = runtime.services;
 	const health = useQuery({ ...healthQuery(runtime), refetchOnMount: 'always' }).data;
 	const [phase, setPhase] = useState<Dictation['phase']>('idle');
 	const [problem, setProblem] = useState<DictationProblem | null>(null);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { finishJob, type CaptureFailure, type DraftWay } from '@/operations/capture';
@@ -47,7 +47,8 @@ export const useDrafting = (key: string): Drafting => {
 		attempt.current?.abort();
 		attempt.current = new AbortController();
 		const { signal } = attempt.current;
-		setState({ working: way, slow: false, failure: null });
+		// As a transition, this render does not delay the request.
+		startTransition(() => setState({ working: way, slow: false, failure: null }));
 
 		const outcome = await finishJob(runtime, key, way, signal);
 		if (signal.aborted) return;

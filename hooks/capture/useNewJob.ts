@@ -39,7 +39,7 @@ export const useNewJob = (type: DocumentType): NewJob => {
 		manually: async () => {
 			const blank = { type, customer: null, jobText: '', lines: [], aiDrafted: false };
 			const created = await applyChange(runtime, (tx, tier) => startDocument(tx, tier, blank));
-			if (created.ok) router.push(`/document/${created.value}?fresh=1`);
+			if (created.ok) router.push(`/document/${created.value.id}?fresh=1`);
 		},
 	};
 };

@@ -41,7 +41,7 @@ export const buildPayment = (amountCents) => ({ amountCents, date: '2027-01-07',
 export const createDocument = (device, type = 'invoice') =>
 	commitChange(device, async (tx) => {
 		const job = { type, customer: { ...DANA, id: null }, jobText: '', aiDrafted: false, lines: [] };
-		const id = await startDocument(tx, 'pro', job);
+		const { id } = await startDocument(tx, 'pro', job);
 		await saveLine(tx, id, { lineId: null, line: aLine({ description: 'Labor', unitPriceCents: 10_000 }) });
 		await saveLine(tx, id, { lineId: null, line: aLine({ description: 'Valve', unitPriceCents: 5000 }) });
 		return id;

@@ -55,7 +55,7 @@ test('changed defaults apply to new documents only', async () => {
 test("a drafted line is taxable according to its kind's setting", async () => {
 	await commitChange(runtime, saveProfile, { taxableKinds: { labor: false, material: true, fee: false } });
 	const lines = LINE_KINDS.map((kind) => ({ ...BLANK_LINE, kind }));
-	const id = await commitChange(runtime, startDocument, 'pro', {
+	const { id } = await commitChange(runtime, startDocument, 'pro', {
 		type: 'estimate',
 		customer: null,
 		jobText: '',
@@ -79,7 +79,7 @@ test('entering the same customer twice saves one customer', async () => {
 });
 
 test('a document without lines is kept if its terms were edited', async () => {
-	const id = await commitChange(runtime, startDocument, 'pro', {
+	const { id } = await commitChange(runtime, startDocument, 'pro', {
 		type: 'estimate',
 		customer: null,
 		jobText: '',
