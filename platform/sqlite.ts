@@ -1,11 +1,15 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '@/services/sqlite';
 
+/** Without a limit, the write-ahead log keeps the size of the largest transaction, such as a restore. */
+const MAX_IDLE_WAL_BYTES = 8_000_000;
 const KEPT_STATEMENTS = 100;
 
 export const openSqlite = async (lockingMode: 'NORMAL' | 'EXCLUSIVE' = 'NORMAL'): Promise<SqlConnection> => {
 	const database = await openDatabaseAsync('sayso.db');
-	await database.execAsync(`PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL`);
+	await database.execAsync(
+		`PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = ${MAX_IDLE_WAL_BYTES}`,
+	);
 
 	/** Least recently used first. Preparing and finalizing would each cost a trip to the database's thread. */
 	const idle = new Map<string, SQLiteStatement>();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Badge, cn, LIST_ROW, SPLIT, STARTS_LINE, TapCard, Text } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -10,31 +10,73 @@ import { getDisplayStatus } from '@/utils/documents/status';
 import { dotted } from '@/utils/wording';
 import { StatusBadge } from './StatusBadge';
 
+// FlashList reuses a row for another document on every scroll, filter and search key. Only these leaf components read
+// the document, so the card and its text views are not re-rendered.
+const RowContext = createContext<DocumentSummary | null>(null);
+
+const useRowDocument = (): DocumentSummary => {
+	const document = use(RowContext);
+	if (!document) throw new Error('useRowDocument was called outside a DocumentRow.');
+	return document;
+};
+
+const CustomerName = (): string => useRowDocument().customerSnapshot?.name ?? NO_CUSTOMER;
+
+const TotalAmount = (): string => {
+	const { totalCents, currency } = useRowDocument();
+	return useFormat().money(totalCents, currency);
+};
+
+const NumberAndDate = (): string => {
+	const document = useRowDocument();
+	const { money } = useFormat();
+	const today = useToday();
+	const { status, totalCents, balanceCents, currency } = document;
+	const isPartlyPaid = status === 'unpaid' && balanceCents !== totalCents;
+	return dotted(
+		document.number,
+		dueOrPaidLabel(document, today) ?? shortDate(document.issueDate, today),
+		isPartlyPaid && `${money(balanceCents, currency)} left`,
+	);
+};
+
+const RowBadges = (): ReactNode => {
+	const document = useRowDocument();
+	const status = getDisplayStatus(document, useToday());
+	return (
+		<>
+			{document.flaggedCount > 0 && <Badge variant='flag' label='Price needed' />}
+			<StatusBadge status={status} />
+		</>
+	);
+};
+
 interface DocumentRowProps {
 	document: DocumentSummary;
 }
 
-export const DocumentRow = memo(function DocumentRow({ document }: DocumentRowProps): ReactNode {
-	const { money } = useFormat();
-	const today = useToday();
-	const { id, status, totalCents, balanceCents, currency } = document;
-	const partPaid = status === 'unpaid' && balanceCents !== totalCents;
+export const DocumentRow = ({ document }: DocumentRowProps): ReactNode => {
+	const documentId = useRef(document.id);
+	useLayoutEffect(() => {
+		documentId.current = document.id;
+	}, [document.id]);
 
 	return (
-		<TapCard className={cn(LIST_ROW, SPLIT, 'gap-x-1.5 gap-y-1')} onPress={() => router.navigate(`/document/${id}`)}>
-			<Text look='strong' numberOfLines={2} className={STARTS_LINE}>
-				{document.customerSnapshot?.name ?? NO_CUSTOMER}
-			</Text>
-			<Text look='strong'>{money(totalCents, currency)}</Text>
-			<Text look='caption' className={STARTS_LINE}>
-				{dotted(
-					document.number,
-					dueOrPaidLabel(document, today) ?? shortDate(document.issueDate, today),
-					partPaid && `${money(balanceCents, currency)} left`,
-				)}
-			</Text>
-			{document.flaggedCount > 0 && <Badge variant='flag' label='Price needed' />}
-			<StatusBadge status={getDisplayStatus(document, today)} />
-		</TapCard>
+		<RowContext value={document}>
+			<TapCard
+				className={cn(LIST_ROW, SPLIT, 'gap-x-1.5 gap-y-1')}
+				onPress={() => router.navigate(`/document/${documentId.current}`)}>
+				<Text look='strong' numberOfLines={2} className={STARTS_LINE}>
+					<CustomerName />
+				</Text>
+				<Text look='strong'>
+					<TotalAmount />
+				</Text>
+				<Text look='caption' className={STARTS_LINE}>
+					<NumberAndDate />
+				</Text>
+				<RowBadges />
+			</TapCard>
+		</RowContext>
 	);
-});
+};

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
-import { Button, EmptyState, List, SearchBox, TabScreen } from '@/components/ui';
+import { useState, type ReactNode } from 'react';
+import { Button, EmptyState, SearchableList, TabScreen } from '@/components/ui';
 import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
 import { useProfile } from '@/hooks/profile/useProfile';
 import type { PriceItem } from '@/types/priceItem';
@@ -11,9 +11,7 @@ import { PriceSheet } from './PriceSheet';
 export const PriceBook = (): ReactNode => {
 	const book = usePriceBook();
 	const { currency } = useProfile();
-	const [search, setSearch] = useState('');
 	const [editing, setEditing] = useState<{ item: PriceItem | null }>();
-	const none = book?.all.length === 0;
 	const editItem = (item: PriceItem | null): void => setEditing({ item });
 
 	return (
@@ -22,20 +20,17 @@ export const PriceBook = (): ReactNode => {
 			title='Price book'
 			action={<Button variant='link' label='Import' onPress={() => router.navigate('/import?kind=prices')} />}
 			main={{ label: 'Add price', icon: 'add', onPress: () => editItem(null) }}>
-			<List
-				items={useMemo(() => book?.find(search), [book, search])}
-				header={!none && <SearchBox label='Search prices' value={search} onChange={setSearch} />}
+			<SearchableList
+				directory={book}
+				searchLabel='Search prices'
 				row={(item) => <PriceRow item={item} currency={currency} onEdit={editItem} />}
-				empty={
-					none ? (
-						<EmptyBook />
-					) : (
-						<EmptyState
-							icon='search-outline'
-							title='No matching prices'
-							message='Try another word, or add it as a new price.'
-						/>
-					)
+				empty={<EmptyBook />}
+				noMatches={
+					<EmptyState
+						icon='search-outline'
+						title='No matching prices'
+						message='Try another word, or add it as a new price.'
+					/>
 				}
 			/>
 			{editing && <PriceSheet item={editing.item} onClose={() => setEditing(undefined)} />}

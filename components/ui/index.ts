@@ -23,6 +23,7 @@ export { Meter } from './Meter';
 export { Notice } from './Notice';
 export { OverlayHost } from './Overlay';
 export { goBack, Screen } from './Screen';
+export { SearchableList } from './SearchableList';
 export { Section, SectionHeading } from './Section';
 export { Sheet } from './Sheet';
 export { Spinner, Waiting } from './Spinner';
