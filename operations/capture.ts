@@ -7,7 +7,14 @@ import type { Outcome } from '@/types/basics';
 import { NO_CONTACT } from '@/types/customer';
 import { LIMITS } from '@/types/limits';
 import { applyChange } from './change';
-import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
+import {
+	draftFromBook,
+	draftWithAi,
+	hasDraftsLeft,
+	prepareDraft,
+	type DraftFailure,
+	type DraftOutcome,
+} from './drafting';
 import { currentTier } from './entitlement';
 import { documentQuery } from './queries';
 import { dropRecordings } from './recordings';
@@ -48,6 +55,13 @@ export const readDraftInput = async ({ db }: Runtime, key: string): Promise<Pick
 	const contact = document.customerSnapshot ?? NO_CONTACT;
 	const address = [contact.address, document.jobAddress].filter(Boolean).join(', ');
 	return { text, customer: { ...contact, address, id: document.customerId } };
+};
+
+/** Prepares the job's request before the user asks for a draft. A failure is reported when it recurs in that draft. */
+export const prefetchDraft = async (runtime: Runtime, key: string): Promise<void> => {
+	await readDraftInput(runtime, key)
+		.then((job) => prepareDraft(runtime, job))
+		.catch(() => undefined);
 };
 
 /** Saves the lines and caches the document, so that the editor opens without a loading state. Returns its ID. */

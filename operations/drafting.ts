@@ -1,3 +1,4 @@
+import { customers, priceItems } from '@/db/schema';
 import type { CapturedJob } from '@/store/capture';
 import { usageStore } from '@/store/usage';
 import type { DraftRequest, WireLine } from '@/types/api';
@@ -7,7 +8,7 @@ import { checkDraft, draftFromText, getJobReading, likelyItems } from '@/utils/d
 import { afterDraft, afterQuotaSpent, draftsLeft } from '@/utils/plan/drafts';
 import { redactBook, redactJobText } from '@/utils/privacy';
 import { checkEntitlement, currentTier } from './entitlement';
-import { customersQuery, priceBookQuery } from './queries';
+import { customersQuery, priceBookQuery, readsFrom } from './queries';
 import type { Runtime } from './runtime';
 import { clearToUpload, type UploadFailure } from './uploads';
 
@@ -26,14 +27,16 @@ interface PreparedDraft {
 	check(lines: WireLine[]): DraftOutcome;
 }
 
-export const prepareDraft = async ({ db, queries }: Runtime, { text, customer }: Job): Promise<PreparedDraft> => {
-	const book = await queries.fetchQuery(priceBookQuery(db));
-	const customers = await queries.fetchQuery(customersQuery(db));
+const buildDraft = async ({ db, queries }: Runtime, { text, customer }: Job): Promise<PreparedDraft> => {
+	const [book, savedCustomers] = await Promise.all([
+		queries.fetchQuery(priceBookQuery(db)),
+		queries.fetchQuery(customersQuery(db)),
+	]);
 
-	const redactedText = redactJobText(text, customer, customers.all).text.trim();
+	const redactedText = redactJobText(text, customer, savedCustomers.all).text.trim();
 	const items = likelyItems(text, book.all);
 	const bare = items.map(({ name, kind, unit, price, aliases }) => ({ name, kind, unit, price, aliases }));
-	const priceBook = redactBook(bare, customer, customers.all);
+	const priceBook = redactBook(bare, customer, savedCustomers.all);
 
 	return {
 		request: { redactedText, priceBook },
@@ -47,17 +50,19 @@ export const prepareDraft = async ({ db, queries }: Runtime, { text, customer }:
 	};
 };
 
+/** Narrows the price book and redacts the job. The result is cached until the job, a price or a customer changes. */
+export const prepareDraft = (runtime: Runtime, job: Job): Promise<PreparedDraft> =>
+	runtime.queries.fetchQuery({
+		queryKey: ['preparedDraft', job.text, job.customer],
+		queryFn: () => buildDraft(runtime, job),
+		meta: readsFrom([priceItems, customers]),
+		structuralSharing: false,
+	});
+
 /** Runs on the phone, sends nothing and counts nothing. */
 export const draftFromBook = async (runtime: Runtime, job: Job): Promise<DraftOutcome> => {
 	const { request, check } = await prepareDraft(runtime, job);
 	return check(draftFromText(request.redactedText, request.priceBook));
-};
-
-/** Loads the price book, the customers and the vocabulary before the first draft. A failure recurs in that draft. */
-export const warmUpDrafting = async (runtime: Runtime): Promise<void> => {
-	await draftFromBook(runtime, { text: 'service call, 2 hours labor, valve 40', customer: null }).catch(
-		() => undefined,
-	);
 };
 
 export const hasDraftsLeft = (runtime: Runtime): boolean =>

@@ -45,7 +45,7 @@ const DuplicateOption = ({ conflict, document }: DuplicateOptionProps): ReactNod
 	};
 
 	return (
-		<View className='gap-2 pb-2'>
+		<View className='pb-2'>
 			<DocumentRow document={document} />
 			<Wrap>
 				{conflict.documents.some(({ id, number }) => id !== document.id && number === document.number) && (

@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import { finishJob, type CaptureFailure, type DraftWay } from '@/operations/capture';
-import { warmUpDrafting } from '@/operations/drafting';
-import { NEW_JOB } from '@/store/capture';
+import { finishJob, prefetchDraft, type CaptureFailure, type DraftWay } from '@/operations/capture';
+import { capturedJob, captureStore, NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
 
 export type { CaptureFailure, DraftWay };
 
 const SLOW_AFTER_MS = 5000;
-/** Long enough for the screen transition to finish. */
-const WARM_UP_DELAY_MS = 400;
+/** Longer than the screen transition, and than the gap between keystrokes. */
+const PREFETCH_DEBOUNCE_MS = 500;
 
 export interface Drafting {
 	working: DraftWay | null;
@@ -36,10 +35,11 @@ export const useDrafting = (key: string): Drafting => {
 		return () => clearTimeout(timer);
 	}, [waiting]);
 
+	const job = useStore(captureStore, (jobs) => capturedJob(key, jobs));
 	useEffect(() => {
-		const timer = setTimeout(() => void warmUpDrafting(runtime), WARM_UP_DELAY_MS);
+		const timer = setTimeout(() => void prefetchDraft(runtime, key), PREFETCH_DEBOUNCE_MS);
 		return () => clearTimeout(timer);
-	}, [runtime]);
+	}, [runtime, key, job]);
 
 	useEffect(() => () => attempt.current?.abort(), []);
 
