@@ -49,6 +49,21 @@ const dark: Palette = {
 export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
+/**
+ * Type sizes in points. The phone's text size setting scales each up to its `maxSize`: body text doubles, while
+ * headings and header bars grow less, as the system's own do.
+ */
+export const TEXT_SIZES = {
+	xs: { size: 12, lineHeight: 16, maxSize: 24 },
+	sm: { size: 13.5, lineHeight: 19, maxSize: 27 },
+	base: { size: 16, lineHeight: 22, maxSize: 32 },
+	lg: { size: 18, lineHeight: 24, maxSize: 33 },
+	xl: { size: 22, lineHeight: 28, maxSize: 33 },
+	'2xl': { size: 26, lineHeight: 32, maxSize: 33 },
+	bar: { size: 16, lineHeight: 22, maxSize: 22 },
+	'bar-title': { size: 18, lineHeight: 24, maxSize: 25 },
+};
+
 /** The maximum content width in points, which keeps text readable on a tablet. */
 export const COLUMN_WIDTH = 640;
 

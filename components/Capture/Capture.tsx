@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CustomerSection } from '@/components/Customers/CustomerSection';
-import { Button, Choices, Icon, Input, Screen, Section, Tap, Text } from '@/components/ui';
+import { Choices, HeaderButton, Icon, Input, Screen, Section, Tap, Text } from '@/components/ui';
 import { NEW_JOB, useCapturedJob } from '@/hooks/capture/useCapturedJob';
 import { useDictation } from '@/hooks/capture/useDictation';
 import { useDrafting, type DraftWay } from '@/hooks/capture/useDrafting';
@@ -60,18 +60,16 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 			title={documentId ? 'Add lines' : 'New job'}
 			action={
 				job.text !== '' &&
-				!drafting.working && (
-					<Button variant='link' label='Clear' onPress={async () => (await ask(START_OVER)) && clearJob()} />
-				)
+				!drafting.working && <HeaderButton label='Clear' onPress={async () => (await ask(START_OVER)) && clearJob()} />
 			}
 			footer={<DraftActions drafting={drafting} manual={!documentId} onDraft={draft} />}>
+			{isShortScreen && recorder}
 			{!documentId && (
 				<>
 					<Choices label='Document' options={TYPE_LABELS} value={job.type} onChange={(type) => changeJob({ type })} />
 					<CustomerSection value={job.customer} onChange={(customer) => changeJob({ customer })} />
 				</>
 			)}
-			{isShortScreen && recorder}
 			<Section title={documentId ? 'What else does the job need?' : 'Job description'}>
 				<Input
 					hideLabel

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { DocumentList } from '@/components/Documents/DocumentList';
 import { OwedFigures } from '@/components/Documents/OwedFigures';
-import { Button, EmptyState, goBack, Screen, Waiting } from '@/components/ui';
+import { Button, EmptyState, goBack, HeaderButton, Screen, Waiting } from '@/components/ui';
 import { useNewJob } from '@/hooks/capture/useNewJob';
 import { useCustomerChanges } from '@/hooks/customers/useCustomerChanges';
 import { useCustomers } from '@/hooks/customers/useCustomers';
@@ -45,7 +45,7 @@ export const CustomerPage = ({ id }: CustomerPageProps): ReactNode => {
 		<Screen
 			fixed
 			title='Customer'
-			action={<Button variant='link' label='Edit' onPress={() => setEditing(true)} />}
+			action={<HeaderButton label='Edit' onPress={() => setEditing(true)} />}
 			footer={<Button icon='mic' label='New job' onPress={() => newJob.capture({ customer })} />}>
 			<DocumentList
 				listing={{ customerId: id }}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, EmptyState, SearchableList, TabScreen } from '@/components/ui';
+import { EmptyState, HeaderButton, SearchableList, TabScreen } from '@/components/ui';
 import { useCustomerChanges } from '@/hooks/customers/useCustomerChanges';
 import { useCustomers } from '@/hooks/customers/useCustomers';
 import { NO_CONTACT } from '@/types/customer';
@@ -16,7 +16,7 @@ export const Customers = (): ReactNode => {
 		<TabScreen
 			fixed
 			title='Customers'
-			action={<Button variant='link' label='Import' onPress={() => router.navigate('/import?kind=customers')} />}
+			action={<HeaderButton label='Import' onPress={() => router.navigate('/import?kind=customers')} />}
 			main={{ label: 'Add customer', icon: 'add', onPress: () => setAdding(true) }}>
 			<SearchableList
 				directory={customers}

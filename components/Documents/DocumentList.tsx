@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { List, LIST_ROW, SectionHeading } from '@/components/ui';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import type { DocumentListing, DocumentSummary } from '@/types/document';
@@ -25,10 +26,15 @@ interface DocumentListProps {
 
 export const DocumentList = ({ listing, header, empty }: DocumentListProps): ReactNode => {
 	const [documents, loadMore] = useDocumentList(listing);
+	const search = 'search' in listing ? listing.search.trim() : '';
+	const list = useRef<FlashListRef<Row>>(null);
+	useEffect(() => list.current?.scrollToTop({ animated: false }), [search]);
+
 	// Matches are spread over many months, so a heading for each would fill the space above the keyboard.
-	const showsMonths = !('search' in listing) || listing.search.trim() === '';
+	const showsMonths = search === '';
 	return (
 		<List
+			ref={list}
 			header={header}
 			empty={empty}
 			items={documents && showsMonths ? insertMonthHeadings(documents) : documents}

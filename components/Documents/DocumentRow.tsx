@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { createContext, use, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Badge, cn, LIST_ROW, SPLIT, STARTS_LINE, TapCard, Text } from '@/components/ui';
+import { Badge, cn, LIST_ROW, Split, TapCard, Text, YIELDS } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { DocumentSummary } from '@/types/document';
@@ -63,19 +63,21 @@ export const DocumentRow = ({ document }: DocumentRowProps): ReactNode => {
 
 	return (
 		<RowContext value={document}>
-			<TapCard
-				className={cn(LIST_ROW, SPLIT, 'gap-x-1.5 gap-y-1')}
-				onPress={() => router.navigate(`/document/${documentId.current}`)}>
-				<Text look='strong' numberOfLines={2} className={STARTS_LINE}>
-					<CustomerName />
-				</Text>
-				<Text look='strong'>
-					<TotalAmount />
-				</Text>
-				<Text look='caption' className={STARTS_LINE}>
-					<NumberAndDate />
-				</Text>
-				<RowBadges />
+			<TapCard className={cn(LIST_ROW, 'gap-1')} onPress={() => router.navigate(`/document/${documentId.current}`)}>
+				<Split>
+					<Text look='strong' numberOfLines={2} className={YIELDS}>
+						<CustomerName />
+					</Text>
+					<Text look='strong'>
+						<TotalAmount />
+					</Text>
+				</Split>
+				<Split className='gap-x-1.5'>
+					<Text look='caption' className={YIELDS}>
+						<NumberAndDate />
+					</Text>
+					<RowBadges />
+				</Split>
 			</TapCard>
 		</RowContext>
 	);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconTile, Meter, Screen, Text, type IconName } from '@/components/ui';
+import { Button, HeaderButton, IconTile, Meter, Screen, Text, type IconName } from '@/components/ui';
 
 export interface StepProps {
 	stepIndex: number;
@@ -41,7 +41,7 @@ export const StepScreen = ({
 		<Screen
 			title={`Step ${stepIndex + 1} of ${stepCount}`}
 			onBack={stepIndex === 0 ? null : () => onStepChange(stepIndex - 1)}
-			action={!isLastStep && <Button variant='link' label='Skip' onPress={onFinish} />}
+			action={!isLastStep && <HeaderButton label='Skip' onPress={onFinish} />}
 			footer={<Button label={isLastStep ? 'Finish' : 'Continue'} onPress={submitStep} />}>
 			<Meter label='Setup progress' share={(stepIndex + 1) / stepCount} />
 			<View className='flex-row items-center gap-3 pt-2'>

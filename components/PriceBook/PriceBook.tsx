@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, EmptyState, SearchableList, TabScreen } from '@/components/ui';
+import { EmptyState, HeaderButton, SearchableList, TabScreen } from '@/components/ui';
 import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
 import { useProfile } from '@/hooks/profile/useProfile';
 import type { PriceItem } from '@/types/priceItem';
@@ -18,7 +18,7 @@ export const PriceBook = (): ReactNode => {
 		<TabScreen
 			fixed
 			title='Price book'
-			action={<Button variant='link' label='Import' onPress={() => router.navigate('/import?kind=prices')} />}
+			action={<HeaderButton label='Import' onPress={() => router.navigate('/import?kind=prices')} />}
 			main={{ label: 'Add price', icon: 'add', onPress: () => editItem(null) }}>
 			<SearchableList
 				directory={book}

@@ -60,6 +60,15 @@ export const Button = ({
 	);
 };
 
+/** A text action in a screen's header bar. */
+export const HeaderButton = ({ label, onPress }: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode => (
+	<Tap className='items-center justify-center rounded-lg px-2' onPress={onPress}>
+		<Text look='bar-action' tone='link'>
+			{label}
+		</Text>
+	</Tap>
+);
+
 interface IconButtonProps extends Omit<TapProps, 'children'> {
 	label: string;
 	icon: IconName;

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH } from '@/context/tokens';
 import { KEYBOARD_SCROLLING } from './KeyboardFrame';
@@ -13,6 +13,7 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'g
 	/** Scrolls with the rows. */
 	header: ReactNode;
 	empty: ReactNode;
+	ref?: Ref<FlashListRef<Item>>;
 }
 
 export const LIST_ROW = 'mb-2.5';

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/context/tokens';
 import { addBackListener } from './backButton';
@@ -43,14 +43,14 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 						{onBack && (
 							<Tap className='flex-row items-center gap-0.5 rounded-lg pl-1 pr-2' onPress={onBack}>
 								<Icon name='chevron-back' size={22} />
-								<Text>Back</Text>
+								<Text look='bar'>Back</Text>
 							</Tap>
 						)}
 					</View>
-					<Text role='heading' look='title' className='shrink text-center'>
+					<Text role='heading' look='bar-title' className='shrink text-center'>
 						{title}
 					</Text>
-					<View className='min-w-12 shrink-[999] grow basis-20 items-end'>{action}</View>
+					<View className='min-w-20 grow items-end'>{action}</View>
 				</View>
 			</SafeAreaView>
 			{fixed ? (
@@ -59,8 +59,10 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 				<FormScrollView contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>{children}</FormScrollView>
 			)}
 			{footer ? (
-				<View style={SHADOWS.bar} className='bg-page'>
-					<Footer>{footer}</Footer>
+				<View style={SHADOWS.bar} className='max-h-[60%] bg-page'>
+					<ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false} className='grow-0'>
+						<Footer>{footer}</Footer>
+					</ScrollView>
 				</View>
 			) : (
 				<SafeAreaView edges={['bottom']} />

@@ -27,7 +27,7 @@ export const TabScreen = ({ title, action, main, fixed, children }: TabScreenPro
 		<Layer covered={!useIsFocused()} className='flex-1 bg-page' style={{ paddingTop: useSafeAreaInsets().top + 8 }}>
 			<KeyboardFrame>
 				<View className={cn(COLUMN, 'min-h-13 flex-row flex-wrap content-center items-center justify-end pr-2')}>
-					<Text role='heading' look='display' numberOfLines={2} className='shrink grow basis-[9rem]'>
+					<Text role='heading' look='display' numberOfLines={2} className='shrink grow basis-40'>
 						{title}
 					</Text>
 					{action}

@@ -1,19 +1,21 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { TEXT_SIZES } from '@/context/tokens';
 import { cn } from './cn';
 
 const text = cva('', {
 	variants: {
-		look: {
-			display: 'font-heavy text-2xl',
-			figure: 'font-heavy text-xl',
-			title: 'font-heavy text-lg',
-			strong: 'font-strong text-base',
-			body: 'font-body text-base',
-			label: 'font-strong text-sm',
-			caption: 'font-body text-sm',
-			badge: 'font-strong text-xs',
+		font: { body: 'font-body', strong: 'font-strong', heavy: 'font-heavy' },
+		size: {
+			xs: 'text-xs',
+			sm: 'text-sm',
+			base: 'text-base',
+			lg: 'text-lg',
+			xl: 'text-xl',
+			'2xl': 'text-2xl',
+			bar: 'text-bar',
+			'bar-title': 'text-bar-title',
 		},
 		tone: {
 			ink: 'text-ink',
@@ -32,15 +34,33 @@ const text = cva('', {
 
 export type Tone = NonNullable<VariantProps<typeof text>['tone']>;
 
-interface TextProps extends NativeTextProps, VariantProps<typeof text> {}
+const LOOKS = {
+	display: { font: 'heavy', size: '2xl' },
+	figure: { font: 'heavy', size: 'xl' },
+	title: { font: 'heavy', size: 'lg' },
+	strong: { font: 'strong', size: 'base' },
+	body: { font: 'body', size: 'base' },
+	label: { font: 'strong', size: 'sm' },
+	caption: { font: 'body', size: 'sm' },
+	badge: { font: 'strong', size: 'xs' },
+	bar: { font: 'body', size: 'bar' },
+	'bar-action': { font: 'strong', size: 'bar' },
+	'bar-title': { font: 'heavy', size: 'bar-title' },
+} as const;
+
+interface TextProps extends NativeTextProps {
+	look?: keyof typeof LOOKS;
+	tone?: Tone;
+}
 
 /** A caption is soft unless it is given a tone. */
 export const Text = ({ look = 'body', tone, className, ...props }: TextProps): ReactNode => {
 	const defaultTone = look === 'caption' ? 'soft' : 'ink';
+	const { size, maxSize } = TEXT_SIZES[LOOKS[look].size];
 	return (
 		<NativeText
-			maxFontSizeMultiplier={2}
-			className={cn(text({ look, tone: tone ?? defaultTone }), className)}
+			maxFontSizeMultiplier={maxSize / size}
+			className={cn(text({ ...LOOKS[look], tone: tone ?? defaultTone }), className)}
 			{...props}
 		/>
 	);

@@ -1,5 +1,8 @@
 import { clsx, type ClassValue } from 'clsx';
-import { twMerge } from 'tailwind-merge';
+import { extendTailwindMerge } from 'tailwind-merge';
+import { TEXT_SIZES } from '@/context/tokens';
+
+const twMerge = extendTailwindMerge({ extend: { classGroups: { 'font-size': [{ text: Object.keys(TEXT_SIZES) }] } } });
 
 export const cn = (...classes: ClassValue[]): string => twMerge(clsx(classes));
 

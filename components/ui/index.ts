@@ -1,6 +1,6 @@
 export { AmountRow } from './AmountRow';
 export { Badge, type BadgeVariant } from './Badge';
-export { Button, IconButton, type ButtonProps } from './Button';
+export { Button, HeaderButton, IconButton, type ButtonProps } from './Button';
 export { Card, TapCard } from './Card';
 export { Choices } from './Choices';
 export { cn, COLUMN } from './cn';

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { pdfQrCodes, pdfText } from '@/test/helpers/pdf';
 import { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import { drawSignature } from './support/tour';
+import { drawSignature } from './support/signature';
 
 const PAYMENT_LINK = 'https://pay.example.com/truecoat';
 

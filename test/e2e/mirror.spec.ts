@@ -1,27 +1,6 @@
 import { expect } from './support/fixtures';
+import { addRepairInvoice, createAccountPath, syncNow, toggleSync } from './support/mirror';
 import { test } from './support/phones';
-
-const createAccountPath = () => `/?icloud=test-${crypto.randomUUID()}`;
-
-/** Syncs from Settings, waits until no change is pending and opens the invoice list. */
-const syncNow = async (app) => {
-	await app.openTab('Settings');
-	await app.tap('Sync now');
-	await expect(app.getGroup('Waiting to save')).toContainText('Nothing');
-	await app.openTab('Home');
-	await app.openTab('Invoices');
-};
-
-const addRepairInvoice = async (app, customerName, price) => {
-	await app.createDocument('Invoice', [{ description: 'Repair', price }], customerName);
-	await app.tap('Back');
-};
-
-const toggleSync = async (app) => {
-	await app.openTab('Settings');
-	await app.pressSwitch('iCloud sync');
-	await app.openTab('Home');
-};
 
 test('work done on either of two phones appears on the other', async ({ app, createPhone }) => {
 	const path = createAccountPath();

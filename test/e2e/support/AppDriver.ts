@@ -34,9 +34,13 @@ export class AppDriver {
 		});
 	}
 
+	allowErrors(pattern: RegExp) {
+		this.allowedErrors.push(pattern);
+	}
+
 	/** Chromium logs a console error for each failed request. */
 	allowFailedRequests() {
-		this.allowedErrors.push(/^Failed to load resource/);
+		this.allowErrors(/^Failed to load resource/);
 	}
 
 	getUnexpectedErrors() {

@@ -1,0 +1,72 @@
+import { addCustomers } from '@/db/customers';
+import { addPriceItems } from '@/db/priceItems';
+import { finishJob, prefetchDraft } from '@/operations/capture';
+import { documentQuery } from '@/operations/queries';
+import { capturedJob, changeJob, NEW_JOB } from '@/store/capture';
+import { promptStore } from '@/store/prompts';
+import { createTestRuntime, waitUntil } from '@/test/helpers/services';
+import { commitChange, getDocument } from '@/test/helpers/storage';
+import { recordedRequests } from '@/test/msw/handlers';
+import { NO_CONTACT } from '@/types/customer';
+
+let runtime;
+let stopAnswering;
+
+/** Drafts the captured job with AI, waits until the job is cleared and returns the document's ID. */
+const draftJob = async () => {
+	const outcome = await finishJob(runtime, NEW_JOB, 'ai');
+	await waitUntil(() => expect(capturedJob(NEW_JOB).text).toBe(''));
+	return outcome.value;
+};
+
+beforeEach(async () => {
+	runtime = await createTestRuntime();
+	stopAnswering = promptStore.subscribe(({ consent }) => consent?.answer(true));
+});
+
+afterEach(() => stopAnswering());
+
+test.each(['estimate', 'invoice'])('the cached copy of a drafted %s equals the stored one', async (type) => {
+	const customer = { ...NO_CONTACT, name: 'Dana Lee', id: null };
+	changeJob(NEW_JOB, { type, customer, text: 'permit fee 60, faucet part 140, 2.5 hours labor' });
+
+	const id = await draftJob();
+
+	expect(runtime.queries.getQueryData(documentQuery(runtime.db, id).queryKey)).toEqual(await getDocument(runtime, id));
+});
+
+test('a customer who is entered while the request is in flight is on the document', async () => {
+	changeJob(NEW_JOB, { text: 'faucet part 140' });
+	const { draft } = runtime.services.api;
+	runtime.services.api.draft = (request) => {
+		changeJob(NEW_JOB, { customer: { ...NO_CONTACT, name: 'Dana Lee', id: null } });
+		return draft(request);
+	};
+
+	const document = await getDocument(runtime, await draftJob());
+
+	expect(document.customerSnapshot.name).toBe('Dana Lee');
+});
+
+test('a customer who is saved after the prefetch is redacted', async () => {
+	changeJob(NEW_JOB, { text: 'qwix zolt faucet part 140' });
+	await prefetchDraft(runtime, NEW_JOB);
+	await commitChange(runtime, addCustomers, [{ ...NO_CONTACT, name: 'Qwix Zolt' }]);
+
+	await draftJob();
+
+	expect(JSON.stringify(recordedRequests())).toMatch(/faucet part 140/);
+	expect(JSON.stringify(recordedRequests())).not.toMatch(/qwix|zolt/i);
+});
+
+test('a price that is saved after the prefetch is used', async () => {
+	changeJob(NEW_JOB, { text: 'wax ring' });
+	await prefetchDraft(runtime, NEW_JOB);
+	await commitChange(runtime, addPriceItems, [
+		{ name: 'Wax ring', kind: 'material', unit: '', unitPriceCents: 1250, aliases: [] },
+	]);
+
+	const document = await getDocument(runtime, await draftJob());
+
+	expect(document.lines).toMatchObject([{ unitPriceCents: 1250 }]);
+});
