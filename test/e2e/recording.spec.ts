@@ -64,6 +64,15 @@ test('a recording stops by itself at three minutes', async ({ app, page }) => {
 	await expect(app.getButton('Agree and send')).toBeVisible();
 });
 
+test('the stop button needs no scrolling on a small phone', async ({ app, page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await app.launch(STAND_IN);
+
+	await app.tap('New by voice');
+
+	await expect(app.getButton('Stop recording')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('without microphone permission', () => {
 	test.use({ permissions: [] });
 
