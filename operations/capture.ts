@@ -1,23 +1,17 @@
 import { hasRoomForDocument, startDocument } from '@/db/documents/create';
 import { appendJob, type DraftedJob } from '@/db/documents/lines';
 import { readDocument, requireDocument } from '@/db/documents/read';
-import { capturedJob, forgetJob, NEW_JOB, type CapturedJob } from '@/store/capture';
+import { capturedJob, NEW_JOB } from '@/store/capture';
 import { prompt, type Question } from '@/store/prompts';
 import type { Outcome } from '@/types/basics';
 import { NO_CONTACT } from '@/types/customer';
 import { LIMITS } from '@/types/limits';
 import { applyChange } from './change';
-import {
-	draftFromBook,
-	draftWithAi,
-	hasDraftsLeft,
-	prepareDraft,
-	type DraftFailure,
-	type DraftOutcome,
-} from './drafting';
+import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
 import { currentTier } from './entitlement';
+import { prepareDraft, type DraftInput } from './preparedDraft';
 import { documentQuery } from './queries';
-import { dropRecordings } from './recordings';
+import { clearJob } from './recordings';
 import type { Runtime } from './runtime';
 
 export type DraftWay = 'ai' | 'book' | 'manual';
@@ -47,7 +41,7 @@ const mayProceed = async (runtime: Runtime, key: string, way: DraftWay): Promise
 };
 
 /** Returns the text to draft and the customer to redact. For an existing document, the customer is its snapshot. */
-export const readDraftInput = async ({ db }: Runtime, key: string): Promise<Pick<CapturedJob, 'text' | 'customer'>> => {
+export const readDraftInput = async ({ db }: Runtime, key: string): Promise<DraftInput> => {
 	const { text, customer } = capturedJob(key);
 	const document = key === NEW_JOB ? null : await db.read((tx) => readDocument(tx, key));
 	if (!document) return { text, customer };
@@ -99,10 +93,6 @@ export const finishJob = async (
 	}
 
 	const saved = await saveJob(runtime, key, { jobText, lines: drafted.value, aiDrafted: way === 'ai' });
-	if (!saved.ok) return saved;
-
-	await dropRecordings(runtime, key);
-	// Deferred, so that Capture is not re-rendered empty just before the editor replaces it.
-	setTimeout(() => forgetJob(key));
+	if (saved.ok) await clearJob(runtime, key);
 	return saved;
 };

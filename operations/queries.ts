@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm/table';
 import { readCustomers } from '@/db/customers';
 import type { Database, Work } from '@/db/database';
+import { PAGE_SIZE, readDocumentPage } from '@/db/documents/list';
 import { readDocument } from '@/db/documents/read';
 import { readPriceItems } from '@/db/priceItems';
 import { readLogo, readProfile } from '@/db/profile';
@@ -17,8 +18,9 @@ import {
 	signatures,
 } from '@/db/schema';
 import type { BookItem } from '@/types/api';
+import type { CalendarDate } from '@/types/basics';
 import type { Customer } from '@/types/customer';
-import type { FullDocument } from '@/types/document';
+import type { DocumentListing, DocumentSummary, FullDocument } from '@/types/document';
 import type { PriceItem } from '@/types/priceItem';
 import type { BusinessProfile } from '@/types/profile';
 import { withWirePrice } from '@/utils/priceBook';
@@ -61,6 +63,25 @@ export const logoQuery = (db: Database): LiveQuery<string | null> => liveQuery(d
 
 export const documentQuery = (db: Database, id: string): LiveQuery<FullDocument | null> =>
 	liveQuery(db, ['document', id], [documents, lines, payments, reminders, signatures], (tx) => readDocument(tx, id));
+
+/** A page's cursor is the last row of the page before it. */
+interface DocumentListQuery extends Omit<LiveQuery<unknown>, 'queryFn'> {
+	queryFn(context: { pageParam: DocumentSummary | null }): Promise<DocumentSummary[]>;
+	initialPageParam: DocumentSummary | null;
+	getNextPageParam(page: DocumentSummary[]): DocumentSummary | undefined;
+}
+
+export const createDocumentListQuery = (
+	db: Database,
+	listing: DocumentListing,
+	today: CalendarDate,
+): DocumentListQuery => ({
+	queryKey: ['documents', listing, today],
+	queryFn: ({ pageParam }) => db.read((tx) => readDocumentPage(tx, listing, pageParam)),
+	initialPageParam: null,
+	getNextPageParam: (page) => page[PAGE_SIZE - 1],
+	meta: readsFrom([documents]),
+});
 
 export const priceBookQuery = (db: Database): LiveQuery<Directory<PriceItem & BookItem>> =>
 	liveQuery(db, ['priceBook'], [priceItems], async (tx) =>

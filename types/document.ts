@@ -150,7 +150,8 @@ export interface FullDocument extends JobDocument {
 	estimate: DocumentLink | null;
 }
 
-export type InvoiceFilter = 'all' | 'unpaid' | 'overdue' | 'paid';
+export const INVOICE_FILTERS = ['all', 'unpaid', 'overdue', 'paid'] as const;
+export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
 
 /** Which documents a list holds. The filter applies to invoices only. */
 export type DocumentListing = { type: DocumentType; filter: InvoiceFilter; search: string } | { customerId: string };

@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { BackHandler, Text } from 'react-native';
+import { BackHandler, PixelRatio, Text } from 'react-native';
 import { getWarnings } from 'react-native-css-interop/test';
 import { Shell } from '@/components/Shell/Shell';
 import { openInNode } from '@/dev/nodeSqlite';
@@ -26,6 +26,8 @@ const pressButton = async (name) => {
 
 beforeEach(async () => {
 	loadNativeStyles();
+	// React Native's Jest preset reports a font scale of 2.
+	jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
 	consoleSpies = ['log', 'warn', 'error'].map((method) => jest.spyOn(console, method));
 	await resetAppState();
 	settingsStore.setState({ onboarded: true });

@@ -31,7 +31,7 @@ interface CaptureProps {
 
 export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode => {
 	const key = documentId ?? NEW_JOB;
-	const { job, changeJob, clearJob } = useCapturedJob(key);
+	const { job, changeJob, resetJob } = useCapturedJob(key);
 	const dictation = useDictation(key);
 	const drafting = useDrafting(key);
 	const { ask } = usePrompts();
@@ -60,7 +60,7 @@ export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode =>
 			title={documentId ? 'Add lines' : 'New job'}
 			action={
 				job.text !== '' &&
-				!drafting.working && <HeaderButton label='Clear' onPress={async () => (await ask(START_OVER)) && clearJob()} />
+				!drafting.working && <HeaderButton label='Clear' onPress={async () => (await ask(START_OVER)) && resetJob()} />
 			}
 			footer={<DraftActions drafting={drafting} manual={!documentId} onDraft={draft} />}>
 			{isShortScreen && recorder}

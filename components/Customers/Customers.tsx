@@ -21,7 +21,7 @@ export const Customers = (): ReactNode => {
 			<SearchableList
 				directory={customers}
 				searchLabel='Search customers'
-				row={(customer) => <CustomerRow customer={customer} />}
+				renderRow={(customer) => <CustomerRow customer={customer} />}
 				empty={
 					<EmptyState
 						icon='people-outline'

@@ -39,7 +39,7 @@ export const DocumentList = ({ listing, header, empty }: DocumentListProps): Rea
 			empty={empty}
 			items={documents && showsMonths ? insertMonthHeadings(documents) : documents}
 			getItemType={(row) => (isDocument(row) ? 'document' : 'month')}
-			row={(row) =>
+			renderRow={(row) =>
 				isDocument(row) ? (
 					<DocumentRow document={row} />
 				) : (

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { createContext, use, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Badge, cn, LIST_ROW, Split, TapCard, Text, YIELDS } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
 import type { DocumentSummary } from '@/types/document';
 import { shortDate } from '@/utils/dates';
 import { dueOrPaidLabel, NO_CUSTOMER } from '@/utils/documents/labels';
@@ -14,21 +15,15 @@ import { StatusBadge } from './StatusBadge';
 // the document, so the card and its text views are not re-rendered.
 const RowContext = createContext<DocumentSummary | null>(null);
 
-const useRowDocument = (): DocumentSummary => {
-	const document = use(RowContext);
-	if (!document) throw new Error('useRowDocument was called outside a DocumentRow.');
-	return document;
-};
-
-const CustomerName = (): string => useRowDocument().customerSnapshot?.name ?? NO_CUSTOMER;
+const CustomerName = (): string => useRequiredContext(RowContext).customerSnapshot?.name ?? NO_CUSTOMER;
 
 const TotalAmount = (): string => {
-	const { totalCents, currency } = useRowDocument();
+	const { totalCents, currency } = useRequiredContext(RowContext);
 	return useFormat().money(totalCents, currency);
 };
 
 const NumberAndDate = (): string => {
-	const document = useRowDocument();
+	const document = useRequiredContext(RowContext);
 	const { money } = useFormat();
 	const today = useToday();
 	const { status, totalCents, balanceCents, currency } = document;
@@ -41,7 +36,7 @@ const NumberAndDate = (): string => {
 };
 
 const RowBadges = (): ReactNode => {
-	const document = useRowDocument();
+	const document = useRequiredContext(RowContext);
 	const status = getDisplayStatus(document, useToday());
 	return (
 		<>

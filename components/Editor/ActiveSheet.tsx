@@ -6,14 +6,20 @@ import { LineSheet } from './LineSheet';
 import { NotesSheet } from './NotesSheet';
 import { PaymentSheet } from './PaymentSheet';
 import { PortionSheet } from './PortionSheet';
-import type { EditorSectionProps, EditorSheet, EditorSheetProps } from './sheetTypes';
+import type { EditorSectionProps, EditorSheet } from './sheetTypes';
 import { TaxSheet } from './TaxSheet';
 
-interface ActiveSheetProps extends EditorSectionProps, EditorSheetProps {
+interface ActiveSheetProps extends EditorSectionProps {
 	sheet: EditorSheet;
+	onCloseSheet(sheet: EditorSheet): void;
 }
 
-export const ActiveSheet = ({ sheet, onOpenSheet, ...props }: ActiveSheetProps): ReactNode => {
+export const ActiveSheet = ({ sheet, document, onOpenSheet, onCloseSheet }: ActiveSheetProps): ReactNode => {
+	const onClose = (): void => onCloseSheet(sheet);
+	const props = { document, onClose };
+	const { id: documentId, currency } = document;
+	const lineProps = { documentId, currency, onClose };
+
 	switch (sheet.name) {
 		case 'actions':
 			return <ActionsSheet {...props} onOpenSheet={onOpenSheet} />;
@@ -29,12 +35,14 @@ export const ActiveSheet = ({ sheet, onOpenSheet, ...props }: ActiveSheetProps):
 		case 'payment':
 			return <PaymentSheet {...props} mode={sheet.mode} />;
 		case 'newLine':
-			return <LineSheet {...props} lineId={null} initialLine={{ ...BLANK_LINE, kind: sheet.kind }} isCredit={false} />;
+			return (
+				<LineSheet {...lineProps} lineId={null} initialLine={{ ...BLANK_LINE, kind: sheet.kind }} isCredit={false} />
+			);
 		case 'credit':
-			return <LineSheet {...props} lineId={null} initialLine={{ ...BLANK_LINE, kind: 'fee' }} isCredit />;
+			return <LineSheet {...lineProps} lineId={null} initialLine={{ ...BLANK_LINE, kind: 'fee' }} isCredit />;
 		case 'editLine':
 			return (
-				<LineSheet {...props} lineId={sheet.line.id} initialLine={sheet.line} isCredit={isCreditLine(sheet.line)} />
+				<LineSheet {...lineProps} lineId={sheet.line.id} initialLine={sheet.line} isCredit={isCreditLine(sheet.line)} />
 			);
 	}
 };

@@ -18,7 +18,8 @@ export const Editor = ({ document }: DocumentProps): ReactNode => {
 		setSheets((current) => [...current, { key, sheet }]);
 	};
 
-	const closeSheet = (key: number): void => setSheets((current) => current.filter((entry) => entry.key !== key));
+	const closeSheet = (sheet: EditorSheet): void =>
+		setSheets((current) => current.filter((entry) => entry.sheet !== sheet));
 
 	return (
 		<Screen
@@ -30,13 +31,7 @@ export const Editor = ({ document }: DocumentProps): ReactNode => {
 			footer={<EditorFooter document={document} onOpenSheet={openSheet} />}>
 			<EditorBody document={document} onOpenSheet={openSheet} />
 			{sheets.map(({ key, sheet }) => (
-				<ActiveSheet
-					key={key}
-					sheet={sheet}
-					document={document}
-					onOpenSheet={openSheet}
-					onClose={() => closeSheet(key)}
-				/>
+				<ActiveSheet key={key} sheet={sheet} document={document} onOpenSheet={openSheet} onCloseSheet={closeSheet} />
 			))}
 		</Screen>
 	);

@@ -1,7 +1,8 @@
-import { memo, type ReactNode } from 'react';
-import { View, VirtualizedList } from 'react-native';
+import { createContext, memo, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import { cn, COLUMN, LIST_ROW, SectionHeading } from '@/components/ui';
-import type { LineItem } from '@/types/document';
+import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
+import type { FullDocument } from '@/types/document';
 import { LINE_KINDS, type LineKind } from '@/types/lineKind';
 import { KIND_HEADINGS } from '@/utils/documents/labels';
 import { canEdit } from '@/utils/documents/status';
@@ -14,14 +15,14 @@ import type { EditorSectionProps } from './sheetTypes';
 const INITIAL_ROW_COUNT = 10;
 const RENDERED_SCREEN_COUNT = 3;
 
-/** A group's heading or a line. */
-type Row = LineKind | LineItem;
+/** Rows read the document from this context, so the list re-renders only when one is added, removed or moved. */
+const EditorContext = createContext<EditorSectionProps | null>(null);
 
-/** Flattens the lines into list rows. An empty group keeps its heading only while lines can be added to it. */
-const buildRows = (lines: LineItem[], isEditable: boolean): Row[] =>
+/** Returns each group's kind, followed by the IDs of its lines. An empty group is kept only while it can be added to. */
+const buildRowKeys = (document: FullDocument): string[] =>
 	LINE_KINDS.flatMap((kind) => {
-		const group = lines.filter((line) => line.kind === kind);
-		return group.length > 0 || isEditable ? [kind, ...group] : [];
+		const lineIds = document.lines.filter((line) => line.kind === kind).map(({ id }) => id);
+		return lineIds.length > 0 || canEdit(document) ? [kind, ...lineIds] : [];
 	});
 
 interface GroupHeadingProps extends Pick<EditorSectionProps, 'onOpenSheet'> {
@@ -44,34 +45,51 @@ const GroupHeading = ({ kind, isEditable, onOpenSheet }: GroupHeadingProps): Rea
 	/>
 );
 
-export const EditorBody = memo(function EditorBody({ document, onOpenSheet }: EditorSectionProps): ReactNode {
-	const { currency } = document;
+const EditorRow = ({ rowKey }: { rowKey: string }): ReactNode => {
+	const { document, onOpenSheet } = useRequiredContext(EditorContext);
 	const isEditable = canEdit(document);
+	const kind = LINE_KINDS.find((each) => each === rowKey);
+	if (kind) return <GroupHeading kind={kind} isEditable={isEditable} onOpenSheet={onOpenSheet} />;
 
-	// FlashList needs several passes to draw the first screenful, and FlatList re-renders every cell when one changes.
+	const line = document.lines.find(({ id }) => id === rowKey);
 	return (
-		<VirtualizedList<Row>
-			data={buildRows(document.lines, isEditable)}
-			getItemCount={(rows) => rows.length}
-			getItem={(rows, index) => rows[index]}
-			keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-			initialNumToRender={INITIAL_ROW_COUNT}
-			windowSize={RENDERED_SCREEN_COUNT}
-			contentContainerClassName={cn(COLUMN, 'pb-6 pt-1')}
-			renderItem={({ item }) =>
-				typeof item === 'string' ? (
-					<GroupHeading kind={item} isEditable={isEditable} onOpenSheet={onOpenSheet} />
-				) : (
-					<LineCard line={item} currency={currency} isEditable={isEditable} onOpenSheet={onOpenSheet} />
-				)
-			}
-			ListHeaderComponent={
-				<View className='gap-2.5 pb-2.5'>
-					<HeaderCard document={document} onOpenSheet={onOpenSheet} />
-					<EditorNotices document={document} />
-				</View>
-			}
-			ListFooterComponent={<EditorSummary document={document} onOpenSheet={onOpenSheet} />}
-		/>
+		line && <LineCard line={line} currency={document.currency} isEditable={isEditable} onOpenSheet={onOpenSheet} />
 	);
-});
+};
+
+const ListHeader = (): ReactNode => {
+	const { document, onOpenSheet } = useRequiredContext(EditorContext);
+	return (
+		<View className='gap-2.5 pb-2.5'>
+			<HeaderCard document={document} onOpenSheet={onOpenSheet} />
+			<EditorNotices document={document} />
+		</View>
+	);
+};
+
+const ListFooter = (): ReactNode => <EditorSummary {...useRequiredContext(EditorContext)} />;
+
+// FlatList draws the first screenful in one pass. FlashList needs several, which delays opening a short document.
+const RowList = memo(
+	function RowList({ rowKeys }: { rowKeys: string[] }): ReactNode {
+		return (
+			<FlatList
+				data={rowKeys}
+				keyExtractor={(rowKey) => rowKey}
+				initialNumToRender={INITIAL_ROW_COUNT}
+				windowSize={RENDERED_SCREEN_COUNT}
+				contentContainerClassName={cn(COLUMN, 'pb-6 pt-1')}
+				renderItem={({ item }) => <EditorRow rowKey={item} />}
+				ListHeaderComponent={ListHeader}
+				ListFooterComponent={ListFooter}
+			/>
+		);
+	},
+	(previous, next) => previous.rowKeys.join() === next.rowKeys.join(),
+);
+
+export const EditorBody = (props: EditorSectionProps): ReactNode => (
+	<EditorContext value={props}>
+		<RowList rowKeys={buildRowKeys(props.document)} />
+	</EditorContext>
+);

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Card, cn, Icon, LIST_ROW, SPLIT, STARTS_LINE, Tap, Text, type IconName } from '@/components/ui';
+import { Badge, Card, cn, Icon, LIST_ROW, Split, Tap, Text, YIELDS, type IconName } from '@/components/ui';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { LineItem } from '@/types/document';
 import type { FlagReason } from '@/types/draft';
@@ -51,27 +51,31 @@ export const LineCard = memo(function LineCard({ line, currency, isEditable, onO
 			className={cn(LIST_ROW, 'border-2 p-0', isFlagged ? 'border-warning' : 'border-card')}>
 			<Tap
 				disabled={!isEditable}
-				className={cn(SPLIT, 'rounded-lg px-3 py-2.5')}
+				className='gap-0.5 rounded-lg px-3 py-2.5'
 				onPress={() => onOpenSheet({ name: 'editLine', line })}>
-				<Text look='strong' numberOfLines={4} className={STARTS_LINE}>
-					{line.description}
-				</Text>
-				{line.unitPriceCents === null ? (
-					<Badge variant='flag' label='Price needed' />
-				) : (
-					<Text look='strong'>{format.money(lineCents(line), currency)}</Text>
-				)}
-				<View className={cn(STARTS_LINE, 'flex-row items-center gap-1.5')}>
-					<Icon name={isFlagged ? 'alert-circle' : source.icon} size={13} tone={isFlagged ? 'warning' : 'soft'} />
-					<Text look='caption' numberOfLines={4} className='flex-1'>
-						{isFlagged ? FLAG_MESSAGES[line.flagReason ?? 'no_price'] : source.text}
+				<Split>
+					<Text look='strong' numberOfLines={4} className={YIELDS}>
+						{line.description}
 					</Text>
-				</View>
-				<Text look='caption'>
-					{line.unitPriceCents === null
-						? `Qty ${quantity}`
-						: `${quantity} × ${format.money(line.unitPriceCents, currency)}`}
-				</Text>
+					{line.unitPriceCents === null ? (
+						<Badge variant='flag' label='Price needed' />
+					) : (
+						<Text look='strong'>{format.money(lineCents(line), currency)}</Text>
+					)}
+				</Split>
+				<Split>
+					<View className={cn(YIELDS, 'flex-row items-center gap-1.5')}>
+						<Icon name={isFlagged ? 'alert-circle' : source.icon} size={13} tone={isFlagged ? 'warning' : 'soft'} />
+						<Text look='caption' numberOfLines={4} className='flex-1'>
+							{isFlagged ? FLAG_MESSAGES[line.flagReason ?? 'no_price'] : source.text}
+						</Text>
+					</View>
+					<Text look='caption'>
+						{line.unitPriceCents === null
+							? `Qty ${quantity}`
+							: `${quantity} × ${format.money(line.unitPriceCents, currency)}`}
+					</Text>
+				</Split>
 			</Tap>
 			{isFlagged && isEditable && <FlagActions key={line.id} line={line} currency={currency} />}
 		</Card>

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DocumentProps } from '@/components/Documents/WithDocument';
 import { IconButton, Text } from '@/components/ui';
+import { useDocument } from '@/hooks/documents/useDocument';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
 import type { LineKind } from '@/types/lineKind';
 import { KIND_HEADINGS } from '@/utils/documents/labels';
 
-interface LineOrderProps extends DocumentProps {
+interface LineOrderProps {
+	documentId: string;
 	lineId: string;
 	kind: LineKind;
 }
 
 /** Reorders a line within its group. Each move is saved immediately. */
-export const LineOrder = ({ document, lineId, kind }: LineOrderProps): ReactNode => {
-	const { moveLine } = useDocumentChanges(document.id);
-	const group = document.lines.filter((line) => line.kind === kind);
+export const LineOrder = ({ documentId, lineId, kind }: LineOrderProps): ReactNode => {
+	const { moveLine } = useDocumentChanges(documentId);
+	const group = useDocument(documentId)?.lines.filter((line) => line.kind === kind) ?? [];
 	const index = group.findIndex((line) => line.id === lineId);
 	if (group.length < 2 || index < 0) return null;
 

@@ -19,15 +19,24 @@ import { LineOrder } from './LineOrder';
 import { PriceSuggestions } from './PriceSuggestions';
 import type { EditorSheetProps } from './sheetTypes';
 
-interface LineSheetProps extends EditorSheetProps {
+interface LineSheetProps extends Pick<EditorSheetProps, 'onClose'> {
+	documentId: string;
+	currency: string;
 	/** `null` for a line that is being added. */
 	lineId: string | null;
 	initialLine: NewLine;
 	isCredit: boolean;
 }
 
-export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: LineSheetProps): ReactNode => {
-	const { saveLine, removeLine } = useDocumentChanges(document.id);
+export const LineSheet = ({
+	documentId,
+	currency,
+	lineId,
+	initialLine,
+	isCredit,
+	onClose,
+}: LineSheetProps): ReactNode => {
+	const { saveLine, removeLine } = useDocumentChanges(documentId);
 	const { taxableKinds } = useProfile();
 	const { ask } = usePrompts();
 	const format = useFormat();
@@ -63,7 +72,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 	});
 	const bookItem = book?.all.find((item) => item.id === sourceLine.priceItemId && isSameUnit(item.unit, unit));
 	const amount = schemas.amount.safeParse({ qty, unitPriceCents }).data;
-	const lineTotal = amount && amount.unitPriceCents !== null && format.money(lineCents(amount), document.currency);
+	const lineTotal = amount && amount.unitPriceCents !== null && format.money(lineCents(amount), currency);
 
 	const selectPriceItem = (item: PriceItem): void => {
 		setSourceLine(applyPriceItem(sourceLine, item));
@@ -118,13 +127,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 				placeholder={isCredit ? 'What it is for' : 'Type, or search your price book'}
 			/>
 			{showsSuggestions && book && (
-				<PriceSuggestions
-					book={book}
-					query={description}
-					kind={kind}
-					currency={document.currency}
-					onSelect={selectPriceItem}
-				/>
+				<PriceSuggestions book={book} query={description} kind={kind} currency={currency} onSelect={selectPriceItem} />
 			)}
 			<Wrap>
 				<NumberField control={control} name='qty' label='Quantity' className='grow basis-[4.5rem]' />
@@ -133,7 +136,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 					control={control}
 					name='unitPriceCents'
 					label={isCredit ? 'Credit amount' : 'Unit price'}
-					currency={document.currency}
+					currency={currency}
 					autoFocus={lineId !== null && initialCents === null}
 					className='grow-[2] basis-[8rem]'
 				/>
@@ -144,7 +147,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 						control={control}
 						name='updatesBook'
 						label={bookItem ? 'Remember this price' : 'Add to price book'}
-						hint={bookItem && `Your price book has ${bookItem.name} at ${format.rate(bookItem, document.currency)}`}
+						hint={bookItem && `Your price book has ${bookItem.name} at ${format.rate(bookItem, currency)}`}
 					/>
 				)}
 				<Toggle
@@ -152,7 +155,7 @@ export const LineSheet = ({ document, lineId, initialLine, isCredit, onClose }: 
 					value={taxable ?? taxableKinds[kind]}
 					onChange={(value) => form.setValue('taxable', value, { shouldDirty: true })}
 				/>
-				{lineId !== null && <LineOrder document={document} lineId={lineId} kind={initialLine.kind} />}
+				{lineId !== null && <LineOrder documentId={documentId} lineId={lineId} kind={initialLine.kind} />}
 			</View>
 		</FormSheet>
 	);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { DocumentList } from '@/components/Documents/DocumentList';
 import { cn, COLUMN, IconButton, SearchBox, TabScreen } from '@/components/ui';
 import { useNewJob } from '@/hooks/capture/useNewJob';
+import { useFilterPrefetch } from '@/hooks/documents/useFilterPrefetch';
 import { setHomeState, useHomeState } from '@/hooks/documents/useHomeState';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { HomeHeader } from './HomeHeader';
@@ -21,6 +22,7 @@ const HomeSearch = (): ReactNode => (
 
 const HomeList = (): ReactNode => {
 	const listing = { type: useHomeState('type'), filter: useHomeState('filter'), search: useHomeState('search') };
+	useFilterPrefetch(listing.search);
 	return <DocumentList listing={listing} header={<HomeHeader />} empty={<NoDocuments />} />;
 };
 

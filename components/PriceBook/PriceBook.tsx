@@ -23,7 +23,7 @@ export const PriceBook = (): ReactNode => {
 			<SearchableList
 				directory={book}
 				searchLabel='Search prices'
-				row={(item) => <PriceRow item={item} currency={currency} onEdit={editItem} />}
+				renderRow={(item) => <PriceRow item={item} currency={currency} onEdit={editItem} />}
 				empty={<EmptyBook />}
 				noMatches={
 					<EmptyState

@@ -9,7 +9,7 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'g
 	/** `undefined` while loading. */
 	items: readonly Item[] | undefined;
 	/** Each row spaces itself with `LIST_ROW`, which saves a wrapper view per row. */
-	row(item: Item): ReactElement;
+	renderRow(item: Item): ReactElement;
 	/** Scrolls with the rows. */
 	header: ReactNode;
 	empty: ReactNode;
@@ -28,10 +28,10 @@ const CONTENT_STYLE = {
 } as const;
 
 /**
- * Points rendered beyond the viewport. A filter or a search key re-renders every mounted row, so a list at rest at its
- * top mounts only the next row, which a screen reader needs.
+ * Points rendered beyond the viewport. A filter or a search key re-renders every mounted row, so new results mount only
+ * the next row, which a screen reader needs, until the user touches or scrolls them. A touch on the header does not count.
  */
-const DRAW_DISTANCE = { atTop: 8, scrolled: 250 };
+const DRAW_DISTANCE = { idle: 8, scrolling: 250 };
 
 /** Cells kept for recycling stay mounted, and are re-rendered with the rest. */
 const RECYCLE_POOL_SIZE = 2;
@@ -41,23 +41,31 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 export const List = <Item extends { id: string }>({
 	items,
-	row,
+	renderRow,
 	header,
 	empty,
 	...props
 }: ListProps<Item>): ReactNode => {
 	const [isAtTop, setIsAtTop] = useState(true);
+	const [touchedItems, setTouchedItems] = useState<typeof items>();
+	const isIdle = isAtTop && touchedItems !== items;
+
 	return (
 		<FlashList
 			{...KEYBOARD_SCROLLING}
 			{...props}
 			data={items}
-			drawDistance={isAtTop ? DRAW_DISTANCE.atTop : DRAW_DISTANCE.scrolled}
+			drawDistance={isIdle ? DRAW_DISTANCE.idle : DRAW_DISTANCE.scrolling}
 			maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
+			onTouchStart={() => setTouchedItems(items)}
 			onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
 			keyExtractor={({ id }) => id}
-			renderItem={({ item }) => row(item)}
-			ListHeaderComponent={<View className='gap-2.5 pb-2.5 pt-1'>{header}</View>}
+			renderItem={({ item }) => renderRow(item)}
+			ListHeaderComponent={
+				<View className='gap-2.5 pb-2.5 pt-1' onTouchStart={(event) => event.stopPropagation()}>
+					{header}
+				</View>
+			}
 			ListEmptyComponent={<View>{items ? empty : <Waiting />}</View>}
 			contentContainerStyle={CONTENT_STYLE}
 			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

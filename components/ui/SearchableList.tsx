@@ -7,7 +7,7 @@ interface SearchableListProps<Item> {
 	/** `undefined` while loading. */
 	directory: Directory<Item> | undefined;
 	searchLabel: string;
-	row(item: Item): ReactElement;
+	renderRow(item: Item): ReactElement;
 	/** Shown, without the search box, when `directory` has no items. */
 	empty: ReactNode;
 	noMatches: ReactNode;
@@ -16,7 +16,7 @@ interface SearchableListProps<Item> {
 export const SearchableList = <Item extends { id: string }>({
 	directory,
 	searchLabel,
-	row,
+	renderRow,
 	empty,
 	noMatches,
 }: SearchableListProps<Item>): ReactNode => {
@@ -26,7 +26,7 @@ export const SearchableList = <Item extends { id: string }>({
 		<List
 			items={directory?.find(search)}
 			header={!isEmpty && <SearchBox label={searchLabel} value={search} onChange={setSearch} />}
-			row={row}
+			renderRow={renderRow}
 			empty={isEmpty ? empty : noMatches}
 		/>
 	);

@@ -16,6 +16,3 @@ export const Wrap = ({ className, ...props }: ViewProps): ReactNode => (
 
 /** For the text in a `Split` that gives way to an amount, down to a few words' width. */
 export const YIELDS = 'shrink grow basis-[6rem]';
-
-/** Like `YIELDS`, but starts a new line, since two such children never fit on one. It saves a `Split` per line. */
-export const STARTS_LINE = 'shrink grow basis-1/2';

@@ -1,6 +1,12 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+	PixelRatio,
+	Platform,
+	Text as NativeText,
+	type TextProps as NativeTextProps,
+	type TextStyle,
+} from 'react-native';
 import { TEXT_SIZES } from '@/context/tokens';
 import { cn } from './cn';
 
@@ -34,6 +40,8 @@ const text = cva('', {
 
 export type Tone = NonNullable<VariantProps<typeof text>['tone']>;
 
+const ANDROID_14 = 34;
+
 const LOOKS = {
 	display: { font: 'heavy', size: '2xl' },
 	figure: { font: 'heavy', size: 'xl' },
@@ -48,7 +56,14 @@ const LOOKS = {
 	'bar-title': { font: 'heavy', size: 'bar-title' },
 } as const;
 
-interface TextProps extends NativeTextProps {
+/** Before Android 14, text scales linearly, and `maxFontSizeMultiplier` limits its size but not its line height. */
+const getLineHeightLimit = (lineHeight: number, maxScale: number): TextStyle | undefined => {
+	if (Platform.OS !== 'android' || Platform.Version >= ANDROID_14) return undefined;
+	const fontScale = PixelRatio.getFontScale();
+	return fontScale > maxScale ? { lineHeight: (lineHeight * maxScale) / fontScale } : undefined;
+};
+
+interface TextProps extends Omit<NativeTextProps, 'style'> {
 	look?: keyof typeof LOOKS;
 	tone?: Tone;
 }
@@ -56,10 +71,11 @@ interface TextProps extends NativeTextProps {
 /** A caption is soft unless it is given a tone. */
 export const Text = ({ look = 'body', tone, className, ...props }: TextProps): ReactNode => {
 	const defaultTone = look === 'caption' ? 'soft' : 'ink';
-	const { size, maxSize } = TEXT_SIZES[LOOKS[look].size];
+	const { size, lineHeight, maxSize } = TEXT_SIZES[LOOKS[look].size];
 	return (
 		<NativeText
 			maxFontSizeMultiplier={maxSize / size}
+			style={getLineHeightLimit(lineHeight, maxSize / size)}
 			className={cn(text({ ...LOOKS[look], tone: tone ?? defaultTone }), className)}
 			{...props}
 		/>

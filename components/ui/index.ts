@@ -27,7 +27,7 @@ export { SearchableList } from './SearchableList';
 export { Section, SectionHeading } from './Section';
 export { Sheet } from './Sheet';
 export { Spinner, Waiting } from './Spinner';
-export { Split, SPLIT, STARTS_LINE, Wrap, YIELDS } from './Split';
+export { Split, SPLIT, Wrap, YIELDS } from './Split';
 export { TabScreen } from './TabScreen';
 export { Tap } from './Tap';
 export { Text } from './Text';

@@ -1,9 +1,5 @@
-import { use } from 'react';
 import { RuntimeContext } from '@/context/runtime';
+import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
 import type { Runtime } from '@/operations/runtime';
 
-export const useRuntime = (): Runtime => {
-	const runtime = use(RuntimeContext);
-	if (!runtime) throw new Error('This screen is outside the app shell.');
-	return runtime;
-};
+export const useRuntime = (): Runtime => useRequiredContext(RuntimeContext);

@@ -3,8 +3,9 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { finishJob, prefetchDraft, type CaptureFailure, type DraftWay } from '@/operations/capture';
-import { capturedJob, captureStore, NEW_JOB } from '@/store/capture';
+import { NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
+import { useCapturedJob } from './useCapturedJob';
 
 export type { CaptureFailure, DraftWay };
 
@@ -35,7 +36,7 @@ export const useDrafting = (key: string): Drafting => {
 		return () => clearTimeout(timer);
 	}, [waiting]);
 
-	const job = useStore(captureStore, (jobs) => capturedJob(key, jobs));
+	const { job } = useCapturedJob(key);
 	useEffect(() => {
 		const timer = setTimeout(() => void prefetchDraft(runtime, key), PREFETCH_DEBOUNCE_MS);
 		return () => clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { readDraftInput } from '@/operations/capture';
-import { prepareDraft } from '@/operations/drafting';
+import { prepareDraft } from '@/operations/preparedDraft';
 import type { DraftRequest } from '@/types/api';
 
 /** The very request that "Draft with AI" would send now. */

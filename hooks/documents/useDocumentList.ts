@@ -1,10 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { PAGE_SIZE, readDocumentPage } from '@/db/documents/list';
-import { documents } from '@/db/schema';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { useToday } from '@/hooks/app/useToday';
-import { readsFrom } from '@/operations/queries';
+import { createDocumentListQuery } from '@/operations/queries';
 import type { DocumentListing, DocumentSummary } from '@/types/document';
 
 const allRows = ({ pages }: InfiniteData<DocumentSummary[]>): DocumentSummary[] => pages.flat();
@@ -14,12 +12,8 @@ export const useDocumentList = (
 ): [rows: DocumentSummary[] | undefined, loadMore: () => void] => {
 	const { db } = useRuntime();
 	const { data, fetchNextPage } = useInfiniteQuery({
-		queryKey: ['documents', listing, useToday()],
-		queryFn: ({ pageParam }) => db.read((tx) => readDocumentPage(tx, listing, pageParam)),
-		initialPageParam: null as DocumentSummary | null,
-		getNextPageParam: (page) => page[PAGE_SIZE - 1],
+		...createDocumentListQuery(db, listing, useToday()),
 		select: allRows,
-		meta: readsFrom([documents]),
 		subscribed: useIsFocused(),
 		placeholderData: keepPreviousData,
 		throwOnError: true,
