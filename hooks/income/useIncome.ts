@@ -16,11 +16,12 @@ export interface IncomeReport {
 export const useIncome = (period: Period): IncomeReport | undefined => {
 	const today = useToday();
 	const charted = { from: period.chartMonths[0] ?? period.from, to: period.to };
-	return useLive((db) =>
+	const income = useLive((db) =>
 		liveQuery(db, ['income', period.title, today], [documents, payments], async (tx) => ({
 			period,
 			months: await readIncome(tx, charted),
-			owed: await readOwedByAge(tx),
 		})),
 	);
+	const owed = useLive((db) => liveQuery(db, ['owedByAge', today], [documents], readOwedByAge));
+	return income && owed && { ...income, owed };
 };
