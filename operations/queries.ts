@@ -22,7 +22,7 @@ import type { CalendarDate } from '@/types/basics';
 import type { Customer } from '@/types/customer';
 import type { DocumentListing, DocumentSummary, FullDocument } from '@/types/document';
 import type { PriceItem } from '@/types/priceItem';
-import type { BusinessProfile } from '@/types/profile';
+import type { BusinessProfile, ProfileSettings } from '@/types/profile';
 import { withWirePrice } from '@/utils/priceBook';
 import { directoryOf, type Directory } from '@/utils/search';
 
@@ -56,8 +56,11 @@ export const refreshOnChange = (db: Database, queries: QueryClient): void => {
 	});
 };
 
-export const profileQuery = (db: Database): LiveQuery<BusinessProfile> =>
-	liveQuery(db, ['profile'], [profile, counters], readProfile);
+export const profileQuery = (db: Database): LiveQuery<ProfileSettings> =>
+	liveQuery(db, ['profile'], [profile], readProfile);
+
+export const createNumberingQuery = (db: Database): LiveQuery<BusinessProfile> =>
+	liveQuery(db, ['numbering'], [profile, counters], readProfile);
 
 export const logoQuery = (db: Database): LiveQuery<string | null> => liveQuery(db, ['logo'], [profile], readLogo);
 

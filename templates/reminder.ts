@@ -1,7 +1,7 @@
 import { REMINDER_NAME_PLACEHOLDER, type ReminderRequest } from '@/types/api';
 import type { CalendarDate } from '@/types/basics';
 import type { FullDocument } from '@/types/document';
-import type { BusinessProfile } from '@/types/profile';
+import type { ProfileSettings } from '@/types/profile';
 import { daysBetween, longDate } from '@/utils/dates';
 import { moneyText } from '@/utils/money';
 
@@ -49,7 +49,7 @@ const withoutName = (pieces: string[]): string =>
 const OWN_CLOSING = /\n\s*(thanks|thank you|sincerely|best|((best|kind|warm) )?regards)[,.!]?$/i;
 
 /** Adds, on the phone, all that the backend must not see: the name, how to pay and who is writing. */
-export const finishReminder = (body: string, invoice: FullDocument, profile: BusinessProfile): string => {
+export const finishReminder = (body: string, invoice: FullDocument, profile: ProfileSettings): string => {
 	const name = invoice.customerSnapshot?.name.trim();
 	const pieces = body.trim().replace(OWN_CLOSING, '').split(REMINDER_NAME_PLACEHOLDER);
 	const sender = [profile.name, profile.phone || profile.email].filter(Boolean);

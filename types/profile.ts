@@ -22,5 +22,8 @@ export const businessProfileSchema = z.object({
 });
 export type BusinessProfile = z.infer<typeof businessProfileSchema>;
 
+/** The profile without the next numbers, which change with every new document. */
+export type ProfileSettings = Omit<BusinessProfile, 'nextEst' | 'nextInv'>;
+
 /** A PNG or JPEG as a `data:` address, which is the one form that iOS prints. */
 export const logoSchema = z.string().regex(/^data:image\/(png|jpeg);base64,[\w+/=]+$/);

@@ -15,7 +15,7 @@ const buildOpenAction = ({ id, number }: DocumentLink): ButtonProps => ({
 export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
 	const { money } = useFormat();
 	const { invoice, estimate, signature, status, balanceCents, currency } = document;
-	const awaitsPayment = status === 'unpaid' && document.lines.length > 0;
+	const awaitsPayment = status === 'unpaid' && document.lines.length > 0 && !document.needsReview;
 	const isOverpaid = document.payments.length > 0 && balanceCents < 0;
 
 	return (

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Field, FormSheet, NumberField, Text, Wrap } from '@/components/ui';
 import { useLastNumber, type LastNumber } from '@/hooks/profile/useLastNumber';
-import { useProfile } from '@/hooks/profile/useProfile';
+import type { Numbering } from '@/hooks/profile/useNumbering';
 import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { TYPE_LABELS } from '@/utils/documents/labels';
@@ -41,11 +41,12 @@ const createNumberingSchema = (separator: DecimalSeparator, getLastNumber: LastN
 };
 
 interface NumberingSheetProps {
+	numbering: Numbering;
 	onClose(): void;
 }
 
-export const NumberingSheet = ({ onClose }: NumberingSheetProps): ReactNode => {
-	const { numberPrefixEst, numberPrefixInv, nextEst, nextInv } = useProfile();
+export const NumberingSheet = ({ numbering, onClose }: NumberingSheetProps): ReactNode => {
+	const { numberPrefixEst, numberPrefixInv, nextEst, nextInv } = numbering;
 	const saveProfile = useSaveProfile();
 	const form = useForm({
 		resolver: zodResolver(createNumberingSchema(useFormat().separator, useLastNumber())),

@@ -2,14 +2,19 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { NumberingSheet } from '@/components/Profile/NumberingSheet';
 import { Card, MenuRow, Section } from '@/components/ui';
+import { useNumbering, type Numbering } from '@/hooks/profile/useNumbering';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { documentNumber } from '@/utils/documents/numbering';
 import { counted, dotted } from '@/utils/wording';
 import { LogoRow } from './LogoRow';
 
+const describeNextNumbers = ({ numberPrefixEst, nextEst, numberPrefixInv, nextInv }: Numbering): string =>
+	`Next: ${documentNumber(numberPrefixEst, nextEst)} and ${documentNumber(numberPrefixInv, nextInv)}`;
+
 export const BusinessSection = (): ReactNode => {
 	const profile = useProfile();
+	const numbering = useNumbering();
 	const format = useFormat();
 	const [isEditingNumbering, setIsEditingNumbering] = useState(false);
 	const hasPaymentDetails = profile.paymentInstructions !== '' || profile.paymentLink !== '';
@@ -46,12 +51,14 @@ export const BusinessSection = (): ReactNode => {
 					leadsOn
 					icon='list-outline'
 					label='Numbering'
-					detail={`Next: ${documentNumber(profile.numberPrefixEst, profile.nextEst)} and ${documentNumber(profile.numberPrefixInv, profile.nextInv)}`}
+					detail={numbering ? describeNextNumbers(numbering) : 'Next: …'}
 					onPress={() => setIsEditingNumbering(true)}
 				/>
 				<LogoRow />
 			</Card>
-			{isEditingNumbering && <NumberingSheet onClose={() => setIsEditingNumbering(false)} />}
+			{isEditingNumbering && numbering && (
+				<NumberingSheet numbering={numbering} onClose={() => setIsEditingNumbering(false)} />
+			)}
 		</Section>
 	);
 };

@@ -1,7 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { profileQuery } from '@/operations/queries';
-import type { BusinessProfile } from '@/types/profile';
+import type { ProfileSettings } from '@/types/profile';
 
 /** It is read as the app starts and stays in the cache, so no screen waits for it. */
-export const useProfile = (): BusinessProfile => useSuspenseQuery(profileQuery(useRuntime().db)).data;
+export const useProfile = (): ProfileSettings => useSuspenseQuery(profileQuery(useRuntime().db)).data;

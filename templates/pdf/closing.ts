@@ -1,6 +1,6 @@
 import { renderSVG } from 'uqr';
 import { SIGNATURE_BOX, type FullDocument, type Signature } from '@/types/document';
-import type { BusinessProfile } from '@/types/profile';
+import type { ProfileSettings } from '@/types/profile';
 import { longDate } from '@/utils/dates';
 import { depositAskedCents } from '@/utils/documents/standing';
 import { fitsInOnePiece, markup, paragraph, type Markup } from './markup';
@@ -20,7 +20,7 @@ const qrCode = (link: string): Markup => {
 	return markup`<div class="code ${look}" role="img" aria-label="QR code of the payment link">${picture}</div>`;
 };
 
-export const howToPay = (document: FullDocument, profile: BusinessProfile): Markup | null => {
+export const howToPay = (document: FullDocument, profile: ProfileSettings): Markup | null => {
 	const instructions = paragraph(profile.paymentInstructions);
 	const link = profile.paymentLink.trim();
 	if (!asksForMoney(document) || !(instructions || link)) return null;
@@ -33,7 +33,7 @@ export const howToPay = (document: FullDocument, profile: BusinessProfile): Mark
 };
 
 /** A QR code is tall. In the free space beside the totals it does not push a short invoice onto a second page. */
-export const fitsBesideTotals = ({ paymentLink, paymentInstructions }: BusinessProfile): boolean =>
+export const fitsBesideTotals = ({ paymentLink, paymentInstructions }: ProfileSettings): boolean =>
 	paymentLink !== '' && paymentLink.length <= QR_LINK_CHARS.small && paymentInstructions.length <= 160;
 
 export const textSection = (title: string, text: string): Markup | null => {

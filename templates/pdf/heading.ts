@@ -1,5 +1,5 @@
 import type { FullDocument, JobDocument } from '@/types/document';
-import type { BusinessProfile } from '@/types/profile';
+import type { ProfileSettings } from '@/types/profile';
 import { longDate } from '@/utils/dates';
 import { TYPE_LABELS } from '@/utils/documents/labels';
 import { moneyText } from '@/utils/money';
@@ -12,7 +12,7 @@ export const titleOf = ({ type, status }: Pick<JobDocument, 'type' | 'status'>):
 const licenseText = (license: string): string =>
 	/\blic(en[cs]ed?)?\b/i.test(license) ? license : license.trim() && `License ${license}`;
 
-const businessLines = ({ name, license, address, phone, email }: BusinessProfile): Markup[] =>
+const businessLines = ({ name, license, address, phone, email }: ProfileSettings): Markup[] =>
 	[
 		paragraph(name, 'business'),
 		paragraph(licenseText(license), 'soft'),
@@ -35,7 +35,7 @@ const referenceLines = (document: FullDocument): (Markup | null)[] => {
 };
 
 /** With no business details the title takes their place, so that the corner is not left bare. */
-export const letterhead = (document: FullDocument, profile: BusinessProfile, logo: string | null): Markup => {
+export const letterhead = (document: FullDocument, profile: ProfileSettings, logo: string | null): Markup => {
 	const details = businessLines(profile);
 	const picture = logo && markup`<div><img class="logo" alt="Logo" src="${logo}"></div>`;
 	const sender = (picture || details.length > 0) && markup`${picture}<div>${details}</div>`;

@@ -1,6 +1,6 @@
 import type { FullDocument } from '@/types/document';
 import { PAPERS, type Paper } from '@/types/paper';
-import type { BusinessProfile } from '@/types/profile';
+import type { ProfileSettings } from '@/types/profile';
 import { fitsBesideTotals, howToPay, signatureSection, textSection } from './closing';
 import { letterhead, parties, titleOf } from './heading';
 import { lineTable } from './lines';
@@ -12,7 +12,7 @@ export { pdfFileName } from './fileName';
 
 interface PageContent {
 	document: FullDocument;
-	profile: BusinessProfile;
+	profile: ProfileSettings;
 	/** A `data:` address. */
 	logo: string | null;
 	branded: boolean;

@@ -105,3 +105,16 @@ test.describe('in Germany', () => {
 		await expect(app.getTotal()).toHaveText('Total 1.250,00 €');
 	});
 });
+
+test('the next number follows a new document', async ({ app }) => {
+	await app.launch();
+	await app.openTab('Settings');
+	await expect(app.getButton(/^Numbering/)).toContainText('EST-0001');
+	await app.openTab('Home');
+
+	await app.createDocument('Estimate');
+	await app.tap('Back');
+	await app.openTab('Settings');
+
+	await expect(app.getButton(/^Numbering/)).toContainText('EST-0002');
+});
