@@ -2,7 +2,7 @@ import type { CalendarDate } from '@/types/basics';
 import type { DocumentStatus, FullDocument, JobDocument } from '@/types/document';
 import type { RefusalReason } from '@/types/refusal';
 
-export const isOverdue = (invoice: Pick<JobDocument, 'status' | 'dueDate'>, today: CalendarDate): boolean =>
+const isOverdue = (invoice: Pick<JobDocument, 'status' | 'dueDate'>, today: CalendarDate): boolean =>
 	invoice.status === 'unpaid' && invoice.dueDate !== null && invoice.dueDate < today;
 
 export type DisplayStatus = DocumentStatus | 'overdue';
