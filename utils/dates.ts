@@ -22,7 +22,7 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
 type MonthWidth = 'wide' | 'abbreviated';
 
 // These run for every list row, so they read the date's fields directly instead of parsing it and a format pattern.
-const formatMonth = (date: CalendarDate, width: MonthWidth): string =>
+export const formatMonth = (date: CalendarDate, width: MonthWidth): string =>
 	enUS.localize.month((Number(date.slice(5, 7)) - 1) as Month, { width });
 
 const getYear = (date: CalendarDate): string => date.slice(0, 4);

@@ -4,7 +4,7 @@ import { finishJob, prefetchDraft } from '@/operations/capture';
 import { documentQuery } from '@/operations/queries';
 import { capturedJob, changeJob, NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
-import { createTestRuntime, waitUntil } from '@/test/helpers/services';
+import { createTestRuntime } from '@/test/helpers/services';
 import { commitChange, getDocument } from '@/test/helpers/storage';
 import { recordedRequests } from '@/test/msw/handlers';
 import { NO_CONTACT } from '@/types/customer';
@@ -12,12 +12,8 @@ import { NO_CONTACT } from '@/types/customer';
 let runtime;
 let stopAnswering;
 
-/** Drafts the captured job with AI, waits until the job is cleared and returns the document's ID. */
-const draftJob = async () => {
-	const outcome = await finishJob(runtime, NEW_JOB, 'ai');
-	await waitUntil(() => expect(capturedJob(NEW_JOB).text).toBe(''));
-	return outcome.value;
-};
+/** Drafts the captured job with AI and returns the document's ID. */
+const draftJob = async () => (await finishJob(runtime, NEW_JOB, 'ai')).value;
 
 beforeEach(async () => {
 	runtime = await createTestRuntime();
@@ -33,6 +29,15 @@ test.each(['estimate', 'invoice'])('the cached copy of a drafted %s equals the s
 	const id = await draftJob();
 
 	expect(runtime.queries.getQueryData(documentQuery(runtime.db, id).queryKey)).toEqual(await getDocument(runtime, id));
+});
+
+// Android pauses timers in the background, so the job must not be cleared from one.
+test('the job is already cleared when finishJob returns', async () => {
+	changeJob(NEW_JOB, { text: 'faucet part 140' });
+
+	await draftJob();
+
+	expect(capturedJob(NEW_JOB).text).toBe('');
 });
 
 test('a customer who is entered while the request is in flight is on the document', async () => {

@@ -1,4 +1,3 @@
-import { format as formatCalendarDate } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
@@ -6,7 +5,7 @@ import { EmptyState, Icon, Text, Wrap } from '@/components/ui';
 import type { IncomeReport } from '@/hooks/income/useIncome';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { monthTitle, startOf } from '@/utils/dates';
+import { formatMonth, monthTitle } from '@/utils/dates';
 import { incomeIn } from '@/utils/income';
 import { toUnits } from '@/utils/money';
 
@@ -37,7 +36,7 @@ export const IncomeChart = ({ report, currency }: IncomeChartProps): ReactNode =
 	}
 
 	const data = months.map(({ date, billedCents, collectedCents }) => ({
-		month: formatCalendarDate(startOf(date), 'MMM'),
+		month: formatMonth(date, 'abbreviated'),
 		billed: toUnits(billedCents),
 		collected: toUnits(collectedCents),
 	}));

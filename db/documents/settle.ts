@@ -34,7 +34,7 @@ const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> 
 
 /**
  * Works out and stores the totals, status and search text of these documents and of their estimates' invoices.
- * Every write ends with it. After deleting an invoice, pass its estimate's ID.
+ * Every change to an existing document ends with it. After deleting an invoice, pass its estimate's ID.
  */
 export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {
 	for (const chunk of chunksOf(await withRelatives(tx, ids), DOCUMENTS_AT_ONCE)) {
