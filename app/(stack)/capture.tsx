@@ -1,8 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Capture } from '@/components/Capture/Capture';
 
 export default function CaptureRoute(): ReactNode {
-	const { into, speak } = useLocalSearchParams<{ into?: string; speak?: string }>();
-	return <Capture documentId={into} speakAtOnce={speak === '1'} />;
+	const { into } = useLocalSearchParams<{ into?: string }>();
+	if (!into) return <Redirect href='/document/new' />;
+	return <Capture documentId={into} onSaved={() => router.dismissTo(`/document/${into}`)} />;
 }

@@ -26,14 +26,15 @@ const MIN_HEIGHT_FOR_RECORDER_BELOW_TEXT = 800;
 interface CaptureProps {
 	/** Adds lines to this document, and makes no new one. */
 	documentId?: string;
-	speakAtOnce: boolean;
+	speakAtOnce?: boolean;
+	onSaved(documentId: string): void;
 }
 
-export const Capture = ({ documentId, speakAtOnce }: CaptureProps): ReactNode => {
+export const Capture = ({ documentId, speakAtOnce = false, onSaved }: CaptureProps): ReactNode => {
 	const key = documentId ?? NEW_JOB;
 	const { job, changeJob, resetJob } = useCapturedJob(key);
 	const dictation = useDictation(key);
-	const drafting = useDrafting(key);
+	const drafting = useDrafting(key, onSaved);
 	const { ask } = usePrompts();
 	const [showingOutgoing, setShowingOutgoing] = useState(false);
 	const { height, fontScale } = useWindowDimensions();

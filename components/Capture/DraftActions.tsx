@@ -5,6 +5,9 @@ import { usePlan } from '@/hooks/plan/usePlan';
 import { useKeyboardShown } from '@/hooks/ui/useKeyboardShown';
 import { UPLOAD_PROBLEMS } from './problems';
 
+/** Unmounted while drafting, so that counting the draft does not redraw the screen that is about to close. */
+const DraftsLeft = (): string => usePlan().draftsText;
+
 interface DraftActionsProps {
 	drafting: Drafting;
 	/** Offers an empty editor. */
@@ -17,9 +20,9 @@ export const DraftActions = ({
 	manual,
 	onDraft,
 }: DraftActionsProps): ReactNode => {
-	const { draftsText } = usePlan();
 	const typing = useKeyboardShown();
 	const problem = failure && UPLOAD_PROBLEMS[failure];
+	const progressText = slow ? 'This is taking longer than usual.' : 'Matching the job to your prices.';
 	const way = (name: DraftWay): Pick<ButtonProps, 'onPress' | 'className'> => ({
 		onPress: () => onDraft(name),
 		className: 'grow px-3',
@@ -29,7 +32,7 @@ export const DraftActions = ({
 		<>
 			{!!problem && <Notice tone='danger' title={problem} message='Your text is kept, and no draft was used.' />}
 			<Text role='status' look='caption' className='text-center'>
-				{slow ? 'This is taking longer than usual.' : draftsText}
+				{working === 'ai' ? progressText : <DraftsLeft />}
 			</Text>
 			<Button
 				icon='sparkles'

@@ -11,15 +11,18 @@ export interface DocumentProps {
 
 interface WithDocumentProps {
 	id: string;
+	/** Rendered instead of the stored document. */
+	placeholder?: FullDocument;
 	/** What the screen is for. It shows only while the rules allow that. */
 	action?: DocumentAction;
 	screen: ComponentType<DocumentProps>;
 }
 
-export const WithDocument = ({ id, action, screen: Loaded }: WithDocumentProps): ReactNode => {
-	const document = useDocument(id);
+export const WithDocument = ({ id, placeholder, action, screen: Loaded }: WithDocumentProps): ReactNode => {
+	const storedDocument = useDocument(id);
+	const document = placeholder ?? storedDocument;
 	const refusal = document === null ? 'missing' : document && action && refusalOf(document, action);
-	if (document && !refusal) return <Loaded key={document.id} document={document} />;
+	if (document && !refusal) return <Loaded document={document} />;
 
 	return (
 		<Screen title={document?.number ?? 'Document'}>

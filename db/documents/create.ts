@@ -3,7 +3,7 @@ import { saveRegionCurrency, readProfile } from '@/db/profile';
 import type { Tier } from '@/types/api';
 import type { CustomerChoice } from '@/types/customer';
 import type { DocumentFacts, DocumentType, FullDocument } from '@/types/document';
-import { blankDocument, carriedOver, type NewDocument } from '@/utils/documents/defaults';
+import { attachLines, blankDocument, carriedOver, type NewDocument } from '@/utils/documents/defaults';
 import { inPrintOrder, type NewLine } from '@/utils/documents/lines';
 import { PLAN_LIMITS } from '@/utils/plan/limits';
 import { insertRows } from '../bulk';
@@ -47,7 +47,7 @@ const insertDocument = async (
 	const row = { ...facts, ...computeDerivedColumns(facts, lineRows, []) };
 	await insertRows(tx, documents, [row]);
 	await insertRows(tx, lines, lineRows);
-	return { ...row, lines: lineRows, payments: [], reminders: [], signature: null, invoice: null, estimate: null };
+	return attachLines(row, lineRows);
 };
 
 interface NewJob extends DraftedJob {

@@ -10,5 +10,5 @@ export const useUpkeep = (): void => {
 
 	useEffect(() => startUpkeep(runtime), [runtime]);
 	useEffect(() => services.notifier.onTap((invoiceId) => router.push(`/document/${invoiceId}`)), [services]);
-	useEffect(() => services.onQuickAction(() => router.navigate('/capture')), [services]);
+	useEffect(() => services.onQuickAction(() => router.navigate('/document/new')), [services]);
 };

@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { finishJob, prefetchDraft, type CaptureFailure, type DraftWay } from '@/operations/capture';
-import { NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
 import { useCapturedJob } from './useCapturedJob';
 
@@ -18,11 +16,11 @@ export interface Drafting {
 	/** The AI draft has kept the user waiting. */
 	slow: boolean;
 	failure: CaptureFailure | null;
-	/** Gives up the way that is under way, if any. It ends in the editor. */
+	/** Aborts the attempt in progress, if any. */
 	start(way: DraftWay): Promise<void>;
 }
 
-export const useDrafting = (key: string): Drafting => {
+export const useDrafting = (key: string, onSaved: (documentId: string) => void): Drafting => {
 	const runtime = useRuntime();
 	const attempt = useRef<AbortController>(null);
 	const [state, setState] = useState<Omit<Drafting, 'start'>>({ working: null, slow: false, failure: null });
@@ -54,8 +52,7 @@ export const useDrafting = (key: string): Drafting => {
 		const outcome = await finishJob(runtime, key, way, signal);
 		if (signal.aborted) return;
 		if (!outcome.ok) setState({ working: null, slow: false, failure: outcome.reason });
-		else if (key === NEW_JOB) router.replace(`/document/${outcome.value}?fresh=1`);
-		else router.dismissTo(`/document/${key}`);
+		else onSaved(outcome.value);
 	};
 
 	return { ...state, start };

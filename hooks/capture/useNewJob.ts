@@ -34,7 +34,7 @@ export const useNewJob = (type: DocumentType): NewJob => {
 				await clearJob(runtime, NEW_JOB);
 				changeJob(NEW_JOB, { type, customer });
 			}
-			router.navigate(speak ? '/capture?speak=1' : '/capture');
+			router.navigate(speak ? '/document/new?speak=1' : '/document/new');
 		},
 		manually: async () => {
 			const blank = { type, customer: null, jobText: '', lines: [], aiDrafted: false };

@@ -1,7 +1,8 @@
 import type { CalendarDate } from '@/types/basics';
-import type { DocumentFacts, DocumentType } from '@/types/document';
-import type { BusinessProfile } from '@/types/profile';
+import type { DocumentFacts, DocumentType, FullDocument, JobDocument, LineItem } from '@/types/document';
+import type { BusinessProfile, ProfileSettings } from '@/types/profile';
 import { plusDays } from '@/utils/dates';
+import { standingOf } from './standing';
 
 export const blankProfile = (currency: string): BusinessProfile => ({
 	name: '',
@@ -26,7 +27,7 @@ export const blankProfile = (currency: string): BusinessProfile => ({
 export type NewDocument = Omit<DocumentFacts, 'id' | 'number' | 'createdAt' | 'updatedAt'>;
 
 /** A document issued today. It keeps these defaults when the profile's change. */
-export const blankDocument = (type: DocumentType, profile: BusinessProfile, today: CalendarDate): NewDocument => ({
+export const blankDocument = (type: DocumentType, profile: ProfileSettings, today: CalendarDate): NewDocument => ({
 	type,
 	customerId: null,
 	customerSnapshot: null,
@@ -50,6 +51,27 @@ export const blankDocument = (type: DocumentType, profile: BusinessProfile, toda
 	aiDrafted: false,
 	needsReview: false,
 });
+
+/** A new document has lines, but no other related records. */
+export const attachLines = (document: JobDocument, lines: LineItem[]): FullDocument => ({
+	...document,
+	lines,
+	payments: [],
+	reminders: [],
+	signature: null,
+	invoice: null,
+	estimate: null,
+});
+
+/** Returns an empty document that is only rendered, and never stored. */
+export const createPlaceholderDocument = (
+	type: DocumentType,
+	profile: ProfileSettings,
+	today: CalendarDate,
+): FullDocument => {
+	const facts = { ...blankDocument(type, profile, today), id: '', number: '', createdAt: 0, updatedAt: 0 };
+	return attachLines({ ...facts, ...standingOf(facts, [], []) }, []);
+};
 
 /** What an invoice takes from its estimate, and a duplicate from its original: all but dates, status and deposit. */
 export const carriedOver = (from: DocumentFacts): Partial<NewDocument> => ({
