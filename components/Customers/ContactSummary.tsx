@@ -1,26 +1,31 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile, Text, YIELDS } from '@/components/ui';
-import type { Contact } from '@/types/customer';
+import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
+import type { Contact, CustomerChoice } from '@/types/customer';
 import { dotted } from '@/utils/wording';
 
 export const contactLine = ({ address, phone, email }: Contact): string => dotted(address, phone || email);
 
-interface ContactSummaryProps {
-	contact: Contact;
-}
+export const ContactContext = createContext<CustomerChoice | null>(null);
 
-/** Goes in a row. */
-export const ContactSummary = ({ contact }: ContactSummaryProps): ReactNode => (
+const ContactName = (): string => useRequiredContext(ContactContext).name;
+
+const ContactDetails = (): ReactNode => {
+	const { address, phone, email } = useRequiredContext(ContactContext);
+	const details = [address, phone || email].filter(Boolean);
+	return details.length > 0 && <Text look='caption'>{details.join('\n')}</Text>;
+};
+
+/** Shows the contact in `ContactContext`. The parent lays its children out in a row. */
+export const ContactSummary = (): ReactNode => (
 	<>
 		<IconTile name='person' />
 		<View className={YIELDS}>
-			<Text look='strong'>{contact.name}</Text>
-			{[contact.address, contact.phone || contact.email].filter(Boolean).map((detail, index) => (
-				<Text key={index} look='caption'>
-					{detail}
-				</Text>
-			))}
+			<Text look='strong'>
+				<ContactName />
+			</Text>
+			<ContactDetails />
 		</View>
 	</>
 );

@@ -4,7 +4,7 @@ import { useCustomers } from '@/hooks/customers/useCustomers';
 import { NO_CONTACT, type CustomerChoice } from '@/types/customer';
 import { LIMITS } from '@/types/limits';
 import { ContactSheet } from './ContactSheet';
-import { contactLine, ContactSummary } from './ContactSummary';
+import { ContactContext, contactLine, ContactSummary } from './ContactSummary';
 import { CustomerChooser } from './CustomerChooser';
 import { CustomerMatches } from './CustomerMatches';
 
@@ -43,7 +43,9 @@ export const CustomerSection = ({ value, onChange, correctableId }: CustomerSect
 			{settled ? (
 				<Card className='py-2'>
 					<Split>
-						<ContactSummary contact={choice} />
+						<ContactContext value={choice}>
+							<ContactSummary />
+						</ContactContext>
 						<Wrap className='-mr-2 max-w-full gap-0'>
 							{(choice.id === null || choice.id === correctableId) && (
 								<Button variant='link' label='Edit' onPress={() => setSheet('details')} />

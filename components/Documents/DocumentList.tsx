@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { List, LIST_ROW, SectionHeading } from '@/components/ui';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import type { DocumentListing, DocumentSummary } from '@/types/document';
@@ -27,14 +26,12 @@ interface DocumentListProps {
 export const DocumentList = ({ listing, header, empty }: DocumentListProps): ReactNode => {
 	const [documents, loadMore] = useDocumentList(listing);
 	const search = 'search' in listing ? listing.search.trim() : '';
-	const list = useRef<FlashListRef<Row>>(null);
-	useEffect(() => list.current?.scrollToTop({ animated: false }), [search]);
 
 	// Matches are spread over many months, so a heading for each would fill the space above the keyboard.
 	const showsMonths = search === '';
 	return (
 		<List
-			ref={list}
+			search={search}
 			header={header}
 			empty={empty}
 			items={documents && showsMonths ? insertMonthHeadings(documents) : documents}

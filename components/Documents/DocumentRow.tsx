@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { createContext, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Badge, cn, LIST_ROW, Split, TapCard, Text, YIELDS } from '@/components/ui';
+import { createContext, type ReactNode } from 'react';
+import { Badge, RowCard, Split, Text, YIELDS } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
@@ -11,8 +11,6 @@ import { getDisplayStatus } from '@/utils/documents/status';
 import { dotted } from '@/utils/wording';
 import { StatusBadge } from './StatusBadge';
 
-// FlashList reuses a row for another document on every scroll, filter and search key. Only these leaf components read
-// the document, so the card and its text views are not re-rendered.
 const RowContext = createContext<DocumentSummary | null>(null);
 
 const CustomerName = (): string => useRequiredContext(RowContext).customerSnapshot?.name ?? NO_CUSTOMER;
@@ -50,30 +48,28 @@ interface DocumentRowProps {
 	document: DocumentSummary;
 }
 
-export const DocumentRow = ({ document }: DocumentRowProps): ReactNode => {
-	const documentId = useRef(document.id);
-	useLayoutEffect(() => {
-		documentId.current = document.id;
-	}, [document.id]);
-
-	return (
-		<RowContext value={document}>
-			<TapCard className={cn(LIST_ROW, 'gap-1')} onPress={() => router.navigate(`/document/${documentId.current}`)}>
-				<Split>
-					<Text look='strong' numberOfLines={2} className={YIELDS}>
-						<CustomerName />
-					</Text>
-					<Text look='strong'>
-						<TotalAmount />
-					</Text>
-				</Split>
-				<Split className='gap-x-1.5'>
-					<Text look='caption' className={YIELDS}>
-						<NumberAndDate />
-					</Text>
-					<RowBadges />
-				</Split>
-			</TapCard>
-		</RowContext>
-	);
-};
+export const DocumentRow = ({ document }: DocumentRowProps): ReactNode => (
+	<RowCard
+		item={document}
+		context={RowContext}
+		className='gap-1'
+		onPress={({ id }) => router.navigate(`/document/${id}`)}>
+		<>
+			{' '}
+			<Split>
+				<Text look='strong' numberOfLines={2} className={YIELDS}>
+					<CustomerName />
+				</Text>
+				<Text look='strong'>
+					<TotalAmount />
+				</Text>
+			</Split>
+			<Split className='gap-x-1.5'>
+				<Text look='caption' className={YIELDS}>
+					<NumberAndDate />
+				</Text>
+				<RowBadges />
+			</Split>
+		</>
+	</RowCard>
+);

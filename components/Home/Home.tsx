@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { DocumentList } from '@/components/Documents/DocumentList';
-import { cn, COLUMN, IconButton, SearchBox, TabScreen } from '@/components/ui';
+import { IconButton, LIST_SEARCH_BOX, SearchBox, TabScreen } from '@/components/ui';
 import { useNewJob } from '@/hooks/capture/useNewJob';
 import { useFilterPrefetch } from '@/hooks/documents/useFilterPrefetch';
 import { setHomeState, useHomeState } from '@/hooks/documents/useHomeState';
@@ -10,14 +9,13 @@ import { HomeHeader } from './HomeHeader';
 import { NoDocuments } from './NoDocuments';
 
 const HomeSearch = (): ReactNode => (
-	<View className={cn(COLUMN, 'pb-1.5 pt-1')}>
-		<SearchBox
-			autoFocus
-			label='Customer, number or line'
-			value={useHomeState('search')}
-			onChange={(search) => setHomeState({ search })}
-		/>
-	</View>
+	<SearchBox
+		autoFocus
+		label='Customer, number or line'
+		value={useHomeState('search')}
+		className={LIST_SEARCH_BOX}
+		onChange={(search) => setHomeState({ search })}
+	/>
 );
 
 const HomeList = (): ReactNode => {

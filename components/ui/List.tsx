@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH } from '@/context/tokens';
+import { cn, COLUMN } from './cn';
 import { KEYBOARD_SCROLLING } from './KeyboardFrame';
 import { Waiting } from './Spinner';
 
@@ -11,18 +12,23 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'g
 	/** Each row spaces itself with `LIST_ROW`, which saves a wrapper view per row. */
 	renderRow(item: Item): ReactElement;
 	/** Scrolls with the rows. */
-	header: ReactNode;
+	header?: ReactNode;
 	empty: ReactNode;
-	ref?: Ref<FlashListRef<Item>>;
+	/** The list returns to its top when this changes. */
+	search?: string;
 }
 
 export const LIST_ROW = 'mb-2.5';
+
+/** For a search box above the list, which stays in view while the rows scroll. */
+export const LIST_SEARCH_BOX = cn(COLUMN, 'pb-1.5 pt-1');
 
 const CONTENT_STYLE = {
 	width: '100%',
 	maxWidth: COLUMN_WIDTH,
 	alignSelf: 'center',
 	paddingHorizontal: 16,
+	paddingTop: 4,
 	// Lets the last row scroll clear of the floating button.
 	paddingBottom: 76,
 } as const;
@@ -44,16 +50,24 @@ export const List = <Item extends { id: string }>({
 	renderRow,
 	header,
 	empty,
+	search,
 	...props
 }: ListProps<Item>): ReactNode => {
 	const [isAtTop, setIsAtTop] = useState(true);
 	const [touchedItems, setTouchedItems] = useState<typeof items>();
 	const isIdle = isAtTop && touchedItems !== items;
 
+	const list = useRef<FlashListRef<Item>>(null);
+	const scrollToTop = useEffectEvent(() => {
+		if (!isAtTop) list.current?.scrollToTop({ animated: false });
+	});
+	useEffect(() => scrollToTop(), [search]);
+
 	return (
 		<FlashList
 			{...KEYBOARD_SCROLLING}
 			{...props}
+			ref={list}
 			data={items}
 			drawDistance={isIdle ? DRAW_DISTANCE.idle : DRAW_DISTANCE.scrolling}
 			maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
@@ -62,9 +76,11 @@ export const List = <Item extends { id: string }>({
 			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => renderRow(item)}
 			ListHeaderComponent={
-				<View className='gap-2.5 pb-2.5 pt-1' onTouchStart={(event) => event.stopPropagation()}>
-					{header}
-				</View>
+				header ? (
+					<View className='gap-2.5 pb-2.5' onTouchStart={(event) => event.stopPropagation()}>
+						{header}
+					</View>
+				) : null
 			}
 			ListEmptyComponent={<View>{items ? empty : <Waiting />}</View>}
 			contentContainerStyle={CONTENT_STYLE}

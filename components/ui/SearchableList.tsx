@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Directory } from '@/utils/search';
 import { SearchBox } from './fields/SearchBox';
-import { List } from './List';
+import { List, LIST_SEARCH_BOX } from './List';
 
 interface SearchableListProps<Item> {
 	/** `undefined` while loading. */
@@ -23,11 +23,9 @@ export const SearchableList = <Item extends { id: string }>({
 	const [search, setSearch] = useState('');
 	const isEmpty = directory?.all.length === 0;
 	return (
-		<List
-			items={directory?.find(search)}
-			header={!isEmpty && <SearchBox label={searchLabel} value={search} onChange={setSearch} />}
-			renderRow={renderRow}
-			empty={isEmpty ? empty : noMatches}
-		/>
+		<>
+			{!isEmpty && <SearchBox label={searchLabel} value={search} className={LIST_SEARCH_BOX} onChange={setSearch} />}
+			<List items={directory?.find(search)} search={search} renderRow={renderRow} empty={isEmpty ? empty : noMatches} />
+		</>
 	);
 };

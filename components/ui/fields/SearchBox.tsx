@@ -8,22 +8,24 @@ interface SearchBoxProps {
 	value: string;
 	onChange(text: string): void;
 	autoFocus?: boolean;
+	className?: string;
 }
 
-export const SearchBox = ({ label, value, onChange, autoFocus }: SearchBoxProps): ReactNode => (
-	<Input
-		{...{ label, value, autoFocus }}
-		hideLabel
-		placeholder={label}
-		autoCorrect={false}
-		autoCapitalize='none'
-		enterKeyHint='search'
-		onChangeText={onChange}
-		before={<Icon name='search' tone='soft' />}
-		after={
-			value !== '' && (
-				<IconButton icon='close-circle' label='Clear search' className='-mr-3' onPress={() => onChange('')} />
-			)
-		}
-	/>
-);
+export const SearchBox = ({ label, value, onChange, autoFocus, className }: SearchBoxProps): ReactNode => {
+	const clearButton = (
+		<IconButton icon='close-circle' label='Clear search' className='-mr-3' onPress={() => onChange('')} />
+	);
+	return (
+		<Input
+			{...{ label, value, autoFocus, className }}
+			hideLabel
+			placeholder={label}
+			autoCorrect={false}
+			autoCapitalize='none'
+			enterKeyHint='search'
+			onChangeText={onChange}
+			before={<Icon name='search' tone='soft' />}
+			after={value !== '' && clearButton}
+		/>
+	);
+};
