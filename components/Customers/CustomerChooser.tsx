@@ -17,7 +17,7 @@ export const CustomerChooser = ({ customers, onPick }: CustomerChooserProps): Re
 	const found = customers.find(search);
 	return (
 		<>
-			<SearchBox label='Search customers' value={search} onChange={setSearch} />
+			<SearchBox label='Search customers' onChange={setSearch} />
 			<View className='min-h-44'>
 				<CustomerMatches customers={found.slice(0, SHOWN)} onPick={onPick} />
 				{found.length === 0 && <Text look='caption'>No customer matches. Close this and type the new name.</Text>}

@@ -19,16 +19,15 @@ const isDocument = (row: Row): row is DocumentSummary => 'number' in row;
 
 interface DocumentListProps {
 	listing: DocumentListing;
+	showsMonths?: boolean;
 	header: ReactNode;
 	empty: ReactNode;
 }
 
-export const DocumentList = ({ listing, header, empty }: DocumentListProps): ReactNode => {
+export const DocumentList = ({ listing, showsMonths = true, header, empty }: DocumentListProps): ReactNode => {
 	const [documents, loadMore] = useDocumentList(listing);
 	const search = 'search' in listing ? listing.search.trim() : '';
 
-	// Matches are spread over many months, so a heading for each would fill the space above the keyboard.
-	const showsMonths = search === '';
 	return (
 		<List
 			search={search}

@@ -3,25 +3,22 @@ import { DocumentList } from '@/components/Documents/DocumentList';
 import { IconButton, LIST_SEARCH_BOX, SearchBox, TabScreen } from '@/components/ui';
 import { useNewJob } from '@/hooks/capture/useNewJob';
 import { useFilterPrefetch } from '@/hooks/documents/useFilterPrefetch';
+import { useHomeSearch } from '@/hooks/documents/useHomeSearch';
 import { setHomeState, useHomeState } from '@/hooks/documents/useHomeState';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { HomeHeader } from './HomeHeader';
 import { NoDocuments } from './NoDocuments';
 
 const HomeSearch = (): ReactNode => (
-	<SearchBox
-		autoFocus
-		label='Customer, number or line'
-		value={useHomeState('search')}
-		className={LIST_SEARCH_BOX}
-		onChange={(search) => setHomeState({ search })}
-	/>
+	<SearchBox autoFocus label='Customer, number or line' className={LIST_SEARCH_BOX} onChange={useHomeSearch()} />
 );
 
 const HomeList = (): ReactNode => {
 	const listing = { type: useHomeState('type'), filter: useHomeState('filter'), search: useHomeState('search') };
 	useFilterPrefetch(listing.search);
-	return <DocumentList listing={listing} header={<HomeHeader />} empty={<NoDocuments />} />;
+	// Matches are spread over many months, so a heading for each would fill the space above the keyboard.
+	const showsMonths = !useHomeState('isSearching');
+	return <DocumentList listing={listing} showsMonths={showsMonths} header={<HomeHeader />} empty={<NoDocuments />} />;
 };
 
 export const Home = (): ReactNode => {

@@ -8,7 +8,7 @@ interface SearchableListProps<Item> {
 	directory: Directory<Item> | undefined;
 	searchLabel: string;
 	renderRow(item: Item): ReactElement;
-	/** Shown, without the search box, when `directory` has no items. */
+	/** Shown when `directory` has no items. */
 	empty: ReactNode;
 	noMatches: ReactNode;
 }
@@ -24,7 +24,7 @@ export const SearchableList = <Item extends { id: string }>({
 	const isEmpty = directory?.all.length === 0;
 	return (
 		<>
-			{!isEmpty && <SearchBox label={searchLabel} value={search} className={LIST_SEARCH_BOX} onChange={setSearch} />}
+			{(!isEmpty || search !== '') && <SearchBox label={searchLabel} className={LIST_SEARCH_BOX} onChange={setSearch} />}
 			<List items={directory?.find(search)} search={search} renderRow={renderRow} empty={isEmpty ? empty : noMatches} />
 		</>
 	);
