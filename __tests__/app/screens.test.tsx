@@ -54,7 +54,7 @@ test.each([
 	['dark', '#F3EDE2'],
 ])('the %s theme resolves to native styles', async (appearance, color) => {
 	settingsStore.setState({ appearance });
-	renderApp('/capture');
+	renderApp('/document/new');
 	expect(await findText('New job')).toHaveStyle({ color, fontFamily: 'Inter_700Bold', fontSize: 18, lineHeight: 24 });
 });
 
@@ -64,12 +64,14 @@ test.each([
 	['/customers', 'Add customer'],
 	['/income', 'Not due yet (1)'],
 	['/settings', '3 of 3 free AI drafts left'],
-	['/capture', 'Draft with AI'],
+	['/capture', 'New job'],
+	['/capture?into=:estimate', 'Add lines'],
 	['/import?kind=prices', 'Choose a CSV file'],
 	['/privacy', 'Your records stay with you'],
 	['/profile/business', /head every estimate/],
 	['/profile/defaults', 'Taxable by default'],
 	['/profile/payment', /QR code/],
+	['/document/new', 'Draft with AI'],
 	['/document/:estimate', 'Mark Sent'],
 	['/document/:estimate/sign', 'Accept and sign'],
 	['/document/:invoice/preview', 'Preview of INV-0001'],
@@ -92,6 +94,41 @@ test('editing a price updates the total', async () => {
 	fireEvent.changeText(screen.getByLabelText('Unit price'), '75');
 	await pressButton('Save · $75.00');
 	expect(await findText('Total $175.00')).toBeOnTheScreen();
+});
+
+describe('a new job', () => {
+	const describeJob = async () => {
+		renderApp('/document/new');
+		const field = await screen.findByLabelText('Job description', {}, WAIT);
+		await act(async () => fireEvent.changeText(field, 'replace the valve'));
+	};
+
+	test('becomes the editor of the saved document', async () => {
+		await describeJob();
+		await pressButton('Create manually');
+
+		expect(await findText('EST-0002')).toBeVisible();
+		expect(screen.queryByText('New job')).toBeNull();
+	});
+
+	test('takes the path of the saved document', async () => {
+		await describeJob();
+		await pressButton('Create manually');
+		await findText('EST-0002');
+
+		const [[id]] = await (await services.openSqlite()).query("select id from documents where number = 'EST-0002'", []);
+		expect(screen).toHavePathname(`/document/${id}`);
+	});
+});
+
+test('closing the search before its rows have loaded leaves the list unfiltered', async () => {
+	renderApp('/');
+	await pressButton('Search');
+	fireEvent.changeText(screen.getByLabelText('Customer, number or line'), 'no such job');
+	fireEvent.press(screen.getByRole('button', { name: 'Close search' }));
+	await act(() => jest.advanceTimersByTimeAsync(1000));
+
+	expect(screen.getByText(/EST-0001 · /)).toBeOnTheScreen();
 });
 
 test('the hardware back button closes a sheet and stays on the screen', async () => {

@@ -34,7 +34,7 @@ export const DocumentList = ({ listing, showsMonths = true, header, empty }: Doc
 			header={header}
 			empty={empty}
 			items={documents && showsMonths ? insertMonthHeadings(documents) : documents}
-			getItemType={(row) => (isDocument(row) ? 'document' : 'month')}
+			getRowType={(row) => (isDocument(row) ? 'document' : 'month')}
 			renderRow={(row) =>
 				isDocument(row) ? (
 					<DocumentRow document={row} />

@@ -6,11 +6,13 @@ import { cn, COLUMN } from './cn';
 import { KEYBOARD_SCROLLING } from './KeyboardFrame';
 import { Waiting } from './Spinner';
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'getItemType'> {
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'> {
 	/** `undefined` while loading. */
 	items: readonly Item[] | undefined;
 	/** Each row spaces itself with `LIST_ROW`, which saves a wrapper view per row. */
 	renderRow(item: Item): ReactElement;
+	/** A row is reused only for another of the same type. */
+	getRowType?(item: Item): string;
 	/** Scrolls with the rows. */
 	header?: ReactNode;
 	empty: ReactNode;
@@ -45,44 +47,49 @@ const RECYCLE_POOL_SIZE = 2;
 /** FlashList anchors to the previous first row by default, which would hide a row inserted above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** The header is an item, since FlashList renders a whole screen of rows below a `ListHeaderComponent` of any height. */
+const HEADER = 'header';
+
 export const List = <Item extends { id: string }>({
 	items,
 	renderRow,
+	getRowType,
 	header,
 	empty,
 	search,
-	...props
+	onEndReached,
 }: ListProps<Item>): ReactNode => {
 	const [isAtTop, setIsAtTop] = useState(true);
 	const [touchedItems, setTouchedItems] = useState<typeof items>();
 	const isIdle = isAtTop && touchedItems !== items;
 
-	const list = useRef<FlashListRef<Item>>(null);
+	const list = useRef<FlashListRef<Item | typeof HEADER>>(null);
 	const scrollToTop = useEffectEvent(() => {
 		if (!isAtTop) list.current?.scrollToTop({ animated: false });
 	});
 	useEffect(() => scrollToTop(), [search]);
 
+	const rows = items ?? [];
+	const headerRow = (
+		<View className='gap-2.5 pb-2.5' onTouchStart={(event) => event.stopPropagation()}>
+			{header}
+		</View>
+	);
+
 	return (
 		<FlashList
 			{...KEYBOARD_SCROLLING}
-			{...props}
 			ref={list}
-			data={items}
+			data={header ? [HEADER, ...rows] : rows}
 			drawDistance={isIdle ? DRAW_DISTANCE.idle : DRAW_DISTANCE.scrolling}
 			maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
 			onTouchStart={() => setTouchedItems(items)}
 			onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
-			keyExtractor={({ id }) => id}
-			renderItem={({ item }) => renderRow(item)}
-			ListHeaderComponent={
-				header ? (
-					<View className='gap-2.5 pb-2.5' onTouchStart={(event) => event.stopPropagation()}>
-						{header}
-					</View>
-				) : null
-			}
-			ListEmptyComponent={<View>{items ? empty : <Waiting />}</View>}
+			onEndReached={onEndReached}
+			keyExtractor={(item) => (item === HEADER ? HEADER : item.id)}
+			getItemType={(item) => (item === HEADER ? HEADER : getRowType?.(item))}
+			renderItem={({ item }) => (item === HEADER ? headerRow : renderRow(item))}
+			ListFooterComponent={rows.length === 0 ? <View>{items ? empty : <Waiting />}</View> : null}
 			contentContainerStyle={CONTENT_STYLE}
 			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 		/>

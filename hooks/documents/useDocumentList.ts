@@ -11,12 +11,15 @@ export const useDocumentList = (
 	listing: DocumentListing,
 ): [rows: DocumentSummary[] | undefined, loadMore: () => void] => {
 	const { db } = useRuntime();
-	const { data, fetchNextPage } = useInfiniteQuery({
+	const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
 		...createDocumentListQuery(db, listing, useToday()),
 		select: allRows,
 		subscribed: useIsFocused(),
 		placeholderData: keepPreviousData,
 		throwOnError: true,
 	});
-	return [data, () => void fetchNextPage({ cancelRefetch: false })];
+	const loadMore = (): void => {
+		if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+	};
+	return [data, loadMore];
 };

@@ -159,3 +159,14 @@ test("a customer's New job does not take over another customer's unfinished job"
 	await app.tap('Ann Lee', 'New job', 'Resume it');
 	await expect(app.getField('Customer name')).toHaveValue('Blue Door Cafe');
 });
+
+test('the editor is pre-rendered, and hidden, while a job is described', async ({ app }) => {
+	await app.launch();
+	await app.tap('New');
+
+	await app.fill({ 'Job description': 'replace the valve' });
+
+	const editorTotal = app.page.getByTestId('editor-total');
+	await expect(editorTotal).toBeAttached();
+	await expect(editorTotal).toBeHidden();
+});

@@ -30,3 +30,41 @@ test('a search starts at its first result when the list was scrolled', async ({ 
 
 	await expect(app.getButton(/INV-0060/)).toBeInViewport();
 });
+
+test('rows fill the screen after the header above them shrinks', async ({ app }) => {
+	await app.tap('Search');
+	await app.openTab('Estimates');
+
+	await expect(app.getButton(/EST-0040/)).toBeInViewport();
+	await expect(app.getButton(/EST-0033/)).toBeInViewport();
+});
+
+test('clearing a search empties the box and restores the list', async ({ app }) => {
+	await app.tap('Search');
+	await app.fill({ 'Customer, number or line': 'no such job' });
+	await expect(app.getHeading('No matching invoices')).toBeVisible();
+
+	await app.tap('Clear search');
+
+	await expect(app.getField('Customer, number or line')).toHaveValue('');
+	await expect(app.getButton(/INV-0060/)).toBeVisible();
+});
+
+test('a price row that was recycled by a search opens its own price', async ({ app }) => {
+	await app.openTab('Price book');
+	await app.fill({ 'Search prices': 'wax ring' });
+
+	await app.tap(/^Wax ring/);
+
+	await expect(app.getField('Name')).toHaveValue('Wax ring');
+});
+
+test('a customer row that was recycled by a search opens its own customer', async ({ app }) => {
+	await app.openTab('Customers');
+	await app.fill({ 'Search customers': 'marcus' });
+
+	await app.tap(/^Marcus Webb/);
+
+	await expect(app.getHeading('Customer')).toBeVisible();
+	await expect(app.getText('Marcus Webb').first()).toBeVisible();
+});
