@@ -9,6 +9,10 @@ textarea,
 	outline: none;
 }
 
+input {
+	text-overflow: ellipsis;
+}
+
 /* Tailwind's base styles would otherwise override placeholderTextColor with a low-contrast gray. */
 input::placeholder,
 textarea::placeholder {

@@ -64,6 +64,19 @@ test('a customer who is saved after the prefetch is redacted', async () => {
 	expect(JSON.stringify(recordedRequests())).not.toMatch(/qwix|zolt/i);
 });
 
+test('a customer who is saved during the prefetch is redacted', async () => {
+	changeJob(NEW_JOB, { text: 'qwix zolt faucet part 140' });
+	await Promise.all([
+		prefetchDraft(runtime, NEW_JOB),
+		commitChange(runtime, addCustomers, [{ ...NO_CONTACT, name: 'Qwix Zolt' }]),
+	]);
+
+	await draftJob();
+
+	expect(JSON.stringify(recordedRequests())).toMatch(/faucet part 140/);
+	expect(JSON.stringify(recordedRequests())).not.toMatch(/qwix|zolt/i);
+});
+
 test('a price that is saved after the prefetch is used', async () => {
 	changeJob(NEW_JOB, { text: 'wax ring' });
 	await prefetchDraft(runtime, NEW_JOB);
