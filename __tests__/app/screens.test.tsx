@@ -17,6 +17,12 @@ let consoleSpies;
 const renderApp = (initialUrl) =>
 	renderRouter('./app', { initialUrl, wrapper: ({ children }) => <Shell services={services}>{children}</Shell> });
 
+/** React Native rejects a string outside `Text`, which the test renderer and the browser accept. */
+const getStringsOutsideText = () =>
+	screen.root
+		.findAll(({ type }) => typeof type === 'string' && type !== 'Text')
+		.flatMap((view) => view.children.filter((child) => typeof child === 'string'));
+
 const findText = (text) => screen.findByText(text, {}, WAIT);
 
 const pressButton = async (name) => {
@@ -80,6 +86,7 @@ test.each([
 ])('%s renders', async (path, expectedText) => {
 	renderApp(path.replace(/:(\w+)/, (_, type) => documentIds[type]));
 	expect(await findText(expectedText)).toBeOnTheScreen();
+	expect(getStringsOutsideText()).toEqual([]);
 });
 
 test('the first launch shows onboarding', async () => {
@@ -119,6 +126,14 @@ describe('a new job', () => {
 		const [[id]] = await (await services.openSqlite()).query("select id from documents where number = 'EST-0002'", []);
 		expect(screen).toHavePathname(`/document/${id}`);
 	});
+});
+
+test('a search filters the list', async () => {
+	renderApp('/');
+	await pressButton('Search');
+	fireEvent.changeText(screen.getByLabelText('Customer, number or line'), 'no such job');
+
+	expect(await findText('No matching estimates')).toBeOnTheScreen();
 });
 
 test('closing the search before its rows have loaded leaves the list unfiltered', async () => {

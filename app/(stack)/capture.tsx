@@ -1,9 +1,8 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Capture } from '@/components/Capture/Capture';
+import { AddLines } from '@/components/Capture/AddLines';
 
 export default function CaptureRoute(): ReactNode {
 	const { into } = useLocalSearchParams<{ into?: string }>();
-	if (!into) return <Redirect href='/document/new' />;
-	return <Capture documentId={into} onSaved={() => router.dismissTo(`/document/${into}`)} />;
+	return into ? <AddLines documentId={into} /> : <Redirect href='/document/new' />;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { Activity, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { WithDocument } from '@/components/Documents/WithDocument';
 import { Editor } from '@/components/Editor/Editor';
 import { useToday } from '@/hooks/app/useToday';
@@ -23,6 +24,15 @@ export const NewDocument = ({ speakAtOnce }: NewDocumentProps): ReactNode => {
 	const placeholder = createPlaceholderDocument(job.type, useProfile(), useToday());
 	const [savedId, setSavedId] = useState<string | null>(null);
 
+	// NativeWind never releases the subscriptions of a tree that stays hidden, so it is rendered once, for the first text.
+	const [rendersEditor, setRendersEditor] = useState(false);
+	if (!rendersEditor && (job.text !== '' || savedId)) setRendersEditor(true);
+
+	const showEditor = (documentId: string): void => {
+		AccessibilityInfo.announceForAccessibility('Saved. Editing the new document.');
+		setSavedId(documentId);
+	};
+
 	// This re-renders the navigator, so it follows the editor's first frame.
 	useEffect(() => {
 		if (savedId) navigation.setParams({ id: savedId, fresh: '1' });
@@ -30,9 +40,8 @@ export const NewDocument = ({ speakAtOnce }: NewDocumentProps): ReactNode => {
 
 	return (
 		<>
-			{!savedId && <Capture speakAtOnce={speakAtOnce} onSaved={setSavedId} />}
-			{/* Waits for text, since NativeWind never releases the subscriptions of a tree that stays hidden. */}
-			{(savedId !== null || job.text !== '') && (
+			{!savedId && <Capture speakAtOnce={speakAtOnce} onSaved={showEditor} />}
+			{rendersEditor && (
 				<Activity mode={savedId ? 'visible' : 'hidden'}>
 					<WithDocument id={savedId ?? NEW_JOB} placeholder={savedId ? undefined : placeholder} screen={Editor} />
 				</Activity>

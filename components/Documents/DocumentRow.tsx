@@ -55,7 +55,6 @@ export const DocumentRow = ({ document }: DocumentRowProps): ReactNode => (
 		className='gap-1'
 		onPress={({ id }) => router.navigate(`/document/${id}`)}>
 		<>
-			{' '}
 			<Split>
 				<Text look='strong' numberOfLines={2} className={YIELDS}>
 					<CustomerName />

@@ -9,9 +9,10 @@ import { useProfile } from '@/hooks/profile/useProfile';
 import { HomeHeader } from './HomeHeader';
 import { NoDocuments } from './NoDocuments';
 
-const HomeSearch = (): ReactNode => (
-	<SearchBox autoFocus label='Customer, number or line' className={LIST_SEARCH_BOX} onChange={useHomeSearch()} />
-);
+const HomeSearch = (): ReactNode => {
+	const setSearch = useHomeSearch();
+	return <SearchBox autoFocus label='Customer, number or line' className={LIST_SEARCH_BOX} onChange={setSearch} />;
+};
 
 const HomeList = (): ReactNode => {
 	const listing = { type: useHomeState('type'), filter: useHomeState('filter'), search: useHomeState('search') };

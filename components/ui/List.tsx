@@ -36,7 +36,7 @@ const CONTENT_STYLE = {
 } as const;
 
 /**
- * Points rendered beyond the viewport. A filter or a search key re-renders every mounted row, so new results mount only
+ * Points rendered beyond the viewport. A filter or a keystroke re-renders every mounted row, so new results mount only
  * the next row, which a screen reader needs, until the user touches or scrolls them. A touch on the header does not count.
  */
 const DRAW_DISTANCE = { idle: 8, scrolling: 250 };

@@ -14,7 +14,7 @@ interface RowCardProps<Item> {
 }
 
 /**
- * A row of a `List`, which reuses it for another item on every scroll, filter and search key. While the other props
+ * A row of a `List`, which reuses it for another item on every scroll, filter and keystroke. While the other props
  * stay the same, a new `item` re-renders only the components that read `context`.
  */
 export const RowCard = <Item,>({

@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/context/tokens';
 import { addBackListener } from './backButton';
 import { cn, COLUMN } from './cn';
@@ -28,6 +28,8 @@ interface ScreenProps {
 
 /** A screen above the tabs: a centred header, its content, and its main action at the bottom. */
 export const Screen = ({ title, onBack = goBack, action, footer, fixed, children }: ScreenProps): ReactNode => {
+	// `SafeAreaView` has no insets in its first frame on iOS.
+	const insets = useSafeAreaInsets();
 	// The navigator handles the default. A custom `onBack` returns to an earlier step within this route.
 	const handlesBackButton = useIsFocused() && onBack !== null && onBack !== goBack;
 	const handleBackButton = useEffectEvent(() => onBack?.());
@@ -37,7 +39,7 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 
 	return (
 		<KeyboardFrame className='bg-page'>
-			<SafeAreaView edges={['top']}>
+			<View style={{ paddingTop: insets.top }}>
 				<View className={cn(COLUMN, 'min-h-14 flex-row items-center gap-1 px-2')}>
 					<View className='min-w-20 grow items-start'>
 						{onBack && (
@@ -52,7 +54,7 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 					</Text>
 					<View className='min-w-20 grow items-end'>{action}</View>
 				</View>
-			</SafeAreaView>
+			</View>
 			{fixed ? (
 				<View className='flex-1'>{children}</View>
 			) : (
@@ -65,7 +67,7 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 					</ScrollView>
 				</View>
 			) : (
-				<SafeAreaView edges={['bottom']} />
+				<View style={{ height: insets.bottom }} />
 			)}
 		</KeyboardFrame>
 	);

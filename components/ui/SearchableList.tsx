@@ -24,7 +24,9 @@ export const SearchableList = <Item extends { id: string }>({
 	const isEmpty = directory?.all.length === 0;
 	return (
 		<>
-			{(!isEmpty || search !== '') && <SearchBox label={searchLabel} className={LIST_SEARCH_BOX} onChange={setSearch} />}
+			{(!isEmpty || search !== '') && (
+				<SearchBox label={searchLabel} className={LIST_SEARCH_BOX} onChange={setSearch} />
+			)}
 			<List items={directory?.find(search)} search={search} renderRow={renderRow} empty={isEmpty ? empty : noMatches} />
 		</>
 	);

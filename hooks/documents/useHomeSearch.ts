@@ -4,7 +4,7 @@ import { useToday } from '@/hooks/app/useToday';
 import { createDocumentListQuery } from '@/operations/queries';
 import { homeStore } from '@/store/home';
 
-/** Returns a function that sets Home's search once its rows have loaded, so that a key renders the list only once. */
+/** Returns a function that sets Home's search once its rows have loaded, so that a keystroke renders the list once. */
 export const useHomeSearch = (): ((search: string) => Promise<void>) => {
 	const { db, queries } = useRuntime();
 	const today = useToday();

@@ -170,3 +170,46 @@ test('the editor is pre-rendered, and hidden, while a job is described', async (
 	await expect(editorTotal).toBeAttached();
 	await expect(editorTotal).toBeHidden();
 });
+
+test.describe('with an invoice opened from a notification while a draft is in flight', () => {
+	const draftUnderInvoice = async (app) => {
+		const [[invoiceId]] = await app.page.evaluate(
+			"saysoDev.querySqlite(`select id from documents where type = 'invoice'`)",
+		);
+		await app.page.route('**/draft', async (route) => {
+			await app.page.evaluate(`saysoDev.tapNotice('${invoiceId}')`);
+			await app.getHeading('INV-0001').waitFor();
+			await route.continue();
+		});
+		await app.fill({ 'Job description': 'a wax ring for 12 dollars' });
+		await app.tap('Draft with AI', 'Agree and send');
+		await expect.poll(() => app.page.evaluate("localStorage['sayso.capture']")).not.toContain('wax ring');
+	};
+
+	test.beforeEach(async ({ app }) => {
+		await app.launch();
+		await app.createDocument('Invoice');
+		await app.tap('Back');
+	});
+
+	test("Back leads to a new job's editor", async ({ app }) => {
+		await app.tap('New');
+		await draftUnderInvoice(app);
+		await expect(app.getHeading('INV-0001')).toBeVisible();
+
+		await app.tap('Back');
+
+		await expect(app.getTotal()).toHaveText('Total $12.00');
+	});
+
+	test('Back leads to the editor that lines were added to', async ({ app }) => {
+		await app.createDocument('Estimate');
+		await app.tap('Say more lines');
+		await draftUnderInvoice(app);
+		await expect(app.getHeading('INV-0001')).toBeVisible();
+
+		await app.tap('Back');
+
+		await expect(app.getTotal()).toHaveText('Total $112.00');
+	});
+});

@@ -11,7 +11,7 @@ interface SearchBoxProps {
 	className?: string;
 }
 
-/** Uncontrolled, so that a key re-renders only the results. It starts empty. */
+/** Uncontrolled, so that a keystroke re-renders only the results. It starts empty. */
 export const SearchBox = ({ label, onChange, autoFocus, className }: SearchBoxProps): ReactNode => {
 	const input = useRef<TextInput>(null);
 	const [hasText, setHasText] = useState(false);
