@@ -34,7 +34,7 @@ export const Home = (): ReactNode => {
 				<IconButton
 					icon={isSearching ? 'close' : 'search-outline'}
 					label={isSearching ? 'Close search' : 'Search'}
-					onPress={() => setHomeState({ isSearching: !isSearching, search: '' })}
+					onPress={() => setHomeState({ isSearching: !isSearching })}
 				/>
 			}
 			main={{ label: 'New', icon: 'mic', onPress: () => newJob.capture() }}>

@@ -10,6 +10,7 @@ export const useHomeSearch = (): ((search: string) => Promise<void>) => {
 	const today = useToday();
 	const latestSearch = useRef('');
 
+	// Closing the search box clears the search, and discards one that is still loading.
 	useEffect(
 		() => () => {
 			latestSearch.current = '';

@@ -50,6 +50,16 @@ test('clearing a search empties the box and restores the list', async ({ app }) 
 	await expect(app.getButton(/INV-0060/)).toBeVisible();
 });
 
+test('closing a search restores the list', async ({ app }) => {
+	await app.tap('Search');
+	await app.fill({ 'Customer, number or line': 'no such job' });
+	await expect(app.getHeading('No matching invoices')).toBeVisible();
+
+	await app.tap('Close search');
+
+	await expect(app.getButton(/INV-0060/)).toBeVisible();
+});
+
 test('a price row that was recycled by a search opens its own price', async ({ app }) => {
 	await app.openTab('Price book');
 	await app.fill({ 'Search prices': 'wax ring' });
