@@ -20,7 +20,7 @@ export const EmptyState = ({ icon, title, message, children }: EmptyStateProps):
 	const isCompact = children !== undefined && height / fontScale < MIN_HEIGHT_FOR_ICON;
 
 	return (
-		<View className={cn('w-full max-w-dialog gap-2 self-center', isCompact ? 'py-2' : 'py-8')}>
+		<View className={cn('w-full max-w-dialog gap-2 self-center', !isCompact && 'py-8')}>
 			{!isCompact && (
 				<View className='mb-2 h-17 w-17 items-center justify-center self-center rounded-2xl bg-field'>
 					<Icon name={icon} size={34} />
@@ -29,7 +29,7 @@ export const EmptyState = ({ icon, title, message, children }: EmptyStateProps):
 			<Text role='heading' look='title' className='text-center'>
 				{title}
 			</Text>
-			<Text tone='soft' className={cn('text-center', isCompact ? 'mb-1' : 'mb-3')}>
+			<Text tone='soft' className={cn('text-center', !isCompact && 'mb-3')}>
 				{message}
 			</Text>
 			{children}
