@@ -6,6 +6,7 @@ import type { Outcome, Unsubscribe } from '@/types/basics';
 import type { Confirmation, RefusalReason } from '@/types/refusal';
 import { calendarDateOf } from '@/utils/dates';
 import { currencyOf } from '@/utils/region';
+import { createRowId } from './ids';
 import { atomically, migrate, type OpenFailure } from './migrate';
 import { stampChangesAt, startCapture } from './mirror/capture';
 import { Refusal, type Tx } from './transaction';
@@ -60,7 +61,7 @@ export const openDatabase = async (
 		const turn = lastTurn.then(() => {
 			const now = device.now();
 			const facts = { now: now.getTime(), today: calendarDateOf(now), localCurrency: currencyOf(device.region) };
-			return work({ ...facts, sql, confirmed, newId: () => device.newId() });
+			return work({ ...facts, sql, confirmed, newId: () => createRowId(facts.now, device.newId()) });
 		});
 		lastTurn = turn.catch(() => undefined);
 		return turn.catch(withoutValues);
