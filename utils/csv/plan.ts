@@ -33,20 +33,21 @@ const planImport = <Fields extends { name: string }, Listed extends Fields>(
 		byName.set(key, (byName.get(key) ?? new Set<Saved>()).add(saved));
 	}
 
+	const noNamesakes = new Set<Saved>();
 	const seen = new Set<string>();
 	const rows = items.map((listed) => {
 		const name = keyOf(listed.name);
 		const content = JSON.stringify({ ...listed, name });
 		const repeated = seen.has(content);
 		seen.add(content);
-		const namesakes = byName.get(name) ?? new Set<Saved>();
+		const namesakes = byName.get(name) ?? noNamesakes;
 		const saved = [...namesakes].find((each) => holds(listed, each));
 		return { listed, namesakes, saved, unchanged: repeated || saved !== undefined };
 	});
 	for (const { saved, namesakes } of rows) if (saved) namesakes.delete(saved);
 
 	for (const sign of signs) {
-		for (const row of rows.filter(({ saved, unchanged }) => !saved && !unchanged)) {
+		for (const row of rows.filter(({ saved, unchanged, namesakes }) => !saved && !unchanged && namesakes.size > 0)) {
 			row.saved = [...row.namesakes].find((each) => sign(row.listed, each));
 			if (row.saved) row.namesakes.delete(row.saved);
 		}

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/types/limits';
-import { numberText, readDecimal, toCents, toUnits, type DecimalSeparator } from '@/utils/money';
+import { numberText, readDecimal, toUnits, type DecimalSeparator } from '@/utils/money';
 import { accept, quoted, refuse, type Read } from './reading';
 
 const WITH_UNIT = /^(.*\d[^/]*?)(?:\/|\bper |(?=\b(?:each|ea)$)) ?(\p{L}[\p{L}\d². ]*)$/iu;
@@ -56,7 +56,8 @@ const hintedSeparator = (amount: string, { delimiter, phone }: Hints): DecimalSe
 const NOISE_CENTS = 1e-4;
 
 const centsOf = (value: number, cell: string): Read<number> => {
-	const cents = toCents(value);
+	// Exact without decimal arithmetic, since a value that would need rounding is refused.
+	const cents = Math.round(value * 100);
 	if (value < 0) return refuse(`${quoted(cell)} is below zero. Add a credit on the estimate or invoice instead.`);
 	if (cents > LIMITS.priceCents) {
 		return refuse(`${quoted(cell)} is above the highest price, ${numberText(toUnits(LIMITS.priceCents), 'en-US')}.`);
