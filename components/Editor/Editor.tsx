@@ -4,6 +4,7 @@ import { IconButton, Screen } from '@/components/ui';
 import { setHomeState } from '@/hooks/documents/useHomeState';
 import { ActiveSheet } from './ActiveSheet';
 import { EditorBody } from './EditorBody';
+import { EditorContext } from './editorContext';
 import { EditorFooter } from './EditorFooter';
 import type { EditorSheet } from './sheetTypes';
 
@@ -22,17 +23,19 @@ export const Editor = ({ document }: DocumentProps): ReactNode => {
 		setSheets((current) => current.filter((entry) => entry.sheet !== sheet));
 
 	return (
-		<Screen
-			fixed
-			title={document.number}
-			action={
-				<IconButton icon='ellipsis-horizontal' label='More actions' onPress={() => openSheet({ name: 'actions' })} />
-			}
-			footer={<EditorFooter document={document} onOpenSheet={openSheet} />}>
-			<EditorBody document={document} onOpenSheet={openSheet} />
+		<EditorContext value={{ document, onOpenSheet: openSheet }}>
+			<Screen
+				fixed
+				title={document.number}
+				action={
+					<IconButton icon='ellipsis-horizontal' label='More actions' onPress={() => openSheet({ name: 'actions' })} />
+				}
+				footer={<EditorFooter />}>
+				<EditorBody />
+			</Screen>
 			{sheets.map(({ key, sheet }) => (
 				<ActiveSheet key={key} sheet={sheet} document={document} onOpenSheet={openSheet} onCloseSheet={closeSheet} />
 			))}
-		</Screen>
+		</EditorContext>
 	);
 };

@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { cn, COLUMN, LIST_ROW, SectionHeading } from '@/components/ui';
 import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
@@ -6,6 +6,7 @@ import type { FullDocument } from '@/types/document';
 import { LINE_KINDS, type LineKind } from '@/types/lineKind';
 import { KIND_HEADINGS } from '@/utils/documents/labels';
 import { canEdit } from '@/utils/documents/status';
+import { EditorContext } from './editorContext';
 import { EditorNotices } from './EditorNotices';
 import { EditorSummary } from './EditorSummary';
 import { HeaderCard } from './HeaderCard';
@@ -14,9 +15,6 @@ import type { EditorSectionProps } from './sheetTypes';
 
 const INITIAL_ROW_COUNT = 10;
 const RENDERED_SCREEN_COUNT = 3;
-
-/** Rows read the document from this context, so the list re-renders only when one is added, removed or moved. */
-const EditorContext = createContext<EditorSectionProps | null>(null);
 
 /** Returns each group's kind, followed by the IDs of its lines. An empty group is kept only while it can be added to. */
 const buildRowKeys = (document: FullDocument): string[] =>
@@ -88,8 +86,7 @@ const RowList = memo(
 	(previous, next) => previous.rowKeys.join() === next.rowKeys.join(),
 );
 
-export const EditorBody = (props: EditorSectionProps): ReactNode => (
-	<EditorContext value={props}>
-		<RowList rowKeys={buildRowKeys(props.document)} />
-	</EditorContext>
-);
+export const EditorBody = (): ReactNode => {
+	const { document } = useRequiredContext(EditorContext);
+	return <RowList rowKeys={buildRowKeys(document)} />;
+};

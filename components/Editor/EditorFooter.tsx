@@ -1,14 +1,15 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, cn, Icon, Split, Text, Wrap, YIELDS } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
 import type { FullDocument } from '@/types/document';
 import type { RefusalReason } from '@/types/refusal';
 import { REFUSAL_MESSAGES } from '@/utils/documents/refusals';
 import { getDisplayStatus, type DisplayStatus, type DocumentAction } from '@/utils/documents/status';
 import { counted } from '@/utils/wording';
-import type { EditorSectionProps } from './sheetTypes';
+import { EditorContext } from './editorContext';
 import { useEditorActions } from './useEditorActions';
 
 /** The secondary and the primary footer action for each status. */
@@ -30,11 +31,12 @@ const describeRefusal = ({ lines, flaggedCount }: FullDocument, refusal: Refusal
 	return unpricedCount === 1 ? '1 line needs a price' : `${unpricedCount} lines need a price`;
 };
 
-export const EditorFooter = memo(function EditorFooter(props: EditorSectionProps): ReactNode {
-	const { document } = props;
+export const EditorFooter = (): ReactNode => {
+	const editor = useRequiredContext(EditorContext);
+	const { document } = editor;
 	const { money } = useFormat();
 	const today = useToday();
-	const allActions = useEditorActions(props);
+	const allActions = useEditorActions(editor);
 	const rules = FOOTER_RULES[getDisplayStatus(document, today)];
 	const actions = rules.flatMap((rule) => allActions.find((action) => action.rule === rule) ?? []);
 	const refusal = actions.find((action) => action.refusal !== null)?.refusal;
@@ -74,4 +76,4 @@ export const EditorFooter = memo(function EditorFooter(props: EditorSectionProps
 			</Wrap>
 		</>
 	);
-});
+};
