@@ -27,10 +27,11 @@ interface CaptureProps {
 	/** Adds lines to this document, and makes no new one. */
 	documentId?: string;
 	speakAtOnce?: boolean;
+	onDraftStart?(): void;
 	onSaved(documentId: string): void;
 }
 
-export const Capture = ({ documentId, speakAtOnce = false, onSaved }: CaptureProps): ReactNode => {
+export const Capture = ({ documentId, speakAtOnce = false, onDraftStart, onSaved }: CaptureProps): ReactNode => {
 	const key = documentId ?? NEW_JOB;
 	const { job, changeJob, resetJob } = useCapturedJob(key);
 	const dictation = useDictation(key);
@@ -42,7 +43,9 @@ export const Capture = ({ documentId, speakAtOnce = false, onSaved }: CapturePro
 	const [isShortScreen] = useState(height / fontScale < MIN_HEIGHT_FOR_RECORDER_BELOW_TEXT);
 
 	const draft = async (way: DraftWay): Promise<void> => {
-		if (await dictation.finish()) await drafting.start(way);
+		if (!(await dictation.finish())) return;
+		onDraftStart?.();
+		await drafting.start(way);
 	};
 	const recordingCount = job.recordings.length;
 	const textProblem = drafting.failure === 'no_text' && job.text ? null : drafting.failure;

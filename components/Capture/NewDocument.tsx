@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { Activity, useEffect, useState, type ReactNode } from 'react';
+import { Activity, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { WithDocument } from '@/components/Documents/WithDocument';
 import { Editor } from '@/components/Editor/Editor';
@@ -24,9 +24,9 @@ export const NewDocument = ({ speakAtOnce }: NewDocumentProps): ReactNode => {
 	const placeholder = createPlaceholderDocument(job.type, useProfile(), useToday());
 	const [savedId, setSavedId] = useState<string | null>(null);
 
-	// NativeWind never releases the subscriptions of a tree that stays hidden, so it is rendered once, for the first text.
-	const [rendersEditor, setRendersEditor] = useState(false);
-	if (!rendersEditor && (job.text !== '' || savedId)) setRendersEditor(true);
+	// NativeWind never releases the subscriptions of a tree that stays hidden, so the editor waits for the first draft.
+	const [hasStartedDraft, setHasStartedDraft] = useState(false);
+	const prerenderEditor = (): void => startTransition(() => setHasStartedDraft(true));
 
 	const showEditor = (documentId: string): void => {
 		AccessibilityInfo.announceForAccessibility('Saved. Editing the new document.');
@@ -40,8 +40,8 @@ export const NewDocument = ({ speakAtOnce }: NewDocumentProps): ReactNode => {
 
 	return (
 		<>
-			{!savedId && <Capture speakAtOnce={speakAtOnce} onSaved={showEditor} />}
-			{rendersEditor && (
+			{!savedId && <Capture speakAtOnce={speakAtOnce} onDraftStart={prerenderEditor} onSaved={showEditor} />}
+			{(hasStartedDraft || savedId) && (
 				<Activity mode={savedId ? 'visible' : 'hidden'}>
 					<WithDocument id={savedId ?? NEW_JOB} placeholder={savedId ? undefined : placeholder} screen={Editor} />
 				</Activity>
