@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
-import { discardIfEmpty } from '@/db/documents/remove';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import { applyChange } from '@/operations/change';
+import { discardUnusedDocument } from '@/operations/discard';
 
 /** For a document that was just created: leaving it empty removes it. */
 export const useDiscardIfEmpty = (id: string, justCreated: boolean): void => {
 	const runtime = useRuntime();
 	useEffect(() => {
-		if (justCreated) return () => void applyChange(runtime, (tx) => discardIfEmpty(tx, id));
+		if (justCreated) return () => void discardUnusedDocument(runtime, id);
 	}, [runtime, id, justCreated]);
 };
