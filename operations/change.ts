@@ -25,6 +25,11 @@ const QUESTIONS: Record<Confirmation, Question> = {
 		yes: 'Change it',
 		destructive: true,
 	},
+	confirm_rename: {
+		title: 'Rename this customer?',
+		message: 'The name also changes in Customers. To bill someone else, tap Change instead of Edit.',
+		yes: 'Rename',
+	},
 };
 
 const NOT_SAVED: Question = {

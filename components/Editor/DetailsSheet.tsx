@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { CustomerSection } from '@/components/Customers/CustomerSection';
@@ -32,16 +32,18 @@ export const DetailsSheet = ({ document, onClose }: EditorSheetProps): ReactNode
 	const { control } = form;
 	const isInvoice = document.type === 'invoice';
 	const endDateField = isInvoice ? 'dueDate' : 'validUntil';
+	const [chosenIssueDate, setChosenIssueDate] = useState(issueDate);
 
 	// The end date follows the issue date, which keeps the number of days between them.
-	const shiftEndDate = (newIssueDate: CalendarDate, oldIssueDate: CalendarDate): void => {
+	const handleIssueDateChange = (newIssueDate: CalendarDate, oldIssueDate: CalendarDate): void => {
+		setChosenIssueDate(newIssueDate);
 		const endDate = form.getValues(endDateField);
 		if (endDate) form.setValue(endDateField, plusDays(endDate, daysBetween(oldIssueDate, newIssueDate)));
 	};
 
-	const clampIssueDate = (endDate: CalendarDate): void => {
-		if (endDate < form.getValues('issueDate')) form.setValue('issueDate', endDate);
-	};
+	// An earlier end date moves the issue date back only for as long as it stays selected.
+	const clampIssueDate = (endDate: CalendarDate | null): void =>
+		form.setValue('issueDate', endDate && endDate < chosenIssueDate ? endDate : chosenIssueDate);
 
 	return (
 		<FormSheet form={form} title='Customer and dates' onSave={changeDetails} onClose={onClose}>
@@ -52,12 +54,13 @@ export const DetailsSheet = ({ document, onClose }: EditorSheetProps): ReactNode
 					<CustomerSection value={field.value} onChange={field.onChange} correctableId={customerId} />
 				)}
 			/>
-			<DateField control={control} name='issueDate' label='Issue date' onDateChange={shiftEndDate} />
+			<DateField control={control} name='issueDate' label='Issue date' onDateChange={handleIssueDateChange} />
 			<DateField
 				control={control}
 				name={endDateField}
 				label={isInvoice ? 'Due date' : 'Valid until'}
 				optional={!isInvoice}
+				onClear={() => clampIssueDate(null)}
 				onDateChange={clampIssueDate}
 			/>
 		</FormSheet>

@@ -65,7 +65,11 @@ const changedCustomer = async (
 		([key, value]) => value !== before.customerSnapshot?.[key as keyof Contact],
 	);
 	const saved = corrected.length > 0 && (await readCustomer(tx, choice.id));
-	if (saved) await changeCustomer(tx, saved.id, { ...saved, ...Object.fromEntries(corrected) });
+	if (saved) {
+		const updated: Contact = { ...saved, ...Object.fromEntries(corrected) };
+		if (updated.name !== saved.name) requireYes(tx, 'confirm_rename');
+		await changeCustomer(tx, saved.id, updated);
+	}
 	return { customerSnapshot };
 };
 

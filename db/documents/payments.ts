@@ -6,7 +6,7 @@ import { documentFor } from './read';
 import { storeFacts } from './settle';
 
 const addPayment = async (tx: Tx, document: FullDocument, fields: PaymentFields): Promise<void> => {
-	// Later than every payment so far, whatever the clock says: their order tells which one closed the invoice.
+	// Later than every payment so far, whatever the clock says: `markUnpaid` removes the last one.
 	const createdAt = Math.max(tx.now, ...document.payments.map((payment) => payment.createdAt + 1));
 	await tx.sql
 		.insert(payments)

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@/types/basics';
 import type { DocumentFacts, DocumentStanding, JobDocument, LineFields, ReceivedPayment } from '@/types/document';
 import { portionCents, priceDocument, sumCents } from '@/utils/money';
 import { folded } from '@/utils/search';
@@ -7,13 +8,17 @@ export const needsAttention = (line: LineFields): boolean => line.flagged || lin
 export const depositAskedCents = ({ depositType, depositValue, totalCents }: JobDocument): number =>
 	portionCents(depositType, depositValue, totalCents);
 
-/** The payment that left nothing to pay. */
-const closingPayment = (payments: readonly ReceivedPayment[], totalCents: number): ReceivedPayment | undefined => {
+/** Returns the first date by which `payments` add up to `totalCents`, or null if they never do. */
+export const getPaidDate = (payments: readonly ReceivedPayment[], totalCents: number): CalendarDate | null => {
 	let paidCents = 0;
-	return payments.find((payment) => (paidCents += payment.amountCents) >= totalCents);
+	for (const { date, amountCents } of [...payments].sort((a, b) => (a.date < b.date ? -1 : 1))) {
+		paidCents += amountCents;
+		if (paidCents >= totalCents) return date;
+	}
+	return null;
 };
 
-/** Works out all that is stored about a document but never entered. `payments` are in the order they were recorded. */
+/** Works out all that is stored about a document but never entered. */
 export const standingOf = (
 	facts: DocumentFacts,
 	lines: readonly LineFields[],
@@ -22,7 +27,7 @@ export const standingOf = (
 	const totals = priceDocument({ ...facts, lines });
 	const flaggedCount = lines.filter(needsAttention).length;
 	const payable = facts.type === 'invoice' && !facts.voided && flaggedCount === 0;
-	const paidDate = (payable && closingPayment(payments, totals.totalCents)?.date) || null;
+	const paidDate = payable ? getPaidDate(payments, totals.totalCents) : null;
 	const invoiceStatus = facts.voided ? 'void' : paidDate ? 'paid' : 'unpaid';
 
 	return {

@@ -41,6 +41,11 @@ describe('an invoice of 150.00 with a payment of 40.00', () => {
 		});
 	});
 
+	test('is paid on the date of its latest payment when an earlier one is entered last', async () => {
+		await commitChange(runtime, recordPayment, invoiceId, { ...buildPayment(11_000), date: '2026-12-20' });
+		expect(await getInvoice()).toMatchObject({ status: 'paid', paidDate: '2027-01-07' });
+	});
+
 	describe('after Mark Paid', () => {
 		beforeEach(() => commitChange(runtime, markPaid, invoiceId, { date: '2027-01-09', method: null, note: '' }));
 
@@ -51,6 +56,13 @@ describe('an invoice of 150.00 with a payment of 40.00', () => {
 		test('Mark unpaid removes only the closing payment', async () => {
 			await commitChange(runtime, markUnpaid, invoiceId);
 			expect(await getInvoice()).toMatchObject({ status: 'unpaid', payments: [{ amountCents: 4000 }] });
+		});
+
+		test('Mark unpaid is refused once the earlier payment covers a lowered total', async () => {
+			const discount = { discountType: 'amount', discountValue: 12_000 };
+			await runtime.db.write((tx) => changeDetails(tx, invoiceId, discount), ['confirm_paid']);
+			const outcome = await runtime.db.write((tx) => markUnpaid(tx, invoiceId));
+			expect(outcome).toEqual({ ok: false, reason: 'paid_by_earlier_payments' });
 		});
 
 		test('editing the terms leaves it paid on the same date', async () => {
@@ -105,4 +117,11 @@ test('a payment on a void invoice counts on the next invoice of the same estimat
 
 	const invoiceId = await commitChange(runtime, convertToInvoice, 'pro', estimateId);
 	expect((await getDocument(runtime, invoiceId)).balanceCents).toBe(11_000);
+});
+
+test('a reminder is refused for an invoice with a total of zero', async () => {
+	const invoiceId = await createDocument(runtime);
+	await commitChange(runtime, changeDetails, invoiceId, { discountType: 'pct', discountValue: 100 });
+	const outcome = await runtime.db.write((tx) => documentFor(tx, invoiceId, 'remind'));
+	expect(outcome).toEqual({ ok: false, reason: 'nothing_owed' });
 });

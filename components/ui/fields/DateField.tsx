@@ -19,12 +19,14 @@ interface DateFieldProps<Typed extends FieldValues> extends Bound<Typed> {
 	label: string;
 	/** It may be left without a date. */
 	optional?: boolean;
+	onClear?(): void;
 	onDateChange?(date: CalendarDate, previousDate: CalendarDate): void;
 }
 
 export const DateField = <Typed extends FieldValues>({
 	label,
 	optional,
+	onClear,
 	onDateChange,
 	...bound
 }: DateFieldProps<Typed>): ReactNode => {
@@ -43,6 +45,11 @@ export const DateField = <Typed extends FieldValues>({
 		field.onChange(date);
 	};
 
+	const clearDate = (): void => {
+		onClear?.();
+		field.onChange(null);
+	};
+
 	return (
 		<Labelled label={label} error={fieldState.error?.message}>
 			<View className='flex-row'>
@@ -57,9 +64,7 @@ export const DateField = <Typed extends FieldValues>({
 					<Text className='flex-1'>{shown}</Text>
 					<Icon name='calendar-outline' />
 				</Tap>
-				{optional && !!field.value && (
-					<IconButton icon='close-circle' label={`Clear ${label}`} onPress={() => field.onChange(null)} />
-				)}
+				{optional && !!field.value && <IconButton icon='close-circle' label={`Clear ${label}`} onPress={clearDate} />}
 			</View>
 			{open && <Calendar {...look} label={label} value={field.value ?? today} onPick={handlePick} />}
 		</Labelled>
