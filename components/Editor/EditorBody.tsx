@@ -60,7 +60,7 @@ const ListHeader = (): ReactNode => {
 	return (
 		<View className='gap-2.5 pb-2.5'>
 			<HeaderCard document={document} onOpenSheet={onOpenSheet} />
-			<EditorNotices document={document} />
+			<EditorNotices document={document} onOpenSheet={onOpenSheet} />
 		</View>
 	);
 };

@@ -1,22 +1,24 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { DocumentProps } from '@/components/Documents/WithDocument';
 import { Button, Notice, type ButtonProps } from '@/components/ui';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { DocumentLink } from '@/types/document';
 import { longDate } from '@/utils/dates';
+import { mentionsDiscount } from '@/utils/drafting/discount';
 import { DueNotificationOffer } from './DueNotificationOffer';
+import type { EditorSectionProps } from './sheetTypes';
 
 const buildOpenAction = ({ id, number }: DocumentLink): ButtonProps => ({
 	label: `Open ${number}`,
 	onPress: () => router.replace(`/document/${id}`),
 });
 
-export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
+export const EditorNotices = ({ document, onOpenSheet }: EditorSectionProps): ReactNode => {
 	const { money } = useFormat();
 	const { invoice, estimate, signature, status, balanceCents, currency } = document;
 	const awaitsPayment = status === 'unpaid' && document.lines.length > 0 && !document.needsReview;
 	const isOverpaid = document.payments.length > 0 && balanceCents < 0;
+	const lacksDiscount = document.needsReview && document.discountType === 'none' && mentionsDiscount(document.jobText);
 
 	return (
 		<>
@@ -26,6 +28,14 @@ export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
 					icon='eye-outline'
 					title='Check every amount'
 					message='These lines were drafted from your words.'
+				/>
+			)}
+			{lacksDiscount && (
+				<Notice
+					tone='warning'
+					title='You mentioned a discount'
+					message='It is not in the total yet.'
+					actions={[{ label: 'Enter the discount', onPress: () => onOpenSheet({ name: 'discount' }) }]}
 				/>
 			)}
 			{invoice && (
@@ -38,7 +48,7 @@ export const EditorNotices = ({ document }: DocumentProps): ReactNode => {
 			)}
 			{signature && <Notice tone='success' title={`Signed by ${signature.name}`} message={longDate(signature.date)} />}
 			{status === 'void' && (
-				<Notice icon='ban' title='Void' message='It keeps its number and is left out of your totals.' />
+				<Notice icon='ban' title='Void' message='It keeps its number, and no longer counts as billed or owed.' />
 			)}
 			{isOverpaid && (
 				<Notice

@@ -160,11 +160,11 @@ test("a customer's New job does not take over another customer's unfinished job"
 	await expect(app.getField('Customer name')).toHaveValue('Blue Door Cafe');
 });
 
-test('the editor is pre-rendered, and hidden, while a job is described', async ({ app }) => {
+test('the editor is pre-rendered, and hidden, once a draft has started', async ({ app }) => {
 	await app.launch();
-	await app.tap('New');
 
-	await app.fill({ 'Job description': 'replace the valve' });
+	// The draft waits for the consent sheet, which stays open.
+	await app.draftWithAi('replace the valve', { needsConsent: false });
 
 	const editorTotal = app.page.getByTestId('editor-total');
 	await expect(editorTotal).toBeAttached();

@@ -120,8 +120,19 @@ test.describe('with two lines', () => {
 		await app.fill({ Name: 'Dana Leigh' });
 		await app.tap('Save');
 		await expect(page.getByRole('dialog', { name: 'Customer and dates' })).toBeVisible();
-		await app.saveSheet();
+		await app.tap('Save');
+		await app.saveSheet('Rename');
 		await expect(app.getButton(/^Dana Leigh/)).toBeVisible();
+	});
+
+	test('a cancelled rename leaves the saved customer unchanged', async ({ app, page }) => {
+		await app.tap(/^Dana Lee/, 'Edit');
+		await app.fill({ Name: 'Walt Other' });
+		await app.tap('Save');
+		await expect(page.getByRole('dialog', { name: 'Customer and dates' })).toBeVisible();
+		await app.tap('Save', 'Cancel', 'Close', 'Discard', 'Back');
+		await app.openTab('Customers');
+		await expect(app.getButton('Dana Lee')).toBeVisible();
 	});
 
 	test('deleting the customer keeps the document', async ({ app, page }) => {
@@ -155,3 +166,23 @@ for (const [changedField, expectedButton] of [
 		await expect(app.getButton(expectedButton)).toBeVisible();
 	});
 }
+
+test('correcting a due date that was too early restores the issue date', async ({ app }) => {
+	await app.launch();
+	await app.createDocument('Invoice', []);
+	await app.runEditorAction('Set due date');
+	await app.selectDate('Issue date', '2020-03-10');
+	await app.selectDate('Due date', '2020-02-28');
+	await app.selectDate('Due date', '2020-03-28');
+	await expect(app.getButton('Issue date: March 10, 2020')).toBeVisible();
+});
+
+test('a draft asks for a discount that its description mentions', async ({ app }) => {
+	await app.launch();
+	await app.draftWithAi('faucet part 140, 10 percent discount');
+	await app.tap('Enter the discount');
+	await app.fill({ Percent: '10' });
+	await app.saveSheet();
+	await expect(app.getTotal()).toHaveText('Total $126.00');
+	await expect(app.getButton('Enter the discount')).toHaveCount(0);
+});

@@ -1,8 +1,8 @@
 import { settleRoles } from '@/utils/text/roles';
 import { scanTerms } from '@/utils/text/scan';
 
-const getRole = (text: string, termText: string) =>
-	settleRoles(scanTerms(text)).find((term) => term.text === termText)?.role;
+const getRole = (text: string, phrase: string) =>
+	settleRoles(scanTerms(text)).find((term) => term.text === phrase)?.role;
 
 describe('settleRoles', () => {
 	it.each([
@@ -24,7 +24,7 @@ describe('settleRoles', () => {
 		['paint', 'two gallons of paint', 'thing'],
 		['excavator', 'excavator rental', 'thing'],
 		['dog', 'a dog door', 'quality'],
-	])('gives "%s" in "%s" the role %s', (termText, text, expected) => {
-		expect(getRole(text, termText)).toBe(expected);
+	])('gives "%s" in "%s" the role %s', (phrase, text, expected) => {
+		expect(getRole(text, phrase)).toBe(expected);
 	});
 });
