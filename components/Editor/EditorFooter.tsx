@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, cn, Icon, Split, Text, Wrap, YIELDS } from '@/components/ui';
+import { Button, cn, DoubleTapGuard, Icon, Split, Text, Wrap, YIELDS } from '@/components/ui';
 import { useToday } from '@/hooks/app/useToday';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useRequiredContext } from '@/hooks/ui/useRequiredContext';
@@ -73,6 +73,7 @@ export const EditorFooter = (): ReactNode => {
 						/>
 					);
 				})}
+				<DoubleTapGuard key={document.status} />
 			</Wrap>
 		</>
 	);

@@ -20,6 +20,16 @@ export const NoDocuments = (): ReactNode => {
 	const filter = useHomeState('filter');
 	const search = useHomeState('search');
 	const newJob = useNewJob(type);
+	const isFiltered = type === 'invoice' && filter !== 'all';
+	if (search.trim() && isFiltered) {
+		return (
+			<EmptyState
+				icon='search-outline'
+				title={`No matching ${filter} invoices`}
+				message='Tap All to search every invoice.'
+			/>
+		);
+	}
 	if (search.trim()) {
 		return (
 			<EmptyState
@@ -29,7 +39,7 @@ export const NoDocuments = (): ReactNode => {
 			/>
 		);
 	}
-	if (type === 'invoice' && filter !== 'all') {
+	if (isFiltered) {
 		return <EmptyState icon='checkmark-done-outline' title={`No ${filter} invoices`} message={FILTERED[filter]} />;
 	}
 	return (

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { z } from 'zod';
 import type { DocumentProps } from '@/components/Documents/WithDocument';
 import { Button, Field, goBack, Screen, Text } from '@/components/ui';
@@ -25,13 +26,20 @@ export const Signing = ({ document }: DocumentProps): ReactNode => {
 		defaultValues: { name: document.customerSnapshot?.name ?? '', path: '' },
 	});
 
-	const submitSignature = form.handleSubmit(async (signature) => {
-		if (await sign({ ...signature, fingerprint: fingerprintOf(document, document.lines) })) goBack();
-	});
+	// As the pad's key, it clears the strokes when another device changes the estimate.
+	const fingerprint = fingerprintOf(document, document.lines);
+	const scrollView = useRef<ScrollView>(null);
+
+	const saveSignature = async (signature: z.infer<typeof signingSchema>): Promise<void> => {
+		if (await sign({ ...signature, fingerprint })) goBack();
+	};
+	const scrollToPad = (): void => scrollView.current?.scrollToEnd({ animated: false });
+	const submitSignature = (): Promise<void> => form.handleSubmit(saveSignature, scrollToPad)();
 
 	return (
 		<Screen
 			title={document.number}
+			scrollRef={scrollView}
 			footer={<Button icon='checkmark' label='Accept and sign' onPress={submitSignature} />}>
 			{/* On iOS a stroke to the right would otherwise trigger the swipe-back gesture. */}
 			<Stack.Screen options={{ gestureEnabled: false }} />
@@ -40,7 +48,9 @@ export const Signing = ({ document }: DocumentProps): ReactNode => {
 			<Controller
 				control={form.control}
 				name='path'
-				render={({ field, fieldState }) => <SignaturePad error={fieldState.error?.message} onChange={field.onChange} />}
+				render={({ field, fieldState }) => (
+					<SignaturePad key={fingerprint} error={fieldState.error?.message} onChange={field.onChange} />
+				)}
 			/>
 			<Text look='caption'>By signing, you accept this estimate and its terms.</Text>
 		</Screen>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 import { useKeyboardShown } from '@/hooks/ui/useKeyboardShown';
 import { FOCUSABLE_SCROLL_VIEW, KEYBOARD_SCROLLING } from './KeyboardFrame';
@@ -6,16 +6,24 @@ import { FOCUSABLE_SCROLL_VIEW, KEYBOARD_SCROLLING } from './KeyboardFrame';
 /** Leaves room for the label above an input and the error below it. */
 const INPUT_MARGIN = 32;
 
-type FormScrollViewProps = Pick<ScrollViewProps, 'className' | 'contentContainerClassName' | 'children'>;
+interface FormScrollViewProps extends Pick<ScrollViewProps, 'className' | 'contentContainerClassName' | 'children'> {
+	ref?: Ref<ScrollView>;
+}
 
 /** A scroll view that keeps the focused input visible when the keyboard shrinks it. iOS does not do that by itself. */
-export const FormScrollView = ({ className, contentContainerClassName, children }: FormScrollViewProps): ReactNode => {
+export const FormScrollView = ({
+	ref,
+	className,
+	contentContainerClassName,
+	children,
+}: FormScrollViewProps): ReactNode => {
 	const scrollView = useRef<ScrollView>(null);
 	const content = useRef<View>(null);
 	const scrollOffset = useRef(0);
 	const [viewportHeight, setViewportHeight] = useState(0);
 	const [hasFocusWithin, setHasFocusWithin] = useState(false);
 	const isKeyboardShown = useKeyboardShown();
+	useImperativeHandle(ref, () => scrollView.current as ScrollView, []);
 
 	useEffect(() => {
 		if (!isKeyboardShown || !hasFocusWithin || !content.current) return;

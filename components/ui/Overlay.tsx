@@ -4,6 +4,7 @@ import { Keyboard, Pressable } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { addBackListener } from './backButton';
 import { cn } from './cn';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Layer } from './Layer';
 
 // Sheets and dialogs are drawn in the app's own view tree. As native modals on iOS, one could not open while another
@@ -75,7 +76,7 @@ interface OverlayHostProps {
 
 export const OverlayHost = ({ children }: OverlayHostProps): ReactNode => {
 	const overlays = useStore(overlayStore);
-	const top = Object.values(overlays).findLast(isShown);
+	const [topId, top] = Object.entries(overlays).findLast(([, overlay]) => isShown(overlay)) ?? [];
 	// A hidden overlay may return, so a screen reader's focus does not move beneath it until it has closed.
 	const isScreenCovered = Object.values(overlays).some(({ isScreenFocused }) => isScreenFocused);
 
@@ -91,6 +92,7 @@ export const OverlayHost = ({ children }: OverlayHostProps): ReactNode => {
 					{overlay.children}
 				</OverlayLayer>
 			))}
+			<DoubleTapGuard key={topId} />
 		</>
 	);
 };

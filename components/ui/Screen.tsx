@@ -1,10 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/context/tokens';
 import { addBackListener } from './backButton';
 import { cn, COLUMN } from './cn';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
 import { Icon } from './Icon';
@@ -23,11 +24,20 @@ interface ScreenProps {
 	footer?: ReactNode;
 	/** The content fills the screen and does its own scrolling. */
 	fixed?: boolean;
+	scrollRef?: Ref<ScrollView>;
 	children: ReactNode;
 }
 
 /** A screen above the tabs: a centred header, its content, and its main action at the bottom. */
-export const Screen = ({ title, onBack = goBack, action, footer, fixed, children }: ScreenProps): ReactNode => {
+export const Screen = ({
+	title,
+	onBack = goBack,
+	action,
+	footer,
+	fixed,
+	scrollRef,
+	children,
+}: ScreenProps): ReactNode => {
 	// `SafeAreaView` has no insets in its first frame on iOS.
 	const insets = useSafeAreaInsets();
 	// The navigator handles the default. A custom `onBack` returns to an earlier step within this route.
@@ -58,13 +68,16 @@ export const Screen = ({ title, onBack = goBack, action, footer, fixed, children
 			{fixed ? (
 				<View className='flex-1'>{children}</View>
 			) : (
-				<FormScrollView contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>{children}</FormScrollView>
+				<FormScrollView ref={scrollRef} contentContainerClassName={cn(COLUMN, 'gap-3 pb-6 pt-1')}>
+					{children}
+				</FormScrollView>
 			)}
 			{footer ? (
 				<View style={SHADOWS.bar} className='max-h-[60%] bg-page'>
 					<ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false} className='grow-0'>
 						<Footer>{footer}</Footer>
 					</ScrollView>
+					<DoubleTapGuard />
 				</View>
 			) : (
 				<View style={{ height: insets.bottom }} />

@@ -2,7 +2,11 @@ import { clsx, type ClassValue } from 'clsx';
 import { extendTailwindMerge } from 'tailwind-merge';
 import { TEXT_SIZES } from '@/context/tokens';
 
-const twMerge = extendTailwindMerge({ extend: { classGroups: { 'font-size': [{ text: Object.keys(TEXT_SIZES) }] } } });
+const twMerge = extendTailwindMerge({
+	extend: {
+		classGroups: { 'font-size': [{ text: Object.keys(TEXT_SIZES) }], 'max-w': [{ 'max-w': ['column', 'dialog'] }] },
+	},
+});
 
 export const cn = (...classes: ClassValue[]): string => twMerge(clsx(classes));
 

@@ -5,6 +5,7 @@ export { Card, TapCard } from './Card';
 export { Choices } from './Choices';
 export { cn, COLUMN } from './cn';
 export { Dialog } from './Dialog';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ChoicesField, ToggleField } from './fields/ChoiceFields';
 export { EmailField, PhoneField } from './fields/ContactFields';

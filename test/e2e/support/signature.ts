@@ -3,6 +3,7 @@ import type { AppDriver } from './AppDriver';
 export const drawSignature = async (app: AppDriver) => {
 	const pad = app.page.getByRole('img', { name: 'Signature pad' });
 	await pad.scrollIntoViewIfNeeded();
+	await pad.hover();
 	const { x, y, width, height } = (await pad.boundingBox())!;
 	await app.page.mouse.move(x + width * 0.1, y + height * 0.5);
 	await app.page.mouse.down();
