@@ -1,5 +1,6 @@
 import { eq, ne } from 'drizzle-orm/sql';
 import type { DocumentType } from '@/types/document';
+import type { LineKind } from '@/types/lineKind';
 import type { BusinessProfile } from '@/types/profile';
 import { blankProfile } from '@/utils/documents/defaults';
 import { NUMBERING } from '@/utils/documents/numbering';
@@ -67,6 +68,11 @@ export const saveProfile = async (tx: Tx, changes: Partial<BusinessProfile>): Pr
 	for (const [id, value] of Object.entries(changes)) {
 		if (JSON.stringify(value) !== JSON.stringify(before[id as keyof BusinessProfile])) await setDetail(tx, id, value);
 	}
+};
+
+export const setKindTaxable = async (tx: Tx, kind: LineKind, isTaxable: boolean): Promise<void> => {
+	const { taxableKinds } = await readProfile(tx);
+	await setDetail(tx, 'taxableKinds', { ...taxableKinds, [kind]: isTaxable });
 };
 
 export const readLogo = async (tx: Tx): Promise<string | null> => {

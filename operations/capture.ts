@@ -1,12 +1,16 @@
 import { hasRoomForDocument, startDocument } from '@/db/documents/create';
 import { appendJob, type DraftedJob } from '@/db/documents/lines';
 import { readDocument, requireDocument } from '@/db/documents/read';
+import type { Tx } from '@/db/transaction';
 import { capturedJob, NEW_JOB } from '@/store/capture';
 import { prompt, type Question } from '@/store/prompts';
+import type { Tier } from '@/types/api';
 import type { Outcome } from '@/types/basics';
 import { NO_CONTACT } from '@/types/customer';
+import type { FullDocument } from '@/types/document';
 import { LIMITS } from '@/types/limits';
-import { applyChange } from './change';
+import type { Confirmation } from '@/types/refusal';
+import { applyChange, confirmChange } from './change';
 import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
 import { currentTier } from './entitlement';
 import { prepareDraft, type DraftInput } from './preparedDraft';
@@ -40,6 +44,13 @@ const mayProceed = async (runtime: Runtime, key: string, way: DraftWay): Promise
 	return capturedJob(key).recordings.length === 0 || prompt('question', UNHEARD_RECORDING);
 };
 
+/** Returns what the user must confirm to add lines under `key`. It is asked first, so that declining spends no draft. */
+const readRequiredConfirmation = async ({ db }: Runtime, key: string): Promise<Confirmation | null> => {
+	const document = key === NEW_JOB ? null : await db.read((tx) => readDocument(tx, key));
+	if (document?.signature) return 'confirm_signed';
+	return document?.status === 'paid' ? 'confirm_paid' : null;
+};
+
 /** Returns the text to draft and the customer to redact. For an existing document, the customer is its snapshot. */
 export const readDraftInput = async ({ db }: Runtime, key: string): Promise<DraftInput> => {
 	const { text, customer } = capturedJob(key);
@@ -48,7 +59,7 @@ export const readDraftInput = async ({ db }: Runtime, key: string): Promise<Draf
 
 	const contact = document.customerSnapshot ?? NO_CONTACT;
 	const address = [contact.address, document.jobAddress].filter(Boolean).join(', ');
-	return { text, customer: { ...contact, address, id: document.customerId } };
+	return { text, customer: { ...contact, address, id: document.customerId }, currency: document.currency };
 };
 
 /** Prepares the job's request before the user asks for a draft. A failure is reported when it recurs in that draft. */
@@ -59,14 +70,20 @@ export const prefetchDraft = async (runtime: Runtime, key: string): Promise<void
 };
 
 /** Saves the lines and caches the document, so that the editor opens without a loading state. Returns its ID. */
-const saveJob = async (runtime: Runtime, key: string, job: DraftedJob): Promise<Outcome<string, 'stopped'>> => {
+const saveJob = async (
+	runtime: Runtime,
+	key: string,
+	job: DraftedJob,
+	confirmed: Confirmation[],
+): Promise<Outcome<string, 'stopped'>> => {
 	// Read after drafting, since the user can change both while waiting.
 	const { type, customer } = capturedJob(key);
-	const saved = await applyChange(runtime, async (tx, tier) => {
+	const writeJob = async (tx: Tx, tier: Tier): Promise<FullDocument> => {
 		if (key === NEW_JOB) return startDocument(tx, tier, { ...job, type, customer });
 		await appendJob(tx, key, job);
 		return requireDocument(tx, key);
-	});
+	};
+	const saved = await applyChange(runtime, writeJob, confirmed);
 	if (!saved.ok) return saved;
 
 	runtime.queries.setQueryData(documentQuery(runtime.db, saved.value.id).queryKey, saved.value);
@@ -84,6 +101,8 @@ export const finishJob = async (
 	const jobText = capturedJob(key).text.trim();
 	if (way !== 'manual' && jobText === '') return { ok: false, reason: 'no_text' };
 	if (jobText.length > LIMITS.longTextChars) return { ok: false, reason: 'too_long' };
+	const confirmation = await readRequiredConfirmation(runtime, key);
+	if (confirmation && !(await confirmChange(confirmation))) return STOPPED;
 
 	const drafted = await DRAFTERS[way](runtime, await readDraftInput(runtime, key), signal);
 	if (signal?.aborted) return STOPPED;
@@ -92,7 +111,8 @@ export const finishJob = async (
 		return (await prompt('paywall', 'drafts')) ? finishJob(runtime, key, way, signal) : STOPPED;
 	}
 
-	const saved = await saveJob(runtime, key, { jobText, lines: drafted.value, aiDrafted: way === 'ai' });
+	const job = { jobText, lines: drafted.value, aiDrafted: way === 'ai' };
+	const saved = await saveJob(runtime, key, job, confirmation ? [confirmation] : []);
 	if (saved.ok) await clearJob(runtime, key);
 	return saved;
 };

@@ -37,6 +37,9 @@ const NOT_SAVED: Question = {
 	message: 'Nothing was changed. Check that your phone has free space, then try again.',
 };
 
+export const confirmChange = (confirmation: Confirmation): Promise<boolean> =>
+	prompt('question', QUESTIONS[confirmation]);
+
 const isQuestion = (reason: string): reason is Confirmation => reason in QUESTIONS;
 
 /**
@@ -55,7 +58,7 @@ export const applyChange = async <Value>(
 	if (!reason) {
 		await prompt('question', NOT_SAVED);
 	} else if (isQuestion(reason)) {
-		if (await prompt('question', QUESTIONS[reason])) return applyChange(runtime, change, [...confirmed, reason]);
+		if (await confirmChange(reason)) return applyChange(runtime, change, [...confirmed, reason]);
 	} else if (reason === 'document_limit') {
 		if (await prompt('paywall', 'documents')) return applyChange(runtime, change, confirmed);
 	} else {

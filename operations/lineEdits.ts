@@ -1,4 +1,4 @@
-import { saveLine, type LineSave } from '@/db/documents/lines';
+import { applyLineSave, saveLine, type LineSave } from '@/db/documents/lines';
 import type { FullDocument } from '@/types/document';
 import { inPrintOrder } from '@/utils/documents/lines';
 import { standingOf } from '@/utils/documents/standing';
@@ -7,12 +7,17 @@ import { applyChange } from './change';
 import { documentQuery } from './queries';
 import type { Runtime } from './runtime';
 
-/** Returns `document` as it will be once `save` is committed. New lines are left out, since they have no ID yet. */
-const predictDocument = (document: FullDocument, { lineId, line }: LineSave): FullDocument => {
-	const lines = document.lines.map((current) =>
-		current.id === lineId ? { ...current, ...line, sort: current.sort } : current,
-	);
-	return { ...document, ...standingOf(document, lines, document.payments), lines: inPrintOrder(lines) };
+/** Returns `document` with the lines and amounts that `save` gives it. New lines are left out, since they have no ID yet. */
+const predictDocument = (document: FullDocument, save: LineSave): FullDocument => {
+	const lines = document.lines.map((current) => (current.id === save.lineId ? applyLineSave(current, save) : current));
+	const { status, paidDate } = document;
+	return {
+		...document,
+		...standingOf(document, lines, document.payments),
+		status,
+		paidDate,
+		lines: inPrintOrder(lines),
+	};
 };
 
 /**

@@ -7,10 +7,13 @@ import type { PriceItem } from '@/types/priceItem';
 import { draftedLine, type NewLine } from '@/utils/documents/lines';
 import { checkDraft, likelyItems } from '@/utils/drafting';
 import { redactBook, redactJobText } from '@/utils/privacy';
-import { customersQuery, priceBookQuery } from './queries';
+import { customersQuery, priceBookQuery, profileQuery } from './queries';
 import type { Runtime } from './runtime';
 
-export type DraftInput = Pick<CapturedJob, 'text' | 'customer'>;
+export interface DraftInput extends Pick<CapturedJob, 'text' | 'customer'> {
+	/** An existing document's currency. The price book is left out if it is in another one. */
+	currency?: string;
+}
 
 interface PreparedDraft {
 	/** All that leaves the phone. */
@@ -45,13 +48,15 @@ let lastResult: { inputs: unknown[]; draft: PreparedDraft } | undefined;
 
 /** Narrows the price book and redacts the job. The result is reused until the job, a price or a customer changes. */
 export const prepareDraft = async ({ db, queries }: Runtime, job: DraftInput): Promise<PreparedDraft> => {
-	const [book, customers] = await Promise.all([
+	const [book, customers, { currency }] = await Promise.all([
 		queries.fetchQuery(priceBookQuery(db)),
 		queries.fetchQuery(customersQuery(db)),
+		queries.fetchQuery(profileQuery(db)),
 	]);
-	const inputs = [JSON.stringify(job), book, customers];
+	const usesBook = (job.currency ?? currency) === currency;
+	const inputs = [JSON.stringify(job), book, customers, usesBook];
 	if (!lastResult || !shallow(inputs, lastResult.inputs)) {
-		lastResult = { inputs, draft: buildDraft(job, book.all, customers.all) };
+		lastResult = { inputs, draft: buildDraft(job, usesBook ? book.all : [], customers.all) };
 	}
 	return lastResult.draft;
 };

@@ -32,10 +32,14 @@ const writeWithAi = async (
 };
 
 /** Always gives a reminder: whatever keeps AI from writing a right one, the template stands in. */
-export const writeReminder = async (runtime: Runtime, invoice: FullDocument): Promise<WrittenReminder> => {
+export const writeReminder = async (
+	runtime: Runtime,
+	invoice: FullDocument,
+	usesAi = true,
+): Promise<WrittenReminder> => {
 	const { device } = runtime.services;
 	const facts = reminderFacts(invoice, calendarDateOf(device.now()), device.region.locale);
-	const written = await writeWithAi(runtime, facts);
+	const written = usesAi ? await writeWithAi(runtime, facts) : ({ ok: false, reason: 'cancelled' } as const);
 	const profile = await runtime.queries.fetchQuery(profileQuery(runtime.db));
 	return {
 		text: finishReminder(written.ok ? written.value : templateReminder(facts), invoice, profile),

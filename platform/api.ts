@@ -37,7 +37,9 @@ const getFailureReason = ({ status, headers }: Response, body: unknown): ApiFail
 	if (status >= 500) return 'unavailable';
 	// With Retry-After, the remaining quota is only leased by unfinished requests and may be released.
 	if (headers.has('Retry-After')) return 'refused';
-	return errorResponseSchema.safeParse(body).data?.error.code === QUOTA_SPENT ? 'quota' : 'refused';
+	const code = errorResponseSchema.safeParse(body).data?.error.code;
+	if (code === QUOTA_SPENT) return 'quota';
+	return code === 'monthly_cap' ? code : 'refused';
 };
 
 export const createApi = ({

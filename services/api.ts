@@ -8,8 +8,12 @@ import type {
 } from '@/types/api';
 import type { Outcome } from '@/types/basics';
 
-/** `unreachable` is a connection that failed, `unavailable` a 5xx, and `quota` the refusal for spent drafts. */
-export type ApiFailure = 'unreachable' | 'timeout' | 'unavailable' | 'invalid' | 'refused' | 'quota' | 'cancelled';
+/**
+ * `unreachable` is a connection that failed, and `unavailable` a 5xx. `quota` is the refusal for spent drafts, and
+ * `monthly_cap` for spent transcriptions or reminders.
+ */
+export type ApiFailure =
+	'unreachable' | 'timeout' | 'unavailable' | 'invalid' | 'refused' | 'quota' | 'monthly_cap' | 'cancelled';
 
 export type ApiOutcome<Value> = Outcome<Value, ApiFailure>;
 

@@ -1,6 +1,7 @@
 import type { BookItem } from '@/types/api';
 import type { PriceItem, PriceItemFields } from '@/types/priceItem';
 import { toUnits } from './money';
+import { folded } from './search';
 import { readUnit } from './text/units';
 
 /** The drafter and the backend count in whole currency units. */
@@ -17,3 +18,9 @@ export const STARTER_ITEMS = {
 
 /** Compares units by meaning: "hours" equals "hr", and a blank unit equals "each". */
 export const isSameUnit = (first: string, second: string): boolean => readUnit(first) === readUnit(second);
+
+/** Returns the first of `items` with this name and unit, ignoring case and accents. */
+export const findItemByName = (items: readonly PriceItem[], name: string, unit: string): PriceItem | undefined => {
+	const foldedName = folded(name.trim());
+	return items.find((item) => folded(item.name) === foldedName && isSameUnit(item.unit, unit));
+};

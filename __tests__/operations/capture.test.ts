@@ -1,13 +1,16 @@
 import { addCustomers } from '@/db/customers';
+import { recordPayment } from '@/db/documents/payments';
 import { addPriceItems } from '@/db/priceItems';
+import { saveProfile } from '@/db/profile';
 import { finishJob, prefetchDraft } from '@/operations/capture';
 import { documentQuery } from '@/operations/queries';
 import { capturedJob, changeJob, NEW_JOB } from '@/store/capture';
 import { promptStore } from '@/store/prompts';
 import { createTestRuntime } from '@/test/helpers/services';
-import { commitChange, getDocument } from '@/test/helpers/storage';
+import { buildPayment, commitChange, createDocument, getDocument } from '@/test/helpers/storage';
 import { recordedRequests } from '@/test/msw/handlers';
 import { NO_CONTACT } from '@/types/customer';
+import { STARTER_ITEMS } from '@/utils/priceBook';
 
 let runtime;
 let stopAnswering;
@@ -87,4 +90,34 @@ test('a price that is saved after the prefetch is used', async () => {
 	const document = await getDocument(runtime, await draftJob());
 
 	expect(document.lines).toMatchObject([{ unitPriceCents: 1250 }]);
+});
+
+test.each([
+	['USD', 9500],
+	['MXN', null],
+])('a price book in %s gives a line on a USD invoice the price %s', async (currency, expectedCents) => {
+	const invoiceId = await createDocument(runtime);
+	await commitChange(runtime, saveProfile, { currency });
+	await commitChange(runtime, addPriceItems, [{ ...STARTER_ITEMS.serviceCall, unitPriceCents: 9500 }]);
+	changeJob(invoiceId, { text: 'service call' });
+
+	await finishJob(runtime, invoiceId, 'book');
+
+	expect((await getDocument(runtime, invoiceId)).lines.find(({ kind }) => kind === 'fee').unitPriceCents).toBe(
+		expectedCents,
+	);
+});
+
+test('declining to change a paid invoice sends no draft request', async () => {
+	const invoiceId = await createDocument(runtime);
+	await commitChange(runtime, recordPayment, invoiceId, buildPayment(15_000));
+	changeJob(invoiceId, { text: 'faucet part 140' });
+	const sendDraft = jest.spyOn(runtime.services.api, 'draft');
+	const stopDeclining = promptStore.subscribe(({ question }) => question?.answer(false));
+
+	const outcome = await finishJob(runtime, invoiceId, 'ai');
+	stopDeclining();
+
+	expect(outcome).toEqual({ ok: false, reason: 'stopped' });
+	expect(sendDraft).not.toHaveBeenCalled();
 });

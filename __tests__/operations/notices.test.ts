@@ -6,7 +6,7 @@ import { useDevStore } from '@/dev/app/store';
 import { startUpkeep } from '@/operations/upkeep';
 import { settingsStore } from '@/store/settings';
 import { createTestRuntime, waitUntil } from '@/test/helpers/services';
-import { buildPayment, commitChange, createDocument } from '@/test/helpers/storage';
+import { buildPayment, commitChange, createDocument, updateLine } from '@/test/helpers/storage';
 import { plusDays } from '@/utils/dates';
 
 let runtime;
@@ -110,4 +110,11 @@ describe('100 unpaid invoices', () => {
 		runtime.enterForeground();
 		await expectFireTimes(getExpectedTimes(10));
 	});
+});
+
+test('the notification of an invoice with a flagged line states no amount', async () => {
+	const invoiceId = await createInvoiceDue('2027-01-21');
+	await updateLine(runtime, invoiceId, 0, { unitPriceCents: null, flagged: true });
+	const body = 'Finish its flagged lines to see what is owed.';
+	await waitUntil(() => expect(useDevStore.getState().notices).toMatchObject([{ body }]));
 });

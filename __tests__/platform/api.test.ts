@@ -73,6 +73,7 @@ test.each([
 });
 
 test.each([
+	['a monthly cap', answering('{"error":{"code":"monthly_cap","message":""}}', 429), 'monthly_cap'],
 	['JSON of another shape', answering('{"lines":[{"qty":"two"}]}'), 'invalid'],
 	["a hotel's sign-in page", answering('<html>Welcome</html>'), 'invalid'],
 	["a proxy's error page", answering('<html>Bad Gateway</html>', 502), 'unavailable'],

@@ -9,13 +9,12 @@ import { usePrompts } from '@/hooks/ui/usePrompts';
 import { TYPE_LABELS } from '@/utils/documents/labels';
 import { DraftActions } from './DraftActions';
 import { OutgoingSheet } from './OutgoingSheet';
-import { TEXT_PROBLEMS } from './problems';
 import { RecorderCard } from './RecorderCard';
 import { RecordingNotices } from './RecordingNotices';
 
 const START_OVER = {
 	title: 'Start over?',
-	message: 'The description and any recording are deleted.',
+	message: 'Everything entered or recorded on this screen is cleared.',
 	yes: 'Clear',
 	destructive: true,
 };
@@ -42,13 +41,19 @@ export const Capture = ({ documentId, speakAtOnce = false, onDraftStart, onSaved
 	// Fixed at mount: the window can resize when the keyboard opens, and moving the recorder would remount it.
 	const [isShortScreen] = useState(height / fontScale < MIN_HEIGHT_FOR_RECORDER_BELOW_TEXT);
 
-	const draft = async (way: DraftWay): Promise<void> => {
-		if (!(await dictation.finish())) return;
-		onDraftStart?.();
-		await drafting.start(way);
-	};
 	const recordingCount = job.recordings.length;
-	const textProblem = drafting.failure === 'no_text' && job.text ? null : drafting.failure;
+	const isIdle = dictation.phase === 'idle' && !drafting.working;
+
+	const prepareText = async (way: DraftWay): Promise<boolean> => {
+		// If a kept recording fails again, the user is asked whether to go on without it.
+		if (way === 'ai' && isIdle && recordingCount > 0) await dictation.transcribe();
+		return dictation.finish();
+	};
+
+	const draft = (way: DraftWay): Promise<void> => {
+		onDraftStart?.();
+		return drafting.start(way, () => prepareText(way));
+	};
 
 	const recorder = (
 		<>
@@ -64,9 +69,11 @@ export const Capture = ({ documentId, speakAtOnce = false, onDraftStart, onSaved
 			title={documentId ? 'Add lines' : 'New job'}
 			action={
 				job.text !== '' &&
-				!drafting.working && <HeaderButton label='Clear' onPress={async () => (await ask(START_OVER)) && resetJob()} />
+				isIdle && <HeaderButton label='Clear' onPress={async () => (await ask(START_OVER)) && resetJob()} />
 			}
-			footer={<DraftActions drafting={drafting} manual={!documentId} onDraft={draft} />}>
+			footer={
+				<DraftActions drafting={drafting} hasText={job.text.trim() !== ''} manual={!documentId} onDraft={draft} />
+			}>
 			{isShortScreen && recorder}
 			{!documentId && (
 				<>
@@ -83,7 +90,6 @@ export const Capture = ({ documentId, speakAtOnce = false, onDraftStart, onSaved
 					placeholder='Say or type the work, the parts and any prices'
 					readOnly={drafting.working !== null}
 					value={job.text}
-					error={textProblem ? TEXT_PROBLEMS[textProblem] : undefined}
 					onChangeText={(text) => changeJob({ text })}
 				/>
 			</Section>

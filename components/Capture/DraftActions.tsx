@@ -3,13 +3,14 @@ import { Button, Notice, Text, Wrap, type ButtonProps } from '@/components/ui';
 import type { Drafting, DraftWay } from '@/hooks/capture/useDrafting';
 import { usePlan } from '@/hooks/plan/usePlan';
 import { useKeyboardShown } from '@/hooks/ui/useKeyboardShown';
-import { UPLOAD_PROBLEMS } from './problems';
+import { TEXT_PROBLEMS, UPLOAD_PROBLEMS } from './problems';
 
 /** Unmounted while drafting, so that counting the draft does not redraw the screen that is about to close. */
 const DraftsLeft = (): string => usePlan().draftsText;
 
 interface DraftActionsProps {
 	drafting: Drafting;
+	hasText: boolean;
 	/** Offers an empty editor. */
 	manual: boolean;
 	onDraft(way: DraftWay): Promise<void>;
@@ -17,11 +18,14 @@ interface DraftActionsProps {
 
 export const DraftActions = ({
 	drafting: { working, slow, failure },
+	hasText,
 	manual,
 	onDraft,
 }: DraftActionsProps): ReactNode => {
 	const typing = useKeyboardShown();
 	const problem = failure && UPLOAD_PROBLEMS[failure];
+	const isResolved = failure === 'no_text' && hasText;
+	const textProblem = failure && !isResolved && TEXT_PROBLEMS[failure];
 	const progressText = slow ? 'This is taking longer than usual.' : 'Matching the job to your prices.';
 	const way = (name: DraftWay): Pick<ButtonProps, 'onPress' | 'className'> => ({
 		onPress: () => onDraft(name),
@@ -30,6 +34,7 @@ export const DraftActions = ({
 
 	return (
 		<>
+			{textProblem && <Notice tone='danger' {...textProblem} />}
 			{!!problem && <Notice tone='danger' title={problem} message='Your text is kept, and no draft was used.' />}
 			<Text role='status' look='caption' className='text-center'>
 				{working === 'ai' ? progressText : <DraftsLeft />}

@@ -10,13 +10,16 @@ export const UPLOAD_PROBLEMS: Partial<Record<CaptureFailure | DictationProblem, 
 	unavailable: 'The service is not available right now',
 	invalid: 'The answer could not be read',
 	refused: 'The service is busy or turned this down',
+	monthly_cap: 'This month’s limit is used up',
 };
 
-/** These show beside the text box. */
-export const TEXT_PROBLEMS: Partial<Record<CaptureFailure, string>> = {
-	no_text: 'Say or type the job first.',
-	too_long: `Shorten this to ${LIMITS.longTextChars} characters. You can add the rest from the editor.`,
-	no_lines: 'No work was found in this text, and no draft was used. Name the tasks, parts or hours.',
+export const TEXT_PROBLEMS: Partial<Record<CaptureFailure, { title: string; message?: string }>> = {
+	no_text: { title: 'Say or type the job first' },
+	too_long: {
+		title: `Shorten this to ${LIMITS.longTextChars} characters`,
+		message: 'You can add the rest from the editor.',
+	},
+	no_lines: { title: 'No work was found', message: 'Name the tasks, parts or hours. No draft was used.' },
 };
 
 export const RECORDING_PROBLEMS: Partial<Record<DictationProblem, { title: string; message: string }>> = {

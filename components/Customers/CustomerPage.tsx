@@ -6,6 +6,8 @@ import { useNewJob } from '@/hooks/capture/useNewJob';
 import { useCustomerChanges } from '@/hooks/customers/useCustomerChanges';
 import { useCustomers } from '@/hooks/customers/useCustomers';
 import { usePrompts } from '@/hooks/ui/usePrompts';
+import type { Contact, Customer } from '@/types/customer';
+import { getChangedFields } from '@/utils/mirror/fields';
 import { ContactCard } from './ContactCard';
 import { ContactSheet } from './ContactSheet';
 
@@ -20,7 +22,7 @@ export const CustomerPage = ({ id }: CustomerPageProps): ReactNode => {
 	const { change, remove } = useCustomerChanges();
 	const { askToDelete } = usePrompts();
 	const newJob = useNewJob('estimate');
-	const [editing, setEditing] = useState(false);
+	const [editedCustomer, setEditedCustomer] = useState<Customer | null>(null);
 	const customer = customers?.all.find((each) => each.id === id);
 
 	if (!customer) {
@@ -45,7 +47,7 @@ export const CustomerPage = ({ id }: CustomerPageProps): ReactNode => {
 		<Screen
 			fixed
 			title='Customer'
-			action={<HeaderButton label='Edit' onPress={() => setEditing(true)} />}
+			action={<HeaderButton label='Edit' onPress={() => setEditedCustomer(customer)} />}
 			footer={<Button icon='mic' label='New job' onPress={() => newJob.capture({ customer })} />}>
 			<DocumentList
 				listing={{ customerId: id }}
@@ -63,12 +65,12 @@ export const CustomerPage = ({ id }: CustomerPageProps): ReactNode => {
 					/>
 				}
 			/>
-			{editing && (
+			{editedCustomer && (
 				<ContactSheet
-					customer={customer}
-					onSave={(contact) => change(id, contact)}
+					customer={editedCustomer}
+					onSave={(contact) => change(id, { ...customer, ...getChangedFields<Contact>(editedCustomer, contact) })}
 					onDelete={removeAndLeave}
-					onClose={() => setEditing(false)}
+					onClose={() => setEditedCustomer(null)}
 				/>
 			)}
 		</Screen>

@@ -8,6 +8,7 @@ import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
 import { calendarDateSchema, idSchema, type CalendarDate } from '@/types/basics';
 import { contactSchema } from '@/types/customer';
 import { daysBetween, plusDays } from '@/utils/dates';
+import { getChangedFields } from '@/utils/mirror/fields';
 import type { EditorSheetProps } from './sheetTypes';
 
 const detailsSchema = z.object({
@@ -20,15 +21,9 @@ const detailsSchema = z.object({
 export const DetailsSheet = ({ document, onClose }: EditorSheetProps): ReactNode => {
 	const { changeDetails } = useDocumentChanges(document.id);
 	const { customerId, customerSnapshot, issueDate, dueDate, validUntil } = document;
-	const form = useForm({
-		resolver: zodResolver(detailsSchema),
-		defaultValues: {
-			customer: customerSnapshot && { ...customerSnapshot, id: customerId },
-			issueDate,
-			dueDate,
-			validUntil,
-		},
-	});
+	const customer = customerSnapshot && { ...customerSnapshot, id: customerId };
+	const [defaultValues] = useState({ customer, issueDate, dueDate, validUntil });
+	const form = useForm({ resolver: zodResolver(detailsSchema), defaultValues });
 	const { control } = form;
 	const isInvoice = document.type === 'invoice';
 	const endDateField = isInvoice ? 'dueDate' : 'validUntil';
@@ -46,7 +41,11 @@ export const DetailsSheet = ({ document, onClose }: EditorSheetProps): ReactNode
 		form.setValue('issueDate', endDate && endDate < chosenIssueDate ? endDate : chosenIssueDate);
 
 	return (
-		<FormSheet form={form} title='Customer and dates' onSave={changeDetails} onClose={onClose}>
+		<FormSheet
+			form={form}
+			title='Customer and dates'
+			onSave={(values) => changeDetails(getChangedFields(defaultValues, values))}
+			onClose={onClose}>
 			<Controller
 				control={control}
 				name='customer'

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { Button, Wrap } from '@/components/ui';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
-import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
+import { usePriceBookIn } from '@/hooks/priceBook/usePriceBookIn';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { LineFields, LineItem } from '@/types/document';
@@ -26,7 +26,7 @@ export const FlagActions = ({ line, currency }: FlagActionsProps): ReactNode => 
 	const { saveLine } = useDocumentChanges(line.documentId);
 	const { taxableKinds } = useProfile();
 	const format = useFormat();
-	const book = usePriceBook();
+	const book = usePriceBookIn(currency);
 	const needsPrice = line.unitPriceCents === null;
 	const nearest = useMemo(
 		() => (book && needsPrice ? nearestItems(line.description, book.all, MAX_NEAREST_ITEMS) : []),

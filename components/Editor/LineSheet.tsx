@@ -4,13 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { ChoicesField, Field, FormSheet, MoneyField, NumberField, Toggle, ToggleField, Wrap } from '@/components/ui';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
-import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
+import { usePriceBookIn } from '@/hooks/priceBook/usePriceBookIn';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { usePrompts } from '@/hooks/ui/usePrompts';
 import type { PriceItem } from '@/types/priceItem';
 import { KIND_LABELS } from '@/utils/documents/labels';
-import { applyPriceItem, editedLine, type NewLine } from '@/utils/documents/lines';
+import { applyPriceItem, editedLine, findBookItem, type NewLine } from '@/utils/documents/lines';
 import { lineCents } from '@/utils/money';
 import { isSameUnit } from '@/utils/priceBook';
 import { dotted } from '@/utils/wording';
@@ -40,7 +40,7 @@ export const LineSheet = ({
 	const { taxableKinds } = useProfile();
 	const { ask } = usePrompts();
 	const format = useFormat();
-	const book = usePriceBook();
+	const book = usePriceBookIn(currency);
 	// Holds the price source, which selecting a price book item replaces.
 	const [sourceLine, setSourceLine] = useState(initialLine);
 	const [isSaving, setIsSaving] = useState(false);
@@ -70,7 +70,10 @@ export const LineSheet = ({
 		control,
 		name: ['kind', 'description', 'qty', 'unit', 'unitPriceCents', 'taxable'],
 	});
-	const bookItem = book?.all.find((item) => item.id === sourceLine.priceItemId && isSameUnit(item.unit, unit));
+	const bookItem = useMemo(
+		() => findBookItem(book?.all ?? [], sourceLine, { description, unit }),
+		[book, sourceLine, description, unit],
+	);
 	const amount = schemas.amount.safeParse({ qty, unitPriceCents }).data;
 	const lineTotal = amount && amount.unitPriceCents !== null && format.money(lineCents(amount), currency);
 
@@ -89,10 +92,10 @@ export const LineSheet = ({
 	// The sheet hides as soon as the line is submitted, and returns with the typed text if the save fails.
 	const submitLine = async ({ updatesBook, ...values }: LineFormValues): Promise<boolean> => {
 		const line = editedLine(sourceLine, { ...values, taxable: values.taxable ?? taxableKinds[values.kind] });
-		const bookUpdate = bookItem ? 'remember' : 'add';
+		const bookUpdate = updatesBook ? { itemId: bookItem?.id ?? null } : undefined;
 		Keyboard.dismiss();
 		setIsSaving(true);
-		const isSaved = await saveLine({ lineId, line, book: updatesBook ? bookUpdate : undefined });
+		const isSaved = await saveLine({ lineId, line, initialLine, book: bookUpdate });
 		if (!isSaved) setIsSaving(false);
 		return isSaved;
 	};
@@ -142,7 +145,7 @@ export const LineSheet = ({
 				/>
 			</Wrap>
 			<View>
-				{!isCredit && (
+				{!isCredit && book !== null && (
 					<ToggleField
 						control={control}
 						name='updatesBook'

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Field, FormSheet } from '@/components/ui';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
 import { LIMITS } from '@/types/limits';
 import { textRule } from '@/utils/fieldRules';
+import { getChangedFields } from '@/utils/mirror/fields';
 import type { EditorSheetProps } from './sheetTypes';
 
 const notesSchema = z.object({
@@ -17,11 +18,16 @@ const notesSchema = z.object({
 export const NotesSheet = ({ document, onClose }: EditorSheetProps): ReactNode => {
 	const { changeDetails } = useDocumentChanges(document.id);
 	const { jobAddress, notes, terms } = document;
-	const form = useForm({ resolver: zodResolver(notesSchema), defaultValues: { jobAddress, notes, terms } });
+	const [defaultValues] = useState({ jobAddress, notes, terms });
+	const form = useForm({ resolver: zodResolver(notesSchema), defaultValues });
 	const { control } = form;
 
 	return (
-		<FormSheet form={form} title='Notes, terms and job address' onSave={changeDetails} onClose={onClose}>
+		<FormSheet
+			form={form}
+			title='Notes, terms and job address'
+			onSave={(values) => changeDetails(getChangedFields(defaultValues, values))}
+			onClose={onClose}>
 			<Field
 				control={control}
 				name='jobAddress'

@@ -32,10 +32,19 @@ export const createLineSchema = (
 	separator: DecimalSeparator,
 	isCredit: boolean,
 ): z.ZodType<LineFormValues, LineFormInput> =>
-	createAmountSchema(separator, isCredit).extend({
-		kind: lineKindSchema,
-		description: textRule(LIMITS.longTextChars).min(1, 'Enter a description.'),
-		unit: textRule(LIMITS.unitChars),
-		taxable: z.boolean().nullable(),
-		updatesBook: z.boolean(),
-	});
+	createAmountSchema(separator, isCredit)
+		.extend({
+			kind: lineKindSchema,
+			description: textRule(LIMITS.longTextChars).min(1, 'Enter a description.'),
+			unit: textRule(LIMITS.unitChars),
+			taxable: z.boolean().nullable(),
+			updatesBook: z.boolean(),
+		})
+		.refine(({ updatesBook, description }) => !updatesBook || description.length <= LIMITS.nameChars, {
+			path: ['description'],
+			error: `A price book name holds up to ${LIMITS.nameChars} characters.`,
+		})
+		.refine(({ updatesBook, unitPriceCents }) => !updatesBook || (unitPriceCents !== null && unitPriceCents >= 0), {
+			path: ['unitPriceCents'],
+			error: 'Enter a price for your price book.',
+		});

@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { ChoicesField, Field, FormSheet, MoneyField, Wrap } from '@/components/ui';
+import { usePriceBook } from '@/hooks/priceBook/usePriceBook';
 import { usePriceBookChanges } from '@/hooks/priceBook/usePriceBookChanges';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { usePrompts } from '@/hooks/ui/usePrompts';
-import type { PriceItem } from '@/types/priceItem';
+import type { PriceItem, PriceItemFields } from '@/types/priceItem';
 import { KIND_LABELS } from '@/utils/documents/labels';
+import { getChangedFields } from '@/utils/mirror/fields';
+import { findItemByName } from '@/utils/priceBook';
 import { priceFormSchema } from './priceForms';
 
 interface PriceSheetProps {
@@ -19,7 +22,7 @@ interface PriceSheetProps {
 export const PriceSheet = ({ item, onClose }: PriceSheetProps): ReactNode => {
 	const { add, change, remove } = usePriceBookChanges();
 	const { askToDelete } = usePrompts();
-	const { separator, typedMoney } = useFormat();
+	const { separator, typedMoney, rate } = useFormat();
 	const { currency } = useProfile();
 	const form = useForm({
 		resolver: zodResolver(priceFormSchema(separator)),
@@ -32,12 +35,15 @@ export const PriceSheet = ({ item, onClose }: PriceSheetProps): ReactNode => {
 		},
 	});
 	const { control } = form;
+	const [name, unit] = useWatch({ control, name: ['name', 'unit'] });
+	const otherItems = usePriceBook()?.all.filter(({ id }) => id !== item?.id) ?? [];
+	const duplicate = findItemByName(otherItems, name, unit);
 
 	return (
 		<FormSheet
 			form={form}
 			title={item ? 'Edit price' : 'New price'}
-			onSave={(fields) => (item ? change(item.id, fields) : add([fields]))}
+			onSave={(fields) => (item ? change(item.id, getChangedFields<PriceItemFields>(item, fields)) : add([fields]))}
 			remove={
 				item && {
 					label: 'Delete',
@@ -47,7 +53,15 @@ export const PriceSheet = ({ item, onClose }: PriceSheetProps): ReactNode => {
 			}
 			onClose={onClose}>
 			<ChoicesField control={control} name='kind' label='Kind' options={KIND_LABELS} />
-			<Field control={control} name='name' label='Name' />
+			<Field
+				control={control}
+				name='name'
+				label='Name'
+				hint={
+					duplicate &&
+					`You already have ${duplicate.name} at ${rate(duplicate, currency)}. A draft cannot tell them apart.`
+				}
+			/>
 			<Wrap>
 				<MoneyField
 					control={control}

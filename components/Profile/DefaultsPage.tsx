@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card, NumberField, Section, Toggle } from '@/components/ui';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
+import { useSetKindTaxable } from '@/hooks/profile/useSetKindTaxable';
 import { LINE_KINDS } from '@/types/lineKind';
 import { KIND_HEADINGS } from '@/utils/documents/labels';
 import { DefaultsFields, useDefaultsForm } from './DefaultsFields';
@@ -10,12 +10,12 @@ import { ProfilePage } from './ProfilePage';
 export const DefaultsPage = (): ReactNode => {
 	const form = useDefaultsForm();
 	const { taxableKinds } = useProfile();
-	const saveProfile = useSaveProfile();
+	const setKindTaxable = useSetKindTaxable();
 
 	return (
 		<ProfilePage
 			title='Defaults'
-			description='New documents start with these. Existing ones keep their own.'
+			description='New documents start with these. Existing ones keep their own. A new currency does not convert your price book.'
 			form={form}>
 			<DefaultsFields form={form} />
 			<NumberField
@@ -33,7 +33,7 @@ export const DefaultsPage = (): ReactNode => {
 							key={kind}
 							label={KIND_HEADINGS[kind]}
 							value={taxableKinds[kind]}
-							onChange={(isTaxable) => saveProfile({ taxableKinds: { ...taxableKinds, [kind]: isTaxable } })}
+							onChange={(isTaxable) => setKindTaxable(kind, isTaxable)}
 						/>
 					))}
 				</Card>

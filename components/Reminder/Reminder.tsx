@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DocumentProps } from '@/components/Documents/WithDocument';
-import { Button, Card, cn, Input, Screen, Split, Text, Waiting, Wrap, YIELDS } from '@/components/ui';
+import { Button, Card, cn, Input, Notice, Screen, Split, Text, Waiting, Wrap, YIELDS } from '@/components/ui';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/app/useToday';
 import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
@@ -23,7 +23,8 @@ const LOG_QUESTION = {
 };
 
 export const Reminder = ({ document }: DocumentProps): ReactNode => {
-	const generated = useWrittenReminder(document);
+	const [usesAi, setUsesAi] = useState(true);
+	const generated = useWrittenReminder(document, usesAi);
 	const { logReminder } = useDocumentChanges(document.id);
 	const { shareSheet } = useServices();
 	const { ask, toast } = usePrompts();
@@ -95,10 +96,22 @@ export const Reminder = ({ document }: DocumentProps): ReactNode => {
 						error={isEmpty ? 'Write a message to share.' : undefined}
 						onChangeText={setEditedText}
 					/>
-					<ReminderSource fallback={generated.fallback} />
+					{text === generated.text ? (
+						<ReminderSource fallback={generated.fallback} />
+					) : (
+						<Notice
+							icon='pencil'
+							title='Edited by you'
+							message='Check the amount, number and date.'
+							actions={[{ label: 'Undo my edits', onPress: () => setEditedText(null) }]}
+						/>
+					)}
 				</>
 			) : (
-				<Waiting label='Writing the reminder…' />
+				<>
+					<Waiting label='Writing the reminder…' />
+					<Button variant='link' label='Use the template' onPress={() => setUsesAi(false)} />
+				</>
 			)}
 		</Screen>
 	);

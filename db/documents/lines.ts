@@ -3,6 +3,7 @@ import type { FullDocument, LineFields, LineItem } from '@/types/document';
 import { LIMITS } from '@/types/limits';
 import type { BusinessProfile } from '@/types/profile';
 import type { NewLine } from '@/utils/documents/lines';
+import { getChangedFields } from '@/utils/mirror/fields';
 import { lineCents } from '@/utils/money';
 import { isSameUnit } from '@/utils/priceBook';
 import { insertRows } from '../bulk';
@@ -68,14 +69,24 @@ export interface LineSave {
 	/** Null for a new line. */
 	lineId: string | null;
 	line: LineFields;
-	/** Also give this price to the line's book item, or make a book item of the line. */
-	book?: 'remember' | 'add';
+	/** The line as it was when the edit began. Fields that still have these values are not written. */
+	initialLine?: NewLine;
+	/** Also stores the price in this price book item, or in a new one if `itemId` is null. */
+	book?: { itemId: string | null };
 }
 
-const withBookUpdated = async (tx: Tx, { line, book }: LineSave): Promise<LineFields> => {
-	const { description: name, kind, unit, unitPriceCents, priceItemId } = line;
+export const applyLineSave = (stored: LineItem, { line, initialLine }: LineSave): LineItem => ({
+	...stored,
+	...getChangedFields<LineFields>(initialLine ?? {}, line),
+	id: stored.id,
+	documentId: stored.documentId,
+	sort: stored.sort,
+});
+
+const withBookUpdated = async (tx: Tx, line: LineFields, book: LineSave['book']): Promise<LineFields> => {
+	const { description: name, kind, unit, unitPriceCents } = line;
 	if (!book || unitPriceCents === null || unitPriceCents < 0) return line;
-	const item = book === 'remember' && priceItemId && (await readPriceItem(tx, priceItemId));
+	const item = book.itemId && (await readPriceItem(tx, book.itemId));
 	if (item && isSameUnit(item.unit, unit)) {
 		await changePriceItem(tx, item.id, { unitPriceCents });
 		return { ...line, priceSource: 'book', sourceText: item.name };
@@ -86,14 +97,10 @@ const withBookUpdated = async (tx: Tx, { line, book }: LineSave): Promise<LineFi
 
 export const saveLine = (tx: Tx, id: string, save: LineSave): Promise<void> =>
 	editDocument(tx, id, async (document) => {
-		const line = await withBookUpdated(tx, save);
-		if (save.lineId === null) return insertLines(tx, document, [line]);
+		if (save.lineId === null) return insertLines(tx, document, [await withBookUpdated(tx, save.line, save.book)]);
+		const line = await withBookUpdated(tx, applyLineSave(lineIn(document, save.lineId), save), save.book);
 		checkSize(line);
-		const { id: lineId, sort } = lineIn(document, save.lineId);
-		await tx.sql
-			.update(lines)
-			.set({ ...line, id: lineId, documentId: id, sort })
-			.where(eq(lines.id, lineId));
+		await tx.sql.update(lines).set(line).where(eq(lines.id, save.lineId));
 	});
 
 export const removeLine = (tx: Tx, id: string, lineId: string): Promise<void> =>

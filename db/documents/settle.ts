@@ -1,10 +1,11 @@
 import { eq, inArray, or } from 'drizzle-orm/sql';
-import type { DocumentFacts, DocumentStanding, LineItem, ReceivedPayment } from '@/types/document';
+import type { DocumentFacts, DocumentStanding, JobDocument, LineItem, ReceivedPayment } from '@/types/document';
+import { fingerprintOf } from '@/utils/documents/fingerprint';
 import { searchTextOf, standingOf } from '@/utils/documents/standing';
-import { chunksOf } from '@/utils/lists';
+import { chunksOf, groupedBy } from '@/utils/lists';
 import { among } from '../bulk';
 import { updateRows } from '../jsonRows';
-import { documents } from '../schema';
+import { documents, signatures } from '../schema';
 import type { Tx } from '../transaction';
 import { readWithParts } from './parts';
 
@@ -32,14 +33,37 @@ const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> 
 	return [...new Set([...ids, ...invoices.map(({ id }) => id)])];
 };
 
+/** Returns the IDs of signed estimates whose content matches none of their signatures, as after another device's edit. */
+const findOutdatedAcceptances = async (tx: Tx, rows: (JobDocument & { lines: LineItem[] })[]): Promise<string[]> => {
+	const accepted = rows.filter(({ estimateStatus }) => estimateStatus === 'accepted');
+	if (accepted.length === 0) return [];
+	const acceptedIds = accepted.map(({ id }) => id);
+	const signed = await tx.sql
+		.select({ documentId: signatures.documentId, fingerprint: signatures.fingerprint })
+		.from(signatures)
+		.where(among(signatures.documentId, acceptedIds));
+	const signaturesById = groupedBy(signed, ({ documentId }) => documentId);
+
+	return accepted
+		.filter((estimate) =>
+			signaturesById
+				.get(estimate.id)
+				?.every(({ fingerprint }) => fingerprint !== fingerprintOf(estimate, estimate.lines)),
+		)
+		.map(({ id }) => id);
+};
+
 /**
  * Works out and stores the totals, status and search text of these documents and of their estimates' invoices.
  * Every change to an existing document ends with it. After deleting an invoice, pass its estimate's ID.
  */
 export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {
 	for (const chunk of chunksOf(await withRelatives(tx, ids), DOCUMENTS_AT_ONCE)) {
-		const changed = (await readWithParts(tx, chunk)).flatMap((document) => {
-			const settled = computeDerivedColumns(document, document.lines, document.payments);
+		const rows = await readWithParts(tx, chunk);
+		const outdatedIds = await findOutdatedAcceptances(tx, rows);
+		const changed = rows.flatMap((document) => {
+			const estimateStatus = outdatedIds.includes(document.id) ? 'sent' : document.estimateStatus;
+			const settled = computeDerivedColumns({ ...document, estimateStatus }, document.lines, document.payments);
 			const stale = Object.entries(settled).some(([key, value]) => document[key as keyof typeof settled] !== value);
 			return stale ? { ...settled, id: document.id } : [];
 		});

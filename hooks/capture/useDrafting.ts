@@ -16,8 +16,8 @@ export interface Drafting {
 	/** The AI draft has kept the user waiting. */
 	slow: boolean;
 	failure: CaptureFailure | null;
-	/** Aborts the attempt in progress, if any. */
-	start(way: DraftWay): Promise<void>;
+	/** Aborts the attempt in progress, if any. Drafts if `prepareText` resolves to true while the screen is still open. */
+	start(way: DraftWay, prepareText: () => Promise<boolean>): Promise<void>;
 }
 
 export const useDrafting = (key: string, onSaved: (documentId: string) => void): Drafting => {
@@ -42,10 +42,12 @@ export const useDrafting = (key: string, onSaved: (documentId: string) => void):
 
 	useEffect(() => () => attempt.current?.abort(), []);
 
-	const start = async (way: DraftWay): Promise<void> => {
+	const start: Drafting['start'] = async (way, prepareText) => {
 		attempt.current?.abort();
 		attempt.current = new AbortController();
 		const { signal } = attempt.current;
+		if (!(await prepareText()) || signal.aborted) return;
+
 		// As a transition, this render does not delay the request.
 		startTransition(() => setState({ working: way, slow: false, failure: null }));
 

@@ -7,11 +7,11 @@ import type { FullDocument } from '@/types/document';
 export type { WrittenReminder };
 
 /** Written once a visit, and again when the plan or a fact that it states changes. */
-export const useWrittenReminder = (invoice: FullDocument): WrittenReminder | undefined => {
+export const useWrittenReminder = (invoice: FullDocument, usesAi: boolean): WrittenReminder | undefined => {
 	const runtime = useRuntime();
 	return useQuery({
-		queryKey: ['reminder', invoice.id, invoice.number, invoice.balanceCents, invoice.dueDate, usePlan().tier],
-		queryFn: () => writeReminder(runtime, invoice),
+		queryKey: ['reminder', invoice.id, invoice.number, invoice.balanceCents, invoice.dueDate, usePlan().tier, usesAi],
+		queryFn: () => writeReminder(runtime, invoice, usesAi),
 		gcTime: 0,
 		throwOnError: true,
 	}).data;

@@ -213,3 +213,10 @@ test.describe('with an invoice opened from a notification while a draft is in fl
 		await expect(app.getTotal()).toHaveText('Total $112.00');
 	});
 });
+
+test('the message for an empty description needs no scrolling on a small phone', async ({ app, page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await app.launch();
+	await app.tap('New', 'Draft with AI');
+	await expect(app.getText('Say or type the job first')).toBeInViewport({ ratio: 1 });
+});

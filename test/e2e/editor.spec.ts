@@ -186,3 +186,42 @@ test('a draft asks for a discount that its description mentions', async ({ app }
 	await expect(app.getTotal()).toHaveText('Total $126.00');
 	await expect(app.getButton('Enter the discount')).toHaveCount(0);
 });
+
+for (const [values, expectedError] of [
+	[{ Description: 'x'.repeat(201), 'Unit price': '5' }, 'A price book name holds up to 200 characters.'],
+	[{ Description: 'Permit' }, 'Enter a price for your price book.'],
+]) {
+	test(`Add to price book shows "${expectedError}"`, async ({ app }) => {
+		await app.launch();
+		await app.createDocument('Estimate', []);
+		await app.tap('Add fee');
+		await app.fill(values);
+		await app.pressSwitch('Add to price book');
+		await app.tap(/^Save/);
+		await expect(app.getText(expectedError)).toBeVisible();
+	});
+}
+
+test('a typed line with the name of a saved price updates that price', async ({ app }) => {
+	await app.launch();
+	await app.addStarterPrices();
+	await app.createDocument('Estimate', []);
+	await app.tap('Add labor');
+	await app.fill({ Description: 'labor', Unit: 'hours', 'Unit price': '105' });
+	await app.pressSwitch('Remember this price');
+	await app.saveSheet();
+	await app.tap('Back');
+	await app.openTab('Price book');
+	await expect(app.getButton(/^Labor/i)).toHaveText([/\$105\.00/]);
+});
+
+test('Accept and sign scrolls to the empty pad below long terms', async ({ app }) => {
+	await app.launch();
+	await app.createDocument('Estimate');
+	await app.runEditorAction('Notes, terms and job address');
+	await app.fill({ Terms: 'Labor is guaranteed for one year. '.repeat(50) });
+	await app.saveSheet();
+	await app.runEditorAction('Get signature');
+	await app.tap('Accept and sign');
+	await expect(app.getText('Sign in the box with your finger.')).toBeInViewport();
+});

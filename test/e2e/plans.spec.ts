@@ -68,3 +68,24 @@ for (const standInSwitch of ['wrong-reminder', 'refuse-403']) {
 		await expect(app.getField('Message')).toHaveValue(/that \$100\.00 on invoice INV-0001/);
 	});
 }
+
+test('an edited reminder no longer claims to match the invoice', async ({ app }) => {
+	await app.launch({ isPro: true });
+	await app.createDocument('Invoice');
+	await app.runEditorAction('Reminder');
+	await app.tap('Agree and send');
+	await app.fill({ Message: 'You owe me $999' });
+
+	await expect(app.getText('Edited by you')).toBeVisible();
+	await expect(app.getText('match the invoice')).toHaveCount(0);
+});
+
+test('the template can be used while an AI reminder is pending', async ({ app, page }) => {
+	await app.launch({ isPro: true });
+	await app.createDocument('Invoice');
+	await page.route('**/reminder', () => undefined);
+	await app.runEditorAction('Reminder');
+	await app.tap('Agree and send', 'Use the template');
+
+	await expect(app.getField('Message')).toHaveValue(/that \$100\.00 on invoice INV-0001/);
+});

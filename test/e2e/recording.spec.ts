@@ -84,3 +84,41 @@ test.describe('without microphone permission', () => {
 		await expect(app.getField('Job description')).toBeEditable();
 	});
 });
+
+test('leaving during transcription keeps the words and drafts nothing', async ({ app, page }) => {
+	await app.launch();
+	await page.route('**/transcribe', async (route) => {
+		await app.tap('Back');
+		await route.fulfill({ json: { text: 'faucet part 140' } });
+	});
+	await app.tap('New by voice');
+	await expect(page.getByRole('timer')).not.toContainText(/0:0[01]/);
+	await app.tap('Draft with AI', 'Agree and send');
+	await page.waitForResponse('**/transcribe');
+
+	await app.tap('New', /See what is sent/, 'Close');
+	await expect(app.getField('Job description')).toHaveValue('faucet part 140');
+	await expect(app.getText('3 of 3 free AI drafts left')).toBeVisible();
+});
+
+test('Draft with AI transcribes a recording that was kept offline', async ({ app, page, context }) => {
+	await app.launch(STAND_IN);
+	app.allowFailedRequests();
+	await context.setOffline(true);
+	await app.tap('New by voice');
+	await stopAfterTwoSeconds(app);
+	await expect(app.getText('Needs connection')).toBeVisible();
+
+	await context.setOffline(false);
+	await page.goto('/');
+	await app.tap('New', 'Draft with AI', 'Agree and send');
+	await expect(app.getGroup('Faucet part')).toBeVisible();
+});
+
+test('Clear is not offered while recording', async ({ app }) => {
+	await app.launch(STAND_IN);
+	await app.tap('New by voice');
+	await expect(app.getButton('Stop recording')).toBeVisible();
+	await app.fill({ 'Job description': 'faucet part 140' });
+	await expect(app.getButton('Clear')).toHaveCount(0);
+});

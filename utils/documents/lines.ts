@@ -3,7 +3,8 @@ import type { CheckedLine } from '@/types/draft';
 import { LINE_KINDS } from '@/types/lineKind';
 import type { PriceItem } from '@/types/priceItem';
 import { toCents, toThreeDecimals } from '@/utils/money';
-import { isSameUnit } from '@/utils/priceBook';
+import { findItemByName, isSameUnit } from '@/utils/priceBook';
+import { folded } from '@/utils/search';
 
 /** A line before the profile has said whether its kind is taxable. */
 export type NewLine = Omit<LineFields, 'taxable'> & { taxable?: boolean };
@@ -72,6 +73,20 @@ export const draftedLine = (line: CheckedLine, item: PriceItem | undefined): New
 	priceChoicesCents: line.priceChoices.map(toCents),
 });
 
+/** Words that are added to a description, as in "Labor, weekend", do not rewrite it. */
+const isRewritten = (before: NewLine, description: string): boolean =>
+	!folded(description).includes(folded(before.description));
+
+/** Returns the item that "Remember this price" updates: the one that `before` came from, or else one of the entered name. */
+export const findBookItem = (
+	items: readonly PriceItem[],
+	before: NewLine,
+	{ description, unit }: Pick<EnteredLine, 'description' | 'unit'>,
+): PriceItem | undefined => {
+	const sourceItem = items.find((item) => item.id === before.priceItemId && isSameUnit(item.unit, unit));
+	return sourceItem && !isRewritten(before, description) ? sourceItem : findItemByName(items, description, unit);
+};
+
 /** A price that was left as it was keeps its source, a typed one is the user's own, and a blank one is flagged. */
 export const editedLine = (before: NewLine, entered: EnteredLine): LineFields => {
 	const line = { ...before, ...entered };
@@ -82,5 +97,6 @@ export const editedLine = (before: NewLine, entered: EnteredLine): LineFields =>
 	}
 	if (price === before.unitPriceCents) return { ...line, ...UNFLAGGED };
 	if (before.priceChoicesCents.includes(price)) return { ...line, ...UNFLAGGED, priceSource: 'spoken' };
-	return { ...line, ...UNFLAGGED, priceSource: 'manual', sourceText: '' };
+	const priceItemId = isRewritten(before, entered.description) ? null : before.priceItemId;
+	return { ...line, ...UNFLAGGED, priceSource: 'manual', priceItemId, sourceText: '' };
 };

@@ -14,14 +14,22 @@ const NOTICE_TIME = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 export const firstNoticeDay = (now: Date): CalendarDate =>
 	plusDays(calendarDateOf(now), now.getHours() < NOTICE_TIME.hours ? 0 : 1);
 
+const describeBalance = (
+	{ flaggedCount, balanceCents, currency, customerSnapshot }: DocumentSummary,
+	locale: string,
+): string => {
+	if (flaggedCount > 0) return 'Finish its flagged lines to see what is owed.';
+	const amount = moneyText(balanceCents, currency, locale);
+	return customerSnapshot ? `${customerSnapshot.name} owes ${amount}.` : `${amount} is unpaid.`;
+};
+
 /** At 09:00 on the due date, in the time zone of `now`. */
 export const dueNotice = (invoice: DocumentSummary, now: Date, locale: string): DueNotice => {
 	const due = startOf(invoice.dueDate ?? invoice.issueDate);
-	const amount = moneyText(invoice.balanceCents, invoice.currency, locale);
 	return {
 		invoiceId: invoice.id,
 		fireAt: set(now, { year: due.getFullYear(), month: due.getMonth(), date: due.getDate(), ...NOTICE_TIME }).getTime(),
 		title: `${invoice.number} is due today`,
-		body: invoice.customerSnapshot ? `${invoice.customerSnapshot.name} owes ${amount}.` : `${amount} is unpaid.`,
+		body: describeBalance(invoice, locale),
 	};
 };

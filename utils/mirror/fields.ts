@@ -13,6 +13,19 @@ const TOGETHER: { [Key in TableKey]?: (keyof z.infer<(typeof ROW_SCHEMAS)[Key]>)
 	lines: [['unitPriceCents', 'priceSource', 'priceItemId', 'sourceText', 'flagged', 'flagReason', 'priceChoicesCents']],
 };
 
+const ALL_GROUPS: string[][] = Object.values(TOGETHER).flat();
+
+/**
+ * Returns the fields of `edited` that differ from `initial`, with the rest of their groups. A form saves only these,
+ * so that it does not revert what another device changed while it was open.
+ */
+export const getChangedFields = <Fields extends object>(initial: Partial<Fields>, edited: Fields): Partial<Fields> => {
+	const changedNames = Object.entries(edited)
+		.filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initial[name as keyof Fields]))
+		.flatMap(([name]) => ALL_GROUPS.find((group) => group.includes(name)) ?? name);
+	return Object.fromEntries(Object.entries(edited).filter(([name]) => changedNames.includes(name))) as Partial<Fields>;
+};
+
 const forEachTable = <Value>(valueOf: (table: TableKey) => Value): Record<TableKey, Value> =>
 	Object.fromEntries(TABLE_KEYS.map((table) => [table, valueOf(table)])) as Record<TableKey, Value>;
 

@@ -3,7 +3,7 @@ import { changeDetails } from '@/db/documents/edit';
 import { saveLine } from '@/db/documents/lines';
 import { discardIfEmpty, removeDocument } from '@/db/documents/remove';
 import { addPriceItems, readPriceItem } from '@/db/priceItems';
-import { readProfile, saveProfile } from '@/db/profile';
+import { readProfile, saveProfile, setKindTaxable } from '@/db/profile';
 import { aLine } from '@/test/helpers/records';
 import { createTestRuntime } from '@/test/helpers/services';
 import { commitChange, createDocument, getDocument } from '@/test/helpers/storage';
@@ -99,6 +99,15 @@ test.each([
 		{ ...STARTER_ITEMS.hourlyRate, unitPriceCents: 9500 },
 	]);
 	const line = aLine({ priceItemId, unit, unitPriceCents: 70_000 });
-	await commitChange(runtime, saveLine, (await issueInvoice()).id, { lineId: null, line, book: 'remember' });
+	await commitChange(runtime, saveLine, (await issueInvoice()).id, {
+		lineId: null,
+		line,
+		book: { itemId: priceItemId },
+	});
 	expect((await commitChange(runtime, readPriceItem, priceItemId)).unitPriceCents).toBe(expectedCents);
+});
+
+test('two taxable switches that are pressed at once are both saved', async () => {
+	await Promise.all(['labor', 'fee'].map((kind) => commitChange(runtime, setKindTaxable, kind, false)));
+	expect((await runtime.db.read(readProfile)).taxableKinds).toEqual({ labor: false, material: true, fee: false });
 });

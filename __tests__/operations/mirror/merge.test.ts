@@ -3,7 +3,7 @@ import { changeDetails } from '@/db/documents/edit';
 import { saveLine } from '@/db/documents/lines';
 import { recordPayment } from '@/db/documents/payments';
 import { removeDocument } from '@/db/documents/remove';
-import { logReminder } from '@/db/documents/status';
+import { logReminder, signEstimate } from '@/db/documents/status';
 import { readProfile, saveProfile } from '@/db/profile';
 import { DAY_MS, syncDevice } from '@/dev/simulate/device';
 import { readSnapshot } from '@/dev/simulate/snapshot';
@@ -21,6 +21,7 @@ import {
 } from '@/test/helpers/storage';
 import { TABLE_KEYS } from '@/types/mirror';
 import { blankProfile } from '@/utils/documents/defaults';
+import { fingerprintOf } from '@/utils/documents/fingerprint';
 
 let files, phone, tablet, invoiceId;
 beforeEach(async () => {
@@ -159,4 +160,30 @@ it('does not overwrite the profile with the defaults of a new phone', async () =
 	await syncAll(newPhone, phone);
 
 	expect(await newPhone.db.read(readProfile)).toMatchObject({ name: 'Ridge Plumbing', paymentDays: 30 });
+});
+
+it('keeps a price that arrives while the description of its line is being edited', async () => {
+	const [initialLine] = (await getDocument(phone, invoiceId)).lines;
+	await updateLine(tablet, invoiceId, 0, { unitPriceCents: 25_000 });
+	await syncAll(tablet, phone);
+
+	const line = { ...initialLine, description: 'Repair' };
+	await commitChange(phone, saveLine, invoiceId, { lineId: line.id, line, initialLine });
+
+	expect((await syncAndGetInvoice()).lines[0]).toMatchObject({ description: 'Repair', unitPriceCents: 25_000 });
+});
+
+it('returns a signed estimate to Sent when another device has changed its price', async () => {
+	const estimateId = await createDocument(phone, 'estimate');
+	await syncAll(phone, tablet);
+	const estimate = await getDocument(phone, estimateId);
+	const fingerprint = fingerprintOf(estimate, estimate.lines);
+
+	await commitChange(phone, signEstimate, estimateId, { name: 'Dana Lee', path: 'M0 0L90 40', fingerprint });
+	await updateLine(tablet, estimateId, 0, { unitPriceCents: 40_000 });
+	await syncAll(phone, tablet);
+
+	for (const device of [phone, tablet]) {
+		expect(await getDocument(device, estimateId)).toMatchObject({ status: 'sent', signature: null });
+	}
 });

@@ -9,7 +9,7 @@ export const visitEstimateScreens: Tour = async (app, inspect) => {
 	await app.tap('New', 'Choose');
 	await inspect('customer-chooser');
 	await app.tap(/^Dana Lee/);
-	await app.fill({ 'Job description': 'Service call, 2 hours labor, faucet part 140, new soap dispenser' });
+	await app.fill({ 'Job description': 'Service call, 2 hours labor, faucet part 140, new soap dispenser, 10% off' });
 	await inspect('capture');
 	await app.tap(/See what is sent/);
 	await inspect('capture-outgoing');
