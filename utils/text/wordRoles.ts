@@ -1,3 +1,4 @@
+import { DEDUCTION_VERBS } from './figureRoles/deductions';
 import { isEverydayWord, isKnownWord, keySet } from './lexicon';
 import {
 	isArticle,
@@ -74,6 +75,13 @@ const describesNoun = (word: Word, { before, after }: Around): boolean =>
 const endsNameOfGoods = (word: Word, { before, after }: Around): boolean =>
 	before?.role === 'thing' && !isPlural(before) && EVERYDAY_GOODS.has(word.text.replace(/s$/, '')) && !isArticle(after);
 
+/** True when a word stands beside an amount that counts nothing: "deduct 40", "credit her 30", "a 30 dollar credit". */
+const takesAmount = (word: Word, { before, after, afterNext }: Around): boolean => {
+	if (word.text === 'credit' && isFigure(before) && !isNoun(after)) return true;
+	if (isFigure(after)) return !isNoun(afterNext);
+	return /^(her|him|them|of)$/.test(after?.text ?? '') && isFigure(afterNext);
+};
+
 /** The role of a word where it stands. */
 export const classifyWord = (word: Word, around: Around): WordRole => {
 	const { before, after, afterNext } = around;
@@ -97,6 +105,8 @@ export const classifyWord = (word: Word, around: Around): WordRole => {
 	)
 		return 'person';
 	if (word.name) return word.role;
+	if (DEDUCTION_VERBS.includes(word.text) && takesAmount(word, around)) return 'hearsay';
+	if (word.text === 'knock off' && after?.role === 'the' && !afterNext?.name) return 'action';
 	// "Parts and labor, 420" is a line when no work comes before it.
 	if (word.role === 'lump' && word.text.includes('labor') && !before) return 'thing';
 	if (word.text === 'minimum' && before?.role === 'duration') return 'labor';

@@ -24,6 +24,7 @@ import {
 	isPartitiveCount,
 	MAX_SMALL_COUNT,
 } from './counts';
+import { isDeduction, isDownPayment } from './deductions';
 import {
 	continuesLabelList,
 	isClockRange,
@@ -56,6 +57,8 @@ const isMarkedPrice: FigureTest = ({ last, next }) =>
 
 /** The first test that passes gives a number with no unit or currency its role. */
 const BARE_FIGURE_RULES: readonly [FigureTest, FigureRole][] = [
+	[isDeduction, 'other'],
+	[isDownPayment, 'other'],
 	[isRating, 'size'],
 	[countsRatedGoods, 'count'],
 	[isOrderCount, 'count'],
@@ -87,10 +90,11 @@ const getImpliedUnit = (test: FigureTest | undefined, { next, phrase }: FigureCo
 	return phrase.findLast((term) => !isModifier(term) && term.role !== 'particle')?.key ?? null;
 };
 
-const classifyPrice = ({ figure, last, next }: FigureContext): Figure => {
+const classifyPrice = (context: FigureContext): Figure => {
+	const { figure, last, next } = context;
 	if (next?.role === 'each' || hasText(next, 'times', 'x') || last?.text === 'x')
 		return { ...figure, unit: figure.unit ?? EACH };
-	return hasText(next, 'off', 'down') ? { ...figure, role: 'other' } : figure;
+	return hasText(next, 'off', 'down') || isDeduction(context) ? { ...figure, role: 'other' } : figure;
 };
 
 const precedesDimension: FigureTest = ({ next }) => next !== undefined && !next.name && DIMENSION_WORDS.has(next.text);

@@ -37,7 +37,7 @@ export const GRAMMAR = {
 		set them back, ends up being, ended up being, will run, going to run, gonna run, that'll run, it'll run, run you, run her, run him, run about,
 		takes, took, should take, will take, it'll take, that'll take, going to take, gonna take, take me, take about,
 		measures, measured, call it, call that, let's say, say, i'd say, i said, i told her, i told him, i told them,
-		told her, told him, told them, i promised her, i promised him, i promised them, coupon price, discount price, sale price,
+		told her, told him, told them, i promised her, i promised him, i promised them, coupon price, discount price, discount rate, sale price,
 		special price, i quoted, we quoted, i'm at, we're at, i'm thinking, i'm guessing, i'd guess, i estimate,
 		i'd estimate, i'm estimating, i reckon, i expect, plan on, planning on, allow, has, have, got, having`,
 	filler: `
