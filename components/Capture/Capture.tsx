@@ -43,16 +43,12 @@ export const Capture = ({ documentId, speakAtOnce = false, onDraftStart, onSaved
 
 	const recordingCount = job.recordings.length;
 	const isIdle = dictation.phase === 'idle' && !drafting.working;
-
-	const prepareText = async (way: DraftWay): Promise<boolean> => {
-		// If a kept recording fails again, the user is asked whether to go on without it.
-		if (way === 'ai' && isIdle && recordingCount > 0) await dictation.transcribe();
-		return dictation.finish();
-	};
+	const hasText = job.text.trim() !== '';
 
 	const draft = (way: DraftWay): Promise<void> => {
+		const needsTranscription = way === 'ai' && isIdle && !hasText && recordingCount > 0;
 		onDraftStart?.();
-		return drafting.start(way, () => prepareText(way));
+		return drafting.start(way, needsTranscription ? dictation.transcribe : dictation.finish);
 	};
 
 	const recorder = (
@@ -71,9 +67,7 @@ export const Capture = ({ documentId, speakAtOnce = false, onDraftStart, onSaved
 				job.text !== '' &&
 				isIdle && <HeaderButton label='Clear' onPress={async () => (await ask(START_OVER)) && resetJob()} />
 			}
-			footer={
-				<DraftActions drafting={drafting} hasText={job.text.trim() !== ''} manual={!documentId} onDraft={draft} />
-			}>
+			footer={<DraftActions drafting={drafting} hasText={hasText} manual={!documentId} onDraft={draft} />}>
 			{isShortScreen && recorder}
 			{!documentId && (
 				<>

@@ -46,7 +46,7 @@ const applyEdit = async (tx: Tx, before: FullDocument, edit: Edit): Promise<void
 	if (before.signature && !after.signature) {
 		requireYes(tx, 'confirm_signed');
 		await dropSignatures(tx, before.id);
-		await storeFacts(tx, before.id, { estimateStatus: before.invoice ? 'accepted' : 'sent' });
+		if (!before.invoice) await storeFacts(tx, before.id, { estimateStatus: 'sent' });
 	}
 };
 

@@ -89,7 +89,7 @@ const withBookUpdated = async (tx: Tx, line: LineFields, book: LineSave['book'])
 	const item = book.itemId && (await readPriceItem(tx, book.itemId));
 	if (item && isSameUnit(item.unit, unit)) {
 		await changePriceItem(tx, item.id, { unitPriceCents });
-		return { ...line, priceSource: 'book', sourceText: item.name };
+		return { ...line, priceSource: 'book', priceItemId: item.id, sourceText: item.name };
 	}
 	const [addedId = null] = await addPriceItems(tx, [{ name, kind, unit, unitPriceCents, aliases: [] }]);
 	return { ...line, priceSource: 'book', priceItemId: addedId, sourceText: name };

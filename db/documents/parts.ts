@@ -6,7 +6,7 @@ import { among } from '../bulk';
 import { documents, lines, payments } from '../schema';
 import type { Tx } from '../transaction';
 
-interface PricedDocument extends JobDocument {
+export interface PricedDocument extends JobDocument {
 	searchText: string;
 	lines: LineItem[];
 	payments: ReceivedPayment[];

@@ -1,5 +1,5 @@
 import { eq, inArray, or } from 'drizzle-orm/sql';
-import type { DocumentFacts, DocumentStanding, JobDocument, LineItem, ReceivedPayment } from '@/types/document';
+import type { DocumentFacts, DocumentStanding, LineItem, ReceivedPayment } from '@/types/document';
 import { fingerprintOf } from '@/utils/documents/fingerprint';
 import { searchTextOf, standingOf } from '@/utils/documents/standing';
 import { chunksOf, groupedBy } from '@/utils/lists';
@@ -7,7 +7,7 @@ import { among } from '../bulk';
 import { updateRows } from '../jsonRows';
 import { documents, signatures } from '../schema';
 import type { Tx } from '../transaction';
-import { readWithParts } from './parts';
+import { readWithParts, type PricedDocument } from './parts';
 
 const DOCUMENTS_AT_ONCE = 500;
 
@@ -20,22 +20,22 @@ export const computeDerivedColumns = (
 	searchText: searchTextOf(facts, lines),
 });
 
-/** A deposit ties an estimate to its invoices, so a change to one of them can move the others' balance. */
+/** A deposit ties an estimate to its invoices, so a change to one of them can move the others' balance or status. */
 const withRelatives = async (tx: Tx, ids: readonly string[]): Promise<string[]> => {
 	const sourceEstimateIds = tx.sql
 		.select({ id: documents.sourceEstimateId })
 		.from(documents)
 		.where(among(documents.id, ids));
 	const invoices = await tx.sql
-		.select({ id: documents.id })
+		.select({ id: documents.id, estimateId: documents.sourceEstimateId })
 		.from(documents)
 		.where(or(among(documents.sourceEstimateId, ids), inArray(documents.sourceEstimateId, sourceEstimateIds)));
-	return [...new Set([...ids, ...invoices.map(({ id }) => id)])];
+	return [...new Set([...ids, ...invoices.flatMap(({ id, estimateId }) => [id, estimateId ?? id])])];
 };
 
-/** Returns the IDs of signed estimates whose content matches none of their signatures, as after another device's edit. */
-const findOutdatedAcceptances = async (tx: Tx, rows: (JobDocument & { lines: LineItem[] })[]): Promise<string[]> => {
-	const accepted = rows.filter(({ estimateStatus }) => estimateStatus === 'accepted');
+/** Returns the IDs of signed, unconverted estimates that match none of their signatures, as after a merged edit. */
+const findOutdatedAcceptances = async (tx: Tx, rows: PricedDocument[]): Promise<string[]> => {
+	const accepted = rows.filter(({ estimateStatus, invoice }) => estimateStatus === 'accepted' && !invoice);
 	if (accepted.length === 0) return [];
 	const acceptedIds = accepted.map(({ id }) => id);
 	const signed = await tx.sql
@@ -54,7 +54,7 @@ const findOutdatedAcceptances = async (tx: Tx, rows: (JobDocument & { lines: Lin
 };
 
 /**
- * Works out and stores the totals, status and search text of these documents and of their estimates' invoices.
+ * Works out and stores the totals, status and search text of these documents and of their related estimates and invoices.
  * Every change to an existing document ends with it. After deleting an invoice, pass its estimate's ID.
  */
 export const settleDocuments = async (tx: Tx, ids: readonly string[]): Promise<void> => {

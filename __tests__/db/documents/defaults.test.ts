@@ -111,3 +111,11 @@ test('two taxable switches that are pressed at once are both saved', async () =>
 	await Promise.all(['labor', 'fee'].map((kind) => commitChange(runtime, setKindTaxable, kind, false)));
 	expect((await runtime.db.read(readProfile)).taxableKinds).toEqual({ labor: false, material: true, fee: false });
 });
+
+test('a typed line belongs to the item that remembers its price', async () => {
+	const [itemId] = await commitChange(runtime, addPriceItems, [{ ...STARTER_ITEMS.serviceCall, unitPriceCents: 8900 }]);
+	const { id } = await issueInvoice();
+	const line = aLine({ kind: 'fee', unit: '', priceItemId: null });
+	await commitChange(runtime, saveLine, id, { lineId: null, line, book: { itemId } });
+	expect((await getDocument(runtime, id)).lines.at(-1).priceItemId).toBe(itemId);
+});

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
+import { convertToInvoice } from '@/db/documents/create';
 import { changeDetails } from '@/db/documents/edit';
 import { saveLine } from '@/db/documents/lines';
 import { recordPayment } from '@/db/documents/payments';
 import { removeDocument } from '@/db/documents/remove';
-import { logReminder, signEstimate } from '@/db/documents/status';
+import { logReminder, setVoided, signEstimate } from '@/db/documents/status';
 import { readProfile, saveProfile } from '@/db/profile';
 import { DAY_MS, syncDevice } from '@/dev/simulate/device';
 import { readSnapshot } from '@/dev/simulate/snapshot';
@@ -173,17 +174,36 @@ it('keeps a price that arrives while the description of its line is being edited
 	expect((await syncAndGetInvoice()).lines[0]).toMatchObject({ description: 'Repair', unitPriceCents: 25_000 });
 });
 
-it('returns a signed estimate to Sent when another device has changed its price', async () => {
-	const estimateId = await createDocument(phone, 'estimate');
-	await syncAll(phone, tablet);
-	const estimate = await getDocument(phone, estimateId);
-	const fingerprint = fingerprintOf(estimate, estimate.lines);
+describe('an estimate that is signed on the phone while the tablet changes its price', () => {
+	let estimateId;
 
-	await commitChange(phone, signEstimate, estimateId, { name: 'Dana Lee', path: 'M0 0L90 40', fingerprint });
-	await updateLine(tablet, estimateId, 0, { unitPriceCents: 40_000 });
-	await syncAll(phone, tablet);
+	const syncAndGetStatuses = async () => {
+		await syncAll(phone, tablet);
+		return [(await getDocument(phone, estimateId)).status, (await getDocument(tablet, estimateId)).status];
+	};
 
-	for (const device of [phone, tablet]) {
-		expect(await getDocument(device, estimateId)).toMatchObject({ status: 'sent', signature: null });
-	}
+	beforeEach(async () => {
+		estimateId = await createDocument(phone, 'estimate');
+		await syncAll(phone, tablet);
+		const estimate = await getDocument(phone, estimateId);
+		const fingerprint = fingerprintOf(estimate, estimate.lines);
+		await commitChange(phone, signEstimate, estimateId, { name: 'Dana Lee', path: 'M0 0L90 40', fingerprint });
+		await updateLine(tablet, estimateId, 0, { unitPriceCents: 40_000 });
+	});
+
+	it('returns to Sent', async () => {
+		expect(await syncAndGetStatuses()).toEqual(['sent', 'sent']);
+	});
+
+	it('stays Accepted if the phone has converted it', async () => {
+		await commitChange(phone, convertToInvoice, 'pro', estimateId);
+		expect(await syncAndGetStatuses()).toEqual(['accepted', 'accepted']);
+	});
+
+	it('returns to Sent once that invoice is voided', async () => {
+		const convertedId = await commitChange(phone, convertToInvoice, 'pro', estimateId);
+		await syncAll(phone, tablet);
+		await commitChange(phone, setVoided, convertedId, true);
+		expect(await syncAndGetStatuses()).toEqual(['sent', 'sent']);
+	});
 });
