@@ -12,6 +12,18 @@ const stopAfterTwoSeconds = async (app: AppDriver) => {
 	await app.tap('Stop recording');
 };
 
+const recordOfflineAndRestart = async (app: AppDriver) => {
+	await app.launch(STAND_IN);
+	app.allowFailedRequests();
+	await app.page.context().setOffline(true);
+	await app.tap('New by voice');
+	await stopAfterTwoSeconds(app);
+	await expect(app.getText('Needs connection')).toBeVisible();
+
+	await app.page.context().setOffline(false);
+	await app.page.goto('/');
+};
+
 test('a spoken job for a new customer reaches the share sheet in at most 8 taps and one field', async ({
 	app,
 	page,
@@ -38,16 +50,8 @@ test('a spoken job for a new customer reaches the share sheet in at most 8 taps 
 	expect(await page.evaluate('[tapCount, typedFields.size]')).toEqual([7, 1]);
 });
 
-test('a recording made offline survives a restart and is transcribed later', async ({ app, page, context }) => {
-	await app.launch(STAND_IN);
-	app.allowFailedRequests();
-	await context.setOffline(true);
-	await app.tap('New by voice');
-	await stopAfterTwoSeconds(app);
-	await expect(app.getText('Needs connection')).toBeVisible();
-
-	await context.setOffline(false);
-	await page.goto('/');
+test('a recording made offline survives a restart and is transcribed later', async ({ app }) => {
+	await recordOfflineAndRestart(app);
 	await app.tap('New', 'Transcribe', 'Agree and send');
 	await expect(app.getField('Job description')).toHaveValue(/^service call/);
 });
@@ -101,16 +105,8 @@ test('leaving during transcription keeps the words and drafts nothing', async ({
 	await expect(app.getText('3 of 3 free AI drafts left')).toBeVisible();
 });
 
-test('Draft with AI transcribes a recording that was kept offline', async ({ app, page, context }) => {
-	await app.launch(STAND_IN);
-	app.allowFailedRequests();
-	await context.setOffline(true);
-	await app.tap('New by voice');
-	await stopAfterTwoSeconds(app);
-	await expect(app.getText('Needs connection')).toBeVisible();
-
-	await context.setOffline(false);
-	await page.goto('/');
+test('Draft with AI transcribes a recording that was kept offline', async ({ app }) => {
+	await recordOfflineAndRestart(app);
 	await app.tap('New', 'Draft with AI', 'Agree and send');
 	await expect(app.getGroup('Faucet part')).toBeVisible();
 });
