@@ -10,6 +10,7 @@ import { NO_CONTACT } from '@/types/customer';
 import type { FullDocument } from '@/types/document';
 import { LIMITS } from '@/types/limits';
 import type { Confirmation } from '@/types/refusal';
+import { hasProtectedContent } from '@/utils/documents/status';
 import { applyChange, confirmChange } from './change';
 import { draftFromBook, draftWithAi, hasDraftsLeft, type DraftFailure, type DraftOutcome } from './drafting';
 import { currentTier } from './entitlement';
@@ -47,8 +48,8 @@ const mayProceed = async (runtime: Runtime, key: string, way: DraftWay): Promise
 /** Returns what the user must confirm to add lines under `key`. It is asked first, so that declining spends no draft. */
 const readRequiredConfirmation = async ({ db }: Runtime, key: string): Promise<Confirmation | null> => {
 	const document = key === NEW_JOB ? null : await db.read((tx) => readDocument(tx, key));
-	if (document?.signature) return 'confirm_signed';
-	return document?.status === 'paid' ? 'confirm_paid' : null;
+	if (!document || !hasProtectedContent(document)) return null;
+	return document.signature ? 'confirm_signed' : 'confirm_paid';
 };
 
 /** Returns the text to draft and the customer to redact. For an existing document, the customer is its snapshot. */

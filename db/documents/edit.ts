@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm/sql';
 import { contactSchema, type Contact, type CustomerChoice } from '@/types/customer';
 import type { DocumentFacts, FullDocument } from '@/types/document';
 import { hasProtectedContent } from '@/utils/documents/status';
+import { getChangedFields } from '@/utils/mirror/fields';
 import { changeCustomer, customerFacts, readCustomer } from '../customers';
 import { readProfile } from '../profile';
 import { signatures } from '../schema';
@@ -61,12 +62,10 @@ const changedCustomer = async (
 ): Promise<Partial<DocumentFacts>> => {
 	if (!choice?.id || choice.id !== before.customerId) return customerFacts(tx, choice);
 	const customerSnapshot = contactSchema.parse(choice);
-	const corrected = Object.entries(customerSnapshot).filter(
-		([key, value]) => value !== before.customerSnapshot?.[key as keyof Contact],
-	);
-	const saved = corrected.length > 0 && (await readCustomer(tx, choice.id));
+	const corrected = getChangedFields<Contact>(before.customerSnapshot ?? {}, customerSnapshot);
+	const saved = Object.keys(corrected).length > 0 && (await readCustomer(tx, choice.id));
 	if (saved) {
-		const updated: Contact = { ...saved, ...Object.fromEntries(corrected) };
+		const updated: Contact = { ...saved, ...corrected };
 		if (updated.name !== saved.name) requireYes(tx, 'confirm_rename');
 		await changeCustomer(tx, saved.id, updated);
 	}

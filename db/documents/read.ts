@@ -1,6 +1,6 @@
 import { desc, eq } from 'drizzle-orm/sql';
 import type { FullDocument } from '@/types/document';
-import { fingerprintOf } from '@/utils/documents/fingerprint';
+import { findMatchingSignature } from '@/utils/documents/fingerprint';
 import { goesOut, refusalOf, type DocumentAction } from '@/utils/documents/status';
 import { documents, reminders, signatures } from '../schema';
 import { Refusal, requireYes, type Tx } from '../transaction';
@@ -25,8 +25,7 @@ export const readDocument = async (tx: Tx, id: string): Promise<FullDocument | n
 				.where(eq(documents.id, document.sourceEstimateId))
 		: [];
 
-	const content = signed.length > 0 && fingerprintOf(document, document.lines);
-	const signature = signed.find(({ fingerprint }) => fingerprint === content) ?? null;
+	const signature = findMatchingSignature(document, signed);
 	return { ...document, reminders: sent, estimate, signature };
 };
 

@@ -1,6 +1,6 @@
 import { eq, inArray, or } from 'drizzle-orm/sql';
 import type { DocumentFacts, DocumentStanding, LineItem, ReceivedPayment } from '@/types/document';
-import { fingerprintOf } from '@/utils/documents/fingerprint';
+import { findMatchingSignature } from '@/utils/documents/fingerprint';
 import { searchTextOf, standingOf } from '@/utils/documents/standing';
 import { chunksOf, groupedBy } from '@/utils/lists';
 import { among } from '../bulk';
@@ -45,11 +45,10 @@ const findOutdatedAcceptances = async (tx: Tx, rows: PricedDocument[]): Promise<
 	const signaturesById = groupedBy(signed, ({ documentId }) => documentId);
 
 	return accepted
-		.filter((estimate) =>
-			signaturesById
-				.get(estimate.id)
-				?.every(({ fingerprint }) => fingerprint !== fingerprintOf(estimate, estimate.lines)),
-		)
+		.filter((estimate) => {
+			const estimateSignatures = signaturesById.get(estimate.id);
+			return estimateSignatures && !findMatchingSignature(estimate, estimateSignatures);
+		})
 		.map(({ id }) => id);
 };
 

@@ -17,3 +17,13 @@ export const fingerprintOf = (estimate: DocumentFacts, lines: readonly LineField
 	];
 	return bytesToHex(sha256(utf8ToBytes(JSON.stringify(agreed))));
 };
+
+/** Returns the first of `signatures` that was given for the estimate's current content. */
+export const findMatchingSignature = <Signed extends { fingerprint: string }>(
+	estimate: DocumentFacts & { lines: readonly LineFields[] },
+	signatures: readonly Signed[],
+): Signed | null => {
+	if (signatures.length === 0) return null;
+	const currentFingerprint = fingerprintOf(estimate, estimate.lines);
+	return signatures.find(({ fingerprint }) => fingerprint === currentFingerprint) ?? null;
+};
